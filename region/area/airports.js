@@ -1,0 +1,97 @@
+/**
+ * The four airports that we serve. Positions are from OpenStreetMap (ODbL).
+ *
+ * `kerb` is where the car stops, in front of the terminal. `zone` is a ring of [lng, lat] round the
+ * terminals, car parks and runways, which leaves the neighbouring villages out. `city` lists what
+ * people call the town that the airport serves, and `aliases` its other names.
+ */
+export const AIRPORTS = [
+  {
+    code: 'GVA',
+    name: { fr: 'Aéroport de Genève', en: 'Geneva Airport' },
+    commune: { fr: 'Le Grand-Saconnex, Suisse', en: 'Le Grand-Saconnex, Switzerland' },
+    city: ['Genève', 'Geneva', 'Genf', 'Ginevra'],
+    aliases: ['Cointrin', 'Genève Cointrin', 'Geneva Cointrin'],
+    kerb: { lat: 46.2302, lng: 6.1085 },
+    meetingPoint: {
+      fr: 'Terminal 1, hall des arrivées côté suisse, à la sortie de la douane',
+      en: 'Terminal 1, arrivals hall on the Swiss side, as you leave customs',
+    },
+    zone: [
+      [6.0865, 46.2255],
+      [6.0925, 46.2212],
+      [6.1, 46.2238],
+      [6.1065, 46.2268],
+      [6.1145, 46.2318],
+      [6.1135, 46.2352],
+      [6.1318, 46.2495],
+      [6.1275, 46.2528],
+      [6.1075, 46.2405],
+      [6.1005, 46.2372],
+    ],
+  },
+  {
+    code: 'LYS',
+    name: { fr: 'Aéroport de Lyon Saint-Exupéry', en: 'Lyon Saint-Exupéry Airport' },
+    commune: { fr: 'Colombier-Saugnieu, Rhône', en: 'Colombier-Saugnieu, Rhône' },
+    city: ['Lyon', 'Lyons', 'Lione'],
+    aliases: ['Satolas', 'Lyon Saint-Exupéry TGV'],
+    kerb: { lat: 45.71896, lng: 5.07882 },
+    meetingPoint: {
+      fr: 'Terminal 1, hall des arrivées, à la sortie de la livraison des bagages',
+      en: 'Terminal 1, arrivals hall, as you leave baggage reclaim',
+    },
+    zone: [
+      [5.066, 45.7085],
+      [5.078, 45.7],
+      [5.1, 45.705],
+      [5.098, 45.738],
+      [5.091, 45.7495],
+      [5.08, 45.7495],
+      [5.066, 45.731],
+    ],
+  },
+  {
+    code: 'GNB',
+    name: { fr: 'Aéroport de Grenoble Alpes Isère', en: 'Grenoble Alpes Isère Airport' },
+    commune: { fr: 'Saint-Étienne-de-Saint-Geoirs', en: 'Saint-Étienne-de-Saint-Geoirs' },
+    city: ['Grenoble'],
+    aliases: ['Grenoble Saint-Geoirs'],
+    kerb: { lat: 45.35951, lng: 5.33216 },
+    meetingPoint: {
+      fr: 'Devant la sortie du terminal des arrivées',
+      en: 'Outside the exit of the arrivals terminal',
+    },
+    zone: [
+      [5.307, 45.3605],
+      [5.324, 45.3595],
+      [5.327, 45.3565],
+      [5.339, 45.3565],
+      [5.341, 45.3598],
+      [5.352, 45.3605],
+      [5.352, 45.3655],
+      [5.307, 45.3655],
+    ],
+  },
+  {
+    code: 'CMF',
+    name: { fr: 'Aéroport de Chambéry Savoie', en: 'Chambéry Savoie Airport' },
+    commune: { fr: 'Viviers-du-Lac', en: 'Viviers-du-Lac' },
+    city: ['Chambéry'],
+    aliases: ['Chambéry Savoie Mont Blanc', 'Chambéry Aix-les-Bains'],
+    kerb: { lat: 45.6384, lng: 5.8845 },
+    meetingPoint: {
+      fr: 'Hall du terminal, à la sortie des arrivées',
+      en: 'Terminal hall, at the arrivals exit',
+    },
+    zone: [
+      [5.8785, 45.627],
+      [5.8835, 45.627],
+      [5.8865, 45.6345],
+      [5.8865, 45.6415],
+      [5.8825, 45.6445],
+      [5.8815, 45.649],
+      [5.8765, 45.649],
+    ],
+  },
+];

@@ -1,0 +1,44 @@
+import path from 'node:path';
+import { openPart } from './pack/open-part.js';
+import { findSources } from './sources.js';
+
+export { RegionError } from './pack/region-error.js';
+
+const PARTS = ['roads', 'places', 'tiles'];
+
+/**
+ * Opens the region in `sourceDir`, or the starter without one. Stale parts are built first, side
+ * by side, and only then is `onProgress({ step, fraction })` called: `step` is the part that has
+ * furthest to go, and `fraction` the share of the whole build that is done.
+ *
+ * `parts` limits the work to some of `roads`, `places` (which brings `area`) and `tiles`.
+ */
+export async function openRegion({ sourceDir, cacheDir, onProgress, parts = PARTS }) {
+  const sources = await findSources(sourceDir);
+  const folder = path.join(cacheDir, sources.kind);
+  const region = { kind: sources.kind };
+
+  const done = new Map();
+  const report = (name, fraction) => {
+    done.set(name, fraction);
+    const [[step]] = [...done].sort((a, b) => a[1] - b[1]);
+    onProgress?.({ step, fraction: [...done.values()].reduce((a, b) => a + b) / done.size });
+  };
+
+  // Waiting for every part, even after a failure, leaves no build running behind the caller.
+  const outcomes = await Promise.allSettled(
+    parts.map(async (name) => {
+      const loaded = await openPart({
+        name,
+        moduleUrl: new URL(`./${name}/part.js`, import.meta.url).href,
+        sources,
+        folder,
+        onProgress: (fraction) => report(name, fraction),
+      });
+      Object.assign(region, name === 'places' ? loaded : { [name]: loaded });
+    }),
+  );
+  const failure = outcomes.find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
+  return region;
+}

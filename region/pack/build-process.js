@@ -1,0 +1,22 @@
+/** Builds one part of the region. It has a process of its own, which takes its garbage with it. */
+import { writePack } from './pack-file.js';
+import { RegionError } from './region-error.js';
+
+process.once('disconnect', () => process.exit());
+
+process.once('message', async ({ moduleUrl, sources, file, key }) => {
+  let lastPercent = 0;
+  const onProgress = (fraction) => {
+    const percent = Math.floor(fraction * 100);
+    if (percent > lastPercent) process.send({ fraction });
+    lastPercent = Math.max(percent, lastPercent);
+  };
+  try {
+    const part = await import(moduleUrl);
+    await writePack(file, key, await part.build(sources, { onProgress }));
+    process.disconnect();
+  } catch (error) {
+    const failure = { message: error.message, stack: error.stack };
+    process.send({ failure, mendable: error instanceof RegionError }, () => process.exit(1));
+  }
+});
