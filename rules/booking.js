@@ -1,0 +1,16 @@
+import { MAX_PASSENGERS, MAX_SCHEDULE_LEAD, MIN_SCHEDULE_LEAD, SEDAN_BAGS } from './limits.js';
+import { msBetween } from './time.js';
+
+/** The refusal code for a pickup time that cannot be scheduled, or null. */
+export function scheduleRefusal(scheduledFor, now) {
+  const lead = msBetween(now, scheduledFor);
+  if (lead < MIN_SCHEDULE_LEAD) return 'too_soon';
+  return lead > MAX_SCHEDULE_LEAD ? 'too_far_ahead' : null;
+}
+
+/** Why this party should take the Van, or null. Only `passengers` rules the Sedan out. */
+export function reasonForVan({ passengers, luggage, skis }) {
+  if (passengers > MAX_PASSENGERS.sedan) return 'passengers';
+  if (skis) return 'skis';
+  return luggage > SEDAN_BAGS ? 'luggage' : null;
+}

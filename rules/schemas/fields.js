@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+// A check's message is a refusal code (see ../refusals), so that forms and the server word it alike.
+
+/** PostgreSQL can store neither NUL nor half of a surrogate pair. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export const text = (max, tooLong = 'too_long') =>
+  z
+    .string()
+    .trim()
+    .max(max, tooLong)
+    .refine((value) => !UNSTORABLE.test(value), 'unreadable_text');
+
+export const requiredText = (max, tooLong) => text(max, tooLong).min(1, 'required');
+
+/** Typed or pasted with spaces, dots or hyphens anywhere. */
+export const squeezed = () =>
+  z
+    .string()
+    .max(64, 'too_long')
+    .overwrite((value) => value.replace(/[\s.\u2010-\u2015\u200b-]/g, ''));
+
+export const id = z.uuid();
+export const cents = z.int().min(0).max(100_000_000);
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+
+/** An ISO 8601 instant with its offset, read into a Date. */
+export const instant = z.iso
+  .datetime({ offset: true, error: 'invalid_time' })
+  .transform((value) => new Date(value))
+  .refine((date) => date.getUTCFullYear() >= 1970 && date.getUTCFullYear() < 9999, 'invalid_time');
+
+export const point = z.object({ address: requiredText(300), lat: latitude, lng: longitude });
+
+export const byId = z.object({ id });
+
+/** `cursor` is the `next` of the page before. */
+export const cursor = z
+  .string()
+  .regex(/^\d{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
+  .optional();
+
+export const nearQuery = z.object({
+  lat: z.coerce.number().pipe(latitude).optional(),
+  lng: z.coerce.number().pipe(longitude).optional(),
+});
