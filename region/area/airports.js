@@ -8,6 +8,7 @@
 export const AIRPORTS = [
   {
     code: 'GVA',
+    postcode: '1215',
     name: { fr: 'Aéroport de Genève', en: 'Geneva Airport' },
     commune: { fr: 'Le Grand-Saconnex, Suisse', en: 'Le Grand-Saconnex, Switzerland' },
     city: ['Genève', 'Geneva', 'Genf', 'Ginevra'],
@@ -32,6 +33,7 @@ export const AIRPORTS = [
   },
   {
     code: 'LYS',
+    postcode: '69125',
     name: { fr: 'Aéroport de Lyon Saint-Exupéry', en: 'Lyon Saint-Exupéry Airport' },
     commune: { fr: 'Colombier-Saugnieu, Rhône', en: 'Colombier-Saugnieu, Rhône' },
     city: ['Lyon', 'Lyons', 'Lione'],
@@ -53,6 +55,7 @@ export const AIRPORTS = [
   },
   {
     code: 'GNB',
+    postcode: '38590',
     name: { fr: 'Aéroport de Grenoble Alpes Isère', en: 'Grenoble Alpes Isère Airport' },
     commune: { fr: 'Saint-Étienne-de-Saint-Geoirs', en: 'Saint-Étienne-de-Saint-Geoirs' },
     city: ['Grenoble'],
@@ -75,6 +78,7 @@ export const AIRPORTS = [
   },
   {
     code: 'CMF',
+    postcode: '73420',
     name: { fr: 'Aéroport de Chambéry Savoie', en: 'Chambéry Savoie Airport' },
     commune: { fr: 'Viviers-du-Lac', en: 'Viviers-du-Lac' },
     city: ['Chambéry'],
@@ -93,5 +97,30 @@ export const AIRPORTS = [
       [5.8815, 45.649],
       [5.8765, 45.649],
     ],
+  },
+];
+
+/** Airports of the area that are ordinary places to us, listed so that the car stops at the door. */
+export const OTHER_AIRPORTS = [
+  {
+    name: 'Aéroport Nice Côte d’Azur, Terminal 2',
+    aliases: ['Aéroport de Nice', 'NCE'],
+    commune: 'Nice',
+    lat: 43.65993,
+    lng: 7.20566,
+  },
+  {
+    name: 'Aéroport Nice Côte d’Azur, Terminal 1',
+    aliases: ['Aéroport de Nice', 'NCE'],
+    commune: 'Nice',
+    lat: 43.66498,
+    lng: 7.21241,
+  },
+  {
+    name: 'Aéroport Annecy Mont-Blanc',
+    aliases: ['Aéroport d’Annecy', 'Aéroport de Meythet', 'NCY'],
+    commune: 'Epagny Metz-Tessy',
+    lat: 45.93003,
+    lng: 6.1046,
   },
 ];

@@ -1,0 +1,155 @@
+/** Turns gathered entries into the catalogue: one entry a place, each weighed and situated. */
+import { metresBetween } from '#rules/geo.js';
+import { AIRPORTS, OTHER_AIRPORTS } from '../../area/airports.js';
+import { airportAt } from '../../area/area.js';
+import { least, openBoxes, packBoxes } from '../../area/boxes.js';
+import { CATEGORY, isTown } from '../categories.js';
+import { RESORTS } from '../resorts.js';
+import { keyOf, looseKeyOf, wordsOf } from '../words.js';
+
+const SAME_TOWN_M = 3000;
+const SAME_HAMLET_M = 800;
+const SAME_SPOT_M = 250;
+const RESORT_REACH_M = 1800;
+const VILLAGE_REACH_M = 2500;
+
+/** The resorts at the head of the table weigh more, the first by this much. */
+const RENOWN = { points: 20, resorts: 40 };
+
+const namesOf = (entry) => [entry.name, ...(entry.aliases ?? [])];
+const isCalled = (entry, name) => namesOf(entry).some((n) => looseKeyOf(n) === looseKeyOf(name));
+const sizePoints = (population) => Math.max(0, Math.round(8 * Math.log10(population / 100)));
+
+function groupBy(items, keyOfItem) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOfItem(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Gives the commune its `centre` entry, and each former name a village or else an alias. */
+function townsOf(commune, entries, resorts) {
+  const settlements = entries
+    .filter(({ category }) => category.kind === 'hamlet')
+    .sort((a, b) => b.category.weight - a.category.weight);
+  const villages = settlements.filter(({ category }) => category === CATEGORY.village);
+  const { lat, lng } =
+    villages.find((village) => isCalled(village, commune.name)) ??
+    entries.find(({ category }) => category === CATEGORY.townHall) ??
+    settlements.find((settlement) => isCalled(settlement, commune.name)) ??
+    villages[0] ??
+    resorts[0] ??
+    least(entries, (entry) => metresBetween(entry, commune.middle)) ??
+    commune.middle;
+
+  const weight = CATEGORY.commune.weight + sizePoints(commune.population);
+  const { name } = commune;
+  const own = { name, aliases: [], category: CATEGORY.commune, commune, lat, lng, weight };
+  const resort = resorts.find((candidate) => isCalled(candidate, name));
+  commune.centre = resort ?? own;
+
+  for (const formerName of commune.formerNames) {
+    if ([commune.centre, ...resorts].some((town) => isCalled(town, formerName))) continue;
+    const village = settlements.find((settlement) => isCalled(settlement, formerName));
+    if (village) village.category = CATEGORY.formerCommune;
+    else commune.centre.aliases.push(formerName);
+  }
+  return resort ? resorts : [own, ...resorts];
+}
+
+/** Of entries that are one place, such as a hotel and its building, keeps the weightiest. */
+function withoutDoubles(entries) {
+  const isStreet = ({ category }) => category === CATEGORY.street;
+  const isStation = ({ category }) => category === CATEGORY.train;
+  function areOne(kept, entry) {
+    if (isStreet(kept) || isStreet(entry) || isStation(kept) !== isStation(entry)) {
+      return isStation(kept) && entry.category === CATEGORY.coach;
+    }
+    const metres = metresBetween(kept, entry);
+    const isSettlement = ({ category }) => isTown(category) || category.kind === 'hamlet';
+    if (isTown(kept.category) && entry.category.kind !== 'lodging') return metres < SAME_TOWN_M;
+    if (isSettlement(kept) !== isSettlement(entry) && !entry.houses) return false;
+    return metres < (isSettlement(kept) ? SAME_HAMLET_M : SAME_SPOT_M);
+  }
+
+  const keptByName = new Map();
+  return entries
+    .sort((a, b) => b.weight - a.weight)
+    .filter((entry) => {
+      const twin = keptByName.get(looseKeyOf(entry.name))?.find((kept) => areOne(kept, entry));
+      if (twin && entry.category !== CATEGORY.resort) {
+        if (entry.houses) twin.houses = entry.houses.concat(twin.houses ?? []);
+        return false;
+      }
+      for (const key of namesOf(entry).map(looseKeyOf)) {
+        keptByName.set(key, [...(keptByName.get(key) ?? []), entry]);
+      }
+      return true;
+    });
+}
+
+/** People place an address by its resort or village as often as by its commune. */
+function situate(entries) {
+  const towns = entries.filter(({ category }) => isTown(category));
+  const townsAround = openBoxes(packBoxes(towns, (town) => [town]));
+  for (const entry of entries) {
+    if (isTown(entry.category) || !entry.commune) continue;
+    const near = townsAround(entry, VILLAGE_REACH_M).map((i) => towns[i]);
+    const distance = (town) => metresBetween(town, entry);
+    const resorts = near.filter(({ category }) => category === CATEGORY.resort);
+    const resort = least(resorts, distance, RESORT_REACH_M);
+    const villages = near.filter(({ commune }) => commune === entry.commune);
+    const village = least(villages, distance, VILLAGE_REACH_M);
+    // A resort may straddle a boundary, but it does not swallow the next commune's village.
+    const isOfResort = resort && (!village || distance(resort) <= distance(village) + 500);
+    entry.locality = isOfResort ? resort : village;
+  }
+}
+
+function tableEntries(communeOf) {
+  const fromRow = (row, category, weight) => {
+    const { name, aliases, lat, lng } = row;
+    return { name, aliases: [...aliases], category, commune: communeOf(row), lat, lng, weight };
+  };
+  const renown = (rank) => Math.round(RENOWN.points * Math.max(0, 1 - rank / RENOWN.resorts));
+  return [
+    ...RESORTS.map((row, i) => fromRow(row, CATEGORY.resort, CATEGORY.resort.weight + renown(i))),
+    ...OTHER_AIRPORTS.map((row) => fromRow(row, CATEGORY.otherAirport)),
+  ];
+}
+
+function airportEntry({ code, name, city, aliases, kerb }) {
+  const names = [name.en, code, ...aliases, ...city.map((town) => `Aéroport ${town}`)];
+  const category = CATEGORY.airport;
+  return { name: name.fr, aliases: names, category, weight: category.weight, ...kerb };
+}
+
+/** Our tables say where to stop at an airport, which the map's own points would only blur. */
+function repeatsAirport(entry) {
+  const [first] = wordsOf(entry.name);
+  if (first !== 'aeroport' && first !== 'terminal') return false;
+  return airportAt(entry) || OTHER_AIRPORTS.some((other) => metresBetween(other, entry) < 1500);
+}
+
+/** The four airports come first, in their table's order. */
+export function catalogueOf({ communes, entries: gathered, communeOf }) {
+  const listedIn = groupBy(tableEntries(communeOf), ({ commune }) => commune);
+  const named = gathered.filter((entry) => keyOf(entry.name) && !repeatsAirport(entry));
+  const gatheredIn = groupBy(named, ({ commune }) => commune);
+
+  const entries = communes.flatMap((commune) => {
+    const own = gatheredIn.get(commune) ?? [];
+    const fromTables = listedIn.get(commune) ?? [];
+    const resorts = fromTables.filter(({ category }) => category === CATEGORY.resort);
+    const all = [...new Set([...townsOf(commune, own, resorts), ...fromTables, ...own])];
+    // Of two namesakes, the one in the larger town is asked for more often.
+    const townPoints = Math.round(sizePoints(commune.population) / 6);
+    for (const entry of all) entry.weight ??= entry.category.weight + townPoints;
+    return withoutDoubles(all);
+  });
+  situate(entries);
+  return [...AIRPORTS.map(airportEntry), ...entries];
+}

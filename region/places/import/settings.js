@@ -1,0 +1,55 @@
+/** A setting is where entries lie: a commune, perhaps a resort or village in it, and a postcode. */
+import { AIRPORTS } from '../../area/airports.js';
+import { DEPARTMENTS } from '../../sources.js';
+import { isTown } from '../categories.js';
+import { keyOf } from '../words.js';
+
+const namesOf = (town) => (town ? [town.name, ...(town.aliases ?? [])] : []);
+
+/**
+ * Returns `settingOf(entry)`, and for each setting what is `shown` and what is `searched`.
+ * `byTown` maps the key of each town's names to its settings. The airports' settings come first.
+ */
+export function settingsOf(entries, communes) {
+  const communeIds = new Map(communes.map((commune, id) => [commune, id]));
+  const townNames = new Map(communes.map((commune) => [commune, [...commune.formerNames]]));
+  for (const entry of entries) {
+    if (isTown(entry.category)) townNames.get(entry.commune).push(...namesOf(entry));
+  }
+
+  const shown = AIRPORTS.map(() => null);
+  const searched = AIRPORTS.map(({ commune, postcode, city }) => ({
+    names: [commune.fr, commune.en, postcode, ...city],
+    otherNames: [],
+  }));
+  const byTown = new Map();
+  const ids = new Map();
+  const idOfEntry = new Map(AIRPORTS.map((_, id) => [entries[id], id]));
+
+  for (const entry of entries.slice(AIRPORTS.length)) {
+    const { commune } = entry;
+    const town = isTown(entry.category) ? entry : entry.locality;
+    const postcode = entry.postcode || (commune.postcodes.length === 1 ? commune.postcodes[0] : '');
+    const key = `${commune.code};${town?.name};${postcode}`;
+    if (!ids.has(key)) {
+      const id = shown.length;
+      ids.set(key, id);
+      const isApart = town && !namesOf(town).includes(commune.name) && town !== commune.centre;
+      const locality = isApart || town?.name.match(/\d/) ? town.name : '';
+      shown.push([communeIds.get(commune), locality, postcode]);
+
+      const department = commune.code.slice(0, 2);
+      const names = [commune.name, ...namesOf(town)];
+      if (commune.centre.name.length < commune.name.length) names.push(commune.centre.name);
+      const codes = [postcode, ...commune.postcodes, department];
+      searched.push({
+        names: [...names, ...codes],
+        otherNames: [...townNames.get(commune), DEPARTMENTS[department]],
+      });
+      for (const name of names.map(keyOf))
+        byTown.set(name, (byTown.get(name) ?? new Set()).add(id));
+    }
+    idOfEntry.set(entry, ids.get(key));
+  }
+  return { settingOf: (entry) => idOfEntry.get(entry), shown, searched, byTown };
+}

@@ -1,0 +1,59 @@
+/** The part of the region that gives `area` and `places`. */
+import { openArea } from '../area/area.js';
+import { readBoundaries } from '../area/boundaries.js';
+import { packShapes } from '../area/polygons.js';
+import { flatten, unflatten } from '../pack/lists.js';
+import { packEntries } from './entries.js';
+import { catalogueOf } from './import/catalogue.js';
+import { REGISTER, readRegister } from './import/communes.js';
+import { TOWNS_TABLE, gatherStarter, gatherStreets } from './import/gather.js';
+import { settingsOf } from './import/settings.js';
+import { openPlaces } from './places.js';
+import { RESORTS_TABLE } from './resorts.js';
+import { OUTSIDE_NAMES, OUTSIDE_TOWNS, packGazetteer } from './search/gazetteer.js';
+import { packIndex } from './search/pack-index.js';
+
+export const FORMAT = 1;
+
+export const TABLES = [
+  RESORTS_TABLE,
+  TOWNS_TABLE,
+  OUTSIDE_TOWNS,
+  OUTSIDE_NAMES,
+  REGISTER,
+  ...['../area/airports.js', 'categories.js', 'words.js', 'search/costs.js'].map(
+    (file) => new URL(file, import.meta.url),
+  ),
+];
+
+export async function build(sources, { onProgress }) {
+  const departments = await readBoundaries(sources.departmentsFile);
+  const register = readRegister();
+  const gathered =
+    sources.kind === 'starter'
+      ? gatherStarter(register.inside)
+      : await gatherStreets(sources, register.inside, (fraction) => onProgress(0.7 * fraction));
+
+  const entries = catalogueOf(gathered);
+  onProgress(0.8);
+  const { settingOf, shown, searched, byTown } = settingsOf(entries, gathered.communes);
+  const index = packIndex(entries, searched, settingOf);
+  onProgress(0.9);
+  return flatten({
+    departments: packShapes(departments.map(({ polygons }) => polygons)),
+    outlines: gathered.outlines,
+    communes: gathered.communes.map(({ code, name, centre: { lat, lng } }) => {
+      return { name, department: code.slice(0, 2), lat, lng };
+    }),
+    settings: shown,
+    entries: packEntries(entries, settingOf),
+    index,
+    gazetteer: packGazetteer(byTown, register.outside),
+  });
+}
+
+export function load(sections) {
+  const packed = unflatten(sections);
+  const area = openArea(packed.departments);
+  return { area, places: openPlaces(packed, area) };
+}

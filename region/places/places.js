@@ -1,0 +1,103 @@
+import { metresBetween } from '#rules/geo.js';
+import { AIRPORTS } from '../area/airports.js';
+import { least } from '../area/boxes.js';
+import { openShapes } from '../area/polygons.js';
+import { CATEGORY, isTown } from './categories.js';
+import { Entries } from './entries.js';
+import { airportPlace, openPresenter, withCarFreeNote } from './present.js';
+import { RESORTS, carFreeResortAt } from './resorts.js';
+import { nearestEntry } from './reverse.js';
+import { openSearch } from './search/search.js';
+
+const RESORT_RADIUS_M = 2000;
+
+/** Closer than this, a resort is where the rider already is. */
+const SAME_RESORT_M = 1000;
+
+const OUTSIDE = { fr: 'Hors de notre zone', en: 'Outside our service area' };
+
+export function openPlaces(packed, area) {
+  const { settings, communes } = packed;
+  const entries = new Entries(packed.entries);
+  const findHits = openSearch(packed, entries);
+  const present = openPresenter(entries, settings, communes);
+  const outlineAt = packed.outlines ? openShapes(packed.outlines) : () => -1;
+  const communeOfEntry = (entry) => communes[settings[entries.setting(entry)][0]];
+
+  const towns = [];
+  for (let entry = 0; entry < entries.count; entry++) {
+    if (isTown(entries.category(entry))) towns.push(entry);
+  }
+  const resorts = towns.filter((entry) => entries.category(entry) === CATEGORY.resort);
+  const rankOf = (entry) => RESORTS.findIndex(({ name }) => name === entries.name(entry));
+  const resortsByRenown = resorts.toSorted((a, b) => rankOf(a) - rankOf(b));
+
+  const nearestTown = (point) => least(towns, entries.rulerFrom(point));
+  const communeOf = (point) => communes[outlineAt(point)] ?? communeOfEntry(nearestTown(point));
+  const airportOf = (point) => {
+    const code = area.airportAt(point)?.code;
+    return AIRPORTS.find((airport) => airport.code === code);
+  };
+
+  /** A place to drive to: in a car-free resort, that is where the car stops. */
+  function destination(hit, language) {
+    const place = withCarFreeNote(present(hit, language), language);
+    if (!place.note) return place;
+    const { lat, lng } = carFreeResortAt(place);
+    const { confirmPin, ...certain } = place;
+    return { ...certain, lat, lng };
+  }
+
+  function describe(point, language) {
+    const airport = airportOf(point);
+    if (airport) return airportPlace(airport, language);
+    if (!area.contains(point)) {
+      const name = `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`;
+      return { address: name, name, detail: OUTSIDE[language], kind: 'address' };
+    }
+    const commune = communeOf(point);
+    const isHere = (entry) => entry >= AIRPORTS.length && communeOfEntry(entry) === commune;
+    const hit = nearestEntry(entries, point, isHere) ?? {
+      entry: least(towns.filter(isHere), entries.rulerFrom(point)),
+    };
+    return present(hit, language);
+  }
+
+  return {
+    search(text, { near, language = 'fr', limit = 8 } = {}) {
+      const { hits, outsideArea } = findHits(text, { near, limit });
+      const results = hits.slice(0, limit).map((hit) => destination(hit, language));
+      return { results, outsideArea };
+    },
+
+    describe({ lat, lng }, { language = 'fr' } = {}) {
+      return withCarFreeNote({ ...describe({ lat, lng }, language), lat, lng }, language);
+    },
+
+    communeAt(point) {
+      const airport = !area.contains(point) && airportOf(point);
+      if (airport) return { name: airport.name.fr, ...airport.kerb };
+      const { name, lat, lng } = communeOf(point);
+      return { name, lat, lng };
+    },
+
+    airports: (language = 'fr') => AIRPORTS.map((airport) => airportPlace(airport, language)),
+
+    nearestResorts(point, count, language = 'fr') {
+      const metresTo = point && entries.rulerFrom(point);
+      const ranked = point
+        ? resorts
+            .filter((entry) => metresTo(entry) > SAME_RESORT_M)
+            .sort((a, b) => metresTo(a) - metresTo(b))
+        : resortsByRenown;
+      return ranked.slice(0, count).map((entry) => destination({ entry }, language));
+    },
+
+    resortAt(point) {
+      const carFree = carFreeResortAt(point);
+      if (carFree) return { name: carFree.name, note: carFree.carFree.note };
+      const resort = least(RESORTS, (other) => metresBetween(other, point), RESORT_RADIUS_M);
+      return resort ? { name: resort.name, note: null } : null;
+    },
+  };
+}

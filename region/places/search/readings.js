@@ -1,0 +1,105 @@
+/** The ways to read a query. A reading is `{ words, cost, house? }`. */
+import { listLength } from '../../pack/lists.js';
+import {
+  MEANINGS,
+  NUMBER_SUFFIXES,
+  SHORT_FORMS,
+  SMALL_WORDS,
+  isNumber,
+  isStreetWord,
+  spellOut,
+} from '../words.js';
+import { COST } from './costs.js';
+
+const MOST_SPLITS = 3;
+const MOST_READINGS = 8;
+
+/** Up to three ways to cut a word into known ones, the likeliest first: "alpedhuez". */
+function splitsOf({ lexicon, wordLabels, labelEntries }, text, isLast) {
+  function surpriseOf(piece, mayGoOn) {
+    const word = lexicon.find(spellOut(piece));
+    const isShortWord = SMALL_WORDS.has(piece) || SHORT_FORMS.includes(piece);
+    if (word >= 0 && (piece.length > 2 || isShortWord)) {
+      return Math.log(labelEntries.length / (listLength(wordLabels, word) + 1));
+    }
+    const [from, to] = lexicon.startingWith(piece);
+    const isKnown = (mayGoOn && to > from) || (piece.length > 1 && MEANINGS.has(piece));
+    return isKnown ? Math.log(labelEntries.length) + 1 : Infinity;
+  }
+
+  const upTo = [[{ words: [], surprise: 0 }]];
+  for (let end = 1; end <= text.length; end++) {
+    const splits = [];
+    for (let start = end === text.length ? 1 : 0; start < end; start++) {
+      if (upTo[start].length === 0) continue;
+      const piece = text.slice(start, end);
+      const added = surpriseOf(piece, isLast && end === text.length);
+      if (added === Infinity) continue;
+      for (const { words, surprise } of upTo[start]) {
+        splits.push({ words: [...words, spellOut(piece)], surprise: surprise + added });
+      }
+    }
+    upTo.push(splits.sort((a, b) => a.surprise - b.surprise).slice(0, MOST_SPLITS));
+  }
+  return upTo.at(-1).map(({ words }) => words);
+}
+
+/** The words as typed, then with one of them cut apart or two of them joined. */
+function spacingsOf(index, words) {
+  const spacings = [{ words, cost: 0 }];
+  const isKnown = (word, isLast) => {
+    const [from, to] = index.lexicon.startingWith(word);
+    return isLast ? to > from : index.lexicon.find(word) >= 0;
+  };
+  const respaced = (at, count, pieces, cost) => ({
+    words: words.toSpliced(at, count, ...pieces),
+    cost,
+  });
+  words.forEach((word, i) => {
+    if (isNumber(word)) return;
+    const isLast = i === words.length - 1;
+    if (word.length >= 5) {
+      const splits = splitsOf(index, word, isLast);
+      if (!isKnown(word, isLast)) {
+        spacings.push(...splits.map((pieces) => respaced(i, 1, pieces, COST.rejoined)));
+      } else if (splits[0]?.every((piece) => isKnown(piece, false))) {
+        spacings.push(respaced(i, 1, splits[0], 2 * COST.rejoined));
+      }
+    }
+    const joined = word + words[i + 1];
+    if (!isLast && isKnown(joined, i === words.length - 2 && words[i + 1].length > 2)) {
+      spacings.push(respaced(i, 2, [joined], 2 * COST.rejoined));
+    }
+  });
+  return spacings.sort((a, b) => a.cost - b.cost);
+}
+
+/** The readings in which a number is that of a house. */
+function withHouseNumber({ words, cost }) {
+  const houses = words.flatMap((word, at) => {
+    if (!/^\d{1,4}$/.test(word) || Number(word) === 0) return [];
+    // In "12 d'Annecy" or "3 ch des Prés", what follows the number is no suffix.
+    const suffix = Math.max(0, NUMBER_SUFFIXES.indexOf(words[at + 1]));
+    const isSuffix = suffix > 0 && (words[at + 1] !== 'd' || isStreetWord(words[at + 2]));
+    const house = { number: Number(word), suffix: isSuffix ? suffix : 0 };
+    return [{ house, before: words.slice(0, at), after: words.slice(at + (isSuffix ? 2 : 1)) }];
+  });
+
+  // A pasted address may start with a hotel or a flat: "Apt 3, 62 allée du Majestic".
+  const beforeStreet = houses.find(({ after }) => isStreetWord(after[0]));
+  const leading = houses.find(({ before, after }) => before.length === 0 && after.length > 0);
+  const trailing = houses.findLast(({ before }) => before.some(isStreetWord));
+  const { house, before, after } = beforeStreet ?? leading ?? trailing ?? {};
+  if (!house) return [];
+  if (before.length === 0) return [{ words: after, cost, house }];
+  const around = { words: [...before, ...after], cost: cost + COST.numberAfterStreet, house };
+  return beforeStreet
+    ? [around, { words: after, cost: cost + COST.textBeforeNumber, house }]
+    : [around];
+}
+
+export function readingsOf(index, words) {
+  return spacingsOf(index, words)
+    .slice(0, MOST_READINGS)
+    .flatMap((reading) => [...withHouseNumber(reading), reading]);
+}

@@ -1,0 +1,124 @@
+import { AIRPORTS } from '../../area/airports.js';
+import { DEPARTMENTS } from '../../sources.js';
+import { CATEGORY, isTown } from '../categories.js';
+import { FILLER_WORDS, isNumber, isPostcode, keyOf, wordsOf } from '../words.js';
+import { COST } from './costs.js';
+import { FAME, Gazetteer } from './gazetteer.js';
+import { Lexicon } from './lexicon.js';
+import { Ranking } from './ranking.js';
+import { readingsOf } from './readings.js';
+import { termOf } from './terms.js';
+
+/** Far above any real address. What lies beyond is not read. */
+const MOST_CHARACTERS = 200;
+const MOST_WORDS = 24;
+
+const AIRPORT_OF_CITY = new Map(
+  AIRPORTS.flatMap(({ city }, entry) => city.map((name) => [keyOf(name), entry])),
+);
+
+/** Returns `search(text, { near, limit })`, which gives `{ hits: [{ entry, house }], outsideArea }`. */
+export function openSearch(packed, entries) {
+  const index = { ...packed.index, lexicon: new Lexicon(packed.index.lexicon) };
+  const gazetteer = new Gazetteer(packed.gazetteer);
+  const categoryOf = ({ entry }) => entries.category(entry);
+
+  /** `spellings` holds the words that must be read more strictly than usual. */
+  function rank(words, { near, limit, town, spellings, spare = 0 }) {
+    const namedSettings = new Set(town?.settings);
+    const ranking = new Ranking(index, entries, { near, size: limit, namedSettings });
+    const terms = new Map();
+    for (const reading of readingsOf(index, words)) {
+      if ([...(spellings?.keys() ?? [])].some((word) => !reading.words.includes(word))) continue;
+      const readingTerms = reading.words.map((word, i) => {
+        const isLast = i === reading.words.length - 1;
+        const key = `${word} ${isLast}`;
+        const spelling = spellings?.get(word) ?? 'loose';
+        if (!terms.has(key)) terms.set(key, termOf(index, word, { isLast, spelling }));
+        return terms.get(key);
+      });
+      ranking.consider(readingTerms, reading, spare);
+    }
+    return ranking.hits;
+  }
+
+  const spelt = (town, spelling) => new Map(town.words.map((word) => [word, spelling]));
+
+  /** Nothing has every word: offer what lacks one of them, and at least the town that is named. */
+  function rankLoosely(words, options) {
+    const { town } = options;
+    let hits = words.length > 1 ? rank(words, { ...options, spare: 1 }) : [];
+    if (!town) return hits;
+    const isInTown = ({ entry }) => town.settings.includes(entries.setting(entry));
+    hits = hits.filter(isInTown).slice(0, options.limit - 1);
+    const [itself] = rank(town.words, { ...options, limit: 1 });
+    return itself && !hits.some(({ entry }) => entry === itself.entry) ? [...hits, itself] : hits;
+  }
+
+  /** The text is the name of a town outside, and no more. */
+  function answerTownOutside(town, options) {
+    const key = town.words.join(' ');
+    const hits = rank(town.words, options);
+    const nameOf = ({ entry }) => keyOf(entries.name(entry));
+    if (town.fame === FAME.obscure) return { hits, outsideArea: !(hits[0]?.cost < COST.plural) };
+
+    // "Bern" may be the start of Bernex, and a small town may share its name with a hamlet.
+    const goesOn = (hit) => isTown(categoryOf(hit)) && nameOf(hit).startsWith(key);
+    const isTwin = (hit) => categoryOf(hit) === CATEGORY.hamlet && nameOf(hit) === key;
+    if (town.fame === FAME.known && hits.some(goesOn)) return { hits, outsideArea: false };
+    const kept = hits.filter((hit) => goesOn(hit) || (town.fame === FAME.known && isTwin(hit)));
+    return { hits: [...airportsOf([town]), ...kept], outsideArea: true };
+  }
+
+  /** The text has the name of a town outside, which may also be part of ours: "Route de Genève". */
+  function answerTextWithTown(words, town, towns, options) {
+    const spellings = spelt(town, town.fame >= FAME.large ? 'exact' : 'start');
+    const hits = rank(words, { ...options, spellings });
+    const isPlain = hits[0]?.cost < COST.slip + COST.looseSort;
+    if (isPlain) return { hits, outsideArea: false };
+    if (town.fame >= FAME.large) return { hits: airportsOf(towns), outsideArea: true };
+    const despiteSlip = rank(words, options);
+    const isOutside = town.fame === FAME.known || despiteSlip.length === 0;
+    return { hits: despiteSlip, outsideArea: isOutside };
+  }
+
+  function airportsOf(towns) {
+    const served = towns.map(({ words }) => AIRPORT_OF_CITY.get(words.join(' ')));
+    return [...new Set(served)].filter((entry) => entry >= 0).map((entry) => ({ entry }));
+  }
+
+  const isPostcodeOutside = (word) =>
+    isPostcode(word) && !(word.slice(0, 2) in DEPARTMENTS) && index.lexicon.find(word) < 0;
+
+  return (text, { near, limit }) => {
+    const words = wordsOf(text.slice(0, MOST_CHARACTERS)).slice(0, MOST_WORDS);
+    if (words.length === 0) return { hits: [], outsideArea: false };
+
+    const nameWords = words.filter((word) => !FILLER_WORDS.has(word) && !isPostcode(word));
+    const towns = gazetteer.townsIn(nameWords);
+    if (words.some(isPostcodeOutside)) return { hits: airportsOf(towns), outsideArea: true };
+
+    // An address ends with its town. Failing that, it may start with a well-known one.
+    const lastAt = nameWords.findLastIndex((word) => !isNumber(word));
+    const ours = towns.find(({ isOurs }) => isOurs);
+    const ending = towns.find(({ to }) => to > lastAt);
+    const opening = towns.find(({ from, fame }) => from === 0 && fame >= FAME.large);
+    const isOutside = (town) => town && !town.isOurs && (!ours || town.fame >= FAME.large);
+    const options = { near, limit, town: ours };
+    const hasOurPostcode = words.some(isPostcode);
+
+    const outside = hasOurPostcode ? null : [ending, !ours && opening].find(isOutside);
+    if (outside?.words.length === nameWords.length) return answerTownOutside(outside, options);
+    if (outside) return answerTextWithTown(words, outside, towns, options);
+
+    const hits = rank(words, options);
+    if (hits.length === 0 || hits[0].cost >= COST.slip) {
+      const hasOurTown = hits.length > 0 && isTown(categoryOf(hits[0]));
+      if (!hasOurTown && gazetteer.resemblesFamous(nameWords)) {
+        const airports = hits.filter((hit) => categoryOf(hit) === CATEGORY.airport);
+        return { hits: airports, outsideArea: true };
+      }
+    }
+    return { hits: hits.length > 0 ? hits : rankLoosely(words, options), outsideArea: false };
+  };
+}
