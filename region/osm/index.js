@@ -1,18 +1,10 @@
+import { readingSource } from '../pack/region-error.js';
 import { forEachBlock, listBlobs } from './blobs.js';
 import { Block } from './block.js';
 import { Growable } from './growable.js';
 import { Ways } from './ways.js';
 
 const NOTHING = { keys: [], pick: () => null };
-
-async function naming(file, read) {
-  try {
-    return await read();
-  } catch (cause) {
-    const problem = cause.code === 'ENOENT' ? 'is missing' : `cannot be read (${cause.message})`;
-    throw new Error(`${file} ${problem}. Download it again, or restore it from a copy.`, { cause });
-  }
-}
 
 /** A test that passes once for each id. A single file repeats none, so it needs no memory. */
 function firstSighting(files) {
@@ -35,13 +27,13 @@ export async function readOsm(files, filters) {
   const isKept = (value) => value != null && value !== false;
 
   const blobsOf = new Map();
-  for (const file of files) blobsOf.set(file, await naming(file, () => listBlobs(file)));
+  for (const file of files) blobsOf.set(file, await readingSource(file, () => listBlobs(file)));
 
   async function pass(number, isNeeded, onBlock) {
     const total = [...blobsOf.values()].flat().filter(isNeeded).length;
     let done = 0;
     for (const [file, blobs] of blobsOf) {
-      await naming(file, () =>
+      await readingSource(file, () =>
         forEachBlock(file, blobs.filter(isNeeded), (bytes, blob) => {
           onBlock(new Block(bytes), blob);
           onProgress?.((number + ++done / total) / 2);
