@@ -63,7 +63,12 @@ export const cancellation = z
 
 export const statusTap = z.object({ status: z.enum(DRIVER_STEPS), at: instant.nullish() });
 
-export const assignment = z.object({ driverId: id });
+export const assignment = z.object({
+  driverId: id,
+  currentDriverId: id
+    .nullish()
+    .describe('The driver last seen on the trip, or null: refused if that changed'),
+});
 
 export const cardChoice = z.object({ cardId: id });
 

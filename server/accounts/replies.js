@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { LANGUAGES, VEHICLE_CLASSES } from '#rules/limits.js';
+import { driverStatus, role } from './tables.js';
+
+export const vehicleReply = z.object({
+  make: z.string(),
+  model: z.string(),
+  plate: z.string(),
+  class: z.enum(VEHICLE_CLASSES),
+  seats: z.number(),
+  winterEquipped: z.boolean(),
+});
+
+export const userReply = z.object({
+  id: z.string(),
+  email: z.string().nullable(),
+  name: z.string(),
+  phone: z.string(),
+  role: z.enum(role.enumValues),
+  driverStatus: z.enum(driverStatus.enumValues).nullable(),
+  language: z.enum(LANGUAGES),
+  pushToken: z.string().nullable(),
+  licenceNumber: z.string().nullable(),
+  vehicle: vehicleReply.nullable(),
+  createdAt: z.date(),
+  deletedAt: z.date().nullable(),
+});
+
+/** A user as an operator sees them. */
+export const applicantReply = userReply.omit({ pushToken: true });

@@ -1,0 +1,44 @@
+import { openRegion } from '#region/index.js';
+import { buildApp } from '../app.js';
+import { createService } from '../service.js';
+import { SetupError } from '../setupError.js';
+import { progressDisplay } from './progress.js';
+
+async function loadRegion({ regionDir, regionCacheDir }) {
+  const progress = progressDisplay('Building the region');
+  return openRegion({
+    sourceDir: regionDir,
+    cacheDir: regionCacheDir,
+    onProgress: progress.update,
+  }).finally(progress.end);
+}
+
+/** Starts the service on its port, and closes it cleanly on SIGINT or SIGTERM. */
+export async function listen(settings) {
+  const service = await createService(settings, { region: await loadRegion(settings) });
+  const app = await buildApp(service);
+  service.onClose(() => app.close());
+  try {
+    await app.listen({ host: settings.host, port: settings.port });
+  } catch (error) {
+    await service.close();
+    throw new SetupError(
+      `Cannot listen on ${settings.host}:${settings.port} (${error.code}). Set PORT or HOST.`,
+    );
+  }
+  service.jobs.start();
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, async () => {
+      await service.close();
+      service.log.info('stopped');
+      process.exit(0);
+    });
+  }
+  const host = ['0.0.0.0', '::'].includes(settings.host) ? '127.0.0.1' : settings.host;
+  return {
+    service,
+    app,
+    url: `http://${host.includes(':') ? `[${host}]` : host}:${app.server.address().port}`,
+  };
+}

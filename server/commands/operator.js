@@ -1,0 +1,26 @@
+import { email as emailSchema } from '#rules/schemas/signIn.js';
+import { FolderInUse } from '../db/folderLock.js';
+import { createService } from '../service.js';
+import { readSettings } from '../settings.js';
+import { SetupError } from '../setupError.js';
+import { askRunningService, grantOperator } from './operatorRequests.js';
+
+async function grant(settings, email) {
+  try {
+    // Deadlines are left to the running instances, which have the region.
+    const service = await createService(settings, {});
+    service.jobs.runNow = async () => {};
+    return await grantOperator(service, email).finally(service.close);
+  } catch (error) {
+    if (!(error instanceof FolderInUse)) throw error;
+    return askRunningService(settings.dataDir, email);
+  }
+}
+
+export async function run([typed]) {
+  const { data: email } = emailSchema.safeParse(typed);
+  if (!email) throw new SetupError('Give the operator’s e-mail address: operator name@example.com');
+  const refusal = await grant(readSettings('local'), email);
+  if (refusal) throw new SetupError(refusal);
+  console.log(`${email} is an operator. Sign in with that address, or reopen the app.`);
+}

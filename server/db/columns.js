@@ -1,0 +1,11 @@
+import { sql } from 'drizzle-orm';
+import { timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const primaryId = () => uuid().primaryKey().defaultRandom();
+
+/** Milliseconds, like a Date, so that a value read back compares equal in a page's cursor. */
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+
+/** For constraints and partial indexes, which take no parameters. The values are our own. */
+export const isOneOf = (column, values) =>
+  sql`${column} in (${sql.raw(values.map((value) => `'${value}'`).join(', '))})`;

@@ -1,0 +1,20 @@
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE } from '#rules/time.js';
+import { Refusal } from '../refusal.js';
+
+const PER_ACCOUNT = 600;
+// Without an account we count by address, and a whole hotel may share one, map tiles included.
+const PER_ADDRESS = 12_000;
+
+export const SIGN_IN_LIMIT = { max: 300, timeWindow: 10 * MINUTE };
+export const CARD_LIMIT = { max: 20, timeWindow: 10 * MINUTE };
+export const MESSAGE_LIMIT = { max: 60, timeWindow: MINUTE };
+
+export const limitRates = (app) =>
+  app.register(rateLimit, {
+    timeWindow: MINUTE,
+    max: (request) => (request.user ? PER_ACCOUNT : PER_ADDRESS),
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+    cache: 50_000,
+    errorResponseBuilder: () => new Refusal('rate_limited'),
+  });

@@ -1,0 +1,21 @@
+import { forgetOldSessions } from '../accounts/sessions.js';
+import { forgetOldCodes } from '../accounts/signIn.js';
+import { dispatchStep } from '../dispatch/search.js';
+import { deliverNotification, forgetOldNotifications } from '../notifications/notify.js';
+import { settle } from '../payments/settle.js';
+import { forgetOldQuotes } from '../trips/quotes.js';
+import { scheduledStep } from '../trips/scheduled.js';
+
+/**
+ * Each takes the service and the job's subject, and answers when to run again, or nothing once it
+ * is done. One that throws is retried. No request waits for an `unhurried` one.
+ */
+export const HANDLERS = {
+  dispatch: { run: dispatchStep },
+  scheduled: { run: scheduledStep },
+  settle: { run: settle },
+  push: { run: deliverNotification, unhurried: true },
+};
+
+/** Clean-ups that any instance may repeat. */
+export const CHORES = [forgetOldCodes, forgetOldSessions, forgetOldQuotes, forgetOldNotifications];

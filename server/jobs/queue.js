@@ -1,0 +1,64 @@
+import { and, eq, lte, min, sql } from 'drizzle-orm';
+import { after, SECOND } from '#rules/time.js';
+import { jobs } from './tables.js';
+
+/** A claimed job comes due again after this, in case its instance dies. */
+const LEASE = 15 * SECOND;
+
+const newStamp = sql`gen_random_uuid()`;
+const isJob = ({ kind, subject }) => and(eq(jobs.kind, kind), eq(jobs.subject, subject));
+const noLaterThan = (at) => sql`least(${jobs.runAt}, ${at.toISOString()}::timestamptz)`;
+
+/**
+ * Has the `kind` job look at `subject` no later than `at`. Handlers read the current state and say
+ * when they want to run again, so an early or repeated run is harmless. Work that is due at once
+ * starts as soon as the transaction commits.
+ */
+export async function schedule(tx, kind, subject, at) {
+  const now = tx.clock.now();
+  const runAt = at ?? now;
+  await tx.db
+    .insert(jobs)
+    .values({ kind, subject, runAt })
+    .onConflictDoUpdate({
+      target: [jobs.kind, jobs.subject],
+      set: { runAt: noLaterThan(runAt), stamp: newStamp },
+    });
+  if (runAt <= now) tx.afterCommit(() => tx.jobs.runNow({ kind, subject }));
+}
+
+/** Takes due jobs, or just the one named in `only`, leaving those that another instance is taking. */
+export function claimDue({ db, clock }, { limit, only }) {
+  const now = clock.now();
+  const due = db
+    .select({ kind: jobs.kind, subject: jobs.subject })
+    .from(jobs)
+    .where(and(lte(jobs.runAt, now), only && isJob(only)))
+    .orderBy(jobs.runAt)
+    .limit(limit)
+    .for('update', { skipLocked: true });
+  return db
+    .update(jobs)
+    .set({ runAt: after(now, LEASE), stamp: newStamp })
+    .where(sql`(${jobs.kind}, ${jobs.subject}) in ${due}`)
+    .returning();
+}
+
+/** Ends a run. If the job was scheduled anew meanwhile, the sooner of the two wishes stands. */
+export async function finish({ db }, job, { againAt, failures }) {
+  const untouched = eq(jobs.stamp, job.stamp);
+  if (!againAt) return void (await db.delete(jobs).where(and(isJob(job), untouched)));
+  const runAt = sql`case when ${untouched} then ${againAt.toISOString()}::timestamptz else ${noLaterThan(againAt)} end`;
+  await db
+    .insert(jobs)
+    .values({ kind: job.kind, subject: job.subject, runAt: againAt, failures })
+    .onConflictDoUpdate({
+      target: [jobs.kind, jobs.subject],
+      set: { runAt, failures, stamp: newStamp },
+    });
+}
+
+export async function nextDeadline({ db }) {
+  const [{ at }] = await db.select({ at: min(jobs.runAt) }).from(jobs);
+  return at;
+}

@@ -1,0 +1,84 @@
+import { setImmediate as yieldToRequests, setTimeout as sleep } from 'node:timers/promises';
+import { after, HOUR, MINUTE, SECOND } from '#rules/time.js';
+import { CHORES, HANDLERS } from './handlers.js';
+import { claimDue, finish } from './queue.js';
+
+const SWEEP_EVERY = 250;
+const CHORES_EVERY = 10 * MINUTE;
+const MAX_RUNNING = 32;
+/** A request waits this long for the work that it caused, so that its answer shows the outcome. */
+const REQUEST_PATIENCE = 3 * SECOND;
+
+const retryDelay = (failures) => Math.min(2 ** failures * SECOND, HOUR);
+
+/** Runs the deadlines in the jobs table. Any number of instances may run one each. */
+export function createJobRunner(service) {
+  const running = new Set();
+  const timers = [];
+
+  function track(promise) {
+    const tracked = promise
+      .catch((err) => service.log.error({ err }, 'background work failed'))
+      .finally(() => running.delete(tracked));
+    running.add(tracked);
+    return tracked;
+  }
+
+  async function run(job) {
+    const outcome = await HANDLERS[job.kind].run(service, job.subject, job).then(
+      (againAt) => ({ againAt, failures: 0 }),
+      (err) => {
+        service.log.warn({ err, job: job.kind, subject: job.subject }, 'job will be retried');
+        const againAt = after(service.clock.now(), retryDelay(job.failures));
+        return { againAt, failures: job.failures + 1 };
+      },
+    );
+    await finish(service, job, outcome);
+  }
+
+  /** Starts what is due without waiting for it, so that a slow gateway delays no other deadline. */
+  async function sweep() {
+    const limit = MAX_RUNNING - running.size;
+    const claimed = limit > 0 ? await claimDue(service, { limit }) : [];
+    for (const job of claimed) track(run(job));
+    return claimed.length;
+  }
+
+  async function idle() {
+    while (running.size > 0) await Promise.all(running);
+  }
+
+  async function runChores() {
+    for (const chore of CHORES) await track(Promise.resolve(chore(service)));
+  }
+
+  return {
+    runChores,
+
+    async runNow(only) {
+      const done = track(claimDue(service, { limit: 1, only }).then(([job]) => job && run(job)));
+      if (HANDLERS[only.kind].unhurried) return;
+      const patience = new AbortController();
+      await Promise.race([done, sleep(REQUEST_PATIENCE, null, patience).catch(() => {})]);
+      patience.abort();
+    },
+
+    /** Answers once everything that is due has been done. */
+    async drain() {
+      do {
+        await idle();
+        await yieldToRequests();
+      } while ((await sweep()) > 0 || running.size > 0);
+    },
+
+    start() {
+      timers.push(setInterval(() => track(sweep()), SWEEP_EVERY));
+      timers.push(setInterval(runChores, CHORES_EVERY));
+    },
+
+    async stop() {
+      timers.forEach(clearInterval);
+      await idle();
+    },
+  };
+}

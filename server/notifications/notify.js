@@ -1,0 +1,64 @@
+import { desc, eq, lt } from 'drizzle-orm';
+import { after, DAY } from '#rules/time.js';
+import { users } from '../accounts/tables.js';
+import { schedule } from '../jobs/queue.js';
+import { withTimeout } from '../withTimeout.js';
+import { timeText } from '../wording.js';
+import { notificationReply } from './replies.js';
+import { notifications } from './tables.js';
+import { NOTIFICATION_TEXTS } from './texts.js';
+
+const RETRIES = 3;
+const LISTED = 100;
+const KEPT_FOR = 120 * DAY;
+
+/** Records a notification about a `trip` or a `threadId`, to be sent once the transaction commits. */
+export async function notify(tx, userId, type, { trip, threadId }) {
+  const [{ language, deletedAt }] = await tx.db.select().from(users).where(eq(users.id, userId));
+  if (deletedAt) return;
+  const [title, body] = NOTIFICATION_TEXTS[type][language];
+  const [notification] = await tx.db
+    .insert(notifications)
+    .values({
+      userId,
+      type,
+      tripId: trip?.id,
+      threadId,
+      title,
+      body: body.replace('{when}', () => timeText(trip.pickupAt, language)),
+      createdAt: tx.clock.now(),
+    })
+    .returning();
+  tx.afterCommit(({ live }) =>
+    live.toUser(userId, 'notification', notificationReply.parse(notification)),
+  );
+  await schedule(tx, 'push', notification.id);
+}
+
+export async function deliverNotification({ db, pushSender, log }, id, { failures }) {
+  const [row] = await db
+    .select()
+    .from(notifications)
+    .innerJoin(users, eq(users.id, notifications.userId))
+    .where(eq(notifications.id, id));
+  if (!row) return;
+  const { userId, title, body, type, tripId, threadId } = row.notifications;
+  const data = { id, type, tripId, threadId };
+  try {
+    await withTimeout(pushSender.send(userId, title, body, data, row.users.pushToken));
+  } catch (err) {
+    if (failures < RETRIES) throw err;
+    log.error({ err, notificationId: id }, 'a push was given up');
+  }
+}
+
+export const listNotifications = ({ db }, userId) =>
+  db
+    .select()
+    .from(notifications)
+    .where(eq(notifications.userId, userId))
+    .orderBy(desc(notifications.number))
+    .limit(LISTED);
+
+export const forgetOldNotifications = ({ db, clock }) =>
+  db.delete(notifications).where(lt(notifications.createdAt, after(clock.now(), -KEPT_FOR)));

@@ -1,0 +1,114 @@
+import { and, count, eq, exists, gt, ilike, inArray, or } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import { PAGE_SIZE } from '#rules/limits.js';
+import { after, DAY } from '#rules/time.js';
+import { hasEnded, NOT_ENDED } from '#rules/tripStates.js';
+import { users } from '../accounts/tables.js';
+import { inTransaction } from '../db/transaction.js';
+import { offers } from '../dispatch/tables.js';
+import { readEntries } from '../payments/ledger.js';
+import { payments } from '../payments/tables.js';
+import { lockTrip } from '../trips/access.js';
+import { readTrip } from '../trips/answering.js';
+import { pageOfTrips } from '../trips/lists.js';
+import { updateTrip } from '../trips/move.js';
+import { tripIsOpen } from '../trips/open.js';
+import { tripHistory, trips } from '../trips/tables.js';
+import { viewTrips } from '../trips/view.js';
+import { addFlags } from './flags.js';
+
+/** Free text is matched against this much history. An e-mail address finds a rider's whole history. */
+const TEXT_SEARCH_SPAN = 31 * DAY;
+
+function matching({ db, clock }, text, ended) {
+  if (text.includes('@')) {
+    return eq(
+      trips.riderId,
+      db.select({ id: users.id }).from(users).where(eq(users.email, text.toLowerCase())),
+    );
+  }
+  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  const person = and(
+    inArray(users.id, [trips.riderId, trips.driverId]),
+    ilike(users.name, pattern),
+  );
+  return and(
+    ended ? gt(trips.endedAt, after(clock.now(), -TEXT_SEARCH_SPAN)) : undefined,
+    or(
+      ilike(trips.pickupAddress, pattern),
+      ilike(trips.dropAddress, pattern),
+      ilike(trips.flightNumber, pattern.replace(/[\s-]/g, '')),
+      exists(db.select({ id: users.id }).from(users).where(person)),
+    ),
+  );
+}
+
+/** The flags of an ended trip are stored and indexed, so finding them does not read the history. */
+const hasStoredFlag = ({ db }) =>
+  inArray(
+    trips.id,
+    union(
+      db.select({ id: trips.id }).from(trips).where(trips.needsReview),
+      db.select({ id: payments.tripId }).from(payments).where(gt(payments.owed, 0)),
+    ),
+  );
+
+async function countOpenTrips({ db }) {
+  const rows = await db
+    .select({ status: trips.status, total: count() })
+    .from(trips)
+    .where(tripIsOpen)
+    .groupBy(trips.status);
+  return Object.fromEntries(
+    NOT_ENDED.map((status) => [status, rows.find((row) => row.status === status)?.total ?? 0]),
+  );
+}
+
+export async function readBoard(service, operator, { status, vehicleClass, q, flagged, cursor }) {
+  const isGroup = status === 'live' || status === 'ended';
+  const ended = status === 'ended' || hasEnded(status);
+  const filters = [
+    !isGroup && eq(trips.status, status),
+    vehicleClass && eq(trips.vehicleClass, vehicleClass),
+    q && matching(service, q, ended),
+    flagged && ended && hasStoredFlag(service),
+  ].filter(Boolean);
+
+  // The flags of an open trip are worked out as it is read, so a flagged page may take several reads.
+  const listed = [];
+  let next = cursor;
+  do {
+    const page = await pageOfTrips(service, { ended, cursor: next }, ...filters);
+    const viewed = await addFlags(service, await viewTrips(service, operator, page.rows));
+    listed.push(...viewed.filter((trip) => !flagged || trip.flags.length > 0));
+    next = page.next;
+  } while (next && listed.length < PAGE_SIZE);
+  return { trips: listed, next, counts: await countOpenTrips(service) };
+}
+
+/** A trip with all that happened to it. */
+export async function readTripFile(service, operator, id) {
+  const { db } = service;
+  const [trip] = await addFlags(service, [await readTrip(service, operator, id)]);
+  return {
+    ...trip,
+    history: await db
+      .select()
+      .from(tripHistory)
+      .where(eq(tripHistory.tripId, id))
+      .orderBy(tripHistory.id),
+    offers: await db
+      .select({ driverName: users.name, sentAt: offers.sentAt, response: offers.response })
+      .from(offers)
+      .innerJoin(users, eq(users.id, offers.driverId))
+      .where(eq(offers.tripId, id))
+      .orderBy(offers.sentAt),
+    ledger: await readEntries(service, id),
+  };
+}
+
+export const acknowledgeReview = (service, id) =>
+  inTransaction(
+    service,
+    async (tx) => void (await updateTrip(tx, await lockTrip(tx, id), { needsReview: false })),
+  );

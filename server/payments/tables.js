@@ -1,0 +1,133 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigserial,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { userId } from '../accounts/tables.js';
+import { instant, primaryId } from '../db/columns.js';
+import { tripId } from '../trips/tables.js';
+
+export const cards = pgTable(
+  'cards',
+  {
+    id: primaryId(),
+    position: bigserial({ mode: 'number' }),
+    userId: userId().notNull(),
+    brand: text().notNull(),
+    last4: text().notNull(),
+    expMonth: integer().notNull(),
+    expYear: integer().notNull(),
+    token: text().notNull(),
+  },
+  (t) => [index('cards_user').on(t.userId)],
+);
+
+const total = () => integer().notNull().default(0);
+
+/**
+ * One row a trip: what should happen to its money, and the totals of what has. It is opened before
+ * the card is held, and so before the trip exists; the trip then takes its id.
+ */
+export const payments = pgTable(
+  'payments',
+  {
+    tripId: primaryId(),
+    riderId: userId().notNull(),
+    requestKey: text(),
+    cardId: uuid().references(() => cards.id, { onDelete: 'set null' }),
+    // The ledger's hold that stands behind the trip. Any other hold is given back.
+    holdId: uuid(),
+    // What the trip cost in the end: null until it ends.
+    due: integer(),
+    // Whether the card may still be asked for what the hold did not cover.
+    mayCharge: boolean().notNull().default(false),
+    held: total(),
+    charged: total(),
+    refunded: total(),
+    owed: total(),
+  },
+  (t) => [
+    uniqueIndex('payments_request').on(t.riderId, t.requestKey),
+    index('payments_card').on(t.cardId),
+    index('payments_owed')
+      .on(t.riderId)
+      .where(sql`${t.owed} > 0`),
+    check('payments_within_due', sql`${t.charged} <= coalesce(${t.due}, 0)`),
+    check('payments_within_charged', sql`${t.refunded} <= ${t.charged}`),
+  ],
+);
+
+export const refunds = pgTable(
+  'refunds',
+  {
+    id: primaryId(),
+    tripId: tripId().notNull(),
+    amount: integer().notNull(),
+    reason: text().notNull(),
+    operatorId: userId().notNull(),
+    requestKey: text(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [uniqueIndex('refunds_request').on(t.tripId, t.requestKey)],
+);
+
+export const entryKind = pgEnum('ledger_kind', ['hold', 'capture', 'release', 'refund']);
+export const entryStatus = pgEnum('ledger_status', ['pending', 'succeeded', 'failed']);
+
+/** One row a call to the gateway. It is written first, and its id is the call's idempotency key. */
+export const ledger = pgTable(
+  'ledger',
+  {
+    id: primaryId(),
+    number: bigserial({ mode: 'number' }),
+    tripId: uuid()
+      .notNull()
+      .references(() => payments.tripId),
+    kind: entryKind().notNull(),
+    status: entryStatus().notNull().default('pending'),
+    amount: integer().notNull(),
+    // The hold that a capture or release ends, or the capture that a refund gives back.
+    parentId: uuid(),
+    refundId: uuid().references(() => refunds.id),
+    cardId: uuid(),
+    // Kept only while the call is pending, so that it can be repeated after the card is removed.
+    cardToken: text(),
+    gatewayId: text(),
+    reason: text(),
+    lapsesAt: instant(),
+    // Until then a hold waits for the booking or change that asked for it.
+    reservedUntil: instant(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    index('ledger_trip').on(t.tripId),
+    uniqueIndex('ledger_hold_ends_once')
+      .on(t.parentId)
+      .where(sql`${t.kind} in ('capture', 'release') and ${t.status} <> 'failed'`),
+    check('ledger_amount', sql`${t.amount} > 0`),
+  ],
+);
+
+/** The local gateway's own books, which the rest of the server never reads. */
+export const localHolds = pgTable('local_gateway_holds', {
+  id: primaryId(),
+  amount: integer().notNull(),
+  captured: total(),
+  refunded: total(),
+  open: boolean().notNull().default(true),
+  lapsesAt: instant().notNull(),
+});
+
+export const localAnswers = pgTable('local_gateway_answers', {
+  key: text().primaryKey(),
+  answer: jsonb(),
+});

@@ -1,0 +1,33 @@
+import { and, eq } from 'drizzle-orm';
+import { MAX_SAVED_PLACES } from '#rules/limits.js';
+import { lockUser } from '../accounts/users.js';
+import { inTransaction } from '../db/transaction.js';
+import { found, Refusal } from '../refusal.js';
+import { isServed } from '../trips/journey.js';
+import { places } from './tables.js';
+
+const isPlaceOf = (userId, id) => and(eq(places.id, id), eq(places.userId, userId));
+
+export const listPlaces = ({ db }, userId) =>
+  db.select().from(places).where(eq(places.userId, userId)).orderBy(places.label);
+
+export const savePlace = (service, userId, place) =>
+  inTransaction(service, async (tx) => {
+    if (!isServed(tx.region, place)) throw new Refusal('outside_area');
+    await lockUser(tx, userId);
+    if ((await listPlaces(tx, userId)).length >= MAX_SAVED_PLACES)
+      throw new Refusal('limit_reached', { max: MAX_SAVED_PLACES });
+    return found(
+      await tx.db
+        .insert(places)
+        .values({ userId, ...place })
+        .returning(),
+    );
+  });
+
+export const renamePlace = async ({ db }, userId, id, label) =>
+  found(await db.update(places).set({ label }).where(isPlaceOf(userId, id)).returning());
+
+export async function removePlace({ db }, userId, id) {
+  found(await db.delete(places).where(isPlaceOf(userId, id)).returning());
+}

@@ -1,0 +1,33 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { findSessionUser, sessionRoom } from '../accounts/sessions.js';
+import { OPERATORS, userRoom } from './live.js';
+
+async function roomsFor(service, { token }) {
+  const user = await findSessionUser(service, token);
+  if (!user) return null;
+  return [userRoom(user.id), sessionRoom(token), ...(user.role === 'operator' ? [OPERATORS] : [])];
+}
+
+export async function attachSocket(app, service) {
+  const { io } = service.live;
+  if (service.pool) {
+    const errorHandler = (err) => service.log.warn({ err }, 'socket relay failed');
+    io.adapter(createAdapter(service.pool, { errorHandler }));
+  }
+  io.use((socket, admit) =>
+    roomsFor(service, socket.handshake.auth).then(
+      (rooms) => {
+        socket.data.rooms = rooms;
+        admit(rooms ? undefined : new Error('signed_out'));
+      },
+      () => admit(new Error('server_error')),
+    ),
+  );
+  io.on('connection', (socket) => socket.join(socket.data.rooms));
+  io.attach(app.server);
+  // Closing the transports, not the sockets, tells clients to reconnect: another instance may be up.
+  app.addHook('preClose', async () => {
+    io.engine.close();
+    await io.of('/').adapter.close();
+  });
+}

@@ -1,0 +1,58 @@
+import { eq, gt } from 'drizzle-orm';
+import { closedInSeason, STRETCHES } from '#region/stretches/index.js';
+import { inAlps } from '#rules/time.js';
+import { found } from '../refusal.js';
+import { roadOrders } from './tables.js';
+
+export const stretchName = (id) => STRETCHES.find((stretch) => stretch.id === id).name;
+
+const ordersEndingAfter = ({ db }, instant) =>
+  db.select().from(roadOrders).where(gt(roadOrders.until, instant)).orderBy(roadOrders.number);
+
+function closedAt(orders, instant) {
+  const closed = new Set(closedInSeason(inAlps(instant).toISODate()));
+  for (const { stretchId, state, from, until } of orders) {
+    if (from <= instant && instant < until)
+      closed[state === 'closed' ? 'add' : 'delete'](stretchId);
+  }
+  return [...closed];
+}
+
+/** Read from the database each time, so that an order applies at once on every instance. */
+export const closedStretchesAt = async (service, instant) =>
+  closedAt(await ordersEndingAfter(service, instant), instant);
+
+/** For many look-ups at once: answers `instant => closed ids`, where the past counts as now. */
+export async function closureCalendar(service) {
+  const now = service.clock.now();
+  const orders = await ordersEndingAfter(service, now);
+  return (instant) => closedAt(orders, instant > now ? instant : now);
+}
+
+export async function listStretches(service) {
+  const now = service.clock.now();
+  const orders = await ordersEndingAfter(service, now);
+  const closed = closedAt(orders, now);
+  return STRETCHES.map((stretch) => ({
+    ...stretch,
+    closedNow: closed.includes(stretch.id),
+    orders: orders.filter(({ stretchId }) => stretchId === stretch.id),
+  }));
+}
+
+export async function giveRoadOrder({ db, live }, operatorId, order) {
+  found(STRETCHES.filter(({ id }) => id === order.stretchId));
+  const given = found(
+    await db
+      .insert(roadOrders)
+      .values({ ...order, operatorId })
+      .returning(),
+  );
+  live.toOperators('roads');
+  return given;
+}
+
+export async function withdrawRoadOrder({ db, live }, id) {
+  found(await db.delete(roadOrders).where(eq(roadOrders.id, id)).returning());
+  live.toOperators('roads');
+}

@@ -1,0 +1,37 @@
+import { createMailer } from './accounts/mailer.js';
+import { createClock } from './clock.js';
+import { openDatabase } from './db/open.js';
+import { createJobRunner } from './jobs/runner.js';
+import { createLog } from './log.js';
+import { loadGateway, loadPushSender } from './plugIns.js';
+import { createLive } from './realtime/live.js';
+
+/** Everything that the server's functions work with. They take it as their first argument. */
+export async function createService(settings, { region, log = createLog(settings.logLevel) }) {
+  const { db, pool, close } = await openDatabase({
+    url: settings.databaseUrl,
+    folder: settings.dataDir,
+    log,
+  });
+  const closers = [close];
+  const service = {
+    settings,
+    region,
+    log,
+    db,
+    pool,
+    clock: createClock(),
+    live: createLive(settings),
+    mailer: await createMailer(settings),
+    /** What is registered last closes first. */
+    onClose: (closer) => closers.unshift(closer),
+    async close() {
+      for (const closer of closers.splice(0)) await closer();
+    },
+  };
+  service.gateway = await loadGateway(settings.paymentGateway, service);
+  service.pushSender = await loadPushSender(settings.pushSender, service);
+  service.jobs = createJobRunner(service);
+  service.onClose(service.jobs.stop);
+  return service;
+}

@@ -1,0 +1,49 @@
+import { sql } from 'drizzle-orm';
+import { bigserial, boolean, check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { userId } from '../accounts/tables.js';
+import { instant, primaryId } from '../db/columns.js';
+import { tripId } from '../trips/tables.js';
+
+export const threadStatus = pgEnum('thread_status', ['open', 'closed']);
+
+export const threads = pgTable(
+  'support_threads',
+  {
+    id: primaryId(),
+    riderId: userId().notNull(),
+    tripId: tripId(),
+    subject: text().notNull(),
+    status: threadStatus().notNull().default('open'),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (t) => [
+    index('threads_rider').on(t.riderId, t.updatedAt, t.id),
+    index('threads_oldest').on(t.status, t.createdAt, t.id),
+    index('threads_latest').on(t.status, t.updatedAt, t.id),
+  ],
+);
+
+/** A message belongs to a trip's chat or to a support thread. */
+export const messages = pgTable(
+  'messages',
+  {
+    id: primaryId(),
+    number: bigserial({ mode: 'number' }),
+    tripId: tripId(),
+    threadId: uuid().references(() => threads.id),
+    senderId: userId().notNull(),
+    recipientId: userId(),
+    body: text().notNull(),
+    quickReply: text(),
+    read: boolean().notNull().default(false),
+    sentAt: instant().notNull(),
+  },
+  (t) => [
+    index('messages_trip').on(t.tripId, t.number),
+    index('messages_thread').on(t.threadId, t.number),
+    index('messages_sender').on(t.senderId),
+    index('messages_recipient').on(t.recipientId),
+    check('messages_one_home', sql`(${t.tripId} is null) <> (${t.threadId} is null)`),
+  ],
+);

@@ -1,0 +1,59 @@
+import { priceFinalFare } from '#rules/fares.js';
+import { DRIVER_STEPS } from '#rules/tripStates.js';
+import { inTransaction } from '../db/transaction.js';
+import { giveTrip, takeDriver } from '../dispatch/assign.js';
+import { Refusal } from '../refusal.js';
+import { measureDrive } from '../tracking/measureDrive.js';
+import { findVisibleTrip, lockTrip } from './access.js';
+import { moveTrip, refusalFor, updateTrip } from './move.js';
+
+/** A queued tap keeps its own time. One that cannot be true comes from a wrong clock. */
+const believableTime = (trip, at, now) => (at && at >= trip.statusAt && at <= now ? at : now);
+
+function finalFareOf(trip, driven) {
+  const { total, lines, recalculated } = priceFinalFare(trip, driven);
+  if (!recalculated) return { finalFare: trip.quotedFare };
+  return {
+    finalFare: total,
+    fareLines: lines,
+    drivenKm: driven.distanceKm,
+    drivenMin: driven.durationMin,
+  };
+}
+
+/** Setting off on a trip assigned ahead releases it to this driver. */
+async function setOffEarly(tx, trip) {
+  if (!(await takeDriver(tx, trip.driverId))) throw new Refusal('driver_busy');
+  return giveTrip(tx, trip, trip.driverId, 'driver');
+}
+
+async function applyTap(tx, user, id, { status, at }, driven) {
+  let trip = await lockTrip(tx, id, user);
+  const now = tx.clock.now();
+  if (trip.status === 'cancelled') {
+    // The driver carried on without knowing, perhaps with the rider aboard: a person must judge.
+    if (user.role !== 'driver') return trip;
+    return updateTrip(tx, trip, { tapAfterCancelAt: now, needsReview: true });
+  }
+  // The answer to this tap was lost, and the phone is sending it again.
+  if (DRIVER_STEPS.indexOf(status) <= DRIVER_STEPS.indexOf(trip.status)) return trip;
+
+  const time = believableTime(trip, at, now);
+  if (trip.status === 'scheduled' && status === DRIVER_STEPS[0]) trip = await setOffEarly(tx, trip);
+  const fare = status === 'completed' && finalFareOf(trip, driven);
+  return moveTrip(tx, trip, status, { by: user.role, at: time, ...fare });
+}
+
+/** A driver's status tap, or an operator completing a trip that is stuck. */
+export async function advanceTrip(service, user, id, tap) {
+  const seen = await findVisibleTrip(service, user, id);
+  if (user.role === 'operator' && tap.status !== 'completed') throw new Refusal('forbidden');
+  // Measuring is slow, so it happens before the trip is locked.
+  const driven =
+    tap.status === 'completed' && seen.status === 'in_progress'
+      ? await measureDrive(service, seen, believableTime(seen, tap.at, service.clock.now()))
+      : null;
+  const trip = await inTransaction(service, (tx) => applyTap(tx, user, id, tap, driven));
+  if (trip.status === 'cancelled') throw refusalFor(trip);
+  return trip;
+}

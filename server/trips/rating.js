@@ -1,0 +1,26 @@
+import { eq, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables.js';
+import { inTransaction } from '../db/transaction.js';
+import { Refusal } from '../refusal.js';
+import { lockTrip } from './access.js';
+import { ratings } from './tables.js';
+
+export const rateTrip = (service, user, id, { stars, comment }) =>
+  inTransaction(service, async (tx) => {
+    const trip = await lockTrip(tx, id, user);
+    if (trip.status !== 'completed') throw new Refusal('not_completed');
+    const added = await tx.db
+      .insert(ratings)
+      .values({ tripId: id, stars, comment: comment ?? '' })
+      .onConflictDoNothing()
+      .returning();
+    if (added.length === 0) throw new Refusal('already_rated');
+    await tx.db
+      .update(users)
+      .set({
+        starsTotal: sql`${users.starsTotal} + ${stars}`,
+        ratingCount: sql`${users.ratingCount} + 1`,
+      })
+      .where(eq(users.id, trip.driverId));
+    return trip;
+  });

@@ -1,0 +1,143 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigserial,
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { PURPOSES } from '#rules/limits.js';
+import { ENDED, NOT_ENDED, TRIP_STATUSES, UNDER_WAY, WITH_DRIVER } from '#rules/tripStates.js';
+import { userId, vehicleClass } from '../accounts/tables.js';
+import { instant, isOneOf, primaryId } from '../db/columns.js';
+
+export const tripStatus = pgEnum('trip_status', TRIP_STATUSES);
+export const purpose = pgEnum('purpose', PURPOSES);
+export const actor = pgEnum('actor', ['rider', 'driver', 'operator', 'system']);
+
+const kilometres = () => numeric({ precision: 6, scale: 1, mode: 'number' });
+
+/** What a quote settles, and a trip takes from it. */
+export const journeyColumns = () => ({
+  pickupAddress: text().notNull(),
+  pickupLat: doublePrecision().notNull(),
+  pickupLng: doublePrecision().notNull(),
+  dropAddress: text().notNull(),
+  dropLat: doublePrecision().notNull(),
+  dropLng: doublePrecision().notNull(),
+  scheduledFor: instant(),
+  distanceKm: kilometres().notNull(),
+  durationMin: integer().notNull(),
+  night: boolean().notNull(),
+  routePolyline: text().notNull(),
+  stretches: text().array().notNull(),
+});
+
+export const quotes = pgTable(
+  'quotes',
+  {
+    id: primaryId(),
+    riderId: userId().notNull(),
+    ...journeyColumns(),
+    fares: jsonb().notNull(),
+    purpose: purpose().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [index('quotes_expiry').on(t.expiresAt), index('quotes_rider').on(t.riderId)],
+);
+
+export const trips = pgTable(
+  'trips',
+  {
+    id: primaryId(),
+    // Orders trips that were booked in the same millisecond.
+    number: bigserial({ mode: 'number' }),
+    riderId: userId().notNull(),
+    driverId: userId(),
+    status: tripStatus().notNull(),
+    vehicleClass: vehicleClass().notNull(),
+    purpose: purpose().notNull(),
+    ...journeyColumns(),
+    pickupAt: instant().notNull(),
+    passengers: integer().notNull(),
+    luggage: integer().notNull(),
+    skis: boolean().notNull(),
+    flightNumber: text(),
+    note: text().notNull().default(''),
+    quotedFare: integer().notNull(),
+    finalFare: integer(),
+    fareLines: jsonb().notNull(),
+    drivenKm: kilometres(),
+    drivenMin: integer(),
+    cancelledBy: actor(),
+    cancelFee: integer().notNull().default(0),
+    cancelFeeReason: text(),
+    cancelReason: text(),
+    movedLate: boolean().notNull().default(false),
+    needsCard: boolean().notNull().default(false),
+    reminded: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+    statusAt: instant().notNull(),
+    searchEndsAt: instant(),
+    acceptedAt: instant(),
+    enRouteAt: instant(),
+    arrivedAt: instant(),
+    startedAt: instant(),
+    completedAt: instant(),
+    endedAt: instant(),
+    tapAfterCancelAt: instant(),
+    needsReview: boolean().notNull().default(false),
+  },
+  (t) => [
+    uniqueIndex('trips_one_per_driver').on(t.driverId).where(isOneOf(t.status, WITH_DRIVER)),
+    uniqueIndex('trips_one_now_per_rider')
+      .on(t.riderId)
+      .where(sql`${t.scheduledFor} is null and ${isOneOf(t.status, UNDER_WAY)}`),
+    check(
+      'trips_driver_known',
+      sql`${t.driverId} is not null or not ${isOneOf(t.status, [...WITH_DRIVER, 'completed'])}`,
+    ),
+    check('trips_end_dated', sql`(${t.endedAt} is not null) = (${isOneOf(t.status, ENDED)})`),
+    // Open and ended trips are indexed apart, so that no list slows down as history grows.
+    index('trips_open').on(t.pickupAt, t.id).where(isOneOf(t.status, NOT_ENDED)),
+    index('trips_open_status').on(t.status, t.pickupAt, t.id).where(isOneOf(t.status, NOT_ENDED)),
+    index('trips_open_rider').on(t.riderId).where(isOneOf(t.status, NOT_ENDED)),
+    index('trips_open_driver').on(t.driverId).where(isOneOf(t.status, NOT_ENDED)),
+    index('trips_ended').on(t.endedAt, t.id),
+    index('trips_ended_status').on(t.status, t.endedAt, t.id),
+    index('trips_ended_rider').on(t.riderId, t.endedAt, t.id),
+    index('trips_ended_driver').on(t.driverId, t.endedAt, t.id),
+    index('trips_booked_rider').on(t.riderId, t.number),
+    index('trips_to_review')
+      .on(t.id)
+      .where(sql`${t.needsReview}`),
+  ],
+);
+
+export const tripId = () => uuid().references(() => trips.id);
+
+export const tripHistory = pgTable(
+  'trip_history',
+  {
+    id: bigserial({ mode: 'number' }).primaryKey(),
+    tripId: tripId().notNull(),
+    status: tripStatus().notNull(),
+    by: actor().notNull(),
+    at: instant().notNull(),
+  },
+  (t) => [index('trip_history_trip').on(t.tripId)],
+);
+
+export const ratings = pgTable(
+  'ratings',
+  { tripId: tripId().primaryKey(), stars: integer().notNull(), comment: text().notNull() },
+  (t) => [check('ratings_stars', sql`${t.stars} between 1 and 5`)],
+);
