@@ -4,7 +4,7 @@ import { createService } from '../service.js';
 import { SetupError } from '../setupError.js';
 import { progressDisplay } from './progress.js';
 
-async function loadRegion({ regionDir, regionCacheDir }) {
+export async function loadRegion({ regionDir, regionCacheDir }) {
   const progress = progressDisplay('Building the region');
   return openRegion({
     sourceDir: regionDir,

@@ -1,4 +1,4 @@
-import { and, count, eq, exists, gt, ilike, inArray, or } from 'drizzle-orm';
+import { and, count, eq, exists, gt, inArray, or, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { PAGE_SIZE } from '#rules/limits.js';
 import { after, DAY } from '#rules/time.js';
@@ -20,6 +20,10 @@ import { addFlags } from './flags.js';
 /** Free text is matched against this much history. An e-mail address finds a rider's whole history. */
 const TEXT_SEARCH_SPAN = 31 * DAY;
 
+/** Without case, accents, spaces or punctuation. */
+const folded = (text) =>
+  sql`regexp_replace(lower(normalize(${text}, nfd)), '[\u0300-\u036f''’ ,.-]', '', 'g')`;
+
 function matching({ db, clock }, text, ended) {
   if (text.includes('@')) {
     return eq(
@@ -27,17 +31,12 @@ function matching({ db, clock }, text, ended) {
       db.select({ id: users.id }).from(users).where(eq(users.email, text.toLowerCase())),
     );
   }
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-  const person = and(
-    inArray(users.id, [trips.riderId, trips.driverId]),
-    ilike(users.name, pattern),
-  );
+  const contains = (column) => sql`strpos(${folded(column)}, nullif(${folded(text)}, '')) > 0`;
+  const person = and(inArray(users.id, [trips.riderId, trips.driverId]), contains(users.name));
   return and(
     ended ? gt(trips.endedAt, after(clock.now(), -TEXT_SEARCH_SPAN)) : undefined,
     or(
-      ilike(trips.pickupAddress, pattern),
-      ilike(trips.dropAddress, pattern),
-      ilike(trips.flightNumber, pattern.replace(/[\s-]/g, '')),
+      ...[trips.pickupAddress, trips.dropAddress, trips.flightNumber].map(contains),
       exists(db.select({ id: users.id }).from(users).where(person)),
     ),
   );

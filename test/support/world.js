@@ -33,6 +33,7 @@ export async function createWorld({ region, settings, log, onRoute } = {}) {
   return {
     service,
     app,
+    send,
     ...createPeople(send),
     now: service.clock.now,
     /** The instant that many seconds from now. */

@@ -1,0 +1,50 @@
+import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { APP, installIfNeeded, modifiedAt, ROOT, runOrExit } from './install.js';
+
+const WEB = path.join(ROOT, 'web');
+const SOURCE_FOLDERS = ['app/src', 'rules'];
+const SOURCE_FILES = [
+  'app/index.js',
+  'app/app.config.js',
+  'app/package-lock.json',
+  'app/public/index.html',
+];
+const COMPRESSIBLE = /\.(m?js|css|html|ttf|json|svg)$/;
+const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+const filesIn = (folder) =>
+  readdirSync(folder, { recursive: true }).map((name) => path.join(folder, name));
+
+function isStale() {
+  const builtAt = modifiedAt(path.join(WEB, 'index.html'));
+  return [
+    ...SOURCE_FOLDERS.flatMap((folder) => filesIn(path.join(ROOT, folder))),
+    ...SOURCE_FILES.map((file) => path.join(ROOT, file)),
+  ].some((file) => modifiedAt(file) > builtAt);
+}
+
+/** Compressed once here, so that the server only has to send them. */
+function compress(folder) {
+  for (const file of filesIn(folder).filter((name) => COMPRESSIBLE.test(name))) {
+    const content = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+  }
+}
+
+/** Exports the app to web/ when its sources are newer. An interrupted build leaves web/ as it was. */
+export function buildWebIfNeeded() {
+  if (!isStale()) return;
+  installIfNeeded(APP);
+  console.log('Building the web app…');
+  runOrExit('npm', ['run', 'export:web'], { cwd: APP, env: EXPO_OFFLINE });
+  const exported = path.join(APP, 'dist', 'web');
+  compress(exported);
+  rmSync(WEB, { recursive: true, force: true });
+  renameSync(exported, WEB);
+}

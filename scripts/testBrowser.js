@@ -1,0 +1,17 @@
+// Drives the exported web app in Chromium, on the street-level region where there is one.
+import { buildWebIfNeeded } from './buildWeb.js';
+import { installIfNeeded, ROOT } from './install.js';
+import { runNodeTests } from './nodeTests.js';
+
+installIfNeeded(ROOT);
+buildWebIfNeeded();
+
+// Built here, so that no test has to wait for it.
+const { loadRegion } = await import('#server/commands/listen.js');
+const { readSettings } = await import('#server/settings.js');
+const { kind } = await loadRegion(readSettings('stand-in'));
+console.log(
+  `The browser tests run on the ${kind === 'streets' ? 'street-level' : 'starter'} region.`,
+);
+
+runNodeTests(['e2e'], ['--test-concurrency=1']);

@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { after, before, beforeEach } from 'node:test';
+import { getTableName, is, sql, Table } from 'drizzle-orm';
+import * as schema from '#server/db/schema.js';
+import { createPeople } from './people.js';
+import { createWorld, START } from './world.js';
+
+export const TABLE_NAMES = Object.values(schema)
+  .filter((item) => is(item, Table))
+  .map(getTableName);
+
+/** One world for a test file, since a database is slow to start. Each test finds it empty. */
+export function useWorld(options) {
+  const world = {};
+  before(async () => Object.assign(world, await createWorld(options)));
+  beforeEach(async () => {
+    const { service } = world;
+    service.gateway.injectFaults();
+    await service.jobs.drain();
+    await service.db.execute(sql.raw(`truncate ${TABLE_NAMES.join(', ')}`));
+    service.clock.stopAt(START);
+    Object.assign(world, createPeople(world.send));
+  });
+  after(() => world.close());
+  return world;
+}
+
+/** Asserts that a call is refused with `code`, and answers the error, whose message has the reason. */
+export async function refused(call, code) {
+  const error = await call.then(
+    () => assert.fail(`expected ${code}`),
+    (failure) => failure,
+  );
+  assert.equal(error.code, code, error.message);
+  return error;
+}
+
+export const notificationsOf = async (client) =>
+  (await client.get('/notifications')).notifications.map(({ type }) => type).reverse();
+
+export const reread = (client, trip) => client.get(`/trips/${trip.id}`);
+
+/** Every row of every table as text, for tests of what must not be stored. */
+export async function dumpDatabase({ service }) {
+  const dumps = [];
+  for (const name of TABLE_NAMES) {
+    const { rows } = await service.db.execute(sql.raw(`select t::text as row from ${name} t`));
+    dumps.push(...rows.map(({ row }) => `${name} ${row}`));
+  }
+  return dumps;
+}
