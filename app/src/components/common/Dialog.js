@@ -1,0 +1,113 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
+import { colors, radius, shadows, spacing } from '../../constants';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useReduceMotion } from '../../hooks/useReduceMotion';
+import { useWide } from '../../hooks/useWide';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { TextInputContext } from './Input';
+import { column, Row, Stack } from './Layout';
+import { ErrorNotice } from './Notice';
+import { Text } from './Text';
+
+/** A dialog opened from a bottom sheet must not move that sheet with its keyboard. */
+const PLAIN_INPUT = { Control: TextInput };
+
+export function Dialog({ visible, title, onClose, children }) {
+  const { t } = useTranslation();
+  const wide = useWide();
+  const paddingBottom = useBottomInset() + spacing.sm;
+  const still = useReduceMotion();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={still ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.panel, wide && styles.floating]}>
+          <Row style={styles.head}>
+            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} variant="quiet" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, { paddingBottom }]}
+          >
+            <TextInputContext value={PLAIN_INPUT}>{children}</TextInputContext>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+export function ConfirmDialog({
+  body,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  loading,
+  disabled,
+  error,
+  onConfirm,
+  children,
+  ...dialog
+}) {
+  const { t } = useTranslation();
+  return (
+    <Dialog {...dialog}>
+      {body ? <Text color="textMuted">{body}</Text> : null}
+      {children}
+      <ErrorNotice error={error} />
+      <Stack gap="xs">
+        <Button
+          label={confirmLabel}
+          variant={danger ? 'danger' : 'filled'}
+          loading={loading}
+          disabled={disabled}
+          onPress={onConfirm}
+        />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="ghost"
+          onPress={dialog.onClose}
+        />
+      </Stack>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center' },
+  panel: {
+    ...column,
+    maxHeight: '90%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.ground,
+    ...shadows.lg,
+  },
+  floating: { maxWidth: 480, borderRadius: radius.sheet },
+  head: { padding: spacing.xl, paddingBottom: spacing.sm },
+  title: { flex: 1 },
+  body: { gap: spacing.lg, paddingHorizontal: spacing.xl },
+});

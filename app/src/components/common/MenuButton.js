@@ -1,0 +1,11 @@
+import Menu from 'lucide-react-native/icons/menu';
+import { useTranslation } from 'react-i18next';
+import { openDrawer, useDrawer } from '../../store/drawer';
+import { IconButton } from './IconButton';
+
+export function MenuButton({ variant }) {
+  const { t } = useTranslation();
+  const pinned = useDrawer((drawer) => drawer.pinned);
+  if (pinned) return null;
+  return <IconButton icon={Menu} variant={variant} label={t('common.menu')} onPress={openDrawer} />;
+}

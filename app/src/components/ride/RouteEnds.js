@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { colors, radius, spacing } from '../../constants';
+import { Row, Stack, Text } from '../common';
+
+const DOT = 10;
+
+function End({ label, address, compact, last }) {
+  return (
+    <Row style={styles.end}>
+      <View style={styles.rail}>
+        <View style={[styles.dot, last && styles.drop, !compact && styles.besideLabel]} />
+        {!last && (
+          <View style={styles.line}>
+            <Svg width={2} height="100%" style={styles.dashes} aria-hidden>
+              <Line
+                x1={1}
+                x2={1}
+                y1={0}
+                y2="100%"
+                stroke={colors.border}
+                strokeWidth={2}
+                strokeDasharray="2 3"
+              />
+            </Svg>
+          </View>
+        )}
+      </View>
+      <Stack gap="none" grow style={!last && styles.spaced}>
+        {!compact && (
+          <Text variant="label" color="textMuted">
+            {label}
+          </Text>
+        )}
+        <Text numberOfLines={compact ? 1 : undefined}>{address}</Text>
+      </Stack>
+    </Row>
+  );
+}
+
+export function RouteEnds({ from, to, compact }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <End label={t('trip.pickup')} address={from} compact={compact} />
+      <End label={t('trip.dropOff')} address={to} compact={compact} last />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { alignItems: 'stretch' },
+  rail: { width: DOT, alignItems: 'center' },
+  dot: {
+    width: DOT,
+    height: DOT,
+    marginTop: 7,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand,
+  },
+  besideLabel: { marginTop: 3 },
+  drop: { backgroundColor: colors.danger },
+  line: { flex: 1, width: 2, marginTop: spacing.xs },
+  dashes: { position: 'absolute' },
+  spaced: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,89 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, shadows, sizes, spacing, tones } from '../../constants';
+import { useOnline } from '../../lib/connection';
+import { hideBanner, useBanner } from '../../store/banner';
+import { column, IconButton, IconDisc, Row, Stack, Text, Touchable } from '../common';
+import { TONE_ICONS } from '../common/Notice';
+
+const SHOWN_MS = 6000;
+
+export function OfflineBanner() {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  if (useOnline()) return null;
+  return (
+    <Row gap="sm" role="alert" style={[styles.offline, { paddingTop: top + spacing.sm }]}>
+      <WifiOff size={sizes.iconSmall} color={colors.warningText} />
+      <Text variant="smallStrong" color="warningText">
+        {t('errors.offline')}
+      </Text>
+    </Row>
+  );
+}
+
+export function InAppBanner() {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const banner = useBanner();
+
+  useEffect(() => {
+    if (!banner) return undefined;
+    AccessibilityInfo.announceForAccessibility(banner.title);
+    const timer = setTimeout(hideBanner, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [banner]);
+
+  if (!banner) return null;
+  const { title, body, tone = 'brand', icon = TONE_ICONS[tone], onPress } = banner;
+  function open() {
+    hideBanner();
+    onPress?.();
+  }
+  return (
+    <View pointerEvents="box-none" style={[styles.layer, { top: top + spacing.sm }]}>
+      <Row gap="none" role="status" testID="banner" style={styles.banner}>
+        <Touchable onPress={open} style={styles.content}>
+          <IconDisc icon={icon} tone={tone} />
+          <Stack gap="none" grow>
+            <Text variant="buttonSmall">{title}</Text>
+            {body ? (
+              <Text variant="small" color="textMuted" numberOfLines={3}>
+                {body}
+              </Text>
+            ) : null}
+          </Stack>
+        </Touchable>
+        <IconButton icon={X} variant="plain" label={t('common.dismiss')} onPress={hideBanner} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offline: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    backgroundColor: tones.warning.ground,
+  },
+  layer: { position: 'absolute', left: spacing.md, right: spacing.md },
+  banner: {
+    ...column,
+    paddingRight: spacing.xs,
+    borderRadius: radius.xl,
+    backgroundColor: colors.ground,
+    ...shadows.lg,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+});

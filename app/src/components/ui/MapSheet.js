@@ -1,0 +1,86 @@
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, shadows, spacing } from '../../constants';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { column } from '../common';
+import { TextInputContext } from '../common/Input';
+
+const MAX_SHARE = 0.7;
+/** A browser makes room for its keyboard by itself, and lacks what the sheet's input calls. */
+const SHEET_INPUT = { Control: Platform.OS === 'web' ? TextInput : BottomSheetTextInput };
+
+const Ground = ({ style }) => <View style={[style, styles.ground]} />;
+const Handle = () => (
+  <View style={styles.handle}>
+    <View style={styles.grip} />
+  </View>
+);
+
+/** The sheet over a map. `onHeight` tells how much of the map it hides, its footer included. */
+export function MapSheet({ ref, snapPoints, index = 0, footer, onHeight, children }) {
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const [room, setRoom] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = spacing.lg + (footer ? 0 : bottom);
+
+  return (
+    <View style={styles.layer} pointerEvents="box-none">
+      <View
+        style={styles.room}
+        pointerEvents="box-none"
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      >
+        {room > 0 && (
+          <BottomSheet
+            ref={ref}
+            index={index}
+            snapPoints={snapPoints}
+            enableDynamicSizing={!snapPoints}
+            maxDynamicContentSize={room * MAX_SHARE}
+            topInset={top}
+            keyboardBehavior="interactive"
+            keyboardBlurBehavior="restore"
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={Ground}
+            handleComponent={Handle}
+            onChange={(_, position) => onHeight?.(room - top - position + footerHeight)}
+          >
+            <BottomSheetScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={StyleSheet.flatten([styles.content, { paddingBottom }])}
+            >
+              <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        )}
+      </View>
+      <View
+        style={styles.footer}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, overflow: 'hidden' },
+  room: { ...column, flex: 1 },
+  footer: column,
+  ground: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.ground,
+    ...shadows.lg,
+  },
+  handle: { alignItems: 'center', paddingVertical: spacing.md },
+  grip: { width: 44, height: 5, borderRadius: radius.pill, backgroundColor: colors.brand },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+});

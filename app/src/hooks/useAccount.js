@@ -1,0 +1,43 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { keys } from '../lib/queryClient';
+import * as account from '../services/account';
+import { endSession, setUser, startSession } from '../store/session';
+
+export const useRequestCode = () => useMutation({ mutationFn: account.requestCode });
+
+export const useVerifyCode = (email) =>
+  useMutation({ mutationFn: (code) => account.verifyCode(email, code), onSuccess: startSession });
+
+const useUserChange = (mutationFn) => useMutation({ mutationFn, onSuccess: setUser });
+
+export const useUpdateProfile = () => useUserChange(account.changeProfile);
+export const useApplyToDrive = () => useUserChange(account.applyToDrive);
+export const useWithdrawApplication = () => useUserChange(account.withdrawApplication);
+
+export const useSignOut = () => useMutation({ mutationFn: () => endSession(account.closeSession) });
+
+export const useDeleteAccount = () =>
+  useMutation({ mutationFn: account.deleteAccount, onSuccess: () => endSession() });
+
+/** Keeps the session's user in step with the server, as when a driver is approved. */
+export function useFreshUser(refetchInterval) {
+  useQuery({
+    queryKey: keys.me,
+    queryFn: async () => {
+      const user = await account.fetchMe();
+      await setUser(user);
+      return user;
+    },
+    refetchInterval,
+  });
+}
+
+/** The region in use and the company's details, which a driver also needs offline. */
+export const useService = () =>
+  useQuery({
+    queryKey: keys.service,
+    queryFn: account.fetchService,
+    staleTime: 60_000,
+    gcTime: Infinity,
+    meta: { persist: true },
+  });

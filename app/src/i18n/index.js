@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
+import { en, fr } from './resources';
+
+const STORAGE_KEY = 'language';
+
+export const i18n = createInstance();
+
+if (Platform.OS === 'web') {
+  i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
+}
+
+i18n.use(initReactI18next).init({
+  resources: { en: { translation: en }, fr: { translation: fr } },
+  lng: getLocales()[0]?.languageCode === 'fr' ? 'fr' : 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React never reads text as markup, so there is nothing to escape.
+  interpolation: { escapeValue: false },
+});
+
+export async function setLanguage(language) {
+  if (language !== i18n.language) await i18n.changeLanguage(language);
+  await AsyncStorage.setItem(STORAGE_KEY, language);
+}
+
+export async function restoreLanguage() {
+  const saved = await AsyncStorage.getItem(STORAGE_KEY);
+  if (saved) await i18n.changeLanguage(saved);
+}

@@ -1,0 +1,79 @@
+import { create } from 'axios';
+import { apiUrl } from '../config/env';
+import { i18n } from '../i18n';
+import { setOnline } from './connection';
+import { noteServerTime } from './serverClock';
+import { readToken } from './token';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+const UNAUTHORIZED = 401;
+/** What a proxy answers when our server is not behind it. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
+/** A failed call, with a `message` that is ready to show. */
+export class ApiError extends Error {
+  constructor({ code, message, status, body }) {
+    super(message);
+    this.code = code;
+    this.status = status;
+    this.body = body;
+    this.fields = body?.fields;
+    /** The server understood and said no, so repeating the call would not help. */
+    this.refused = status >= 400 && status < 500;
+  }
+}
+
+let handleRejectedToken = () => {};
+export function onRejectedToken(handler) {
+  handleRejectedToken = handler;
+}
+
+function toApiError({ response, code }) {
+  if (!response) {
+    return code === 'ETIMEDOUT'
+      ? new ApiError({ code: 'timeout', message: i18n.t('errors.timeout') })
+      : new ApiError({ code: 'unreachable', message: i18n.t('errors.unreachable') });
+  }
+  const { status, data: body } = response;
+  const message = (status < 500 && body?.message) || i18n.t('errors.server');
+  return new ApiError({ code: body?.code ?? 'server_error', message, status, body });
+}
+
+function noteAnswer({ status, headers }) {
+  setOnline(!GATEWAY_STATUSES.includes(status));
+  if (headers['x-server-time']) noteServerTime(Number(headers['x-server-time']));
+}
+
+/** Calls resolve to the answer's body and fail with an `ApiError`. */
+export const api = create({
+  baseURL: apiUrl,
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+api.interceptors.request.use(async (config) => {
+  const token = await readToken();
+  if (token) config.headers.Authorization = `Bearer ${token}`;
+  config.headers['Accept-Language'] = i18n.language;
+  // Without this, a POST with no body claims to be a form, which the server does not read.
+  if (config.data === undefined) config.headers['Content-Type'] = false;
+  return config;
+});
+
+api.interceptors.response.use(
+  (response) => {
+    noteAnswer(response);
+    return response.data;
+  },
+  async (error) => {
+    if (error.code === 'ERR_CANCELED' || !error.isAxiosError) throw error;
+    const failure = toApiError(error);
+    if (error.response) noteAnswer(error.response);
+    // One slow call is not an outage: it gets a retry button, and booking stays possible.
+    else if (failure.code === 'unreachable') setOnline(false);
+
+    const sentCurrentToken = error.config.headers.Authorization === `Bearer ${await readToken()}`;
+    if (failure.status === UNAUTHORIZED && sentCurrentToken) handleRejectedToken();
+    throw failure;
+  },
+);

@@ -1,0 +1,6 @@
+import { create } from 'zustand';
+
+/** "Online" means that our server answered the last request, whatever the radio claims. */
+export const useOnline = create(() => true);
+export const isOnline = useOnline.getState;
+export const setOnline = (online) => useOnline.setState(online, true);

@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+
+/** How long a saved copy may stand in for the server. Timers cannot exceed 24 days. */
+const KEEP_MS = 21 * 24 * 3600 * 1000;
+
+export const keys = {
+  me: ['me'],
+  service: ['service'],
+  allTrips: ['trips'],
+  trips: (when) => ['trips', when],
+  trip: (id) => ['trip', id],
+  tripDriver: (id) => ['tripDriver', id],
+  tripMessages: (id) => ['tripMessages', id],
+  offers: ['offers'],
+  places: ['places'],
+  cards: ['cards'],
+  threads: ['threads'],
+  thread: (id) => ['threads', 'one', id],
+  applications: ['applications'],
+  closures: ['closures'],
+};
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Calls are always tried: they are how the app learns that the server is back.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: 'always',
+      staleTime: 5000,
+      // A refusal would be repeated, and after a timeout the user has waited long enough.
+      retry: (failures, error) => failures < 1 && !error.refused && error.code !== 'timeout',
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+// Only what stays in memory is saved, so trips must outlive the screens that show them.
+for (const key of ['trips', 'trip', 'places'])
+  queryClient.setQueryDefaults([key], { gcTime: KEEP_MS });
+
+const storageKey = (userId) => `cache:${userId}`;
+
+/** Keeps the queries marked `meta: { persist: true }` on the phone, for one account. */
+export const persistOptionsFor = (userId) => ({
+  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: storageKey(userId) }),
+  maxAge: KEEP_MS,
+  hydrateOptions: { defaultOptions: { queries: { gcTime: KEEP_MS } } },
+  dehydrateOptions: {
+    // A query whose last refetch failed still holds the copy that is wanted offline.
+    shouldDehydrateQuery: (query) => Boolean(query.meta?.persist) && query.state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+});
+
+export async function clearCache(userId) {
+  queryClient.clear();
+  await AsyncStorage.removeItem(storageKey(userId));
+}

@@ -1,0 +1,2 @@
+export const liveScreens = [];
+export const RiderOverlay = () => null;

@@ -1,0 +1,12 @@
+import { api } from '../lib/api';
+
+export const requestCode = (email) => api.post('/auth/code', { email });
+export const verifyCode = (email, code) => api.post('/auth/verify', { email, code });
+export const closeSession = () => api.post('/auth/sign-out');
+export const fetchMe = () => api.get('/me');
+export const changeProfile = (change) => api.patch('/me', change);
+export const deleteAccount = () => api.delete('/me');
+export const applyToDrive = (application) => api.post('/me/driver-application', application);
+export const withdrawApplication = () => api.delete('/me/driver-application');
+export const fetchService = () => api.get('/service');
+export const fetchNotifications = async () => (await api.get('/notifications')).notifications;

@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent } from 'react';
+import { io } from 'socket.io-client';
+import { create } from 'zustand';
+import { apiUrl } from '../config/env';
+import { keys, queryClient } from '../lib/queryClient';
+import { readToken } from '../lib/token';
+
+const POLL_MS = 5000;
+/** Many trips change at once on a busy board, and one refetch serves them all. */
+const GATHER_MS = 400;
+
+/** It only makes things faster: all that it says can also be read over HTTP. */
+export const socket = io(apiUrl, {
+  autoConnect: false,
+  transports: ['websocket'],
+  auth: async (send) => send({ token: await readToken() }),
+});
+
+export const useSocketConnected = create(() => false);
+
+/** The `refetchInterval` of a query that the socket keeps fresh while it is up. */
+export const usePollInterval = () => (useSocketConnected() ? false : POLL_MS);
+
+const refetch = (queryKey) => queryClient.invalidateQueries({ queryKey });
+
+let gathering = null;
+function refetchTripLists() {
+  gathering ??= setTimeout(() => {
+    gathering = null;
+    refetch(keys.allTrips);
+  }, GATHER_MS);
+}
+
+const STALE_AFTER_EVENT = {
+  trip: ({ tripId }) => [keys.trip(tripId), keys.tripDriver(tripId)],
+  offers: () => [keys.offers],
+  message: ({ tripId }) => [keys.tripMessages(tripId), keys.trip(tripId)],
+  thread: () => [keys.threads],
+  account: () => [keys.me, keys.applications],
+  roads: () => [keys.closures, keys.allTrips],
+};
+
+for (const [event, staleKeys] of Object.entries(STALE_AFTER_EVENT)) {
+  socket.on(event, (payload) => staleKeys(payload).forEach(refetch));
+}
+socket.on('trip', refetchTripLists);
+socket.on('disconnect', () => useSocketConnected.setState(false, true));
+socket.on('connect', () => {
+  useSocketConnected.setState(true, true);
+  // Events may have been missed. A quote is not refreshed behind the rider's back.
+  const missed = ['trip', 'trips', 'tripDriver', 'tripMessages', 'offers', 'threads', 'me'];
+  [...missed.map((key) => [key]), keys.applications, keys.closures].forEach(refetch);
+});
+
+export function useSocketEvent(name, handler) {
+  const handle = useEffectEvent(handler);
+  useEffect(() => {
+    const listener = (payload) => handle(payload);
+    socket.on(name, listener);
+    return () => void socket.off(name, listener);
+  }, [name]);
+}
