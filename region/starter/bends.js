@@ -1,22 +1,24 @@
 import { METRES_PER_DEGREE } from '#rules/geo.js';
 
-const POINTS_PER_BEND = 8;
+const POINTS_PER_BEND = 10;
+const MOTORWAY_BEND_M = 8000;
 const LONGEST_BEND_M = 3500;
-const SHORTEST_BEND_M = 320;
+const SHORTEST_BEND_M = 380;
 
 /**
  * The points to draw between two stops. The table gives a road's length but not its course, so it
  * is made to wind until it is that long: a car that follows the line then drives what was quoted.
  * The larger the detour, the tighter the bends, from a valley's sweeps to a climb's hairpins.
  */
-export function bendsBetween(from, to, lengthM) {
+export function bendsBetween(from, to, lengthM, isMotorway) {
   const metresPerLng = METRES_PER_DEGREE * Math.cos((from.lat * Math.PI) / 180);
   const east = (to.lng - from.lng) * metresPerLng;
   const north = (to.lat - from.lat) * METRES_PER_DEGREE;
   const straightM = Math.hypot(east, north);
   if (lengthM <= straightM) return [];
 
-  const bendM = Math.max(SHORTEST_BEND_M, LONGEST_BEND_M * (straightM / lengthM) ** 4);
+  const windingM = Math.max(SHORTEST_BEND_M, LONGEST_BEND_M * (straightM / lengthM) ** 3);
+  const bendM = isMotorway ? MOTORWAY_BEND_M : windingM;
   const bends = Math.max(2, Math.round(straightM / bendM));
   const steps = bends * POINTS_PER_BEND;
   const wave = Array.from({ length: steps + 1 }, (_, step) => {

@@ -28,7 +28,7 @@ export function readWay({ road, class: highway, chain }, stops) {
         km: Number(km),
         minutes: Number(minutes),
         stretch: stretches?.split(' '),
-        shape: bendsBetween(points[i], points[i + 1], km * 1000),
+        shape: bendsBetween(points[i], points[i + 1], km * 1000, highway === 'motorway'),
       };
     });
   return { name: road, highway, points, links };
