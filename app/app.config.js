@@ -13,6 +13,7 @@ module.exports = {
   android: { package: APP_ID },
   web: { bundler: 'metro', output: 'single', themeColor: BRAND_BLUE },
   plugins: [
+    '@rnmapbox/maps',
     'expo-font',
     'expo-localization',
     'expo-secure-store',

@@ -1,8 +1,16 @@
+const { copyFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const RULES = path.resolve(__dirname, '../rules');
 const RULES_PREFIX = '#rules/';
+
+// MapLibre's worker cannot be bundled, so it is served from public/ as its package ships it.
+const MAP_WORKER = 'maplibre-gl-worker.mjs';
+copyFileSync(
+  require.resolve(`maplibre-gl/dist/${MAP_WORKER}`),
+  path.join(__dirname, 'public', MAP_WORKER),
+);
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [RULES];

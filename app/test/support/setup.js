@@ -23,3 +23,4 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void values.delete(key)),
   };
 });
+jest.mock('../../src/components/map', () => require('./mapStub'));

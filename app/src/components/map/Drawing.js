@@ -1,0 +1,98 @@
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { stretchOf } from '#rules/glide.js';
+import { mapColors, mapSizes, STALE_OPACITY } from '../../constants/map';
+import { Car, Pin, UserDot } from './markers';
+import { projector } from './projection';
+import { moveMarker, reshapeLine } from './redraw';
+import { useGlide } from './useGlide';
+
+/** Points closer than this on the screen add nothing to the line but work. */
+const FINEST_PX = 1.5;
+/** Larger than any marker. Its middle is the marker's point. */
+const BOX = 200;
+const STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
+
+function outline(pixels) {
+  let d = '';
+  let last = null;
+  for (const [index, pixel] of pixels.entries()) {
+    const isNear = last && Math.abs(pixel.x - last.x) + Math.abs(pixel.y - last.y) < FINEST_PX;
+    if (isNear && index < pixels.length - 1) continue;
+    d += `${last ? 'L' : 'M'}${pixel.x.toFixed(1)} ${pixel.y.toFixed(1)}`;
+    last = pixel;
+  }
+  return d;
+}
+
+/**
+ * The line, the pins and the car, drawn over a base map or over nothing. It needs no tiles and no
+ * WebGL, and a moving car repaints none of the map. `ref.look(view)` tells it where the camera is.
+ */
+export function Drawing({ ref, size, pins, user, path, car }) {
+  const [casing, line] = [useRef(null), useRef(null)];
+  const markers = useRef({});
+  const scene = useRef({ view: null, pose: null });
+
+  function draw(change) {
+    const { view, pose } = Object.assign(scene.current, change);
+    if (!view) return;
+    const project = projector(view, size);
+    const points = { user, car: pose, ...Object.fromEntries(pins.map((pin) => [pin.kind, pin])) };
+    for (const [name, marker] of Object.entries(markers.current)) {
+      if (marker && points[name]) moveMarker(marker, project(points[name]), points[name]);
+    }
+    if (!path) return;
+    const d = outline(stretchOf(path, pose?.alongM ?? 0).map(project));
+    for (const stroke of [casing, line]) reshapeLine(stroke.current, d);
+  }
+  useImperativeHandle(ref, () => ({ look: (view) => draw({ view }) }));
+  useLayoutEffect(() => draw());
+  useGlide(car, path, (pose) => draw({ pose }));
+
+  const marker = (name, look, style) => (
+    <View
+      key={name}
+      ref={(view) => void (markers.current[name] = view)}
+      testID={`map-${name}`}
+      collapsable={false}
+      style={[styles.box, style]}
+    >
+      {look}
+    </View>
+  );
+  return (
+    <View aria-hidden pointerEvents="none" style={styles.drawing}>
+      {path && (
+        <Svg testID="map-route" width={size.width} height={size.height}>
+          <Path
+            ref={casing}
+            stroke={mapColors.routeCasing}
+            strokeWidth={mapSizes.routeCasing}
+            {...STROKE}
+          />
+          <Path ref={line} stroke={mapColors.route} strokeWidth={mapSizes.route} {...STROKE} />
+        </Svg>
+      )}
+      {user && marker('user', <UserDot />)}
+      {car && marker('car', <Car />, car.stale && styles.stale)}
+      {pins.map((pin) => marker(pin.kind, <Pin {...pin} />, styles.standing))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  box: {
+    position: 'absolute',
+    left: -BOX / 2,
+    top: -BOX / 2,
+    width: BOX,
+    height: BOX,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  standing: { justifyContent: 'flex-end', paddingBottom: BOX / 2 },
+  stale: { opacity: STALE_OPACITY },
+});

@@ -1,0 +1,115 @@
+import Mapbox, { Camera, FillLayer, MapView, MarkerView, ShapeSource } from '@rnmapbox/maps';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { apiUrl } from '../../config/env';
+import { MAPBOX_TOKEN } from '../../config/mapbox';
+import { spacing } from '../../constants';
+import { CAMERA_MS, mapColors, zooms } from '../../constants/map';
+import { useBaseStyle } from '../../hooks/useBaseStyle';
+import { useReduceMotion } from '../../hooks/useReduceMotion';
+import { Credit } from './Credit';
+import { MapboxTrip } from './MapboxTrip';
+import { Pin, UserDot } from './markers';
+import { lngLat } from './projection';
+
+const MAPBOX_STYLE = 'mapbox://styles/mapbox/outdoors-v12';
+const LOGO_WIDTH = 92;
+const FOOT = { x: 0.5, y: 1 };
+const OVER_ALL = { allowOverlap: true, allowOverlapWithPuck: true, pointerEvents: 'none' };
+
+if (MAPBOX_TOKEN) Mapbox.setAccessToken(MAPBOX_TOKEN);
+
+const stopAt = (view) => ({ centerCoordinate: lngLat(view), zoomLevel: view.zoom });
+
+/** Mapbox's own style, or ours when that cannot be had. Ours loses its names: it has no glyphs. */
+function useMapStyle() {
+  const ours = useBaseStyle();
+  const [state, setState] = useState('loading');
+  const styleJSON = useMemo(
+    () => JSON.stringify({ ...ours, layers: ours.layers.filter(({ type }) => type !== 'symbol') }),
+    [ours],
+  );
+  const settle = (outcome) => () => setState((now) => (now === 'loading' ? outcome : now));
+  return {
+    isOurs: state === 'failed',
+    styleProps: {
+      ...(state === 'failed' ? { styleJSON } : { styleURL: MAPBOX_STYLE }),
+      onDidFinishLoadingStyle: settle('loaded'),
+      // It is also called for each tile that fails, when the style itself is fine.
+      onMapLoadingError: settle('failed'),
+    },
+  };
+}
+
+export function MapboxBody({ camera, size, insets, pins, user, path, car, interactive, ...tell }) {
+  const { language } = useTranslation().i18n;
+  const { isOurs, styleProps } = useMapStyle();
+  const still = useReduceMotion();
+  const lens = useRef(null);
+  const isHeld = useRef(false);
+  const [opening] = useState(() => stopAt(camera));
+
+  useEffect(() => {
+    if (!camera) return;
+    const animationDuration = still ? 0 : CAMERA_MS;
+    lens.current?.setCamera({ ...stopAt(camera), animationMode: 'easeTo', animationDuration });
+  }, [camera, still]);
+
+  function noteMove({ gestures }) {
+    if (!gestures.isGestureActive || isHeld.current) return;
+    isHeld.current = true;
+    tell.onGrab();
+  }
+  function noteRest({ properties: { center, zoom } }) {
+    if (isHeld.current) tell.onRelease({ lng: center[0], lat: center[1], zoom });
+    isHeld.current = false;
+  }
+
+  const bottom = insets.bottom + spacing.xl;
+  return (
+    <>
+      <MapView
+        {...styleProps}
+        style={size}
+        projection="mercator"
+        localizeLabels={{ locale: language }}
+        scrollEnabled={interactive}
+        zoomEnabled={interactive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scaleBarEnabled={false}
+        logoPosition={{ left: spacing.lg, bottom }}
+        attributionPosition={{ left: spacing.lg + LOGO_WIDTH, bottom }}
+        onCameraChanged={noteMove}
+        onMapIdle={noteRest}
+        onPress={({ geometry: { coordinates } }) =>
+          tell.onPress?.({ lng: coordinates[0], lat: coordinates[1] })
+        }
+      >
+        <Camera
+          ref={lens}
+          defaultSettings={opening}
+          minZoomLevel={zooms.least}
+          maxZoomLevel={zooms.most}
+        />
+        {!isOurs && (
+          <ShapeSource id="outside" url={`${apiUrl}/map/outside.json`}>
+            <FillLayer id="outside-shade" style={{ fillColor: mapColors.outside }} />
+          </ShapeSource>
+        )}
+        <MapboxTrip path={path} car={car} />
+        {user && (
+          <MarkerView coordinate={lngLat(user)} {...OVER_ALL}>
+            <UserDot />
+          </MarkerView>
+        )}
+        {pins.map((pin) => (
+          <MarkerView key={pin.kind} coordinate={lngLat(pin)} anchor={FOOT} {...OVER_ALL}>
+            <Pin {...pin} />
+          </MarkerView>
+        ))}
+      </MapView>
+      {isOurs && <Credit insets={insets} />}
+    </>
+  );
+}
