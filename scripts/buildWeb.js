@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { APP, installIfNeeded, modifiedAt, ROOT, runOrExit } from './install.js';
+import { APP, installIfNeeded, modifiedAt, prepareWithNpm, ROOT } from './install.js';
 
 const WEB = path.join(ROOT, 'web');
 const SOURCE_FOLDERS = ['app/src', 'rules'];
@@ -41,8 +41,8 @@ function compress(folder) {
 export function buildWebIfNeeded() {
   if (!isStale()) return;
   installIfNeeded(APP);
-  console.log('Building the web app…');
-  runOrExit('npm', ['run', 'export:web'], { cwd: APP, env: EXPO_OFFLINE });
+  console.error('Building the web app…');
+  prepareWithNpm(APP, ['run', 'export:web'], EXPO_OFFLINE);
   const exported = path.join(APP, 'dist', 'web');
   compress(exported);
   rmSync(WEB, { recursive: true, force: true });

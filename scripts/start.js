@@ -1,4 +1,4 @@
-// `npm start`: installs and builds whatever is missing, then runs the service in local mode.
+// Installs and builds whatever is missing, the web app included, then runs a command of the server.
 import { buildWebIfNeeded } from './buildWeb.js';
 
 buildWebIfNeeded();

@@ -8,6 +8,7 @@ const USAGE = `Usage: mountain-ride <command>
   serve                            production
   stand-in                         in memory, with switches for testing clients
   operator <e-mail>                make that account an operator
+  check-plug-ins                   test your PAYMENT_GATEWAY and PUSH_SENDER against their contracts
   download-region <folder>         fetch current map data, and build the region from it
 
 Settings are environment variables: see docs/production.md.`;
@@ -17,6 +18,7 @@ const COMMANDS = {
   serve: () => import('./commands/serve.js'),
   'stand-in': () => import('./commands/standIn.js'),
   operator: () => import('./commands/operator.js'),
+  'check-plug-ins': () => import('./commands/checkPlugIns.js'),
   'download-region': () => import('./commands/downloadRegion.js'),
 };
 

@@ -69,6 +69,9 @@ function regionFolder(named) {
 const trustedProxies = (value) =>
   /^\d+$/.test(value) ? (address, hop) => hop < Number(value) : (value ?? false);
 
+export const settingsError = (problems) =>
+  new SetupError(['Please mend these settings:', ...problems].join('\n  - '));
+
 /** Reads the settings of `mode` (local, stand-in or production), or names all that is wrong. */
 export function readSettings(mode, variables = process.env) {
   const given = Object.entries(variables).map(([name, value]) => [
@@ -82,8 +85,7 @@ export function readSettings(mode, variables = process.env) {
   if (mode === 'production' && !regionDir) {
     problems.push('REGION_DIR is needed: a street-level region, which `download-region` fetches');
   }
-  if (problems.length > 0)
-    throw new SetupError(['Please mend these settings:', ...problems].join('\n  - '));
+  if (problems.length > 0) throw settingsError(problems);
 
   const folders = defaultFolders();
   const isStandIn = mode === 'stand-in';

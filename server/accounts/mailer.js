@@ -1,5 +1,6 @@
 import { CODE_LIFE } from '#rules/limits.js';
 import { MINUTE, SECOND } from '#rules/time.js';
+import { SetupError } from '../setupError.js';
 
 const MINUTES = CODE_LIFE / MINUTE;
 const SMTP_TIMEOUT = 8 * SECOND;
@@ -24,7 +25,10 @@ async function smtpMailer({ smtpUrl, mailFrom }) {
     socketTimeout: SMTP_TIMEOUT,
   });
   return {
-    verify: () => transport.verify(),
+    verify: () =>
+      transport.verify().catch((error) => {
+        throw new SetupError(`Cannot use the mail server at SMTP_URL: ${error.message}`);
+      }),
     sendCode: ({ email, code, language }) =>
       transport.sendMail({ from: mailFrom, to: { address: email }, ...LETTERS[language](code) }),
   };

@@ -1,7 +1,26 @@
-import { readSettings } from '../settings.js';
+import { findSources } from '#region/sources.js';
+import { createMailer } from '../accounts/mailer.js';
+import { openDatabase } from '../db/open.js';
+import { loadGateway, loadPushSender } from '../plugIns.js';
+import { readSettings, settingsError } from '../settings.js';
 import { listen } from './listen.js';
 
+/** Tries all that the settings point at before the slow start, so that one run names every fault. */
+async function checkSurroundings(settings) {
+  const outcomes = await Promise.allSettled([
+    openDatabase({ url: settings.databaseUrl, log: console }).then((database) => database.close()),
+    createMailer(settings).then((mailer) => mailer.verify()),
+    findSources(settings.regionDir),
+    loadGateway(settings.paymentGateway, {}),
+    loadPushSender(settings.pushSender, {}),
+  ]);
+  const problems = outcomes.filter(({ reason }) => reason).map(({ reason }) => reason.message);
+  if (problems.length > 0) throw settingsError(problems);
+}
+
 export async function run() {
-  const { service, url } = await listen(readSettings('production'));
+  const settings = readSettings('production');
+  await checkSurroundings(settings);
+  const { service, url } = await listen(settings);
   service.log.info({ url }, 'ready');
 }

@@ -1,7 +1,6 @@
 import { and, count, eq, exists, gt, inArray, or, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { PAGE_SIZE } from '#rules/limits.js';
-import { after, DAY } from '#rules/time.js';
 import { hasEnded, NOT_ENDED } from '#rules/tripStates.js';
 import { users } from '../accounts/tables.js';
 import { inTransaction } from '../db/transaction.js';
@@ -17,14 +16,18 @@ import { tripHistory, trips } from '../trips/tables.js';
 import { viewTrips } from '../trips/view.js';
 import { addFlags } from './flags.js';
 
-/** Free text is matched against this much history. An e-mail address finds a rider's whole history. */
-const TEXT_SEARCH_SPAN = 31 * DAY;
+/** Free text is matched against this many ended trips. An e-mail address finds all of a rider's. */
+const TEXT_SEARCH_DEPTH = 2000;
+
+const endedRecently = sql`${trips.endedAt} >= coalesce(
+  (select ended_at from trips where ended_at is not null order by ended_at desc offset ${TEXT_SEARCH_DEPTH} limit 1),
+  '-infinity')`;
 
 /** Without case, accents, spaces or punctuation. */
 const folded = (text) =>
   sql`regexp_replace(lower(normalize(${text}, nfd)), '[\u0300-\u036f''’ ,.-]', '', 'g')`;
 
-function matching({ db, clock }, text, ended) {
+function matching({ db }, text, ended) {
   if (text.includes('@')) {
     return eq(
       trips.riderId,
@@ -34,7 +37,7 @@ function matching({ db, clock }, text, ended) {
   const contains = (column) => sql`strpos(${folded(column)}, nullif(${folded(text)}, '')) > 0`;
   const person = and(inArray(users.id, [trips.riderId, trips.driverId]), contains(users.name));
   return and(
-    ended ? gt(trips.endedAt, after(clock.now(), -TEXT_SEARCH_SPAN)) : undefined,
+    ended ? endedRecently : undefined,
     or(
       ...[trips.pickupAddress, trips.dropAddress, trips.flightNumber].map(contains),
       exists(db.select({ id: users.id }).from(users).where(person)),

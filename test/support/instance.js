@@ -13,8 +13,8 @@ export const runCommand = (args, env) =>
   promisify(execFile)(process.execPath, [CLI, ...args], { env: environment(env) });
 
 /** A real server process, in local mode by default. `lines` is all that it has printed. */
-export async function startInstance(env, args = ['start', '--no-simulated-drivers']) {
-  const child = spawn(process.execPath, [CLI, ...args], { env: environment(env) });
+export async function startInstance(env, args = ['start', '--no-simulated-drivers'], cli = CLI) {
+  const child = spawn(process.execPath, [cli, ...args], { env: environment(env) });
   const lines = [];
   const output = createInterface({ input: child.stdout }).on('line', (line) => lines.push(line));
   createInterface({ input: child.stderr }).on('line', (line) => lines.push(line));
@@ -48,3 +48,6 @@ export async function startInstance(env, args = ['start', '--no-simulated-driver
     },
   };
 }
+
+/** The path of a test module that stands for the owner's own gateway or sender. */
+export const plugIn = (name) => fileURLToPath(new URL(`./plugIns/${name}.js`, import.meta.url));

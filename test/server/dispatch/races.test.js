@@ -5,6 +5,7 @@ import { sql } from 'drizzle-orm';
 import { createClock } from '#server/clock.js';
 import { openDatabase } from '#server/db/open.js';
 import { createTestDatabase, skipWithoutPostgres } from '../../support/database.js';
+import { eventually } from '../../support/eventually.js';
 import { startInstance } from '../../support/instance.js';
 import { assertConsistent, assertSettled } from '../../support/invariants.js';
 import { createClient } from '../../support/people.js';
@@ -14,15 +15,6 @@ import { COMBLOUX, MEGEVE } from '../../support/spots.js';
 const ROUNDS = 12;
 
 const outcome = ({ status, body }) => (status < 400 ? 'ok' : body.code);
-
-async function eventually(read) {
-  for (let tries = 0; tries < 400; tries += 1) {
-    const value = await read();
-    if (value) return value;
-    await sleep(50);
-  }
-  assert.fail('it never happened');
-}
 
 describe('two server processes on one PostgreSQL', { skip: skipWithoutPostgres }, () => {
   let database, books, one, two, operator, rider, driver, spare;
@@ -72,14 +64,7 @@ describe('two server processes on one PostgreSQL', { skip: skipWithoutPostgres }
     [operator, rider] = [await one.operator(), await one.rider()];
     [driver, spare] = [await one.driver({ at: COMBLOUX }), await one.driver()];
   });
-  afterEach(() =>
-    eventually(() =>
-      assertSettled(books).then(
-        () => true,
-        () => false,
-      ),
-    ).finally(() => assertSettled(books)),
-  );
+  afterEach(() => eventually(() => assertSettled(books).then(() => true)));
   after(async () => {
     await Promise.all([one.stop(), two.stop(), books.close()]);
     await database.drop();

@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { io } from 'socket.io-client';
+import { recordRoutes, ROUTE_TABLE, sampleCall, stageScene } from '../../support/routeTable.js';
+import { useWorld } from '../../support/sharedWorld.js';
+import { COMBLOUX } from '../../support/spots.js';
+
+const { routes, options } = recordRoutes();
+const world = useWorld(options);
+
+const ROLE_MATES = { otherRider: 'rider', otherDriver: 'driver' };
+const SHUT_OUT = ['signed_out', 'forbidden', 'not_found'];
+
+test('every route is in the table', () => {
+  assert.deepEqual([...routes.keys()].sort(), Object.keys(ROUTE_TABLE).sort());
+});
+
+for (const name of Object.keys(ROUTE_TABLE)) {
+  test(`${name} admits only those that it should`, async () => {
+    const scene = await stageScene(world);
+    const { allowed, send } = sampleCall(name, scene);
+    for (const who of Object.keys(scene.people).filter((person) => !allowed.includes(person))) {
+      // Somebody else's record answers as one that does not exist.
+      const expected = who === 'guest' ? 401 : allowed.includes(ROLE_MATES[who]) ? 404 : 403;
+      assert.equal((await send(scene.people[who])).status, expected, who);
+    }
+    for (const who of allowed) {
+      const { status, body } = await send(scene.people[who]);
+      assert.ok(status < 500 && !SHUT_OUT.includes(body?.code), `${who}: ${status} ${body?.code}`);
+    }
+  });
+}
+
+/** Every socket event: what causes it in the scene, and who hears it. `link` holds the shared link. */
+const EVENT_TABLE = {
+  position: [
+    ['rider', 'driver', 'operator', 'link'],
+    async ({ driver }) => {
+      await world.advance(5);
+      await driver.ping({ lat: COMBLOUX.lat - 0.0003, lng: COMBLOUX.lng });
+    },
+  ],
+  message: [
+    ['rider', 'driver'],
+    ({ rider }, ids) => rider.post(`/trips/${ids.trips}/messages`, { body: 'Hello' }),
+  ],
+  trip: [
+    ['rider', 'driver', 'operator'],
+    ({ driver }, ids) => driver.post(`/trips/${ids.trips}/status`, { status: 'driver_en_route' }),
+  ],
+  notification: [
+    ['rider'],
+    ({ driver }, ids) => driver.post(`/trips/${ids.trips}/status`, { status: 'arrived' }),
+  ],
+  thread: [
+    ['rider', 'operator'],
+    ({ operator }, ids) => operator.post(`/threads/${ids.threads}/close`),
+  ],
+  roads: [
+    ['operator'],
+    ({ operator }, ids) => operator.delete(`/road-orders/${ids['road-orders']}`),
+  ],
+  account: [
+    ['otherDriver', 'operator'],
+    ({ operator }, ids) => operator.post(`/drivers/${ids.drivers}/approval`, { approved: true }),
+  ],
+  offers: [
+    ['otherDriver'],
+    async ({ otherDriver, otherRider }) => {
+      await otherDriver.ping(COMBLOUX);
+      await world.book(otherRider);
+    },
+  ],
+};
+
+test('every socket event is in the table', () => {
+  const folder = new URL('../../../server/', import.meta.url);
+  const source = readdirSync(folder, { recursive: true })
+    .filter((file) => file.endsWith('.js'))
+    .map((file) => readFileSync(new URL(file, folder), 'utf8'))
+    .join('\n');
+  const emitted = [...source.matchAll(/live\.to\w*\([^']*'(\w+)'/g)].map(([, event]) => event);
+  assert.deepEqual([...new Set(emitted)].sort(), Object.keys(EVENT_TABLE).sort());
+});
+
+test('each socket event reaches only those that it should, and only while they are signed in', async (t) => {
+  const url = await world.listen();
+  const { people, ids } = await stageScene(world);
+  const connect = (auth) => {
+    const socket = io(url, {
+      auth,
+      transports: ['websocket'],
+      reconnection: false,
+      forceNew: true,
+    });
+    t.after(() => socket.close());
+    return socket;
+  };
+  for (const auth of [
+    {},
+    { token: 'made-up' },
+    { token: { $ne: null } },
+    { shareToken: 'made-up' },
+  ])
+    await once(connect(auth), 'connect_error');
+
+  const { guest, ...signedIn } = people;
+  const sockets = { link: connect({ shareToken: ids.shared }) };
+  for (const [who, { token }] of Object.entries(signedIn)) sockets[who] = connect({ token });
+  await Promise.all(Object.values(sockets).map((socket) => once(socket, 'connect')));
+
+  for (const [event, [audience, cause]] of Object.entries(EVENT_TABLE)) {
+    const heard = new Set();
+    for (const [who, socket] of Object.entries(sockets)) socket.on(event, () => heard.add(who));
+    const delivered = Promise.all(audience.map((who) => once(sockets[who], event)));
+    await cause(people, ids);
+    await delivered;
+    // Events keep their order, so after this one nothing is still on its way.
+    const flushed = Promise.all(Object.values(sockets).map((socket) => once(socket, 'flush')));
+    world.service.live.io.emit('flush');
+    await flushed;
+    assert.deepEqual([...heard].sort(), audience.toSorted(), event);
+  }
+
+  await Promise.all([once(sockets.rider, 'disconnect'), people.rider.post('/auth/sign-out')]);
+});

@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readSettings } from '#server/settings.js';
+import { createWorld } from '../../support/world.js';
+
+async function limitedWorld(t, TRUST_PROXY) {
+  const world = await createWorld({
+    settings: { mode: 'local', trustProxy: readSettings('local', { TRUST_PROXY }).trustProxy },
+  });
+  world.service.mailer.sendCode = async () => {};
+  t.after(world.close);
+  let guests = 0;
+  const askCode = async (forwardedFor) =>
+    (
+      await world.guest.try(
+        'POST',
+        '/auth/code',
+        { email: `guest${(guests += 1)}@example.com` },
+        { 'x-forwarded-for': forwardedFor },
+      )
+    ).status;
+  return askCode;
+}
+
+test('behind a proxy, a hotel’s guests can all sign in, and a flood shuts out only its own address', async (t) => {
+  const askCode = await limitedWorld(t, '1');
+  for (let n = 0; n < 300; n += 1) assert.equal(await askCode('203.0.113.1'), 204);
+  // Only the entry that our own proxy added counts.
+  assert.deepEqual(
+    [
+      await askCode('203.0.113.1'),
+      await askCode('198.51.100.9, 203.0.113.1'),
+      await askCode('203.0.113.2'),
+    ],
+    [429, 429, 204],
+  );
+});
+
+test('with no proxy, a client cannot name its own address', async (t) => {
+  const askCode = await limitedWorld(t);
+  for (let n = 0; n < 300; n += 1) await askCode(`203.0.113.${n % 250}`);
+  assert.equal(await askCode('198.51.100.9'), 429);
+});

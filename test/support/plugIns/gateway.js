@@ -1,0 +1,7 @@
+import { createClock } from '#server/clock.js';
+import { openDatabase } from '#server/db/open.js';
+import { createLocalGateway } from '#server/payments/localGateway.js';
+
+/** An owner's gateway that behaves: the local one, on books of its own. */
+export default async () =>
+  createLocalGateway({ ...(await openDatabase({})), clock: createClock(), log: console });
