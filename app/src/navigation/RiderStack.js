@@ -1,7 +1,7 @@
 import { bookingScreens } from './bookingScreens';
-import { liveScreens, RiderOverlay } from './liveScreens';
+import { liveScreens } from './liveScreens';
 import { SignedInStack } from './SignedInStack';
 
 const SCREENS = [...bookingScreens, ...liveScreens];
 
-export const RiderStack = () => <SignedInStack screens={SCREENS} Overlay={RiderOverlay} />;
+export const RiderStack = () => <SignedInStack screens={SCREENS} />;

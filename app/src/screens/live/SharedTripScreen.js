@@ -1,1 +1,52 @@
-export const SharedTripScreen = () => null;
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  EmptyState,
+  LanguageSwitch,
+  Logo,
+  QueryState,
+  Row,
+  Screen,
+  Text,
+} from '../../components/common';
+import { Arrival } from '../../components/trip/Arrival';
+import { DriverCard } from '../../components/trip/DriverCard';
+import { TripFrame } from '../../components/trip/TripFrame';
+import { useSharedTrip } from '../../hooks/useDriverPosition';
+
+function Watching({ trip }) {
+  const { t } = useTranslation();
+  const { status, goal, vehicle } = trip;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <TripFrame status={status} label={t(`status.${status}`)} position={trip} goal={goal}>
+        <Arrival shared status={status} position={trip} />
+        {vehicle && <DriverCard driver={trip} />}
+        <Row spread wrap>
+          <Row gap="sm">
+            <Logo size={32} />
+            <Text variant="buttonSmall">{t('appName')}</Text>
+          </Row>
+          <LanguageSwitch />
+        </Row>
+      </TripFrame>
+    </GestureHandlerRootView>
+  );
+}
+
+/** What a link from "Share my trip" opens: the car and its ETA, with no account and no navigator. */
+export function SharedTripScreen({ token }) {
+  const { t } = useTranslation();
+  const query = useSharedTrip(token);
+  if (query.data && !query.hasEnded) return <Watching trip={query.data} />;
+  return (
+    <Screen leading={null} title={t('appName')} right={<LanguageSwitch />}>
+      {query.hasEnded ? (
+        <EmptyState icon={Flag} title={t('share.ended.title')} body={t('share.ended.body')} />
+      ) : (
+        <QueryState query={{ ...query, isError: Boolean(query.error) }} />
+      )}
+    </Screen>
+  );
+}

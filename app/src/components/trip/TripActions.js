@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { canMove } from '#rules/tripStates.js';
+import { colors, radius, sizes, spacing } from '../../constants';
+import { IconDisc, Row, Text, Touchable } from '../common';
+import { ChatButton } from './ChatButton';
+
+function Action({ icon, caption, label = caption, tone = 'neutral', dot, onPress }) {
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.action}>
+      <View>
+        <IconDisc icon={icon} tone={tone} size={sizes.touch} />
+        {dot ? <View style={styles.dot} /> : null}
+      </View>
+      <Text variant="captionStrong" center>
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TripActions({ trip, onShare, onCancel }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row top gap="none">
+      <ChatButton trip={trip} as={Action} caption={t('chat.title')} tone="brand" />
+      <Action icon={Share2} caption={t('share.short')} label={t('share.title')} onPress={onShare} />
+      <Action
+        icon={LifeBuoy}
+        caption={t('common.support')}
+        onPress={() => navigation.navigate('NewThread', { tripId: trip.id })}
+      />
+      {canMove(trip.status, 'cancelled') && (
+        <Action
+          icon={X}
+          tone="danger"
+          caption={t('common.cancel')}
+          label={t('live.cancelTrip')}
+          onPress={onCancel}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  dot: {
+    position: 'absolute',
+    right: -2,
+    width: 14,
+    height: 14,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.ground,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { canMove, WITH_DRIVER } from '#rules/tripStates.js';
+import { IconButton, Notice, QueryState, Screen, Stack } from '../../components/common';
+import { CancelTripDialog } from '../../components/ride/CancelTripDialog';
+import { Arrival } from '../../components/trip/Arrival';
+import { CancelledForRider } from '../../components/trip/CancelledForRider';
+import { DriverCard } from '../../components/trip/DriverCard';
+import { ShareTripDialog } from '../../components/trip/ShareTripDialog';
+import { TripActions } from '../../components/trip/TripActions';
+import { TripDetails } from '../../components/trip/TripDetails';
+import { TripFrame } from '../../components/trip/TripFrame';
+import { UnreadMessage } from '../../components/trip/UnreadMessage';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useDriverPosition } from '../../hooks/useDriverPosition';
+import { useTrip } from '../../hooks/useTrips';
+import { useFollowTrip } from '../../navigation/tripRoute';
+import { endsOf, shortName } from '../../utils/draft';
+import { firstName, legOf } from '../../utils/liveTrip';
+
+const SHEET_HANDLE = 29;
+const USUAL_SUMMARY = 290;
+/** At rest the sheet shows the whole summary, unless that would leave too little of the map. */
+const MOST_AT_REST = 0.62;
+
+function Following({ trip }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [dialog, setDialog] = useState(null);
+  const [summary, setSummary] = useState(USUAL_SUMMARY);
+  const { height } = useWindowDimensions();
+  const atRest = Math.min(SHEET_HANDLE + summary + useBottomInset(), height * MOST_AT_REST);
+
+  const leg = legOf(trip.status);
+  const goal = endsOf(trip)[leg];
+  const { data } = useDriverPosition(trip.id);
+  // The trip and the position are read apart, so one may reach the next leg before the other.
+  const position = data?.leg === leg ? data : data && { lat: data.lat, lng: data.lng };
+  const close = () => setDialog(null);
+
+  return (
+    <TripFrame
+      status={trip.status}
+      label={t(`live.status.${trip.status}`, { name: firstName(trip.driver.name) })}
+      position={position}
+      goal={{ ...goal, label: shortName(goal) }}
+      snapPoints={[Math.round(atRest), '88%']}
+      leading={
+        <IconButton icon={ChevronDown} label={t('live.minimise')} onPress={navigation.popToTop} />
+      }
+    >
+      <Stack onLayout={({ nativeEvent: { layout } }) => layout.height && setSummary(layout.height)}>
+        <Arrival status={trip.status} position={position} />
+        {trip.unreadMessages > 0 && <UnreadMessage trip={trip} />}
+        {trip.airport?.end === leg && leg === 'pickup' && (
+          <Notice icon={PlaneLanding} title={t('live.meetingPoint')}>
+            {trip.airport.meetingPoint}
+          </Notice>
+        )}
+        <DriverCard driver={trip.driver} />
+        <TripActions
+          trip={trip}
+          onShare={() => setDialog('share')}
+          onCancel={() => setDialog('cancel')}
+        />
+      </Stack>
+      <TripDetails trip={trip} />
+      {dialog === 'share' && <ShareTripDialog tripId={trip.id} onClose={close} />}
+      <CancelTripDialog
+        trip={trip}
+        visible={dialog === 'cancel' && canMove(trip.status, 'cancelled')}
+        onClose={close}
+      />
+    </TripFrame>
+  );
+}
+
+export function LiveTripScreen({ route }) {
+  const query = useTrip(route.params.tripId);
+  const trip = query.data;
+  const calledOff = trip?.status === 'cancelled' && trip.cancelledBy !== 'rider';
+  useFollowTrip(calledOff ? null : trip);
+  if (calledOff) return <CancelledForRider trip={trip} />;
+  if (WITH_DRIVER.includes(trip?.status)) return <Following trip={trip} />;
+  return (
+    <Screen>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
