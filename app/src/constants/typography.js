@@ -3,10 +3,15 @@ import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-san
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { Platform } from 'react-native';
 
+const MEDIUM = 'PlusJakartaSans_500Medium';
+const SEMIBOLD = 'PlusJakartaSans_600SemiBold';
+const BOLD = 'PlusJakartaSans_700Bold';
+
+/** The base map's labels ask for these by the same names. */
 export const fontFiles = {
-  JakartaMedium: PlusJakartaSans_500Medium,
-  JakartaSemiBold: PlusJakartaSans_600SemiBold,
-  JakartaBold: PlusJakartaSans_700Bold,
+  PlusJakartaSans_500Medium,
+  PlusJakartaSans_600SemiBold,
+  PlusJakartaSans_700Bold,
 };
 
 // Phones scale text by themselves. A browser applies its text-size setting only to relative units.
@@ -20,19 +25,19 @@ const face = (fontFamily, size, lineHeight, letterSpacing = 0) => ({
 });
 
 export const type = {
-  display: face('JakartaBold', 32, 40, -0.6),
-  title: face('JakartaBold', 24, 31, -0.4),
-  screenTitle: face('JakartaBold', 20, 26, -0.3),
-  heading: face('JakartaBold', 18, 24, -0.1),
-  button: face('JakartaSemiBold', 18, 24),
-  buttonSmall: face('JakartaSemiBold', 14, 20),
-  strong: face('JakartaSemiBold', 16, 22),
-  body: face('JakartaMedium', 15, 22),
+  display: face(BOLD, 32, 40, -0.6),
+  title: face(BOLD, 24, 31, -0.4),
+  screenTitle: face(BOLD, 20, 26, -0.3),
+  heading: face(BOLD, 18, 24, -0.1),
+  button: face(SEMIBOLD, 18, 24),
+  buttonSmall: face(SEMIBOLD, 14, 20),
+  strong: face(SEMIBOLD, 16, 22),
+  body: face(MEDIUM, 15, 22),
   // Safari zooms into any field whose text is under 16 px.
-  input: { fontFamily: 'JakartaMedium', fontSize: scalable(16) },
-  small: face('JakartaMedium', 13, 19),
-  smallStrong: face('JakartaSemiBold', 13, 19),
-  caption: face('JakartaMedium', 12, 16),
-  captionStrong: face('JakartaSemiBold', 12, 16),
-  label: { ...face('JakartaSemiBold', 11, 16, 0.8), textTransform: 'uppercase' },
+  input: { fontFamily: MEDIUM, fontSize: scalable(16) },
+  small: face(MEDIUM, 13, 19),
+  smallStrong: face(SEMIBOLD, 13, 19),
+  caption: face(MEDIUM, 12, 16),
+  captionStrong: face(SEMIBOLD, 12, 16),
+  label: { ...face(SEMIBOLD, 11, 16, 0.8), textTransform: 'uppercase' },
 };

@@ -1,0 +1,87 @@
+import assert from 'node:assert/strict';
+import { fileURLToPath } from 'node:url';
+import { AxeBuilder } from '@axe-core/playwright';
+import { chromium } from 'playwright-core';
+
+const SHOTS = fileURLToPath(new URL('../shots/', import.meta.url));
+const PATIENCE_MS = 30_000;
+
+export const launchBrowser = () =>
+  chromium.launch({
+    executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
+    // The map needs WebGL, which a machine with no graphics card draws in software.
+    args: ['--enable-unsafe-swiftshader'],
+  });
+
+/** A phone with its own storage. Without a `position`, location is denied. */
+export async function openPhone(browser, storage, options) {
+  const { language = 'en', width = 390, height = 780, timezone = 'Europe/Paris' } = options;
+  const { position, largeText, motion, scale = 1 } = options;
+  const context = await browser.newContext({
+    viewport: { width, height },
+    deviceScaleFactor: scale,
+    locale: language === 'fr' ? 'fr-FR' : 'en-GB',
+    timezoneId: timezone,
+    reducedMotion: motion ? 'no-preference' : 'reduce',
+    storageState: { cookies: [], origins: [storage] },
+    ...(position && {
+      permissions: ['geolocation'],
+      geolocation: { latitude: position.lat, longitude: position.lng },
+    }),
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  context.setDefaultNavigationTimeout(4 * PATIENCE_MS);
+  if (largeText) {
+    await context.addInitScript(() =>
+      addEventListener(
+        'DOMContentLoaded',
+        () => (document.documentElement.style.fontSize = '130%'),
+      ),
+    );
+  }
+  return context;
+}
+
+/** Screens further down the stack stay in the page, so only what is on show counts. */
+export const textOn = (page, text) => page.getByText(text).filter({ visible: true }).first();
+
+export const see = (page, text) => textOn(page, text).waitFor();
+
+/** Taps a control by its name: the whole name when given as a string. */
+export const tap = (page, name, role = 'button') =>
+  page.getByRole(role, { name, exact: true }).last().click();
+
+export const fill = (page, name, value) =>
+  page.getByRole('textbox', { name, exact: true }).last().fill(value);
+
+export async function openFromMenu(page, name) {
+  await tap(page, 'Menu');
+  await page.getByRole('navigation').getByRole('button', { name, exact: true }).click();
+}
+
+export const shot = (page, name) =>
+  page.screenshot({ path: `${SHOTS}${name}.png`, animations: 'disabled' });
+
+export async function assertAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+  assert.deepEqual(serious, []);
+}
+
+/** Signs in through the English screens. A new account answers the role question with `role`. */
+export async function signIn(page, world, email, { role = 'Book rides' } = {}) {
+  await fill(page, 'E-mail address', email);
+  await tap(page, 'Continue');
+  await see(page, 'Enter your code');
+  const { code } = await world.api.get(`/stand-in/code?email=${encodeURIComponent(email)}`);
+  const answer = page.waitForResponse((response) => response.url().endsWith('/auth/verify'));
+  await fill(page, 'Sign-in code', code);
+  const session = await (await answer).json();
+  if (session.isNew) {
+    await tap(page, new RegExp(role), 'radio');
+    await tap(page, 'Continue');
+  }
+  return session;
+}
