@@ -16,9 +16,10 @@ const TABLE = {
   },
   otherAirport: { kind: 'poi', weight: 44, words: 'aeroport terminal t' },
   resort: { kind: 'resort', weight: 46, words: `${TOWN} ski resort station` },
-  commune: { kind: 'commune', weight: 24, words: TOWN },
+  commune: { kind: 'commune', weight: 24, words: TOWN, looseWords: 'lac' },
   formerCommune: { kind: 'commune', weight: 24, words: TOWN },
   village: { kind: 'hamlet', weight: 20, words: TOWN },
+  district: { kind: 'hamlet', weight: 18, words: 'quartier district' },
   hamlet: { kind: 'hamlet', weight: 12, words: 'hameau lieu dit quartier village' },
   locality: { kind: 'hamlet', weight: 4, words: 'lieu dit' },
   train: { kind: 'station', weight: 24, words: 'gare station train railway rail sncf tgv ter' },
@@ -34,6 +35,7 @@ const TABLE = {
   pharmacy: { kind: 'poi', weight: 4, words: 'pharmacie chemist' },
   supermarket: { kind: 'poi', weight: 5, words: 'supermarche supermarket' },
   carPark: { kind: 'poi', weight: 2, words: 'parking car park' },
+  pass: { kind: 'poi', weight: 22, words: 'col pass' },
   sight: { kind: 'poi', weight: 11 },
   other: { kind: 'poi', weight: 4 },
   building: { kind: 'poi', weight: 5, looseWords: LODGING },
@@ -50,6 +52,12 @@ export const CATEGORIES = Object.entries(TABLE).map(([name, category], id) => ({
 
 export const CATEGORY = Object.fromEntries(CATEGORIES.map((category) => [category.name, category]));
 
-const TOWNS = [CATEGORY.resort, CATEGORY.commune, CATEGORY.formerCommune, CATEGORY.village];
+const TOWNS = [
+  CATEGORY.resort,
+  CATEGORY.commune,
+  CATEGORY.formerCommune,
+  CATEGORY.village,
+  CATEGORY.district,
+];
 
 export const isTown = (category) => TOWNS.includes(category);

@@ -3,6 +3,7 @@ import { openArea } from '../area/area.js';
 import { readBoundaries } from '../area/boundaries.js';
 import { packShapes } from '../area/polygons.js';
 import { flatten, unflatten } from '../pack/lists.js';
+import { STRETCH_TABLES } from '../stretches/index.js';
 import { packEntries } from './entries.js';
 import { catalogueOf } from './import/catalogue.js';
 import { REGISTER, readRegister } from './import/communes.js';
@@ -13,7 +14,7 @@ import { RESORTS_TABLE } from './resorts.js';
 import { OUTSIDE_NAMES, OUTSIDE_TOWNS, packGazetteer } from './search/gazetteer.js';
 import { packIndex } from './search/pack-index.js';
 
-export const FORMAT = 1;
+export const FORMAT = 2;
 
 export const TABLES = [
   RESORTS_TABLE,
@@ -21,6 +22,7 @@ export const TABLES = [
   OUTSIDE_TOWNS,
   OUTSIDE_NAMES,
   REGISTER,
+  ...STRETCH_TABLES,
   ...['../area/airports.js', 'categories.js', 'words.js', 'search/costs.js'].map(
     (file) => new URL(file, import.meta.url),
   ),

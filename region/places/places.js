@@ -66,8 +66,16 @@ export function openPlaces(packed, area) {
   return {
     search(text, { near, language = 'fr', limit = 8 } = {}) {
       const { hits, outsideArea } = findHits(text, { near, limit });
-      const results = hits.slice(0, limit).map((hit) => destination(hit, language));
-      return { results, outsideArea };
+      // Two rows that read the same give the rider nothing to choose by.
+      const results = hits
+        .map((hit) => destination(hit, language))
+        .filter((place, i, all) => i === all.findIndex(({ address }) => address === place.address));
+      return { results: results.slice(0, limit), outsideArea };
+    },
+
+    /** Every place that search can find, house numbers apart. */
+    *all(language = 'fr') {
+      for (let entry = 0; entry < entries.count; entry++) yield present({ entry }, language);
     },
 
     describe({ lat, lng }, { language = 'fr' } = {}) {

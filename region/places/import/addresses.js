@@ -11,7 +11,7 @@ const FORMER_COMMUNE = 'nom_ancienne_commune';
 const LARGEST_NUMBER = 9999;
 
 /** A few odd rows are normal in open data. More than this share means a damaged file. */
-const MOST_BAD_ROWS = 0.01;
+const MOST_BAD_ROWS = 0.05;
 
 /** Spreadsheets drop the leading zero of 04, 05 and 06, and write decimal commas. */
 const asCode = (text) => text && text.padStart(5, '0');
@@ -29,7 +29,10 @@ function columnsOf(header) {
 
 async function* decode(chunks) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
+  for await (const chunk of chunks) {
+    // Empty lines are skipped, so this suits every kind of line end.
+    yield decoder.decode(chunk, { stream: true }).replaceAll('\r', '\n');
+  }
 }
 
 function forEachRow(file, onRow) {
@@ -68,11 +71,12 @@ export async function readAddresses(file) {
       return void badRows.push(rows);
     }
 
-    const key = `${insee};${former};${name}`;
+    const spacedName = name.replace(/\s+/g, ' ');
+    const key = `${insee};${former};${spacedName}`;
     let street = streets.get(key);
     if (!street) {
       street = {
-        name: detached(name).replace(/\s+/g, ' '),
+        name: detached(spacedName),
         insee: asCode(insee),
         formerCommune: detached(former),
         postcode: asCode(postcode),

@@ -3,15 +3,18 @@ import { metresBetween } from '#rules/geo.js';
 import { AIRPORTS, OTHER_AIRPORTS } from '../../area/airports.js';
 import { airportAt } from '../../area/area.js';
 import { least, openBoxes, packBoxes } from '../../area/boxes.js';
+import { STRETCHES } from '../../stretches/index.js';
 import { CATEGORY, isTown } from '../categories.js';
 import { RESORTS } from '../resorts.js';
-import { keyOf, looseKeyOf, wordsOf } from '../words.js';
+import { LODGING_WORDS, keyOf, looseKeyOf, wordsOf } from '../words.js';
 
 const SAME_TOWN_M = 3000;
 const SAME_HAMLET_M = 800;
 const SAME_SPOT_M = 250;
 const RESORT_REACH_M = 1800;
 const VILLAGE_REACH_M = 2500;
+const SURELY_IN_VILLAGE_M = 1000;
+const MAIN_STATION_POINTS = 6;
 
 /** The resorts at the head of the table weigh more, the first by this much. */
 const RENOWN = { points: 20, resorts: 40 };
@@ -99,25 +102,47 @@ function situate(entries) {
     if (isTown(entry.category) || !entry.commune) continue;
     const near = townsAround(entry, VILLAGE_REACH_M).map((i) => towns[i]);
     const distance = (town) => metresBetween(town, entry);
-    const resorts = near.filter(({ category }) => category === CATEGORY.resort);
+    const resorts = near
+      .filter(({ category }) => category === CATEGORY.resort)
+      .filter((town) => town.commune === entry.commune || town !== town.commune.centre);
     const resort = least(resorts, distance, RESORT_REACH_M);
     const villages = near.filter(({ commune }) => commune === entry.commune);
     const village = least(villages, distance, VILLAGE_REACH_M);
     // A resort may straddle a boundary, but it does not swallow the next commune's village.
     const isOfResort = resort && (!village || distance(resort) <= distance(village) + 500);
-    entry.locality = isOfResort ? resort : village;
+    const onRecord = villages.find(({ name }) => name === entry.formerCommune);
+    const locality = isOfResort ? resort : (onRecord ?? village);
+    entry.locality = locality;
+    // The nearest village is a good guess for search, but an address must not state a guess.
+    entry.isSurelyThere =
+      isOfResort ||
+      locality === onRecord ||
+      (locality.category !== CATEGORY.district && distance(locality) < SURELY_IN_VILLAGE_M);
   }
+}
+
+/** "Moûtiers station" means Moûtiers - Salins - Brides-les-Bains, and "Nice station" Nice-Ville. */
+function nameMainStation(commune, entries) {
+  const stations = entries.filter(
+    ({ category, name }) =>
+      category === CATEGORY.train && keyOf(name).startsWith(keyOf(commune.name)),
+  );
+  const main = least(stations, ({ name }) => name.length);
+  if (!main) return;
+  main.aliases.push(commune.name, commune.centre.name);
+  main.weight += MAIN_STATION_POINTS;
 }
 
 function tableEntries(communeOf) {
   const fromRow = (row, category, weight) => {
-    const { name, aliases, lat, lng } = row;
+    const { name, aliases = [], lat, lng } = row;
     return { name, aliases: [...aliases], category, commune: communeOf(row), lat, lng, weight };
   };
   const renown = (rank) => Math.round(RENOWN.points * Math.max(0, 1 - rank / RENOWN.resorts));
   return [
     ...RESORTS.map((row, i) => fromRow(row, CATEGORY.resort, CATEGORY.resort.weight + renown(i))),
     ...OTHER_AIRPORTS.map((row) => fromRow(row, CATEGORY.otherAirport)),
+    ...STRETCHES.filter(({ kind }) => kind === 'pass').map((row) => fromRow(row, CATEGORY.pass)),
   ];
 }
 
@@ -134,10 +159,12 @@ function repeatsAirport(entry) {
   return airportAt(entry) || OTHER_AIRPORTS.some((other) => metresBetween(other, entry) < 1500);
 }
 
+const isNameless = ({ name }) => wordsOf(name).every((word) => LODGING_WORDS.has(word));
+
 /** The four airports come first, in their table's order. */
 export function catalogueOf({ communes, entries: gathered, communeOf }) {
   const listedIn = groupBy(tableEntries(communeOf), ({ commune }) => commune);
-  const named = gathered.filter((entry) => keyOf(entry.name) && !repeatsAirport(entry));
+  const named = gathered.filter((entry) => !isNameless(entry) && !repeatsAirport(entry));
   const gatheredIn = groupBy(named, ({ commune }) => commune);
 
   const entries = communes.flatMap((commune) => {
@@ -148,6 +175,7 @@ export function catalogueOf({ communes, entries: gathered, communeOf }) {
     // Of two namesakes, the one in the larger town is asked for more often.
     const townPoints = Math.round(sizePoints(commune.population) / 6);
     for (const entry of all) entry.weight ??= entry.category.weight + townPoints;
+    nameMainStation(commune, all);
     return withoutDoubles(all);
   });
   situate(entries);

@@ -3,7 +3,8 @@ import { LODGING_WORDS, wordsOf } from '../words.js';
 
 /** The first rule that a feature meets gives its category. `*` is any value. */
 const RULES = [
-  ['place', 'city town village suburb', 'village'],
+  ['place', 'city town village', 'village'],
+  ['place', 'suburb', 'district'],
   ['place', 'hamlet quarter neighbourhood', 'hamlet'],
   ['place', 'locality isolated_dwelling farm square', 'locality'],
   ['railway', 'station halt', 'train'],
@@ -28,7 +29,7 @@ const RULES = [
   ['leisure', 'golf_course stadium marina water_park ice_rink', 'sight'],
   ['leisure', 'park sports_centre', 'other'],
   ['historic', 'castle', 'sight'],
-  ['mountain_pass', 'yes', 'sight'],
+  ['mountain_pass', 'yes', 'pass'],
   ['aeroway', 'terminal heliport', 'other'],
   ['shop', 'supermarket convenience', 'supermarket'],
   ['shop', 'mall department_store', 'sight'],

@@ -30,12 +30,12 @@ export function settingsOf(entries, communes) {
     const { commune } = entry;
     const town = isTown(entry.category) ? entry : entry.locality;
     const postcode = entry.postcode || (commune.postcodes.length === 1 ? commune.postcodes[0] : '');
-    const key = `${commune.code};${town?.name};${postcode}`;
+    const isShown = town && (town === entry || entry.isSurelyThere);
+    const locality = isShown && !commune.name.startsWith(town.name) ? town.name : '';
+    const key = `${commune.code};${town?.name};${locality};${postcode}`;
     if (!ids.has(key)) {
       const id = shown.length;
       ids.set(key, id);
-      const isApart = town && !namesOf(town).includes(commune.name) && town !== commune.centre;
-      const locality = isApart || town?.name.match(/\d/) ? town.name : '';
       shown.push([communeIds.get(commune), locality, postcode]);
 
       const department = commune.code.slice(0, 2);

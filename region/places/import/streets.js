@@ -77,7 +77,7 @@ export class Streets {
         const { lat, lng } = least(onStreet, (point) => metresBetween(point, centre));
         return { name, commune, category: CATEGORY.street, lat, lng, lines: group, houses: [] };
       });
-      for (const { lat, lng, houses, postcode } of listed) {
+      for (const { lat, lng, houses, postcode, formerCommune } of listed) {
         let street = streets.find((s) => touches([[s], ...s.lines], { lat, lng }));
         if (!street) {
           // The address files also list hamlets, whose houses are on no named street.
@@ -87,6 +87,7 @@ export class Streets {
         }
         street.houses = street.houses.concat(houses);
         street.postcode ||= postcode;
+        street.formerCommune ||= formerCommune;
       }
       yield* streets;
     }

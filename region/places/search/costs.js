@@ -22,7 +22,8 @@ export const COST = {
   surroundings: 6,
   partOfName: 2,
   sameCommune: 8,
-  sort: 3,
+  otherTown: 22,
+  sort: 7,
   looseSort: 20,
 
   /** The name has a word that the text lacks. */
@@ -30,12 +31,16 @@ export const COST = {
   omittedCommonWord: 5,
   omittedSmallWord: 2,
   omittedAtMost: 34,
+  /** When the text gives the sort of place, the rest of its name matters less. */
+  omittedAtMostOfSort: 18,
   omittedStart: 5,
   outOfOrder: 2,
   alias: 3,
 
   /** The text has a word that the place lacks. */
   extraSmallWord: 4,
+  /** Higher when the small word is only a piece that we cut off: the "a" of "athon". */
+  extraPiece: 20,
   extraWord: 40,
   numberAfterStreet: 4,
   textBeforeNumber: 10,
@@ -43,7 +48,7 @@ export const COST = {
 
 export const BONUS = {
   wholeName: 10,
-  namedTown: 14,
+  namedTown: 6,
   knownNumber: 12,
   /** At the rider's own position; halved at `NEARNESS_HALVED_M`. */
   nearness: 24,

@@ -1,4 +1,4 @@
-import { CATEGORIES, CATEGORY } from '../categories.js';
+import { CATEGORIES, CATEGORY, isTown } from '../categories.js';
 import { BONUS, COST, NEARNESS_HALVED_M, WIDEST_GAP } from './costs.js';
 
 const takesNumbers = (category) => category === CATEGORY.street || category.kind === 'hamlet';
@@ -67,6 +67,7 @@ export class Ranking {
     let isNamed = false;
     let isSorted = false;
     let isSituated = false;
+    let isLacking = false;
     for (const term of terms) {
       // A word of the name also saves the cost of omitting it, which decides between matches.
       let at = -1;
@@ -92,25 +93,35 @@ export class Ranking {
         cost += byGroup - 1;
         if (byGroup === bySort) isSorted ||= bySort < COST.looseSort;
         else isSituated = true;
-      } else if (spare-- > 0) cost += COST.extraWord;
-      else return;
+      } else if (spare-- > 0) {
+        cost += COST.extraWord;
+        isLacking = true;
+      } else return;
     }
     // "Pharmacie Morzine" names no place, yet says enough.
     if (!isNamed && !(isSorted && isSituated)) return;
 
     let omitted = 0;
     let isStart = true;
+    let isSpecific = false;
     for (let i = 0; i < length; i++) {
       const omission = omissionCosts[words[first + i]];
       const isMain = omission === COST.omittedWord;
       if (!(used & (1 << i))) omitted += omission + (isMain && isStart ? COST.omittedStart : 0);
+      else isSpecific ||= isMain;
       if (isMain) isStart = false;
     }
 
-    let score = labelWeights[label] - cost - Math.min(omitted, COST.omittedAtMost);
-    if (omitted === 0 && cost < COST.unfinished + reading.cost) score += BONUS.wholeName;
-    else if (omitted === 0 && isSituated) score += BONUS.wholeName;
-    if (isSituated && this.namedSettings.has(setting)) score += BONUS.namedTown;
+    const mostOmitted = isSorted ? COST.omittedAtMostOfSort : COST.omittedAtMost;
+    if (isLacking && !isSpecific) return;
+    let score = labelWeights[label] - cost - Math.min(omitted, mostOmitted);
+    // A town's surroundings hold its neighbours' names: "Courchevel 1650" is not Courchevel 1850.
+    const isAddress = isSituated && !isTown(category);
+    if (omitted === 0 && (isAddress || cost < COST.unfinished + reading.cost))
+      score += BONUS.wholeName;
+    if (isAddress && this.namedSettings.size > 0) {
+      score += this.namedSettings.has(setting) ? BONUS.namedTown : -COST.otherTown;
+    }
     if (this.metresTo) score += BONUS.nearness / (1 + this.metresTo(entry) / NEARNESS_HALVED_M);
     const { house } = reading;
     if (house && this.entries.hasNumber(entry, house.number)) score += BONUS.knownNumber;

@@ -1,4 +1,4 @@
-/** The ways to read a query. A reading is `{ words, cost, house? }`. */
+/** The ways to read a query. A reading is `{ words, cost, house?, pieces? }`. */
 import { listLength } from '../../pack/lists.js';
 import {
   MEANINGS,
@@ -16,14 +16,14 @@ const MOST_READINGS = 8;
 
 /** Up to three ways to cut a word into known ones, the likeliest first: "alpedhuez". */
 function splitsOf({ lexicon, wordLabels, labelEntries }, text, isLast) {
-  function surpriseOf(piece, mayGoOn) {
+  function surpriseOf(piece, isEnd) {
     const word = lexicon.find(spellOut(piece));
     const isShortWord = SMALL_WORDS.has(piece) || SHORT_FORMS.includes(piece);
-    if (word >= 0 && (piece.length > 2 || isShortWord)) {
+    if (word >= 0 && (piece.length > 2 || isShortWord || isEnd)) {
       return Math.log(labelEntries.length / (listLength(wordLabels, word) + 1));
     }
     const [from, to] = lexicon.startingWith(piece);
-    const isKnown = (mayGoOn && to > from) || (piece.length > 1 && MEANINGS.has(piece));
+    const isKnown = (isEnd && isLast && to > from) || (piece.length > 1 && MEANINGS.has(piece));
     return isKnown ? Math.log(labelEntries.length) + 1 : Infinity;
   }
 
@@ -33,7 +33,7 @@ function splitsOf({ lexicon, wordLabels, labelEntries }, text, isLast) {
     for (let start = end === text.length ? 1 : 0; start < end; start++) {
       if (upTo[start].length === 0) continue;
       const piece = text.slice(start, end);
-      const added = surpriseOf(piece, isLast && end === text.length);
+      const added = surpriseOf(piece, end === text.length);
       if (added === Infinity) continue;
       for (const { words, surprise } of upTo[start]) {
         splits.push({ words: [...words, spellOut(piece)], surprise: surprise + added });
@@ -53,12 +53,13 @@ function spacingsOf(index, words) {
   };
   const respaced = (at, count, pieces, cost) => ({
     words: words.toSpliced(at, count, ...pieces),
+    pieces,
     cost,
   });
   words.forEach((word, i) => {
     if (isNumber(word)) return;
     const isLast = i === words.length - 1;
-    if (word.length >= 5) {
+    if (word.length >= 4) {
       const splits = splitsOf(index, word, isLast);
       if (!isKnown(word, isLast)) {
         spacings.push(...splits.map((pieces) => respaced(i, 1, pieces, COST.rejoined)));
@@ -75,7 +76,8 @@ function spacingsOf(index, words) {
 }
 
 /** The readings in which a number is that of a house. */
-function withHouseNumber({ words, cost }) {
+function withHouseNumber(reading, townWords) {
+  const { words, cost } = reading;
   const houses = words.flatMap((word, at) => {
     if (!/^\d{1,4}$/.test(word) || Number(word) === 0) return [];
     // In "12 d'Annecy" or "3 ch des Prés", what follows the number is no suffix.
@@ -91,15 +93,22 @@ function withHouseNumber({ words, cost }) {
   const trailing = houses.findLast(({ before }) => before.some(isStreetWord));
   const { house, before, after } = beforeStreet ?? leading ?? trailing ?? {};
   if (!house) return [];
-  if (before.length === 0) return [{ words: after, cost, house }];
-  const around = { words: [...before, ...after], cost: cost + COST.numberAfterStreet, house };
-  return beforeStreet
-    ? [around, { words: after, cost: cost + COST.textBeforeNumber, house }]
+  if (before.length === 0) return [{ ...reading, words: after, house }];
+  const around = {
+    ...reading,
+    words: [...before, ...after],
+    cost: cost + COST.numberAfterStreet,
+    house,
+  };
+  const mayDropStart = beforeStreet && townWords.every((word) => after.includes(word));
+  return mayDropStart
+    ? [around, { ...reading, words: after, cost: cost + COST.textBeforeNumber, house }]
     : [around];
 }
 
-export function readingsOf(index, words) {
+/** `townWords` name the town that the query is about, which no reading may drop. */
+export function readingsOf(index, words, townWords) {
   return spacingsOf(index, words)
     .slice(0, MOST_READINGS)
-    .flatMap((reading) => [...withHouseNumber(reading), reading]);
+    .flatMap((reading) => [...withHouseNumber(reading, townWords), reading]);
 }

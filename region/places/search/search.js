@@ -28,13 +28,14 @@ export function openSearch(packed, entries) {
     const namedSettings = new Set(town?.settings);
     const ranking = new Ranking(index, entries, { near, size: limit, namedSettings });
     const terms = new Map();
-    for (const reading of readingsOf(index, words)) {
+    for (const reading of readingsOf(index, words, town?.words ?? [])) {
       if ([...(spellings?.keys() ?? [])].some((word) => !reading.words.includes(word))) continue;
       const readingTerms = reading.words.map((word, i) => {
         const isLast = i === reading.words.length - 1;
-        const key = `${word} ${isLast}`;
+        const isPiece = reading.pieces?.includes(word) ?? false;
+        const key = `${word} ${isLast} ${isPiece}`;
         const spelling = spellings?.get(word) ?? 'loose';
-        if (!terms.has(key)) terms.set(key, termOf(index, word, { isLast, spelling }));
+        if (!terms.has(key)) terms.set(key, termOf(index, word, { isLast, isPiece, spelling }));
         return terms.get(key);
       });
       ranking.consider(readingTerms, reading, spare);

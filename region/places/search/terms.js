@@ -10,7 +10,7 @@ const slipsAllowedIn = (word) => (word.length >= 8 ? 2 : word.length >= 3 ? 1 : 
  *
  * `isLast` is for the word still being typed. `spelling` is 'loose', 'start' (no slips) or 'exact'.
  */
-export function termOf(index, text, { isLast, spelling }) {
+export function termOf(index, text, { isLast, isPiece, spelling }) {
   const { lexicon, wordLabels, wordGroups, groupLabels } = index;
   const wordCosts = new Uint8Array(lexicon.lengths.length);
   const words = [];
@@ -87,6 +87,6 @@ export function termOf(index, text, { isLast, spelling }) {
     groups,
     labelCount: labelsByName + labelsByGroup,
     isOptional: isSmall || isFiller,
-    extraCost: isFiller ? 0 : COST.extraSmallWord,
+    extraCost: isPiece ? COST.extraPiece : isFiller ? 0 : COST.extraSmallWord,
   };
 }
