@@ -1,3 +1,26 @@
-import { Screen } from '../components/common';
+import { TransitionPresets } from '@react-navigation/stack';
+import { BookedScreen } from '../screens/booking/BookedScreen';
+import { ChangeTripScreen } from '../screens/booking/ChangeTripScreen';
+import { ConfirmScreen } from '../screens/booking/ConfirmScreen';
+import { HomeScreen } from '../screens/booking/HomeScreen';
+import { PinScreen } from '../screens/booking/PinScreen';
+import { SearchScreen } from '../screens/booking/SearchScreen';
+import { TripOptionsScreen } from '../screens/booking/TripOptionsScreen';
+import { WaitingScreen } from '../screens/booking/WaitingScreen';
 
-export const bookingScreens = [{ name: 'Home', component: () => <Screen leading="menu" /> }];
+const OVER_THE_MAP = {
+  ...TransitionPresets.BottomSheetAndroid,
+  presentation: 'transparentModal',
+  cardOverlayEnabled: true,
+};
+
+export const bookingScreens = [
+  { name: 'Home', component: HomeScreen },
+  { name: 'Search', component: SearchScreen, options: OVER_THE_MAP },
+  { name: 'Pin', component: PinScreen },
+  { name: 'TripOptions', component: TripOptionsScreen },
+  { name: 'Confirm', component: ConfirmScreen },
+  { name: 'Waiting', component: WaitingScreen, path: 'waiting/:tripId' },
+  { name: 'Booked', component: BookedScreen, path: 'booked/:tripId' },
+  { name: 'ChangeTrip', component: ChangeTripScreen, path: 'change/:tripId' },
+];

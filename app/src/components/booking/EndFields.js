@@ -1,0 +1,67 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants';
+import { MAX_QUERY_LENGTH } from '../../hooks/useAddressSearch';
+import { IconButton, Input, Row, Stack } from '../common';
+import { EndDot } from './EndDot';
+
+const DOTS = { pickup: () => <EndDot end="pickup" />, drop: () => <EndDot end="drop" /> };
+
+/** `typed` is null until the rider types, and the field then shows the place that it holds. */
+export function EndField({ end, place, typed, active, onType, ...props }) {
+  const { t } = useTranslation();
+  const value = typed ?? place?.address ?? '';
+  const clear = (
+    <IconButton
+      icon={X}
+      variant="plain"
+      label={t('search.clear')}
+      onPress={() => onType('')}
+      style={styles.clear}
+    />
+  );
+  return (
+    <Input
+      hideLabel
+      icon={DOTS[end]}
+      label={t(`search.${end}`)}
+      placeholder={t(`search.${end}Prompt`)}
+      value={value}
+      right={active && value !== '' ? clear : null}
+      maxLength={MAX_QUERY_LENGTH}
+      selectTextOnFocus
+      autoCorrect={false}
+      autoComplete="off"
+      returnKeyType="search"
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onChangeText={onType}
+      {...props}
+    />
+  );
+}
+
+export function EndFields({ onSwap, children }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs" style={styles.fields}>
+      <Stack gap="sm" grow>
+        {children}
+      </Stack>
+      <IconButton
+        icon={ArrowUpDown}
+        variant="plain"
+        label={t('search.swap')}
+        disabled={!onSwap}
+        onPress={onSwap}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingBottom: spacing.md },
+  clear: { marginRight: -spacing.md },
+});

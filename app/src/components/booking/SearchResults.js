@@ -1,0 +1,40 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useTranslation } from 'react-i18next';
+import { wordProblem } from '../../hooks/useZodForm';
+import { Notice, QueryState, Stack } from '../common';
+import { PlaceRow, PlaceRowSkeletons } from './PlaceRow';
+
+export function OutsideAreaNotice() {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="warning" icon={MapPinOff} title={wordProblem('outside_area')}>
+      {t('search.whereWeDrive')}
+    </Notice>
+  );
+}
+
+/** The answer of a `useAddressSearch`, in each of its states. */
+export function SearchResults({ search, onPick }) {
+  const { t } = useTranslation();
+  return (
+    <QueryState query={search} skeleton={<PlaceRowSkeletons />}>
+      {({ results, outsideArea }) => (
+        <Stack gap="xs" aria-busy={!search.current}>
+          {outsideArea && <OutsideAreaNotice />}
+          {results.length === 0 && !outsideArea && (
+            <Notice tone="neutral" title={t('search.nothing')}>
+              {t('search.nothingHint')}
+            </Notice>
+          )}
+          {results.map((place) => (
+            <PlaceRow
+              key={`${place.address} ${place.lat} ${place.lng}`}
+              place={place}
+              onPress={onPick}
+            />
+          ))}
+        </Stack>
+      )}
+    </QueryState>
+  );
+}

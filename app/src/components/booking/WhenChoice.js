@@ -1,0 +1,79 @@
+import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
+import { useTranslation } from 'react-i18next';
+import { MAX_SCHEDULE_LEAD } from '#rules/limits.js';
+import { after, HOUR, MINUTE } from '#rules/time.js';
+import { serverNow } from '../../lib/serverClock';
+import { updateDraft } from '../../store/bookingDraft';
+import { roundUpTime, scheduledSoon } from '../../utils/draft';
+import { formatDateTime, formatDuration } from '../../utils/format';
+import { Notice, Segmented, Stack, SwitchRow } from '../common';
+import { DateTimeField } from './DateTimeField';
+
+/** A date and time field whose calendar offers only the days that can be booked. */
+export function ScheduleField(props) {
+  const now = serverNow();
+  return <DateTimeField earliest={now} latest={now + MAX_SCHEDULE_LEAD} {...props} />;
+}
+
+function ProposedPickup({ quote }) {
+  const { t } = useTranslation();
+  const margins = quote.margins.map(({ kind, minutes }) =>
+    t(`when.margin.${kind}`, { time: formatDuration(minutes) }),
+  );
+  const drive = t('when.drive', { time: formatDuration(quote.durationMin) });
+  return (
+    <Notice tone="success" title={t('when.proposed', { time: formatDateTime(quote.pickupAt) })}>
+      {[drive, ...margins].join(' + ')}
+      {margins.length > 0 && `. ${t('when.marginIsFree')}`}
+    </Notice>
+  );
+}
+
+/** Switching between the two kinds of time keeps the trip at about the same hour. */
+function switchTiming(byArrival, { time }, quote) {
+  if (!byArrival) return { timing: 'leave', time: quote?.pickupAt ?? time };
+  const arrival = quote && after(quote.pickupAt, quote.durationMin * MINUTE + HOUR);
+  return { timing: 'arrive', time: arrival ? roundUpTime(arrival) : time };
+}
+
+export function WhenChoice({ booking, quote, airport, error }) {
+  const { t } = useTranslation();
+  const scheduled = booking.timing !== 'now';
+  const byArrival = booking.timing === 'arrive';
+
+  function choose(later) {
+    if (later !== scheduled) updateDraft(later ? scheduledSoon(serverNow()) : { timing: 'now' });
+  }
+
+  return (
+    <Stack gap="sm">
+      <Segmented
+        label={t('when.label')}
+        value={scheduled}
+        options={[
+          { value: false, label: t('common.now') },
+          { value: true, label: t('when.schedule') },
+        ]}
+        onChange={choose}
+      />
+      {scheduled && (
+        <ScheduleField
+          label={t(byArrival ? 'when.arrive' : 'when.leave')}
+          value={booking.time}
+          error={error}
+          onChange={(time) => updateDraft({ time })}
+        />
+      )}
+      {byArrival && quote && <ProposedPickup quote={quote} />}
+      {scheduled && (byArrival || airport?.end === 'drop') && (
+        <SwitchRow
+          icon={PlaneTakeoff}
+          label={t('when.byArrival')}
+          hint={!byArrival && t('when.byArrivalHint')}
+          value={byArrival}
+          onChange={(on) => updateDraft(switchTiming(on, booking, quote))}
+        />
+      )}
+    </Stack>
+  );
+}

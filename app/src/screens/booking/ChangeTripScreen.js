@@ -1,0 +1,165 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isInLateWindow } from '#rules/cancellation.js';
+import { after, MINUTE } from '#rules/time.js';
+import { CancellationTerms } from '../../components/booking/CancellationTerms';
+import { FlightField, NoteField } from '../../components/booking/DetailFields';
+import { OfflineNotice, RouteNotices } from '../../components/booking/QuoteNotices';
+import { TripPending } from '../../components/booking/TripGate';
+import { ScheduleField } from '../../components/booking/WhenChoice';
+import {
+  BottomBar,
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  ConfirmDialog,
+  ErrorNotice,
+  Notice,
+  Screen,
+  SkeletonCards,
+  Text,
+  ValueRow,
+} from '../../components/common';
+import { useDetailFields } from '../../hooks/useDetailFields';
+import { useDraftQuote } from '../../hooks/useDraftQuote';
+import { useChangeTrip } from '../../hooks/useTripChange';
+import { useTrip } from '../../hooks/useTrips';
+import { wordProblem } from '../../hooks/useZodForm';
+import { useOnline } from '../../lib/connection';
+import { serverNow } from '../../lib/serverClock';
+import { showBanner } from '../../store/banner';
+import { endsOf } from '../../utils/draft';
+import { formatDuration, formatMoney } from '../../utils/format';
+import { detailsToSend } from '../../utils/tripDetails';
+
+const DELAYS_MIN = [30, 60, 120];
+
+function NewTerms({ trip, quote }) {
+  const { t } = useTranslation();
+  const quotedFare = quote.fares[trip.vehicleClass].total;
+  const same = quotedFare === trip.quotedFare;
+  const movedLate = trip.movedLate || isInLateWindow(trip.scheduledFor, serverNow());
+  return (
+    <>
+      <Card aria-live="polite">
+        {!same && <ValueRow label={t('change.oldFare')} value={formatMoney(trip.quotedFare)} />}
+        <ValueRow
+          strong
+          label={t(same ? 'change.sameFare' : 'change.newFare')}
+          value={formatMoney(quotedFare)}
+        />
+        {!same && (
+          <Text variant="small" color="textMuted">
+            {t('change.holdFollows')}
+          </Text>
+        )}
+      </Card>
+      <RouteNotices quote={quote} />
+      <CancellationTerms trip={{ scheduledFor: quote.scheduledFor, quotedFare, movedLate }} />
+    </>
+  );
+}
+
+function ChangeForm({ trip, navigation }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const booked = {
+    time: trip.scheduledFor,
+    flightNumber: trip.flightNumber ?? '',
+    note: trip.note,
+  };
+  const [edits, setEdits] = useState({});
+  const [leaving, setLeaving] = useState(null);
+  const values = { ...booked, ...edits };
+  const edit = (changes) => setEdits({ ...edits, ...changes });
+  const edited = Object.keys(booked).some((field) => values[field] !== booked[field]);
+  const moved = values.time !== booked.time;
+
+  const { query, quote, loading, error, timeError } = useDraftQuote(
+    moved ? { ...endsOf(trip), timing: 'leave', time: values.time } : { timing: 'now' },
+  );
+  const details = useDetailFields(values, trip.airport, edit);
+  const change = useChangeTrip(trip);
+  const saved = Boolean(change.data);
+  const tooLate = trip.status !== 'scheduled';
+  const fare = quote?.fares[trip.vehicleClass].total ?? trip.quotedFare;
+
+  usePreventRemove(edited && !saved && !tooLate, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (!saved) return;
+    showBanner({ title: t('change.saved'), tone: 'success' });
+    navigation.popTo('Booked', { tripId: trip.id });
+  }, [navigation, saved, t, trip.id]);
+
+  function save() {
+    if (!details.check()) return;
+    change.mutate({ details: detailsToSend(values, trip.airport), quoteQuery: moved && query });
+  }
+
+  const above = (
+    <>
+      {tooLate && <Notice tone="warning">{wordProblem('too_late_to_change')}</Notice>}
+      {change.data === null && <Notice tone="warning">{t('quote.priceChanged')}</Notice>}
+      {online ? !tooLate && <ErrorNotice error={change.error} /> : <OfflineNotice />}
+    </>
+  );
+  const label =
+    fare === trip.quotedFare ? t('common.save') : t('change.saveFor', { fare: formatMoney(fare) });
+
+  return (
+    <Screen
+      title={t('change.title')}
+      subtitle={t('home.tripTo', { place: trip.dropAddress })}
+      footer={
+        <BottomBar above={above}>
+          <Button
+            label={label}
+            loading={change.isPending}
+            disabled={!edited || tooLate || !online || (moved && !quote)}
+            onPress={save}
+          />
+        </BottomBar>
+      }
+    >
+      <ScheduleField
+        label={t('when.leave')}
+        value={values.time}
+        error={timeError}
+        onChange={(time) => edit({ time })}
+      />
+      <ChipRow wrap>
+        {DELAYS_MIN.map((minutes) => (
+          <Chip
+            key={minutes}
+            label={`+ ${formatDuration(minutes)}`}
+            onPress={() =>
+              edit({ time: after(values.time ?? booked.time, minutes * MINUTE).toISOString() })
+            }
+          />
+        ))}
+      </ChipRow>
+      {loading && <SkeletonCards count={1} />}
+      <ErrorNotice error={error} onRetry={query.refetch} />
+      {quote && <NewTerms trip={trip} quote={quote} />}
+      {trip.airport && <FlightField {...details.flight} />}
+      <NoteField {...details.note} />
+      <ConfirmDialog
+        danger
+        visible={Boolean(leaving)}
+        title={t('change.discard')}
+        confirmLabel={t('change.discardYes')}
+        cancelLabel={t('change.discardNo')}
+        onConfirm={() => navigation.dispatch(leaving)}
+        onClose={() => setLeaving(null)}
+      />
+    </Screen>
+  );
+}
+
+export function ChangeTripScreen({ navigation, route }) {
+  const query = useTrip(route.params.tripId);
+  if (!query.data) return <TripPending query={query} />;
+  return <ChangeForm trip={query.data} navigation={navigation} />;
+}

@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { flightNumber } from '#rules/schemas/trip.js';
+import { BookingError } from '../../components/booking/BookingError';
+import { CancellationTerms } from '../../components/booking/CancellationTerms';
+import { ContactFields } from '../../components/booking/ContactFields';
+import { MapPage, Section } from '../../components/booking/MapPage';
+import { PaymentCards } from '../../components/booking/PaymentCards';
+import { NoDriverNear, OfflineNotice, PriceChange } from '../../components/booking/QuoteNotices';
+import { RouteFigures } from '../../components/booking/RouteFigures';
+import { TripTable } from '../../components/booking/TripTable';
+import {
+  BottomBar,
+  Button,
+  Divider,
+  ErrorNotice,
+  Notice,
+  SkeletonCards,
+  Stack,
+  Text,
+  ValueRow,
+} from '../../components/common';
+import { RouteEnds } from '../../components/ride/RouteEnds';
+import { useBooking } from '../../hooks/useBooking';
+import { useCheckout } from '../../hooks/useCheckout';
+import { useDraftQuote } from '../../hooks/useDraftQuote';
+import { useOnline } from '../../lib/connection';
+import { serverNow } from '../../lib/serverClock';
+import { tripRoute } from '../../navigation/tripRoute';
+import { resetDraft, updateDraft } from '../../store/bookingDraft';
+import { scheduledSoon } from '../../utils/draft';
+import { formatMoney } from '../../utils/format';
+
+function Summary({ booking, quote }) {
+  const { t } = useTranslation();
+  const flight = quote.airport && flightNumber.safeParse(booking.flightNumber).data;
+  return (
+    <TripTable trip={{ ...booking, scheduledFor: quote.scheduledFor, flightNumber: flight }}>
+      <ValueRow
+        strong
+        label={t('trip.fare')}
+        value={formatMoney(quote.fares[booking.vehicleClass].total)}
+      />
+    </TripTable>
+  );
+}
+
+export function ConfirmScreen({ navigation }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const booking = useBooking();
+  const { pickup, drop, vehicleClass } = booking;
+  const { query, quote, loading, error, timeError } = useDraftQuote(booking);
+  const fare = quote?.fares[vehicleClass].total;
+  const [firstFare, setFirstFare] = useState(fare);
+  if (fare && !firstFare) setFirstFare(fare);
+
+  const { book, payment, contactForm } = useCheckout(booking, query, (trip) => {
+    const [name, params] = tripRoute(trip, 'rider');
+    navigation.reset({ routes: [navigation.getState().routes[0], { name, params }] });
+    resetDraft();
+  });
+
+  function schedule() {
+    navigation.goBack();
+    updateDraft(scheduledSoon(serverNow()));
+  }
+
+  const above = (
+    <>
+      {quote && <PriceChange from={firstFare ?? fare} to={fare} />}
+      {timeError && <Notice tone="danger">{timeError}</Notice>}
+      <ErrorNotice error={error} onRetry={query.refetch} />
+      {quote && online && (
+        <BookingError
+          error={book.error}
+          payment={payment}
+          onRetry={book.mutate}
+          onMended={book.reset}
+        />
+      )}
+      {!online && <OfflineNotice />}
+    </>
+  );
+
+  return (
+    <MapPage
+      map={{ pickup, drop, route: quote?.routePolyline }}
+      overMap={
+        <Stack grow>
+          {quote && <RouteFigures floating quote={quote} vehicleClass={vehicleClass} />}
+        </Stack>
+      }
+      footer={
+        <BottomBar onBack={navigation.goBack} above={above}>
+          <Button
+            sheen
+            haptic="strong"
+            label={quote ? t('confirm.bookFor', { fare: formatMoney(fare) }) : t('confirm.book')}
+            loading={book.isPending}
+            disabled={!quote || !online || !payment.cards.data}
+            onPress={book.mutate}
+          />
+        </BottomBar>
+      }
+    >
+      <Text role="heading" variant="screenTitle">
+        {t('confirm.title')}
+      </Text>
+      {quote && <NoDriverNear quote={quote} vehicleClass={vehicleClass} onSchedule={schedule} />}
+      <RouteEnds compact from={pickup?.address} to={drop?.address} />
+      <Divider />
+      {quote ? <Summary booking={booking} quote={quote} /> : loading && <SkeletonCards count={1} />}
+      {quote && <CancellationTerms trip={{ scheduledFor: quote.scheduledFor, quotedFare: fare }} />}
+      {contactForm && (
+        <Section title={t('confirm.contact')}>
+          <ContactFields form={contactForm} />
+        </Section>
+      )}
+      <Section title={t('confirm.payment')}>
+        {quote?.owed > 0 && (
+          <Notice tone="warning">{t('confirm.owed', { sum: formatMoney(quote.owed) })}</Notice>
+        )}
+        <PaymentCards payment={payment} />
+        <Text variant="small" color="textMuted">
+          {t('confirm.hold')}
+        </Text>
+      </Section>
+    </MapPage>
+  );
+}

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { inAlps, MINUTE } from '#rules/time.js';
+import { NextTrip, PickupCard, WhereTo } from '../../components/booking/HomeCards';
+import { HomeShortcuts } from '../../components/booking/HomeShortcuts';
+import { LocationNotice } from '../../components/booking/LocationNotice';
+import { column, MenuButton, Row, Stack } from '../../components/common';
+import { MapView } from '../../components/map';
+import { MapSheet } from '../../components/ui/MapSheet';
+import { MapTopBar } from '../../components/ui/MapTopBar';
+import { StatusPill } from '../../components/ui/StatusPill';
+import { shadows } from '../../constants';
+import { useBooking, useHere } from '../../hooks/useBooking';
+import { useMapInsets } from '../../hooks/useMapInsets';
+import { useNow } from '../../hooks/useNow';
+import { tripUnderWay, useResumeTrip } from '../../hooks/useResumeTrip';
+import { useLocateOnFocus, useRiderPosition } from '../../hooks/useRiderPosition';
+import { useTrips } from '../../hooks/useTrips';
+import { serverNow } from '../../lib/serverClock';
+import { tripRoute } from '../../navigation/tripRoute';
+import { startDraft, updateDraft, useDraft } from '../../store/bookingDraft';
+import { useUser } from '../../store/session';
+import { scheduledSoon } from '../../utils/draft';
+
+const SNAP_POINTS = ['46%', '88%'];
+
+function Greeting() {
+  const { t } = useTranslation();
+  const { hour } = inAlps(useNow(MINUTE));
+  const greeting = t(hour >= 5 && hour < 18 ? 'home.hello' : 'home.goodEvening');
+  const [firstName] = useUser().name.split(' ');
+  return <StatusPill label={firstName ? `${greeting}, ${firstName}` : greeting} />;
+}
+
+export function HomeScreen({ navigation }) {
+  const { insets, onTopLayout, onSheetHeight } = useMapInsets();
+  const { pickup } = useBooking();
+  const chosenPickup = useDraft((draft) => draft.pickup);
+  const { position } = useRiderPosition();
+  const { status } = useHere();
+  const upcoming = useTrips('upcoming');
+  useLocateOnFocus();
+  useResumeTrip(upcoming);
+
+  const trips = upcoming.data ?? [];
+  const next = tripUnderWay(trips) ?? trips.find((trip) => trip.needsCard) ?? trips[0];
+  const centre = chosenPickup ?? (status === 'outside' ? pickup : (position ?? pickup));
+
+  function goTo(place) {
+    startDraft(place);
+    if (pickup || status === 'locating') navigation.navigate('TripOptions');
+    else navigation.navigate('Search', { end: 'pickup' });
+  }
+
+  function search(timing) {
+    startDraft(null);
+    updateDraft(timing);
+    navigation.navigate('Search', { end: 'drop' });
+  }
+
+  return (
+    <View style={styles.screen}>
+      <MapView
+        user={position}
+        pickup={centre === position ? null : pickup}
+        focus={centre ? [centre] : []}
+        insets={insets}
+      />
+      <MapTopBar onLayout={onTopLayout}>
+        <Stack pointerEvents="box-none" style={styles.top}>
+          <Row spread pointerEvents="box-none">
+            <MenuButton />
+            <Greeting />
+          </Row>
+          <PickupCard
+            pickup={pickup}
+            locating={status === 'locating'}
+            onPress={() => navigation.navigate('Search', { end: 'pickup', only: 'yes' })}
+          />
+          <LocationNotice style={shadows.md} />
+        </Stack>
+      </MapTopBar>
+      <MapSheet snapPoints={SNAP_POINTS} onHeight={onSheetHeight}>
+        <WhereTo onPress={() => search({})} onSchedule={() => search(scheduledSoon(serverNow()))} />
+        {next && (
+          <NextTrip trip={next} onPress={() => navigation.navigate(...tripRoute(next, 'rider'))} />
+        )}
+        <HomeShortcuts pickup={pickup} onPick={goTo} />
+      </MapSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  top: { ...column, marginHorizontal: 'auto' },
+});

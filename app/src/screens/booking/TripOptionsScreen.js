@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FlightField, NoteField } from '../../components/booking/DetailFields';
+import { EndsBar } from '../../components/booking/EndsBar';
+import { PartyOptions, PurposeChoice } from '../../components/booking/PartyOptions';
+import {
+  MeetingPoint,
+  NoDriverNear,
+  OfflineNotice,
+  RouteNotices,
+} from '../../components/booking/QuoteNotices';
+import { RouteFigures } from '../../components/booking/RouteFigures';
+import { VehicleChoice } from '../../components/booking/VehicleChoice';
+import { WhenChoice } from '../../components/booking/WhenChoice';
+import { BottomBar, Button, ErrorNotice, Notice, Stack, Text } from '../../components/common';
+import { MapView } from '../../components/map';
+import { MapSheet } from '../../components/ui/MapSheet';
+import { MapTopBar } from '../../components/ui/MapTopBar';
+import { useBooking, useHere } from '../../hooks/useBooking';
+import { useDetailFields } from '../../hooks/useDetailFields';
+import { useDraftQuote } from '../../hooks/useDraftQuote';
+import { useMapInsets } from '../../hooks/useMapInsets';
+import { useOnline } from '../../lib/connection';
+import { serverNow } from '../../lib/serverClock';
+import { updateDraft } from '../../store/bookingDraft';
+import { scheduledSoon } from '../../utils/draft';
+
+const SNAP_POINTS = ['64%'];
+
+function MissingPickup({ onEdit }) {
+  const { t } = useTranslation();
+  const locating = useHere().status === 'locating';
+  return (
+    <Notice action={{ label: t('search.pickupPrompt'), onPress: () => onEdit('pickup') }}>
+      {t(locating ? 'home.locating' : 'home.typePickup')}
+    </Notice>
+  );
+}
+
+export function TripOptionsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { insets, onTopLayout, onSheetHeight } = useMapInsets();
+  const online = useOnline();
+  const booking = useBooking();
+  const { query, quote, lastQuote, loading, error, timeError } = useDraftQuote(booking);
+  const airport = lastQuote?.airport;
+  const details = useDetailFields(booking, airport, updateDraft);
+  const { pickup, drop, vehicleClass } = booking;
+  const edit = (end) => navigation.navigate('Search', { end });
+
+  function proceed() {
+    if (!details.check()) return;
+    // From here on, a late position or a newer booking must not change what is being confirmed.
+    updateDraft(booking);
+    navigation.navigate('Confirm');
+  }
+
+  const footer = (
+    <BottomBar onBack={navigation.goBack} above={!online && <OfflineNotice />}>
+      <Button
+        sheen
+        label={t('common.continue')}
+        loading={loading}
+        disabled={!loading && (!quote || !online)}
+        onPress={proceed}
+      />
+    </BottomBar>
+  );
+
+  return (
+    <View style={styles.screen}>
+      <MapView pickup={pickup} drop={drop} route={lastQuote?.routePolyline} insets={insets} />
+      <MapTopBar onLayout={onTopLayout}>
+        <EndsBar booking={booking} onEdit={edit} />
+      </MapTopBar>
+      <MapSheet snapPoints={SNAP_POINTS} footer={footer} onHeight={onSheetHeight}>
+        <Stack>
+          {!pickup && <MissingPickup onEdit={edit} />}
+          <ErrorNotice error={error} onRetry={query.refetch} />
+          {(quote || loading) && <RouteFigures quote={quote} vehicleClass={vehicleClass} />}
+          <WhenChoice booking={booking} quote={quote} airport={airport} error={timeError} />
+          <VehicleChoice booking={booking} quote={quote} loading={loading} />
+          {airport && <FlightField {...details.flight} onSubmitEditing={quote && proceed} />}
+          {quote && (
+            <>
+              <NoDriverNear
+                quote={quote}
+                vehicleClass={vehicleClass}
+                onSchedule={() => updateDraft(scheduledSoon(serverNow()))}
+              />
+              <RouteNotices quote={quote} />
+            </>
+          )}
+          <MeetingPoint airport={airport} />
+          <PartyOptions booking={booking} />
+        </Stack>
+        <NoteField {...details.note} />
+        <PurposeChoice value={booking.purpose ?? lastQuote?.purpose ?? null} />
+        {lastQuote?.approximate && (
+          <Text variant="small" color="textMuted">
+            {t('quote.approximate')}
+          </Text>
+        )}
+      </MapSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
