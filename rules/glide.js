@@ -1,6 +1,6 @@
-import { bearingBetween, metresBetween } from './geo.js';
+import { metresBetween } from './geo.js';
 import { FIX_INTERVAL } from './limits.js';
-import { measurePath, pointAt } from './path.js';
+import { carAt, measurePath, pointAt } from './path.js';
 import { msBetween, SECOND } from './time.js';
 
 /** A glide outlasts the wait for the next fix, so that a late one does not halt the car. */
@@ -14,17 +14,11 @@ const LONGEST_SLIDE_M = 250;
 const BACK_STEP_M = 50;
 const ON_LINE_M = 25;
 const BRAKING_M_S2 = 2.5;
-const HALF_CHORD_M = 7;
 
 /** The part of a path between two distances, as points. */
 export function stretchOf(path, fromM, toM = path.lengthM) {
   const [from, to] = [pointAt(path, fromM), pointAt(path, Math.max(fromM, toM))];
   return [from, ...path.points.slice(from.index + 1, to.index + 1), to];
-}
-
-/** The bearing of a chord, which swings smoothly where the road's own would snap at each point. */
-function headingAt(path, alongM) {
-  return bearingBetween(pointAt(path, alongM - HALF_CHORD_M), pointAt(path, alongM + HALF_CHORD_M));
 }
 
 /**
@@ -64,7 +58,7 @@ export function poseAt(glide, share) {
     return { ...pointAt(slide, slide.lengthM * share), heading, alongM: position.alongM ?? 0 };
   }
   const alongM = fromM + (toM - fromM) * share;
-  return { ...pointAt(path, alongM), heading: headingAt(path, alongM), alongM };
+  return { ...carAt(path, alongM), alongM };
 }
 
 /**

@@ -12,7 +12,7 @@ import { useGlide } from './useGlide';
 const FINEST_PX = 1.5;
 /** Larger than any marker. Its middle is the marker's point. */
 const BOX = 200;
-const STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
+const STROKE = { d: '', fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 function outline(pixels) {
   let d = '';

@@ -1,10 +1,9 @@
-import { decode } from '@mapbox/polyline';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { stretchOf } from '#rules/glide.js';
-import { measurePath } from '#rules/path.js';
+import { decodePath } from '#rules/path.js';
 import { spacing } from '../../constants';
 import { mapColors, mapSizes } from '../../constants/map';
 import { IconButton } from '../common';
@@ -16,9 +15,6 @@ import { useCamera } from './useCamera';
 const TRAIL_M = 60;
 
 const placed = (point) => (Number.isFinite(point?.lat) ? point : null);
-
-const pathOf = (route) =>
-  route ? measurePath(decode(route).map(([lat, lng]) => ({ lat, lng }))) : null;
 
 /**
  * The app's one map, which fills its parent. Points are `{ lat, lng }`, and every prop is optional.
@@ -43,7 +39,7 @@ export function MapView({
 }) {
   const { t } = useTranslation();
   const [size, setSize] = useState(null);
-  const path = useMemo(() => pathOf(route), [route]);
+  const path = useMemo(() => (route ? decodePath(route) : null), [route]);
   const [user, car] = [placed(props.user), placed(props.car)];
   const insets = { top: props.insets?.top ?? 0, bottom: props.insets?.bottom ?? 0 };
   const pins = ['drop', 'pickup']

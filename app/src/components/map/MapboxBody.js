@@ -1,5 +1,5 @@
 import Mapbox, { Camera, FillLayer, MapView, MarkerView, ShapeSource } from '@rnmapbox/maps';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { apiUrl } from '../../config/env';
 import { MAPBOX_TOKEN } from '../../config/mapbox';
@@ -45,20 +45,16 @@ export function MapboxBody({ camera, size, insets, pins, user, path, car, intera
   const { language } = useTranslation().i18n;
   const { isOurs, styleProps } = useMapStyle();
   const still = useReduceMotion();
-  const lens = useRef(null);
   const isHeld = useRef(false);
   const [opening] = useState(() => stopAt(camera));
 
-  useEffect(() => {
-    if (!camera) return;
-    const animationDuration = still ? 0 : CAMERA_MS;
-    lens.current?.setCamera({ ...stopAt(camera), animationMode: 'easeTo', animationDuration });
-  }, [camera, still]);
+  // Props, not calls: the camera is mounted only once the native view has been laid out.
+  const stop = useMemo(() => camera && stopAt(camera), [camera]);
 
   function noteMove({ gestures }) {
-    if (!gestures.isGestureActive || isHeld.current) return;
+    if (!gestures.isGestureActive) return;
     isHeld.current = true;
-    tell.onGrab();
+    if (camera) tell.onGrab();
   }
   function noteRest({ properties: { center, zoom } }) {
     if (isHeld.current) tell.onRelease({ lng: center[0], lat: center[1], zoom });
@@ -87,7 +83,9 @@ export function MapboxBody({ camera, size, insets, pins, user, path, car, intera
         }
       >
         <Camera
-          ref={lens}
+          {...stop}
+          animationMode="easeTo"
+          animationDuration={still ? 0 : CAMERA_MS}
           defaultSettings={opening}
           minZoomLevel={zooms.least}
           maxZoomLevel={zooms.most}

@@ -1,0 +1,170 @@
+import '@rnmapbox/maps/setup-jest';
+import { encode } from '@mapbox/polyline';
+import { Camera, MapView as NativeMap, MarkerView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { NativeModules } from 'react-native';
+import { metresBetween } from '#rules/geo.js';
+import { measurePath, pointAt } from '#rules/path.js';
+import { MapView } from '../../src/components/map/MapView';
+import { projector } from '../../src/components/map/projection';
+import { i18n } from '../../src/i18n';
+
+jest.mock('../../src/config/mapbox', () => ({ MAPBOX_TOKEN: 'pk.test' }));
+jest.mock('../../src/lib/api', () => ({
+  api: {
+    get: async () => ({
+      version: 8,
+      layers: [
+        { id: 'road', type: 'line' },
+        { id: 'town', type: 'symbol' },
+      ],
+    }),
+  },
+}));
+
+// Both native modules have these two events, which the library's mock leaves out.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: 'CameraChanged',
+  MapLoadingError: 'MapLoadingError',
+});
+
+const SIZE = { width: 390, height: 780 };
+const CORNERS = [
+  { lat: 45.85, lng: 6.61 },
+  { lat: 45.85, lng: 6.612 },
+  { lat: 45.86, lng: 6.612 },
+];
+const PATH = measurePath(CORNERS);
+const ROUTE = encode(CORNERS.map(({ lat, lng }) => [lat, lng]));
+const PICKUP = CORNERS[2];
+const carAt = (alongM, second) => ({
+  ...pointAt(PATH, alongM),
+  alongM,
+  updatedAt: new Date(second * 1000).toISOString(),
+});
+
+const nativeMap = () => screen.UNSAFE_getByType(NativeMap).props;
+const camera = () => screen.UNSAFE_getByType(Camera).props;
+const tick = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const renders = jest.fn();
+let sent;
+
+async function show(props) {
+  const client = new QueryClient();
+  const map = (now) => (
+    <QueryClientProvider client={client}>
+      <Profiler id="map" onRender={renders}>
+        <MapView {...now} />
+      </Profiler>
+    </QueryClientProvider>
+  );
+  render(map(props));
+  const layOut = (view) => fireEvent(view, 'layout', { nativeEvent: { layout: SIZE } });
+  layOut(screen.getByTestId('map'));
+  layOut(screen.UNSAFE_getByType(NativeMap).children[0]);
+  await tick(10);
+  return (changes) => screen.rerender(map({ ...props, ...changes }));
+}
+
+const drag = (to) =>
+  act(() => {
+    nativeMap().onCameraChanged({ gestures: { isGestureActive: true } });
+    nativeMap().onMapIdle({ properties: { center: [to.lng, to.lat], zoom: 14 } });
+  });
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await i18n.changeLanguage('en');
+  sent = { ahead: [], moving: [] };
+  jest.spyOn(ShapeSource.prototype, 'setNativeProps').mockImplementation(function ({ shape }) {
+    sent[this.props.id].push(shape.features);
+  });
+});
+
+test('the pins stand on their points, and the camera fits them above the sheet', async () => {
+  await show({ pickup: PICKUP, drop: CORNERS[0], route: ROUTE, insets: { top: 60, bottom: 400 } });
+  expect(screen.UNSAFE_getAllByType(MarkerView).map(({ props }) => props.coordinate)).toEqual([
+    [6.61, 45.85],
+    [6.612, 45.86],
+  ]);
+  expect(sent.ahead.at(-1)[0].geometry.coordinates).toContainEqual([6.612, 45.85]);
+
+  const {
+    centerCoordinate: [lng, lat],
+    zoomLevel: zoom,
+  } = camera();
+  const [top, bottom] = [PICKUP, CORNERS[0]].map(projector({ lat, lng, zoom }, SIZE));
+  expect(top.y).toBeGreaterThan(60);
+  expect(bottom.y).toBeLessThan(380);
+  expect(bottom.y - top.y).toBeGreaterThan(200);
+  expect(nativeMap().attributionPosition.bottom).toBeGreaterThan(400);
+  expect(nativeMap().logoPosition.bottom).toBeGreaterThan(400);
+});
+
+test('the car glides round a corner and turns, with no render and one long line a fix', async () => {
+  const change = await show({ route: ROUTE, car: carAt(120, 0) });
+  change({ car: carAt(200, 5) });
+  await tick(20);
+  [sent.ahead.length, sent.moving.length] = [0, 0];
+  renders.mockClear();
+  await tick(6000);
+
+  const poses = sent.moving.map((features) => features.at(-1).properties);
+  expect(poses.length).toBeGreaterThan(100);
+  for (const pose of poses) expect(metresBetween(pose, pointAt(PATH, pose.alongM))).toBe(0);
+  expect(poses[0].heading).toBeCloseTo(90);
+  expect(poses.at(-1).heading).toBeCloseTo(0);
+  expect(poses.at(-1).alongM).toBeGreaterThanOrEqual(200);
+  expect(sent.ahead).toEqual([]);
+  expect(renders).not.toHaveBeenCalled();
+});
+
+test('a stale car fades, and a car that is gone leaves the map', async () => {
+  const change = await show({ route: ROUTE, car: { ...carAt(120, 0), stale: true } });
+  expect(screen.UNSAFE_getByType(SymbolLayer).props.style.iconOpacity).toBeLessThan(1);
+  change({ car: { lat: null, lng: null } });
+  expect(sent.moving.at(-1)).toEqual([]);
+});
+
+test('the camera yields to a drag until the rider recentres', async () => {
+  const change = await show({ route: ROUTE, pickup: PICKUP, car: carAt(0, 0) });
+  act(() => nativeMap().onCameraChanged({ gestures: { isGestureActive: false } }));
+  expect(screen.queryByRole('button')).toBeNull();
+
+  drag({ lat: 46, lng: 7 });
+  change({ car: carAt(600, 60) });
+  expect(camera().centerCoordinate).toBeUndefined();
+  fireEvent.press(screen.getByRole('button', { name: 'Recentre the map' }));
+  expect(camera().centerCoordinate[0]).toBeCloseTo(6.612);
+});
+
+test('a tap and a drag under the centre pin each give their point', async () => {
+  const [onPress, onCentreChange] = [jest.fn(), jest.fn()];
+  const insets = { bottom: 300 };
+  await show({ focus: [PICKUP], centrePin: true, insets, onPress, onCentreChange });
+  nativeMap().onPress({ geometry: { coordinates: [6.5, 45.5] } });
+  expect(onPress).toHaveBeenCalledWith({ lat: 45.5, lng: 6.5 });
+
+  const middle = { lat: 46, lng: 7 };
+  drag(middle);
+  const pixel = projector({ ...middle, zoom: 14 }, SIZE)(onCentreChange.mock.calls[0][0]);
+  expect(pixel.x).toBeCloseTo(195);
+  expect(pixel.y).toBeCloseTo(240);
+});
+
+test('when Mapbox’s style fails, ours takes its place, without the names that need glyphs', async () => {
+  await show({ pickup: PICKUP });
+  act(() => nativeMap().onMapLoadingError());
+  expect(nativeMap().styleURL).toBeUndefined();
+  expect(JSON.parse(nativeMap().styleJSON).layers).toEqual([{ id: 'road', type: 'line' }]);
+  expect(screen.getByText(/OpenStreetMap/)).toBeTruthy();
+});
+
+test('a tile that fails leaves Mapbox’s style in place', async () => {
+  await show({ pickup: PICKUP });
+  act(() => nativeMap().onDidFinishLoadingStyle());
+  act(() => nativeMap().onMapLoadingError());
+  expect(nativeMap().styleURL).toMatch(/^mapbox:/);
+});
