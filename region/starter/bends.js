@@ -15,7 +15,6 @@ export function bendsBetween(from, to, lengthM, isMotorway) {
   const east = (to.lng - from.lng) * metresPerLng;
   const north = (to.lat - from.lat) * METRES_PER_DEGREE;
   const straightM = Math.hypot(east, north);
-  if (lengthM <= straightM) return [];
 
   const windingM = Math.max(SHORTEST_BEND_M, LONGEST_BEND_M * (straightM / lengthM) ** 3);
   const bendM = isMotorway ? MOTORWAY_BEND_M : windingM;
