@@ -38,6 +38,7 @@ export const gradients = {
 export const tones = {
   neutral: { ground: colors.fill, text: 'textMuted' },
   brand: { ground: colors.brandSoft, text: 'brandDark' },
+  solid: { ground: colors.brand, text: 'onBrand' },
   success: { ground: colors.successTint, text: 'successText' },
   warning: { ground: colors.warningTint, text: 'warningText' },
   danger: { ground: colors.dangerTint, text: 'dangerText' },

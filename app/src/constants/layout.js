@@ -24,7 +24,7 @@ export const sizes = {
   /** A phone layout grows no wider than this on a desktop. */
   column: 560,
   /** From this window width on, lists sit beside their detail. */
-  wide: 900,
+  wide: 1024,
   page: 1200,
 };
 

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { keys } from '../lib/queryClient';
 import * as account from '../services/account';
-import { endSession, setUser, startSession } from '../store/session';
+import { endSession, finishRoleChoice, setUser, startSession } from '../store/session';
 
 export const useRequestCode = () => useMutation({ mutationFn: account.requestCode });
 
@@ -11,8 +11,13 @@ export const useVerifyCode = (email) =>
 const useUserChange = (mutationFn) => useMutation({ mutationFn, onSuccess: setUser });
 
 export const useUpdateProfile = () => useUserChange(account.changeProfile);
-export const useApplyToDrive = () => useUserChange(account.applyToDrive);
 export const useWithdrawApplication = () => useUserChange(account.withdrawApplication);
+
+export const useApplyToDrive = () =>
+  useMutation({
+    mutationFn: account.applyToDrive,
+    onSuccess: (user) => Promise.all([setUser(user), finishRoleChoice()]),
+  });
 
 export const useSignOut = () => useMutation({ mutationFn: () => endSession(account.closeSession) });
 

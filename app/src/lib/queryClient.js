@@ -18,6 +18,7 @@ export const keys = {
   cards: ['cards'],
   threads: ['threads'],
   thread: (id) => ['threads', 'one', id],
+  notifications: ['notifications'],
   applications: ['applications'],
   closures: ['closures'],
 };

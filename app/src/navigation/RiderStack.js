@@ -1,7 +1,36 @@
+import CarFront from 'lucide-react-native/icons/car-front';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Route from 'lucide-react-native/icons/route';
+import Star from 'lucide-react-native/icons/star';
+import { NewThreadScreen } from '../screens/account/NewThreadScreen';
+import { ReceiptScreen } from '../screens/account/ReceiptScreen';
+import { SavedPlacesScreen } from '../screens/account/SavedPlacesScreen';
+import { SupportScreen } from '../screens/account/SupportScreen';
+import { ThreadScreen } from '../screens/account/ThreadScreen';
+import { TripsScreen } from '../screens/account/TripsScreen';
+import { accountMenu, accountScreens } from './accountScreens';
 import { bookingScreens } from './bookingScreens';
 import { liveScreens } from './liveScreens';
 import { SignedInStack } from './SignedInStack';
 
-const SCREENS = [...bookingScreens, ...liveScreens];
+const SCREENS = [
+  ...bookingScreens,
+  ...liveScreens,
+  { name: 'Trips', component: TripsScreen, path: 'trips' },
+  { name: 'Receipt', component: ReceiptScreen, path: 'receipt/:tripId' },
+  { name: 'SavedPlaces', component: SavedPlacesScreen, path: 'places' },
+  { name: 'Support', component: SupportScreen, path: 'support' },
+  { name: 'NewThread', component: NewThreadScreen, path: 'write' },
+  { name: 'Thread', component: ThreadScreen, path: 'support/:threadId' },
+  ...accountScreens,
+];
 
-export const RiderStack = () => <SignedInStack screens={SCREENS} />;
+const MENU = [
+  { name: 'Home', icon: CarFront },
+  { name: 'Trips', icon: Route },
+  { name: 'SavedPlaces', icon: Star },
+  { name: 'Support', icon: LifeBuoy },
+  ...accountMenu,
+];
+
+export const RiderStack = () => <SignedInStack screens={SCREENS} menu={MENU} />;

@@ -5,7 +5,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { colors } from '../constants';
@@ -43,6 +43,7 @@ function webLinking([home, ...others]) {
 /** A stack of `{ name, component, path, options }`, the first of which is its home. */
 export function ScreenStack({ screens, layout, children }) {
   const { t } = useTranslation();
+  const [ready, setReady] = useState(false);
   const still = useReduceMotion();
   const linking = useMemo(
     () => (Platform.OS === 'web' ? webLinking(screens) : undefined),
@@ -51,6 +52,7 @@ export function ScreenStack({ screens, layout, children }) {
   return (
     <NavigationContainer
       ref={navigationRef}
+      onReady={() => setReady(true)}
       theme={THEME}
       linking={linking}
       documentTitle={{ formatter: () => t('appName') }}
@@ -67,7 +69,7 @@ export function ScreenStack({ screens, layout, children }) {
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
-      {children}
+      {ready && children}
     </NavigationContainer>
   );
 }

@@ -2,27 +2,37 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SideMenu } from '../components/ui/SideMenu';
 import { useFreshUser } from '../hooks/useAccount';
-import { socket, usePollInterval } from '../services/socket';
-import { ScreenStack } from './ScreenStack';
+import { useNotifications } from '../hooks/useNotifications';
+import { keepSocketOpen, usePollInterval } from '../services/socket';
+import { navigationRef, ScreenStack } from './ScreenStack';
+
+function ServerLink() {
+  useEffect(() => keepSocketOpen(), []);
+  useFreshUser(usePollInterval());
+  useNotifications();
+  return null;
+}
+
+/** A screen chosen in the drawer lies directly on the home screen, so that Back leads there. */
+function showOverHome(name) {
+  const [home] = navigationRef.getRootState().routes;
+  const routes = name === home.name ? [home] : [home, { name }];
+  navigationRef.reset({ routes, index: routes.length - 1 });
+}
 
 /** What every role has round its screens: the socket, notifications and the drawer. */
-export function SignedInStack({ screens, menu, Overlay }) {
-  useFreshUser(usePollInterval());
-  useEffect(() => {
-    socket.connect();
-    return () => void socket.disconnect();
-  }, []);
-
+export function SignedInStack({ screens, menu, pinMenu, Overlay }) {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <ScreenStack
         screens={screens}
         layout={({ children, state }) => (
-          <SideMenu items={menu} routes={state.routes}>
+          <SideMenu items={menu} routes={state.routes} pinnable={pinMenu} onChoose={showOverHome}>
             {children}
           </SideMenu>
         )}
       >
+        <ServerLink />
         {Overlay && <Overlay />}
       </ScreenStack>
     </GestureHandlerRootView>

@@ -6,7 +6,11 @@ export const closeSession = () => api.post('/auth/sign-out');
 export const fetchMe = () => api.get('/me');
 export const changeProfile = (change) => api.patch('/me', change);
 export const deleteAccount = () => api.delete('/me');
-export const applyToDrive = (application) => api.post('/me/driver-application', application);
 export const withdrawApplication = () => api.delete('/me/driver-application');
 export const fetchService = () => api.get('/service');
 export const fetchNotifications = async () => (await api.get('/notifications')).notifications;
+
+export async function applyToDrive({ name, phone, ...application }) {
+  await changeProfile({ name, phone });
+  return api.post('/me/driver-application', application);
+}

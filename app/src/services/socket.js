@@ -40,6 +40,13 @@ const STALE_AFTER_EVENT = {
   roads: () => [keys.closures, keys.allTrips],
 };
 
+const FED_BY_SOCKET = new Set(
+  [
+    keys.notifications,
+    ...Object.values(STALE_AFTER_EVENT).flatMap((staleKeys) => staleKeys({})),
+  ].map(([root]) => root),
+);
+
 for (const [event, staleKeys] of Object.entries(STALE_AFTER_EVENT)) {
   socket.on(event, (payload) => staleKeys(payload).forEach(refetch));
 }
@@ -47,10 +54,19 @@ socket.on('trip', refetchTripLists);
 socket.on('disconnect', () => useSocketConnected.setState(false, true));
 socket.on('connect', () => {
   useSocketConnected.setState(true, true);
-  // Events may have been missed. A quote is not refreshed behind the rider's back.
-  const missed = ['trip', 'trips', 'tripDriver', 'tripMessages', 'offers', 'threads', 'me'];
-  [...missed.map((key) => [key]), keys.applications, keys.closures].forEach(refetch);
+  // Events may have been missed while it was down.
+  queryClient.invalidateQueries({ predicate: ({ queryKey }) => FED_BY_SOCKET.has(queryKey[0]) });
 });
+
+/** Socket.IO reconnects after a lost link, but not after the server has turned it away. */
+export function keepSocketOpen() {
+  socket.connect();
+  const timer = setInterval(() => socket.active || socket.connect(), POLL_MS);
+  return () => {
+    clearInterval(timer);
+    socket.disconnect();
+  };
+}
 
 export function useSocketEvent(name, handler) {
   const handle = useEffectEvent(handler);

@@ -52,3 +52,7 @@ export const formatDateTime = (instant) => `${formatDay(instant)}, ${formatTime(
 
 export const phoneIsOnAlpineTime = (instant = serverNow()) =>
   alpine(instant).offset === -new Date(instant).getTimezoneOffset();
+
+/** A day that comes back every year, given as "MM-DD". */
+export const formatDayOfYear = (monthDay) =>
+  alpine(`2000-${monthDay}T12:00Z`).toLocaleString({ day: 'numeric', month: 'short' });

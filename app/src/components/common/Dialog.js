@@ -23,7 +23,7 @@ import { Text } from './Text';
 /** A dialog opened from a bottom sheet must not move that sheet with its keyboard. */
 const PLAIN_INPUT = { Control: TextInput };
 
-export function Dialog({ visible, title, onClose, children }) {
+export function Dialog({ visible, title, onClose, footer, children }) {
   const { t } = useTranslation();
   const wide = useWide();
   const paddingBottom = useBottomInset() + spacing.sm;
@@ -49,10 +49,11 @@ export function Dialog({ visible, title, onClose, children }) {
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, { paddingBottom }]}
+            contentContainerStyle={[styles.body, !footer && { paddingBottom }]}
           >
             <TextInputContext value={PLAIN_INPUT}>{children}</TextInputContext>
           </ScrollView>
+          {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -109,5 +110,6 @@ const styles = StyleSheet.create({
   floating: { maxWidth: 480, borderRadius: radius.sheet },
   head: { padding: spacing.xl, paddingBottom: spacing.sm },
   title: { flex: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
   body: { gap: spacing.lg, paddingHorizontal: spacing.xl },
 });

@@ -11,7 +11,7 @@ export const priceOf = ({ status, cancelFee, finalFare, quotedFare }) =>
   status === 'cancelled' || status === 'no_driver' ? cancelFee : (finalFare ?? quotedFare);
 
 /** `children` sit under the part that is tapped, so they may hold buttons of their own. */
-export function TripCard({ trip, onPress, selected, children }) {
+export function TripCard({ trip, onPress, selected, caption, children }) {
   const { t } = useTranslation();
   const price = priceOf(trip);
   return (
@@ -21,6 +21,11 @@ export function TripCard({ trip, onPress, selected, children }) {
           <Text variant="strong">{formatDateTime(trip.pickupAt)}</Text>
           <StatusBadge status={trip.status} />
         </Row>
+        {caption && (
+          <Text variant="smallStrong" color="textMuted">
+            {caption}
+          </Text>
+        )}
         <RouteEnds compact from={trip.pickupAddress} to={trip.dropAddress} />
         <Row spread wrap gap="sm">
           <Text variant="small" color="textMuted">

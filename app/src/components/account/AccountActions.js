@@ -1,0 +1,65 @@
+import CarFront from 'lucide-react-native/icons/car-front';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeleteAccount, useSignOut, useWithdrawApplication } from '../../hooks/useAccount';
+import { useUser } from '../../store/session';
+import { ConfirmDialog, ListRow, Stack } from '../common';
+
+/** A row that asks before it acts. `texts` names its title, question, explanation and button. */
+function ConfirmedRow({ texts, mutation, icon, danger }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  function ask() {
+    mutation.reset();
+    setAsking(true);
+  }
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        tone={danger ? 'danger' : 'neutral'}
+        title={t(`${texts}.row`)}
+        onPress={ask}
+      />
+      <ConfirmDialog
+        visible={asking}
+        danger={danger}
+        title={t(`${texts}.title`)}
+        body={t(`${texts}.body`)}
+        confirmLabel={t(`${texts}.confirm`)}
+        loading={mutation.isPending}
+        error={mutation.error}
+        onConfirm={() => mutation.mutate()}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+export function AccountActions({ onApply }) {
+  const { t } = useTranslation();
+  const { role, driverStatus } = useUser();
+  const withdraw = useWithdrawApplication();
+  const signOut = useSignOut();
+  const deleteAccount = useDeleteAccount();
+  return (
+    <Stack gap="xs">
+      {role !== 'operator' && (
+        <ListRow
+          chevron
+          icon={CarFront}
+          title={role === 'rider' ? t('profile.becomeDriver') : t('profile.licenceAndVehicle')}
+          onPress={onApply}
+        />
+      )}
+      {role === 'driver' && driverStatus !== 'approved' && (
+        <ConfirmedRow texts="profile.withdraw" icon={Undo2} mutation={withdraw} />
+      )}
+      <ConfirmedRow texts="profile.signOut" icon={LogOut} mutation={signOut} />
+      <ConfirmedRow danger texts="profile.delete" icon={Trash} mutation={deleteAccount} />
+    </Stack>
+  );
+}

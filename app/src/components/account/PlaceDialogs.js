@@ -1,0 +1,102 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { placeLabel } from '#rules/schemas/account.js';
+import { MAX_QUERY_LENGTH, useAddressSearch } from '../../hooks/useAddressSearch';
+import { useAddPlace, useRemovePlace, useRenamePlace } from '../../hooks/usePlaces';
+import { useZodForm } from '../../hooks/useZodForm';
+import { SearchResults } from '../booking/SearchResults';
+import { Chip, ChipRow, ConfirmDialog, Dialog, Field, Input } from '../common';
+
+const USUAL_NAMES = ['home', 'chalet', 'work', 'hotel'];
+
+function NameDialog({ place: { id, label = '', address, lat, lng }, mutation, title, onClose }) {
+  const { t } = useTranslation();
+  const form = useZodForm(placeLabel, { label });
+  const save = form.handleSubmit((named) =>
+    mutation.mutate({ id, address, lat, lng, ...named }, { onSuccess: onClose }),
+  );
+  return (
+    <ConfirmDialog
+      visible
+      title={title}
+      body={address}
+      confirmLabel={t('common.save')}
+      loading={mutation.isPending}
+      error={mutation.error}
+      onConfirm={save}
+      onClose={onClose}
+    >
+      <Field
+        control={form.control}
+        name="label"
+        label={t('savedPlaces.name')}
+        onSubmitEditing={() => save()}
+      />
+      <ChipRow wrap>
+        {USUAL_NAMES.map((key) => t(`savedPlaces.usual.${key}`)).map((name) => (
+          <Chip
+            key={name}
+            label={name}
+            onPress={() => form.setValue('label', name, { shouldValidate: true })}
+          />
+        ))}
+      </ChipRow>
+    </ConfirmDialog>
+  );
+}
+
+export function AddPlaceDialog({ onClose }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [place, setPlace] = useState(null);
+  const search = useAddressSearch(text);
+  const add = useAddPlace();
+  if (place)
+    return (
+      <NameDialog place={place} mutation={add} title={t('savedPlaces.nameIt')} onClose={onClose} />
+    );
+  return (
+    <Dialog visible title={t('savedPlaces.add')} onClose={onClose}>
+      <Input
+        autoFocus
+        icon={Search}
+        label={t('savedPlaces.address')}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+      />
+      <View style={styles.results}>
+        {text.trim() !== '' && <SearchResults search={search} onPick={setPlace} />}
+      </View>
+    </Dialog>
+  );
+}
+
+export function RenamePlaceDialog(props) {
+  const { t } = useTranslation();
+  return <NameDialog {...props} mutation={useRenamePlace()} title={t('savedPlaces.renameTitle')} />;
+}
+
+export function RemovePlaceDialog({ place, onClose }) {
+  const { t } = useTranslation();
+  const remove = useRemovePlace();
+  return (
+    <ConfirmDialog
+      visible
+      danger
+      title={t('savedPlaces.removeTitle', { label: place.label })}
+      body={place.address}
+      confirmLabel={t('common.delete')}
+      loading={remove.isPending}
+      error={remove.error}
+      onConfirm={() => remove.mutate(place.id, { onSuccess: onClose })}
+      onClose={onClose}
+    />
+  );
+}
+
+// Taller than any phone, so that the field does not move as the list grows and shrinks.
+const styles = StyleSheet.create({ results: { minHeight: 720 } });

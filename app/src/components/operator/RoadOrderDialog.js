@@ -1,0 +1,69 @@
+import { Controller, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { roadOrder } from '#rules/schemas/closure.js';
+import { after, DAY } from '#rules/time.js';
+import { useGiveRoadOrder } from '../../hooks/useOperations';
+import { useZodForm } from '../../hooks/useZodForm';
+import { serverNow } from '../../lib/serverClock';
+import { DateTimeField } from '../booking/DateTimeField';
+import { ConfirmDialog, Field, Segmented } from '../common';
+
+/** From this very minute for a day, and the opposite of how the road stands. */
+function usualOrder(stretch) {
+  const from = new Date(serverNow());
+  from.setSeconds(0, 0);
+  return {
+    stretchId: stretch.id,
+    state: stretch.closedNow ? 'open' : 'closed',
+    from: from.toISOString(),
+    until: after(from, DAY).toISOString(),
+    reason: '',
+  };
+}
+
+export function RoadOrderDialog({ stretch, onClose }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useZodForm(roadOrder, usualOrder(stretch));
+  const { field: state } = useController({ control, name: 'state' });
+  const give = useGiveRoadOrder();
+  return (
+    <ConfirmDialog
+      visible
+      danger={state.value === 'closed'}
+      title={stretch.name}
+      body={t('roads.effect')}
+      confirmLabel={t(`roads.confirm.${state.value}`)}
+      loading={give.isPending}
+      error={give.error}
+      onConfirm={handleSubmit((order) => give.mutate(order, { onSuccess: onClose }))}
+      onClose={onClose}
+    >
+      <Segmented
+        options={['closed', 'open'].map((value) => ({ value, label: t(`roads.state.${value}`) }))}
+        value={state.value}
+        onChange={state.onChange}
+      />
+      {['from', 'until'].map((name) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <DateTimeField
+              label={t(`roads.${name}`)}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      ))}
+      <Field
+        control={control}
+        name="reason"
+        label={t('operate.reason')}
+        placeholder={t('common.optional')}
+      />
+    </ConfirmDialog>
+  );
+}

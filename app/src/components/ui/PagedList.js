@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useOnline } from '../../lib/connection';
+import { Button, ErrorNotice, QueryState, SkeletonCards } from '../common';
+
+/** The items of a query, with its loading, empty and error states, paging and pull to refresh. */
+export function PagedList({ query, items = query.data, renderItem, header, empty }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const paddingBottom = useBottomInset() + spacing.sm;
+  const [pulled, setPulled] = useState(false);
+
+  async function refresh() {
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  }
+  const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
+  // Offline, the banner already says why the list may be old.
+  const staleError = online && query.data && query.error;
+
+  return (
+    <FlatList
+      data={items ?? []}
+      tabIndex={0}
+      renderItem={({ item }) => renderItem(item)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      refreshing={pulled}
+      onRefresh={refresh}
+      onEndReached={() => !query.isError && loadMore()}
+      ListHeaderComponent={
+        (header || staleError) && (
+          <View style={styles.header}>
+            {header}
+            <ErrorNotice error={staleError} onRetry={refresh} />
+          </View>
+        )
+      }
+      ListEmptyComponent={
+        <QueryState query={query} skeleton={<SkeletonCards />}>
+          {() => empty}
+        </QueryState>
+      }
+      ListFooterComponent={
+        query.hasNextPage && (
+          <Button
+            small
+            variant="ghost"
+            label={t('common.showMore')}
+            loading={query.isFetchingNextPage}
+            onPress={loadMore}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  header: { gap: spacing.md },
+});

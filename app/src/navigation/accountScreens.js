@@ -1,0 +1,17 @@
+import Info from 'lucide-react-native/icons/info';
+import User from 'lucide-react-native/icons/user';
+import { AboutScreen } from '../screens/account/AboutScreen';
+import { DriverApplicationScreen } from '../screens/account/DriverApplicationScreen';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
+
+/** Every role has these. */
+export const accountScreens = [
+  { name: 'Profile', component: ProfileScreen, path: 'profile' },
+  { name: 'DriverApplication', component: DriverApplicationScreen },
+  { name: 'About', component: AboutScreen, path: 'about' },
+];
+
+export const accountMenu = [
+  { name: 'Profile', icon: User },
+  { name: 'About', icon: Info },
+];

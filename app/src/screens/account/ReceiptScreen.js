@@ -1,0 +1,128 @@
+import Check from 'lucide-react-native/icons/check';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { hasEnded } from '#rules/tripStates.js';
+import { CompanyDetails } from '../../components/account/CompanyDetails';
+import {
+  BottomBar,
+  Button,
+  IconDisc,
+  ListRow,
+  Notice,
+  QueryState,
+  Screen,
+  SkeletonCards,
+  Stack,
+  Text,
+} from '../../components/common';
+import { RatingCard } from '../../components/ride/RatingCard';
+import { priceOf } from '../../components/ride/TripCard';
+import { TripCharges } from '../../components/ride/TripCharges';
+import { TripRouteCard } from '../../components/ride/TripRouteCard';
+import { Section } from '../../components/ui/Section';
+import { useBookAgain } from '../../hooks/useBookAgain';
+import { useTrip } from '../../hooks/useTrips';
+import { useFollowTrip } from '../../navigation/tripRoute';
+import { formatDate, formatMoney, formatTime } from '../../utils/format';
+
+function Outcome({ trip }) {
+  const { t } = useTranslation();
+  const completed = trip.status === 'completed';
+  const price = priceOf(trip);
+  return (
+    <Stack gap="xs" style={styles.outcome}>
+      <IconDisc icon={completed ? Check : X} tone={completed ? 'solid' : 'neutral'} size={56} />
+      <Text role="heading" aria-level={2} variant="heading" center>
+        {t(`receipt.outcome.${trip.status}`)}
+      </Text>
+      <Text variant={price ? 'display' : 'strong'} center>
+        {price ? formatMoney(price, { exact: true }) : t('trip.noCharge')}
+      </Text>
+      <Text variant="small" color="textMuted" center>
+        {formatDate(trip.pickupAt)}, {formatTime(trip.startedAt ?? trip.pickupAt)}
+      </Text>
+    </Stack>
+  );
+}
+
+export function ReceiptScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { tripId } = route.params;
+  const query = useTrip(tripId);
+  const bookAgain = useBookAgain();
+  const trip = query.data && hasEnded(query.data.status) ? query.data : undefined;
+  const completed = trip?.status === 'completed';
+  // A saved copy may be older than the trip's end, so only a fresh one may lead elsewhere.
+  useFollowTrip(!trip && query.isFetchedAfterMount ? query.data : undefined);
+
+  return (
+    <Screen
+      quiet
+      title={t('receipt.title')}
+      leading="close"
+      footer={
+        trip && (
+          <BottomBar>
+            {completed ? (
+              <Button label={t('common.done')} onPress={navigation.goBack} />
+            ) : (
+              <Button label={t('receipt.bookAgain')} onPress={() => bookAgain(trip)} />
+            )}
+          </BottomBar>
+        )
+      }
+    >
+      <QueryState query={{ ...query, data: trip }} skeleton={<SkeletonCards />}>
+        {() => (
+          <>
+            <Outcome trip={trip} />
+            {trip.cancelledBy && trip.cancelledBy !== 'rider' && (
+              <Notice tone="warning" title={t(`receipt.cancelledBy.${trip.cancelledBy}`)}>
+                {trip.cancelReason}
+              </Notice>
+            )}
+            {completed && <RatingCard trip={trip} />}
+            <TripRouteCard trip={trip} />
+            <Section title={t('receipt.payment')}>
+              <TripCharges trip={trip} />
+            </Section>
+            <Stack gap="none">
+              {completed && (
+                <>
+                  <ListRow
+                    chevron
+                    icon={Undo2}
+                    title={t('receipt.bookReturn')}
+                    onPress={() => bookAgain(trip, { reverse: true })}
+                  />
+                  <ListRow
+                    chevron
+                    icon={Repeat}
+                    title={t('receipt.bookAgain')}
+                    onPress={() => bookAgain(trip)}
+                  />
+                </>
+              )}
+              <ListRow
+                chevron
+                icon={LifeBuoy}
+                title={t('receipt.help')}
+                onPress={() => navigation.navigate('NewThread', { tripId })}
+              />
+            </Stack>
+            <CompanyDetails />
+            <Text selectable variant="caption" color="textMuted" center>
+              {t('receipt.reference', { id: tripId })}
+            </Text>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ outcome: { alignItems: 'center' } });

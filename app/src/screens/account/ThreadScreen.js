@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import Route from 'lucide-react-native/icons/route';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  Notice,
+  QueryState,
+  Screen,
+} from '../../components/common';
+import { Composer, MessageList } from '../../components/ui/Conversation';
+import { useCloseThread, useReply, useThread } from '../../hooks/useSupport';
+import { useTrip } from '../../hooks/useTrips';
+import { tripRoute } from '../../navigation/tripRoute';
+import { useUser } from '../../store/session';
+
+function Closing({ thread, asSupport }) {
+  const { t } = useTranslation();
+  const close = useCloseThread(thread.id);
+  if (thread.status === 'closed') {
+    return (
+      <Notice tone="neutral">{asSupport ? t('support.closed') : t('support.closedReopen')}</Notice>
+    );
+  }
+  if (!asSupport) return null;
+  return (
+    <>
+      <ErrorNotice error={close.error} />
+      <Button
+        small
+        variant="ghost"
+        icon={Check}
+        label={t('support.close')}
+        loading={close.isPending}
+        onPress={close.mutate}
+      />
+    </>
+  );
+}
+
+/** One conversation, for its rider or for an operator, as a screen or beside the inbox. */
+export function ThreadView({ threadId, leading }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useUser();
+  const asSupport = role === 'operator';
+  const query = useThread(threadId);
+  const thread = query.data;
+  const trip = useTrip(thread?.tripId).data;
+  const reply = useReply(threadId);
+  const rider = thread?.riderName || t('role.rider');
+
+  function shown({ fromSupport, ...message }) {
+    const mine = fromSupport === asSupport;
+    return { ...message, mine, author: !mine && (fromSupport ? t('common.support') : rider) };
+  }
+  return (
+    <Screen
+      scroll={false}
+      leading={leading}
+      title={thread?.subject ?? t('common.support')}
+      subtitle={asSupport && thread && rider}
+      right={
+        trip && (
+          <IconButton
+            icon={Route}
+            variant="quiet"
+            label={t('support.seeTrip')}
+            onPress={() => navigation.navigate(...tripRoute(trip, role))}
+          />
+        )
+      }
+      footer={
+        thread && (
+          <Composer
+            onSend={reply.mutateAsync}
+            above={<Closing thread={thread} asSupport={asSupport} />}
+          />
+        )
+      }
+    >
+      <QueryState query={query}>
+        {({ messages }) => <MessageList messages={messages.map(shown)} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+export const ThreadScreen = ({ route: { params } }) => (
+  <ThreadView key={params.threadId} threadId={params.threadId} />
+);

@@ -1,0 +1,135 @@
+import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import Globe from 'lucide-react-native/icons/globe';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { codeRequest } from '#rules/schemas/signIn.js';
+import {
+  Button,
+  ErrorNotice,
+  Field,
+  KeyboardFrame,
+  Logo,
+  Stack,
+  Text,
+  Touchable,
+} from '../../components/common';
+import { RidgeArt } from '../../components/ui/RidgeArt';
+import { colors, gradients, radius, shadows, sizes, spacing } from '../../constants';
+import { useRequestCode } from '../../hooks/useAccount';
+import { useZodForm } from '../../hooks/useZodForm';
+import { setLanguage } from '../../i18n';
+
+function LanguagePill() {
+  const { t, i18n } = useTranslation();
+  const other = i18n.language === 'fr' ? 'en' : 'fr';
+  return (
+    <Touchable onPress={() => setLanguage(other)} style={styles.language}>
+      <Globe size={sizes.iconSmall} color={colors.onBrand} />
+      <Text variant="buttonSmall" color="onBrand" lang={other}>
+        {t('language.name', { lng: other })}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const focused = useIsFocused();
+  // Leaving the field to change language is no reason to complain that it is empty.
+  const form = useZodForm(codeRequest, { email: '' }, { mode: 'onSubmit' });
+  const request = useRequestCode();
+  const submit = form.handleSubmit(({ email }) =>
+    request.mutate(email, { onSuccess: () => navigation.navigate('Code', { email }) }),
+  );
+
+  return (
+    <LinearGradient colors={gradients.brand} style={styles.ground}>
+      {focused && <StatusBar style="light" />}
+      <RidgeArt height={Math.max(height * 0.27, width * 0.2)} />
+      <KeyboardFrame>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.page,
+            { paddingTop: top + spacing.md, paddingBottom: bottom + spacing.xxl },
+          ]}
+        >
+          <LanguagePill />
+          <Stack gap="xxl" style={styles.centre}>
+            <Stack gap="sm" style={styles.brand}>
+              <Logo />
+              <Text role="heading" variant="display" color="onBrand" center>
+                {t('appName')}
+              </Text>
+              <Text color="onBrand" center>
+                {t('welcome.promise')}
+              </Text>
+            </Stack>
+            <Stack gap="lg" style={styles.card}>
+              <Field
+                control={form.control}
+                name="email"
+                label={t('welcome.email')}
+                placeholder={t('welcome.example')}
+                icon={Mail}
+                inputMode="email"
+                autoComplete="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="go"
+                onSubmitEditing={() => submit()}
+              />
+              <ErrorNotice error={request.error} />
+              <Button
+                sheen
+                label={t('common.continue')}
+                loading={request.isPending}
+                onPress={submit}
+              />
+              <Text variant="small" color="textMuted" center>
+                {t('welcome.how')}
+              </Text>
+            </Stack>
+          </Stack>
+          <View style={styles.ridgeRoom} />
+        </ScrollView>
+      </KeyboardFrame>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1 },
+  page: { flexGrow: 1, paddingHorizontal: spacing.xl },
+  language: {
+    minHeight: sizes.touch,
+    alignSelf: 'flex-end',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brandDark,
+  },
+  centre: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+  },
+  brand: { alignItems: 'center' },
+  card: {
+    padding: spacing.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.ground,
+    ...shadows.lg,
+  },
+  ridgeRoom: { flexGrow: 0.9 },
+});
