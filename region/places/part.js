@@ -14,7 +14,7 @@ import { RESORTS_TABLE } from './resorts.js';
 import { OUTSIDE_NAMES, OUTSIDE_TOWNS, packGazetteer } from './search/gazetteer.js';
 import { packIndex } from './search/pack-index.js';
 
-export const FORMAT = 2;
+export const FORMAT = 3;
 
 export const TABLES = [
   RESORTS_TABLE,

@@ -41,7 +41,15 @@ function forEachRow(file, onRow) {
       Papa.parse(Readable.from(text), {
         delimitersToGuess: [';', ',', '\t'],
         skipEmptyLines: 'greedy',
-        chunk: ({ data }) => data.forEach(onRow),
+        chunk({ data }, parser) {
+          try {
+            data.forEach(onRow);
+          } catch (cause) {
+            // Papa would let it escape from the last chunk.
+            error(cause);
+            parser.abort();
+          }
+        },
         complete,
         error,
       });

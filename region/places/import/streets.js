@@ -6,6 +6,7 @@ import { STREET_WORDS, looseKeyOf, wordsOf } from '../words.js';
 
 /** Pieces of one name further apart than this are two streets, as in a merged commune. */
 const LONGEST_GAP_M = 1200;
+const BOUNDARY_PRECISION_M = 25;
 const TOLERANCE_DEGREES = 4e-5;
 
 const simplified = (points) =>
@@ -21,15 +22,26 @@ export const averageOf = (points) => ({
   lng: points.reduce((sum, { lng }) => sum + lng, 0) / points.length,
 });
 
-/** Cuts a line where it passes from one commune to the next. */
+/** Cuts a line where it passes from one commune to the next, found by halving. */
 function cutByCommune(line, communeAt) {
-  const pieces = [];
-  for (let i = 1; i < line.length; i++) {
-    const commune = communeAt(halfway(line[i - 1], line[i]));
-    if (i === 1 || pieces.at(-1).commune !== commune) pieces.push({ commune, line: [line[i - 1]] });
-    pieces.at(-1).line.push(line[i]);
+  const pieces = [{ commune: communeAt(line[0]), line: [line[0]] }];
+  function extendTo(point, commune = communeAt(point)) {
+    const piece = pieces.at(-1);
+    const last = piece.line.at(-1);
+    if (commune === piece.commune) piece.line.push(point);
+    else if (metresBetween(last, point) < BOUNDARY_PRECISION_M)
+      pieces.push({ commune, line: [last, point] });
+    else {
+      extendTo(halfway(last, point));
+      extendTo(point, commune);
+    }
   }
-  return pieces.filter(({ commune }) => commune);
+  for (const point of line.slice(1)) extendTo(point);
+  // A street that only overshoots a boundary is no street of the next commune.
+  const isStub = (points) =>
+    pieces.length > 1 &&
+    points.every((point) => metresBetween(point, points[0]) < BOUNDARY_PRECISION_M);
+  return pieces.filter((piece) => piece.commune && !isStub(piece.line));
 }
 
 const touches = (lines, point) =>

@@ -68,6 +68,7 @@ export class Ranking {
     let isSorted = false;
     let isSituated = false;
     let isLacking = false;
+    let isSpecific = false;
     for (const term of terms) {
       // A word of the name also saves the cost of omitting it, which decides between matches.
       let at = -1;
@@ -86,6 +87,7 @@ export class Ranking {
         cost += byName + omissionCosts[words[first + at]] - 1;
         used |= 1 << at;
         previous = at;
+        isSpecific ||= !term.isVague && omissionCosts[words[first + at]] === COST.omittedWord;
         isNamed ||= !term.isOptional || terms.length === 1 || terms.every((t) => t.isOptional);
       } else if (term.isOptional) {
         cost += Math.min(term.extraCost, bySetting - 1);
@@ -100,20 +102,19 @@ export class Ranking {
     }
     // "Pharmacie Morzine" names no place, yet says enough.
     if (!isNamed && !(isSorted && isSituated)) return;
+    // Without one of the words, being a chalet in Morzine does not.
+    if (isLacking && !isSpecific) return;
 
     let omitted = 0;
     let isStart = true;
-    let isSpecific = false;
     for (let i = 0; i < length; i++) {
       const omission = omissionCosts[words[first + i]];
       const isMain = omission === COST.omittedWord;
       if (!(used & (1 << i))) omitted += omission + (isMain && isStart ? COST.omittedStart : 0);
-      else isSpecific ||= isMain;
       if (isMain) isStart = false;
     }
 
     const mostOmitted = isSorted ? COST.omittedAtMostOfSort : COST.omittedAtMost;
-    if (isLacking && !isSpecific) return;
     let score = labelWeights[label] - cost - Math.min(omitted, mostOmitted);
     // A town's surroundings hold its neighbours' names: "Courchevel 1650" is not Courchevel 1850.
     const isAddress = isSituated && !isTown(category);

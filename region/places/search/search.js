@@ -1,7 +1,15 @@
 import { AIRPORTS } from '../../area/airports.js';
 import { DEPARTMENTS } from '../../sources.js';
 import { CATEGORY, isTown } from '../categories.js';
-import { FILLER_WORDS, isNumber, isPostcode, keyOf, wordsOf } from '../words.js';
+import {
+  FILLER_WORDS,
+  LODGING_WORDS,
+  isNumber,
+  isPostcode,
+  isStreetWord,
+  keyOf,
+  wordsOf,
+} from '../words.js';
 import { COST } from './costs.js';
 import { FAME, Gazetteer } from './gazetteer.js';
 import { Lexicon } from './lexicon.js';
@@ -30,12 +38,18 @@ export function openSearch(packed, entries) {
     const terms = new Map();
     for (const reading of readingsOf(index, words, town?.words ?? [])) {
       if ([...(spellings?.keys() ?? [])].some((word) => !reading.words.includes(word))) continue;
+      if (spare > 0 && reading.pieces) continue;
       const readingTerms = reading.words.map((word, i) => {
         const isLast = i === reading.words.length - 1;
         const isPiece = reading.pieces?.includes(word) ?? false;
         const key = `${word} ${isLast} ${isPiece}`;
         const spelling = spellings?.get(word) ?? 'loose';
-        if (!terms.has(key)) terms.set(key, termOf(index, word, { isLast, isPiece, spelling }));
+        if (!terms.has(key)) {
+          const term = termOf(index, word, { isLast, isPiece, spelling });
+          const isVague =
+            town?.words.includes(word) || isStreetWord(word) || LODGING_WORDS.has(word);
+          terms.set(key, { ...term, isVague });
+        }
         return terms.get(key);
       });
       ranking.consider(readingTerms, reading, spare);
@@ -73,10 +87,17 @@ export function openSearch(packed, entries) {
 
   /** The text has the name of a town outside, which may also be part of ours: "Route de Genève". */
   function answerTextWithTown(words, town, towns, options) {
-    const spellings = spelt(town, town.fame >= FAME.large ? 'exact' : 'start');
-    const hits = rank(words, { ...options, spellings });
-    const isPlain = hits[0]?.cost < COST.slip + COST.looseSort;
-    if (isPlain) return { hits, outsideArea: false };
+    const rankSpelt = (spelling) => rank(words, { ...options, spellings: spelt(town, spelling) });
+    const isPlain = ([best]) => best?.cost < COST.slip + COST.looseSort;
+    // "Rue Claude Bern" is a street half typed, but "Rue Pasteur Paris" is not in Seyssinet-Pariset.
+    const isStreetBegun = ([best]) =>
+      categoryOf(best) === CATEGORY.street &&
+      keyOf(entries.name(best.entry)).includes(town.words.join(' '));
+    const begun = rankSpelt('start');
+    if (isPlain(begun)) {
+      const hits = town.fame < FAME.large || isStreetBegun(begun) ? begun : rankSpelt('exact');
+      if (isPlain(hits)) return { hits, outsideArea: false };
+    }
     if (town.fame >= FAME.large) return { hits: airportsOf(towns), outsideArea: true };
     const despiteSlip = rank(words, options);
     const isOutside = town.fame === FAME.known || despiteSlip.length === 0;

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { test } from 'node:test';
+import { readAddresses } from '#region/places/import/addresses.js';
+import { ADDRESS_HEADER, scratchFolder } from '../../support/tinyRegion.js';
+
+const file = path.join(await scratchFolder(), 'adresses-04.csv');
+const read = (text) => writeFile(file, text).then(() => readAddresses(file));
+
+const CLEAN = `${ADDRESS_HEADER}
+a;3;;Rue de l'Église;04260;04006;Allos;;6.62;44.24
+b;3;bis;Rue de l'Église;04260;04006;Allos;;6.63;44.25
+c;99999;;Rue de l'Église;04260;04006;Allos;;6.64;44.26
+`;
+
+const FORMS = {
+  'as published': CLEAN,
+  'with a byte-order mark and Windows line ends': `\uFEFF${CLEAN.replaceAll('\n', '\r\n')}`,
+  'with mixed line ends and empty rows': `${CLEAN.replace('\n', '\r\n\n')};;;;\n`,
+  'with commas between fields': CLEAN.replaceAll(';', ','),
+  'after a French spreadsheet': CLEAN.replaceAll(';04', ';4').replaceAll('.', ','),
+  'with stray spaces and capitals': CLEAN.replace('Rue de', ' Rue\u00a0de').replace('bis', 'BIS '),
+};
+for (const [form, text] of Object.entries(FORMS)) {
+  test(`an address file is read ${form}`, async () => {
+    const houses = [3, 0, 44.24, 6.62, 3, 1, 44.25, 6.63];
+    assert.deepEqual(await read(text), [
+      {
+        name: "Rue de l'Église",
+        insee: '04006',
+        formerCommune: '',
+        postcode: '04260',
+        lat: 44.24,
+        lng: 6.62,
+        houses,
+      },
+    ]);
+  });
+}
+
+test('an address file that cannot be trusted is refused with the cause', async () => {
+  await assert.rejects(read(CLEAN.replace('nom_voie', 'rue')), /lacks the column nom_voie/);
+  await assert.rejects(read(CLEAN.replace('lon;lat', 'lat;lon')), /3 of its 3 addresses lack/);
+  await assert.rejects(read(ADDRESS_HEADER), /holds no address/);
+  await assert.rejects(read(Buffer.from(CLEAN, 'latin1')), /not valid for encoding utf-8/);
+});
