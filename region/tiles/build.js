@@ -3,6 +3,7 @@ import { openShapes, packShapes } from '../area/polygons.js';
 import { airfieldFeatures } from './airfields.js';
 import { cutTiles } from './cut.js';
 import { feature, polygonFeatures } from './feature.js';
+import { packGlyphs } from './glyphs.js';
 import { groundFeatures, roughMassifFeatures } from './ground.js';
 import { labelFeatures, starterLabels } from './labels.js';
 import { readOsmMap } from './osm.js';
@@ -58,6 +59,7 @@ export async function buildTiles(sources, onProgress) {
 
   return {
     ...packTiles(cutTiles({ roads, others }, (fraction) => onProgress(0.5 + 0.5 * fraction))),
+    ...packGlyphs(),
     outside: difference([WORLD], coarsen(area, 40)),
   };
 }

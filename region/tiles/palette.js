@@ -4,8 +4,9 @@ export const PALETTE = {
   land: '#F2F5F2',
   /** From the wooded foot of a massif to its snow. */
   massif: ['#E7F0E5', '#DDEBDD', '#D6E6DA', '#E0E9E4', '#EDF1F1', '#FBFCFE'],
-  town: '#E9ECF1',
-  airfield: '#E1E7F1',
+  /** Laid on thinly, so that a town outside the area stays darker than one inside. */
+  town: '#7381C4',
+  airfield: '#E3E9F3',
   runway: '#C6D0E0',
   water: '#B7D5F3',
   edge: '#2F70C7',
@@ -17,8 +18,8 @@ export const PALETTE = {
   tunnel: '#C3CBD6',
   halo: '#FFFFFF',
   city: '#1F2D3D',
-  village: '#465364',
-  faint: '#5F6B7A',
+  village: '#3A4657',
+  faint: '#505C6B',
   brand: '#235495',
   lake: '#2B5C9A',
   pass: '#4F6B5A',

@@ -128,7 +128,7 @@ function roadLayers() {
       ...line('surface', name, {
         'line-color': PALETTE[colour],
         'line-width': growing(widths),
-        'line-opacity': fading(opens, 0, opens + 1, 1),
+        'line-opacity': fading(opens, 0, opens + 0.3, 1),
       }),
       minzoom: opens,
     })),
@@ -148,7 +148,7 @@ function groundLayers() {
     })),
     fill('town', {
       'fill-color': PALETTE.town,
-      'fill-opacity': fading(8, 0, 9, 1, 13, 1, 15, 0.55),
+      'fill-opacity': fading(8, 0, 9, 0.075, 13, 0.075, 15, 0.05),
     }),
     fill('airfield', { 'fill-color': PALETTE.airfield }),
     {
@@ -184,6 +184,7 @@ export function mapStyle({ baseUrl, language = 'fr' }) {
   return {
     version: 8,
     name: 'Mountain Ride',
+    glyphs: `${baseUrl}/map/fonts/{fontstack}/{range}.pbf`,
     sources: {
       region: {
         type: 'vector',

@@ -54,6 +54,17 @@ export async function mapRoutes(app, { service }) {
     },
   );
 
+  app.get(
+    '/map/fonts/:font/:range.pbf',
+    open('The glyphs of the base map’s labels, 256 characters at a time', {
+      params: z.object({ font: z.string(), range: z.string().regex(/^\d{1,6}-\d{1,6}$/) }),
+    }),
+    (request, reply) => {
+      const { font, range } = request.params;
+      return sendGzipped(request, reply, PROTOBUF, tiles.glyphs(font, parseInt(range)));
+    },
+  );
+
   let outside;
   app.get(
     '/map/outside.json',
