@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
+import './src/lib/duty/positionTask';
 
 registerRootComponent(App);

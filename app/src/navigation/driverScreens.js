@@ -1,4 +1,11 @@
-import { Screen } from '../components/common';
+import { DriverHomeScreen } from '../screens/driver/DriverHomeScreen';
+import { DriverTripScreen } from '../screens/driver/DriverTripScreen';
+import { EarningsScreen } from '../screens/driver/EarningsScreen';
 
-export const driverScreens = [{ name: 'DriverHome', component: () => <Screen leading="menu" /> }];
-export const DriverOverlay = () => null;
+export { DriverOverlay } from '../components/driver/DriverOverlay';
+
+export const driverScreens = [
+  { name: 'DriverHome', component: DriverHomeScreen },
+  { name: 'DriverTrip', component: DriverTripScreen, path: 'drive/:tripId' },
+  { name: 'Earnings', component: EarningsScreen, path: 'earnings' },
+];

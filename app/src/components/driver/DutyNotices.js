@@ -1,0 +1,88 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { STALE_AFTER } from '#rules/limits.js';
+import { useService } from '../../hooks/useAccount';
+import { goOnline, placeCar, resumeDuty } from '../../hooks/useDutyControls';
+import { useNow } from '../../hooks/useNow';
+import { useOnline } from '../../lib/connection';
+import { useDuty } from '../../store/duty';
+import { Notice } from '../common';
+
+/** The driver is told before the rider is, and before offers stop coming. */
+const WARN_AFTER_MS = STALE_AFTER / 2;
+
+const silentSince = (heardAt) => heardAt !== null && Date.now() - heardAt > WARN_AFTER_MS;
+
+export function SilenceNotice() {
+  const { t } = useTranslation();
+  const connected = useOnline();
+  const heardAt = useDuty((duty) => duty.heardAt);
+  useNow();
+  if (!silentSince(heardAt)) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t('duty.silent.title')}
+      action={connected && { label: t('duty.silent.restart'), onPress: resumeDuty }}
+    >
+      {t(connected ? 'duty.silent.noFix' : 'duty.silent.noSignal')}
+    </Notice>
+  );
+}
+
+export function UnsentNotice() {
+  const { t } = useTranslation();
+  const connected = useOnline();
+  const count = useDuty((duty) => duty.taps.length);
+  // With signal, a tap is answered before this could be read.
+  if (count === 0 || connected) return null;
+  return (
+    <Notice icon={CloudUpload} title={t('duty.unsent.title', { count })}>
+      {t('duty.unsent.body')}
+    </Notice>
+  );
+}
+
+export function BrowserNotice() {
+  const { t } = useTranslation();
+  const online = useDuty((duty) => duty.online);
+  if (Platform.OS !== 'web' || !online) return null;
+  return (
+    <Notice tone="neutral" icon={AppWindow}>
+      {t('duty.browser')}
+    </Notice>
+  );
+}
+
+/** The map's `onPress`: only a local service lets a driver say where the car is. */
+export const usePlacing = () => (useService().data?.local ? placeCar : undefined);
+
+export function PlacingNotice() {
+  const { t } = useTranslation();
+  const byHand = useDuty((duty) => Boolean(duty.online && duty.placed));
+  if (!usePlacing()) return null;
+  return (
+    <Notice
+      tone="neutral"
+      icon={MapPinned}
+      action={byHand && { label: t('duty.place.undo'), onPress: () => goOnline(null) }}
+    >
+      {t(byHand ? 'duty.place.move' : 'duty.place.hint')}
+    </Notice>
+  );
+}
+
+/** For a trip under way, as when an operator has assigned it to a driver who is offline. */
+export function NotSharingNotice() {
+  const { t } = useTranslation();
+  const offline = useDuty((duty) => duty.accountId && !duty.online);
+  if (!offline) return null;
+  return (
+    <Notice tone="warning" action={{ label: t('duty.switch.off.title'), onPress: goOnline }}>
+      {t('duty.notSharing')}
+    </Notice>
+  );
+}

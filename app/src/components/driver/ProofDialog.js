@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useService } from '../../hooks/useAccount';
+import { formatDate, formatTime } from '../../utils/format';
+import { formatPhone } from '../../utils/phone';
+import { Dialog, Text, ValueRow } from '../common';
+import { Section } from '../ui/Section';
+
+const inFull = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`;
+
+/** What French law has a private-hire driver show at a check. All of it is saved on the phone. */
+export function ProofDialog({ trip, onClose }) {
+  const { t } = useTranslation();
+  const company = useService().data?.company;
+  const sections = {
+    company: {
+      name: company?.name,
+      contact: company?.contact,
+      register: company?.registerNumber,
+      siren: company?.siren,
+    },
+    rider: { name: trip.rider?.name, phone: formatPhone(trip.rider?.phone) },
+    booking: {
+      bookedAt: inFull(trip.createdAt),
+      pickupAt: inFull(trip.pickupAt),
+      pickupPlace: trip.pickupAddress,
+    },
+  };
+  return (
+    <Dialog visible title={t('proof.title')} onClose={onClose}>
+      <Text variant="small" color="textMuted">
+        {t('proof.purpose')}
+      </Text>
+      {Object.entries(sections).map(([section, facts]) => (
+        <Section key={section} title={t(`proof.${section}`)}>
+          {Object.entries(facts).map(([fact, value]) => (
+            <ValueRow key={fact} label={t(`proof.${fact}`)} value={value || t('proof.missing')} />
+          ))}
+        </Section>
+      ))}
+    </Dialog>
+  );
+}

@@ -1,0 +1,58 @@
+import { rememberTrip } from '../../hooks/useTrips';
+import { postFixes, postOffline, postStatus } from '../../services/driving';
+import { useDuty } from '../../store/duty';
+import { keys, queryClient } from '../queryClient';
+import { announceOffers, announceRefusal, armSilenceAlarm } from './alerts';
+
+/** An ended session, a timeout or a rate limit: none is a verdict on what was sent. */
+const TRY_AGAIN_STATUSES = [401, 408, 429];
+
+const refetch = (queryKey) => queryClient.invalidateQueries({ queryKey });
+const idsOf = (offers) => offers?.map(({ id }) => id).join();
+
+/**
+ * Carries the outbox's entries to the server. It resolves on any final answer, a refusal included,
+ * so that the queue moves on, and rejects when the entries must be sent again.
+ */
+export function createCourier({ save, onBarred }) {
+  async function sendFixes(entries) {
+    const fixes = entries.map(({ fix }) => fix);
+    const offers = await postFixes(fixes, useDuty.getState().online);
+    if (!useDuty.getState().online) return;
+    useDuty.setState({ heardAt: Date.now() });
+    armSilenceAlarm();
+    announceOffers(offers);
+    // The reply may be older than what the socket has said, so it only prompts a fresh read.
+    if (idsOf(offers) !== idsOf(queryClient.getQueryData(keys.offers))) refetch(keys.offers);
+  }
+
+  const senders = {
+    fix: sendFixes,
+    tap: async ([tap]) => rememberTrip(await postStatus(tap)),
+    // Going online again since then has overruled it.
+    offline: () => useDuty.getState().online || postOffline(),
+  };
+
+  async function noteRefusedTap({ tripId }, { code, status, message }) {
+    [keys.trip(tripId), keys.allTrips].forEach(refetch);
+    const { refusals } = useDuty.getState();
+    // The trip's later taps are still sent, for the operator to see, but one telling is enough.
+    if (refusals.some((refusal) => refusal.tripId === tripId)) return;
+    const refusal = { tripId, code: status === 404 ? 'reassigned' : code, message };
+    await save({ refusals: [...refusals, refusal] });
+    announceRefusal(refusal);
+  }
+
+  return async (entries) => {
+    const [first] = entries;
+    try {
+      await senders[first.kind](entries);
+    } catch (error) {
+      // A 4xx without our own code comes from something in between, such as a hotel's Wi-Fi.
+      const final = error.refused && error.body?.code && !TRY_AGAIN_STATUSES.includes(error.status);
+      if (!final) throw error;
+      if (first.kind === 'tap') await noteRefusedTap(first, error);
+      else if (error.status === 403) await Promise.all([onBarred(), refetch(keys.me)]);
+    }
+  };
+}

@@ -1,0 +1,62 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Radio from 'lucide-react-native/icons/radio';
+import { useTranslation } from 'react-i18next';
+import { MINUTE } from '#rules/time.js';
+import { MenuButton } from '../../components/common';
+import { ApplicationStatus } from '../../components/driver/ApplicationStatus';
+import { DayPlan } from '../../components/driver/DayPlan';
+import { DriverMap } from '../../components/driver/DriverMap';
+import {
+  BrowserNotice,
+  PlacingNotice,
+  SilenceNotice,
+  UnsentNotice,
+} from '../../components/driver/DutyNotices';
+import { DutySwitch } from '../../components/driver/DutySwitch';
+import { EarningsStrip } from '../../components/driver/EarningsStrip';
+import { VehicleCard } from '../../components/driver/VehicleCard';
+import { useAssignedTrips, useEarnings } from '../../hooks/useDriving';
+import { useNow } from '../../hooks/useNow';
+import { useDuty } from '../../store/duty';
+import { useUser } from '../../store/session';
+import { earningsAt } from '../../utils/driving';
+
+const SHEET_AT_REST = 290;
+
+function Working({ user }) {
+  const { t } = useTranslation();
+  const online = useDuty((duty) => duty.online);
+  const car = useDuty((duty) => duty.car);
+  const now = useNow(MINUTE);
+  const trips = useAssignedTrips();
+  const weeks = useEarnings().data;
+  const earned = weeks && earningsAt(weeks, now);
+  const waiting = trips.underWay ? 'busy' : 'on';
+  return (
+    <DriverMap
+      map={{ car: car && { ...car, stale: !online } }}
+      restHeight={SHEET_AT_REST}
+      leading={<MenuButton />}
+      status={{ icon: online ? Radio : Moon, label: t(`duty.pill.${online ? waiting : 'off'}`) }}
+      action={<DutySwitch driverStatus={user.driverStatus} onTrip={Boolean(trips.underWay)} />}
+    >
+      <SilenceNotice />
+      <UnsentNotice />
+      <EarningsStrip earned={earned} />
+      <BrowserNotice />
+      <DayPlan query={trips} done={earned?.tripsToday ?? []} now={now} />
+      <VehicleCard vehicle={user.vehicle} />
+      <PlacingNotice />
+    </DriverMap>
+  );
+}
+
+export function DriverHomeScreen() {
+  const user = useUser();
+  if (!user?.driverStatus) return null;
+  return user.driverStatus === 'approved' ? (
+    <Working user={user} />
+  ) : (
+    <ApplicationStatus user={user} />
+  );
+}

@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import PlaneLanding from 'lucide-react-native/icons/plane-landing';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canMove, hasEnded } from '#rules/tripStates.js';
+import {
+  Divider,
+  IconButton,
+  ListRow,
+  Notice,
+  QueryState,
+  Screen,
+  Stack,
+  ValueRow,
+} from '../../components/common';
+import { DriverMap } from '../../components/driver/DriverMap';
+import {
+  BrowserNotice,
+  NotSharingNotice,
+  PlacingNotice,
+  SilenceNotice,
+  UnsentNotice,
+} from '../../components/driver/DutyNotices';
+import { GiveUpDialog } from '../../components/driver/GiveUpDialog';
+import { LeaveBadge } from '../../components/driver/LeaveBadge';
+import { LegHeading } from '../../components/driver/LegHeading';
+import { Party } from '../../components/driver/Party';
+import { ProofDialog } from '../../components/driver/ProofDialog';
+import { RiderRow } from '../../components/driver/RiderRow';
+import { StepButton } from '../../components/driver/StepButton';
+import { TripOutcome } from '../../components/driver/TripOutcome';
+import { RouteEnds } from '../../components/ride/RouteEnds';
+import { UnreadMessage } from '../../components/trip/UnreadMessage';
+import { useDriverTrip } from '../../hooks/useDriving';
+import { useLeg } from '../../hooks/useLeg';
+import { formatMoney } from '../../utils/format';
+
+const SHEET_AT_REST = 220;
+
+function Briefing({ trip }) {
+  const { t } = useTranslation();
+  const toMeet = trip.airport?.end === 'pickup' && trip.status !== 'in_progress';
+  return (
+    <>
+      <Party of={trip} />
+      {trip.note ? (
+        <Notice icon={MessageSquareText} title={t('driverTrip.note')}>
+          {trip.note}
+        </Notice>
+      ) : null}
+      {toMeet && (
+        <Notice icon={PlaneLanding} title={t('live.meetingPoint')}>
+          {trip.airport.meetingPoint}
+        </Notice>
+      )}
+      <Divider />
+      <RouteEnds from={trip.pickupAddress} to={trip.dropAddress} />
+      <ValueRow strong label={t('trip.fare')} value={formatMoney(trip.quotedFare)} />
+      <Divider />
+    </>
+  );
+}
+
+function Driving({ trip }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [dialog, setDialog] = useState(null);
+  const { map, goal, etaMin, navigate } = useLeg(trip);
+  const mayCancel = canMove(trip.status, 'cancelled');
+  const close = () => setDialog(null);
+  return (
+    <DriverMap
+      map={map}
+      restHeight={SHEET_AT_REST}
+      leading={
+        <IconButton icon={ChevronDown} label={t('live.minimise')} onPress={navigation.popToTop} />
+      }
+      status={{ label: t(`driverTrip.status.${trip.status}`) }}
+      action={<StepButton trip={trip} />}
+    >
+      <LegHeading trip={trip} goal={goal} etaMin={etaMin} onNavigate={navigate} />
+      <LeaveBadge trip={trip} />
+      {trip.status !== 'scheduled' && <NotSharingNotice />}
+      <UnsentNotice />
+      <SilenceNotice />
+      {trip.unreadMessages > 0 && <UnreadMessage trip={trip} />}
+      <RiderRow trip={trip} />
+      <Briefing trip={trip} />
+      <Stack gap="none">
+        <ListRow
+          chevron
+          icon={FileCheck}
+          title={t('proof.title')}
+          onPress={() => setDialog('proof')}
+        />
+        {mayCancel && (
+          <ListRow
+            icon={X}
+            tone="danger"
+            title={t('live.cancelTrip')}
+            onPress={() => setDialog('cancel')}
+          />
+        )}
+      </Stack>
+      <BrowserNotice />
+      <PlacingNotice />
+      {dialog === 'proof' && <ProofDialog trip={trip} onClose={close} />}
+      {dialog === 'cancel' && mayCancel && <GiveUpDialog trip={trip} onClose={close} />}
+    </DriverMap>
+  );
+}
+
+export function DriverTripScreen({ route }) {
+  const query = useDriverTrip(route.params.tripId);
+  const trip = query.data;
+  // A trip that is searching again was assigned ahead, and released while its driver was offline.
+  const taken = query.error?.status === 404 || ['searching', 'no_driver'].includes(trip?.status);
+  if (taken) return <TripOutcome />;
+  if (trip) return hasEnded(trip.status) ? <TripOutcome trip={trip} /> : <Driving trip={trip} />;
+  return (
+    <Screen>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { api } from '../lib/api';
+
+/** The driver is about to pull away, and a route saved on the phone will do. */
+const NAVIGATION_TIMEOUT_MS = 3000;
+
+/** `fixes` come oldest first. Resolves to the open offers. */
+export async function postFixes(fixes, online) {
+  const body = { online, ...fixes.at(-1), earlier: fixes.slice(0, -1) };
+  return (await api.post('/presence', body)).offers;
+}
+
+export const postOffline = () => api.post('/presence', { online: false });
+export const postStatus = ({ tripId, status, at }) =>
+  api.post(`/trips/${tripId}/status`, { status, at });
+
+export const fetchOffers = async () => (await api.get('/offers')).offers;
+export const acceptOffer = (id) => api.post(`/offers/${id}/accept`);
+export const declineOffer = (id) => api.post(`/offers/${id}/decline`);
+
+export const fetchNavigation = (tripId) =>
+  api.get(`/trips/${tripId}/navigation`, { timeout: NAVIGATION_TIMEOUT_MS });
+export const fetchEarnings = (cursor) => api.get('/earnings', { params: { cursor } });
