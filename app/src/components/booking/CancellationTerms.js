@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { EN_ROUTE_FEE, LATE_WINDOW, lateFeeOn, riderCancellationFee } from '#rules/cancellation.js';
-import { after, MINUTE } from '#rules/time.js';
+import { after, SECOND } from '#rules/time.js';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime, formatMoney } from '../../utils/format';
 import { Notice } from '../common';
@@ -14,18 +14,20 @@ function termsOf(trip, now) {
   return { kind: trip.movedLate ? 'moved' : 'late', fee, due: true };
 }
 
-/** What cancelling this very trip would cost, and from when. */
-export function CancellationTerms({ trip }) {
+/** What cancelling this very trip would cost, and from when. `due` once it is no longer free. */
+export function useCancellationTerms(trip) {
   const { t } = useTranslation();
-  const { kind, fee, until, due } = termsOf(trip, useNow(MINUTE / 12));
+  const { kind, fee, until, due } = termsOf(trip, useNow(5 * SECOND));
   const values = { fee: formatMoney(fee), until };
+  const title = t(due ? 'terms.due' : 'terms.free', values);
+  return { due, title, body: t(`terms.${kind}`, values) };
+}
+
+export function CancellationTerms({ trip }) {
+  const { due, title, body } = useCancellationTerms(trip);
   return (
-    <Notice
-      tone={due ? 'warning' : 'success'}
-      icon={due ? undefined : ShieldCheck}
-      title={t(`terms.${kind}.title`, values)}
-    >
-      {t(`terms.${kind}.body`, values)}
+    <Notice tone={due ? 'warning' : 'success'} icon={due ? undefined : ShieldCheck} title={title}>
+      {body}
     </Notice>
   );
 }

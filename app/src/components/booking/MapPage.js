@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '../../constants';
 import { endsOf } from '../../utils/draft';
-import { column, KeyboardFrame, Stack, Text } from '../common';
+import { column, KeyboardFrame, Stack } from '../common';
 import { MapView } from '../map';
 import { MapTopBar } from '../ui/MapTopBar';
 
@@ -35,15 +35,6 @@ export function MapPage({ ref, map, overMap, footer, children }) {
     </KeyboardFrame>
   );
 }
-
-export const Section = ({ title, children }) => (
-  <Stack>
-    <Text role="heading" aria-level={2} variant="heading">
-      {title}
-    </Text>
-    {children}
-  </Stack>
-);
 
 const styles = StyleSheet.create({
   page: { backgroundColor: colors.ground },

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isInLateWindow } from '#rules/cancellation.js';
@@ -14,7 +13,6 @@ import {
   Card,
   Chip,
   ChipRow,
-  ConfirmDialog,
   ErrorNotice,
   Notice,
   Screen,
@@ -22,6 +20,7 @@ import {
   Text,
   ValueRow,
 } from '../../components/common';
+import { LeaveGuard } from '../../components/ui/LeaveGuard';
 import { useDetailFields } from '../../hooks/useDetailFields';
 import { useDraftQuote } from '../../hooks/useDraftQuote';
 import { useChangeTrip } from '../../hooks/useTripChange';
@@ -71,7 +70,6 @@ function ChangeForm({ trip, navigation }) {
     note: trip.note,
   };
   const [edits, setEdits] = useState({});
-  const [leaving, setLeaving] = useState(null);
   const values = { ...booked, ...edits };
   const edit = (changes) => setEdits({ ...edits, ...changes });
   const edited = Object.keys(booked).some((field) => values[field] !== booked[field]);
@@ -86,7 +84,6 @@ function ChangeForm({ trip, navigation }) {
   const tooLate = trip.status !== 'scheduled';
   const fare = quote?.fares[trip.vehicleClass].total ?? trip.quotedFare;
 
-  usePreventRemove(edited && !saved && !tooLate, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (!saved) return;
     showBanner({ title: t('change.saved'), tone: 'success' });
@@ -145,15 +142,7 @@ function ChangeForm({ trip, navigation }) {
       {quote && <NewTerms trip={trip} quote={quote} />}
       {trip.airport && <FlightField {...details.flight} />}
       <NoteField {...details.note} />
-      <ConfirmDialog
-        danger
-        visible={Boolean(leaving)}
-        title={t('change.discard')}
-        confirmLabel={t('change.discardYes')}
-        cancelLabel={t('change.discardNo')}
-        onConfirm={() => navigation.dispatch(leaving)}
-        onClose={() => setLeaving(null)}
-      />
+      <LeaveGuard when={edited && !saved && !tooLate} />
     </Screen>
   );
 }

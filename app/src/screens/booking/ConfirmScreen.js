@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { flightNumber } from '#rules/schemas/trip.js';
 import { BookingError } from '../../components/booking/BookingError';
+import { BookingRecap } from '../../components/booking/BookingRecap';
 import { CancellationTerms } from '../../components/booking/CancellationTerms';
-import { ContactFields } from '../../components/booking/ContactFields';
-import { MapPage, Section } from '../../components/booking/MapPage';
-import { PaymentCards } from '../../components/booking/PaymentCards';
+import { MapPage } from '../../components/booking/MapPage';
+import { PayerDetails } from '../../components/booking/PayerDetails';
 import { NoDriverNear, OfflineNotice, PriceChange } from '../../components/booking/QuoteNotices';
 import { RouteFigures } from '../../components/booking/RouteFigures';
 import { TripTable } from '../../components/booking/TripTable';
@@ -47,6 +47,7 @@ function Summary({ booking, quote }) {
 
 export function ConfirmScreen({ navigation }) {
   const { t } = useTranslation();
+  const page = useRef(null);
   const online = useOnline();
   const booking = useBooking();
   const { pickup, drop, vehicleClass } = booking;
@@ -66,9 +67,17 @@ export function ConfirmScreen({ navigation }) {
     updateDraft(scheduledSoon(serverNow()));
   }
 
+  // A first booking has fields to fill, which go first. They stay put once they are saved.
+  const [newcomer] = useState(Boolean(contactForm));
+  const details = <PayerDetails contactForm={contactForm} payment={payment} />;
+  const terms = { scheduledFor: quote?.scheduledFor, quotedFare: fare };
+
   const above = (
     <>
       {quote && <PriceChange from={firstFare ?? fare} to={fare} />}
+      {quote?.owed > 0 && (
+        <Notice tone="warning">{t('confirm.owed', { sum: formatMoney(quote.owed) })}</Notice>
+      )}
       {timeError && <Notice tone="danger">{timeError}</Notice>}
       <ErrorNotice error={error} onRetry={query.refetch} />
       {quote && online && (
@@ -80,11 +89,15 @@ export function ConfirmScreen({ navigation }) {
         />
       )}
       {!online && <OfflineNotice />}
+      {quote && payment.card && !newcomer && !book.error && (
+        <BookingRecap card={payment.card} trip={terms} onPress={() => page.current.scrollToEnd()} />
+      )}
     </>
   );
 
   return (
     <MapPage
+      ref={page}
       map={{ pickup, drop, route: quote?.routePolyline }}
       overMap={
         <Stack grow>
@@ -110,22 +123,10 @@ export function ConfirmScreen({ navigation }) {
       {quote && <NoDriverNear quote={quote} vehicleClass={vehicleClass} onSchedule={schedule} />}
       <RouteEnds compact from={pickup?.address} to={drop?.address} />
       <Divider />
+      {newcomer && details}
       {quote ? <Summary booking={booking} quote={quote} /> : loading && <SkeletonCards count={1} />}
-      {quote && <CancellationTerms trip={{ scheduledFor: quote.scheduledFor, quotedFare: fare }} />}
-      {contactForm && (
-        <Section title={t('confirm.contact')}>
-          <ContactFields form={contactForm} />
-        </Section>
-      )}
-      <Section title={t('confirm.payment')}>
-        {quote?.owed > 0 && (
-          <Notice tone="warning">{t('confirm.owed', { sum: formatMoney(quote.owed) })}</Notice>
-        )}
-        <PaymentCards payment={payment} />
-        <Text variant="small" color="textMuted">
-          {t('confirm.hold')}
-        </Text>
-      </Section>
+      {quote && <CancellationTerms trip={terms} />}
+      {!newcomer && details}
     </MapPage>
   );
 }

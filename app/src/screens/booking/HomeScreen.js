@@ -1,5 +1,6 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { inAlps, MINUTE } from '#rules/time.js';
 import { NextTrip, PickupCard, WhereTo } from '../../components/booking/HomeCards';
 import { HomeShortcuts } from '../../components/booking/HomeShortcuts';
@@ -11,10 +12,12 @@ import { MapTopBar } from '../../components/ui/MapTopBar';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { shadows } from '../../constants';
 import { useBooking, useHere } from '../../hooks/useBooking';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useMapInsets } from '../../hooks/useMapInsets';
 import { useNow } from '../../hooks/useNow';
 import { tripUnderWay, useResumeTrip } from '../../hooks/useResumeTrip';
 import { useLocateOnFocus, useRiderPosition } from '../../hooks/useRiderPosition';
+import { useSuggestions } from '../../hooks/useSuggestions';
 import { useTrips } from '../../hooks/useTrips';
 import { serverNow } from '../../lib/serverClock';
 import { tripRoute } from '../../navigation/tripRoute';
@@ -22,7 +25,16 @@ import { startDraft, updateDraft, useDraft } from '../../store/bookingDraft';
 import { useUser } from '../../store/session';
 import { scheduledSoon } from '../../utils/draft';
 
-const SNAP_POINTS = ['46%', '88%'];
+/** The sheet rests just high enough for its shortcuts, and rises for the rest of the recents. */
+const RESTING = { shortcuts: 238, nextTrip: 84, recents: 140 };
+
+function useSnapPoints(next) {
+  const { height } = useWindowDimensions();
+  const hasRecents = useSuggestions().data?.recents.length > 0;
+  const extra = (next ? RESTING.nextTrip : 0) + (hasRecents ? RESTING.recents : 0);
+  const resting = Math.min(RESTING.shortcuts + extra + useBottomInset(), height * 0.55);
+  return useMemo(() => [resting, '88%'], [resting]);
+}
 
 function Greeting() {
   const { t } = useTranslation();
@@ -44,6 +56,7 @@ export function HomeScreen({ navigation }) {
 
   const trips = upcoming.data ?? [];
   const next = tripUnderWay(trips) ?? trips.find((trip) => trip.needsCard) ?? trips[0];
+  const snapPoints = useSnapPoints(next);
   const centre = chosenPickup ?? (status === 'outside' ? pickup : (position ?? pickup));
 
   function goTo(place) {
@@ -80,7 +93,7 @@ export function HomeScreen({ navigation }) {
           <LocationNotice style={shadows.md} />
         </Stack>
       </MapTopBar>
-      <MapSheet snapPoints={SNAP_POINTS} onHeight={onSheetHeight}>
+      <MapSheet snapPoints={snapPoints} onHeight={onSheetHeight}>
         <WhereTo onPress={() => search({})} onSchedule={() => search(scheduledSoon(serverNow()))} />
         {next && (
           <NextTrip trip={next} onPress={() => navigation.navigate(...tripRoute(next, 'rider'))} />

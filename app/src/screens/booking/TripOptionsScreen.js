@@ -25,7 +25,7 @@ import { serverNow } from '../../lib/serverClock';
 import { updateDraft } from '../../store/bookingDraft';
 import { scheduledSoon } from '../../utils/draft';
 
-const SNAP_POINTS = ['64%'];
+const SNAP_POINTS = ['60%'];
 
 function MissingPickup({ onEdit }) {
   const { t } = useTranslation();
