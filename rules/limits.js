@@ -33,3 +33,4 @@ export const SEARCH_LIFE = 5 * MINUTE;
 export const FIX_INTERVAL = 5 * SECOND;
 export const STALE_AFTER = 60 * SECOND;
 export const MAX_EARLIER_FIXES = 1000;
+export const TRACE_LIFE = 30 * DAY;

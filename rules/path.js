@@ -1,6 +1,10 @@
-import { metresBetween } from './geo.js';
+import polyline from '@mapbox/polyline';
+import { bearingBetween, metresBetween } from './geo.js';
 
-/** A line of `{ lat, lng }` points, with the distance from its start to each. */
+/** Half the length of road over which a car's bearing is read, so that it turns without snapping. */
+const TURN_M = 6;
+
+/** A line of `{ lat, lng }` points, with the metres from its start to each. It is plain data. */
 export function measurePath(points) {
   const metres = [0];
   for (let i = 1; i < points.length; i++) {
@@ -9,21 +13,39 @@ export function measurePath(points) {
   return { points, metres, lengthM: metres.at(-1) };
 }
 
-/** The point at a distance along the path, and the `index` of the last point not beyond it. */
+export const decodePath = (encoded) =>
+  measurePath(polyline.decode(encoded).map(([lat, lng]) => ({ lat, lng })));
+
+/**
+ * The point at a distance along a path, with the `index` of the last of its points not beyond it.
+ * Past either end, it is that end.
+ */
 export function pointAt({ points, metres }, alongM) {
-  let [index, high] = [0, points.length - 1];
+  let [index, high] = [0, metres.length - 1];
   while (index < high) {
     const middle = (index + high + 1) >> 1;
     if (metres[middle] <= alongM) index = middle;
     else high = middle - 1;
   }
   const from = points[index];
-  const to = points[index + 1];
-  if (!to || alongM <= 0) return { lat: from.lat, lng: from.lng, index };
-  const share = (alongM - metres[index]) / (metres[index + 1] - metres[index]);
+  const to = points[index + 1] ?? from;
+  const lengthM = metres[index + 1] - metres[index];
+  const share = lengthM > 0 ? Math.max(0, alongM - metres[index]) / lengthM : 0;
   return {
-    lat: from.lat + (to.lat - from.lat) * share,
-    lng: from.lng + (to.lng - from.lng) * share,
+    lat: from.lat + share * (to.lat - from.lat),
+    lng: from.lng + share * (to.lng - from.lng),
     index,
   };
+}
+
+/** The compass bearing of a car at a distance along a path. */
+export function bearingAt(path, alongM) {
+  const atM = Math.min(path.lengthM, Math.max(0, alongM));
+  return bearingBetween(pointAt(path, atM - TURN_M), pointAt(path, atM + TURN_M));
+}
+
+/** A car on a path: its point and its heading. */
+export function carAt(path, alongM) {
+  const { lat, lng } = pointAt(path, alongM);
+  return { lat, lng, heading: bearingAt(path, alongM) };
 }

@@ -1,5 +1,6 @@
-const DEADLOCK = '40P01';
 const ATTEMPTS = 4;
+
+export const isDeadlock = (error) => error.cause?.code === '40P01';
 
 /**
  * Runs `work` with a service whose `db` is one transaction. What it hands to `afterCommit` happens
@@ -13,7 +14,7 @@ export async function inTransaction(service, work, attempt = 1) {
   try {
     result = await service.db.transaction((db) => work({ ...service, db, afterCommit }));
   } catch (error) {
-    if (error.cause?.code !== DEADLOCK || attempt === ATTEMPTS) throw error;
+    if (!isDeadlock(error) || attempt === ATTEMPTS) throw error;
     return inTransaction(service, work, attempt + 1);
   }
   // The work is done whatever happens now, and the jobs table repeats what matters.

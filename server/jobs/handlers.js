@@ -3,6 +3,7 @@ import { forgetOldCodes } from '../accounts/signIn.js';
 import { dispatchStep } from '../dispatch/search.js';
 import { deliverNotification, forgetOldNotifications } from '../notifications/notify.js';
 import { settle } from '../payments/settle.js';
+import { forgetOldTraces } from '../tracking/traces.js';
 import { forgetOldQuotes } from '../trips/quotes.js';
 import { scheduledStep } from '../trips/scheduled.js';
 
@@ -18,4 +19,10 @@ export const HANDLERS = {
 };
 
 /** Clean-ups that any instance may repeat. */
-export const CHORES = [forgetOldCodes, forgetOldSessions, forgetOldQuotes, forgetOldNotifications];
+export const CHORES = [
+  forgetOldTraces,
+  forgetOldCodes,
+  forgetOldSessions,
+  forgetOldQuotes,
+  forgetOldNotifications,
+];

@@ -2,6 +2,7 @@ import { Server } from 'socket.io';
 
 export const OPERATORS = 'operators';
 export const userRoom = (userId) => `user:${userId}`;
+export const shareRoom = (tripId) => `share:${tripId}`;
 
 /**
  * Pushes events to connected apps. It only makes things faster: all that it says can be read over

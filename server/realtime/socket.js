@@ -1,8 +1,13 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { findSessionUser, sessionRoom } from '../accounts/sessions.js';
-import { OPERATORS, userRoom } from './live.js';
+import { findSharedTrip } from '../tracking/share.js';
+import { OPERATORS, shareRoom, userRoom } from './live.js';
 
-async function roomsFor(service, { token }) {
+async function roomsFor(service, { token, shareToken }) {
+  if (shareToken) {
+    const trip = await findSharedTrip(service, shareToken);
+    return trip && [shareRoom(trip.id)];
+  }
   const user = await findSessionUser(service, token);
   if (!user) return null;
   return [userRoom(user.id), sessionRoom(token), ...(user.role === 'operator' ? [OPERATORS] : [])];

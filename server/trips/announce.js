@@ -1,9 +1,10 @@
-import { OPERATORS, userRoom } from '../realtime/live.js';
+import { OPERATORS, shareRoom, userRoom } from '../realtime/live.js';
 
 /** Tells everybody concerned to read the trip again, once the transaction has committed. */
 export function announceTrip(tx, trip, formerDriverId) {
   const people = [trip.riderId, trip.driverId, formerDriverId].filter(Boolean);
-  tx.afterCommit(({ live }) =>
-    live.to([OPERATORS, ...people.map(userRoom)], 'trip', { tripId: trip.id }),
-  );
+  tx.afterCommit(({ live }) => {
+    live.to([OPERATORS, ...people.map(userRoom)], 'trip', { tripId: trip.id });
+    live.to(shareRoom(trip.id), 'trip');
+  });
 }

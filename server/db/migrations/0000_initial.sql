@@ -227,7 +227,26 @@ CREATE TABLE "driver_presence" (
 	"updated_at" timestamp (3) with time zone,
 	"heard_at" timestamp (3) with time zone NOT NULL,
 	"lat_cell" integer GENERATED ALWAYS AS (floor(lat * 50)::integer) STORED,
-	"lng_cell" integer GENERATED ALWAYS AS (floor(lng * 50)::integer) STORED
+	"lng_cell" integer GENERATED ALWAYS AS (floor(lng * 50)::integer) STORED,
+	"memory" json,
+	"route_polyline" text,
+	"version" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "share_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"trip_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trip_fixes" (
+	"trip_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"number" bigserial NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"phone_at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "trip_fixes_trip_id_phone_at_lat_lng_pk" PRIMARY KEY("trip_id","phone_at","lat","lng")
 );
 --> statement-breakpoint
 CREATE TABLE "quotes" (
@@ -341,6 +360,9 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_recipient_id_users_id_fk" FOREIG
 ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_presence" ADD CONSTRAINT "driver_presence_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_fixes" ADD CONSTRAINT "trip_fixes_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_fixes" ADD CONSTRAINT "trip_fixes_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trip_history" ADD CONSTRAINT "trip_history_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -372,6 +394,9 @@ CREATE INDEX "threads_rider" ON "support_threads" USING btree ("rider_id","updat
 CREATE INDEX "threads_oldest" ON "support_threads" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "threads_latest" ON "support_threads" USING btree ("status","updated_at","id");--> statement-breakpoint
 CREATE INDEX "presence_cell" ON "driver_presence" USING btree ("lat_cell","lng_cell") WHERE "driver_presence"."online";--> statement-breakpoint
+CREATE INDEX "share_links_trip" ON "share_links" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "trip_fixes_age" ON "trip_fixes" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "trip_fixes_driver" ON "trip_fixes" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "quotes_expiry" ON "quotes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "quotes_rider" ON "quotes" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "trip_history_trip" ON "trip_history" USING btree ("trip_id");--> statement-breakpoint

@@ -1,0 +1,53 @@
+import { isNullIsland, isVague, JUMP_SLACK_M, reasonToDrop } from './filters.js';
+import { readPhoneClock } from './phoneClock.js';
+
+/** Outside production, cars are also moved by hand, in coarse steps. */
+const BY_HAND_SLACK_M = 2000;
+
+/** How far a car may move in no time at all. */
+export function jumpSlackM({ mode }, { simulated, trip }) {
+  if (mode === 'production') return JUMP_SLACK_M;
+  return simulated || !trip ? Infinity : BY_HAND_SLACK_M;
+}
+
+const dated = ({ lat, lng, heading, accuracy }, phoneAt, at) => ({
+  lat,
+  lng,
+  heading: heading >= 0 ? heading : null,
+  accuracy: accuracy > 0 ? accuracy : 0,
+  at,
+  phoneAt,
+});
+
+/** A post's fixes in order, each with the phone's time and ours. */
+function datedFixes(post, clock, now) {
+  const earlier = (post.earlier ?? []).toSorted((a, b) => a.at - b.at);
+  let offset = clock?.offset ?? 0;
+  // With no date on the post itself, its newest fix is all that can show a fast clock.
+  if (!post.at && earlier.length > 0) offset = Math.min(offset, now - earlier.at(-1).at);
+  const fixes = earlier.map((fix) => dated(fix, +fix.at, +fix.at + offset));
+  if (post.lat != null) {
+    fixes.push(post.at ? dated(post, +post.at, +post.at + offset) : dated(post, now, now));
+  }
+  return fixes.filter((fix) => fix.at > 0 && fix.at <= now && !isNullIsland(fix));
+}
+
+/**
+ * Reads a post into what we remember of a car: `{ clock, latest, doubted }`. Also answers the fixes
+ * that `moved` it, and those for its `trace`, which keeps the late and the doubtful: they are judged
+ * when the whole drive is known.
+ */
+export function readPost(memory, post, { now, slackM }) {
+  const clock = post.at ? readPhoneClock(memory.clock, +post.at, now) : memory.clock;
+  const fixes = datedFixes(post, clock, now);
+  let { latest, doubted } = memory;
+  const moved = [];
+  for (const fix of fixes) {
+    const reason = reasonToDrop(fix, { latest, doubted, slackM });
+    if (reason === 'jump') doubted = fix;
+    if (reason) continue;
+    [latest, doubted] = [fix, undefined];
+    moved.push(fix);
+  }
+  return { clock, latest, doubted, moved, trace: fixes.filter((fix) => !isVague(fix)) };
+}

@@ -1,0 +1,1 @@
+export const measureDrive = async () => null;

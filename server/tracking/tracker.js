@@ -1,0 +1,161 @@
+import { LRUCache } from 'lru-cache';
+import { metresBetween } from '#rules/geo.js';
+import { STALE_AFTER } from '#rules/limits.js';
+import { decodePath } from '#rules/path.js';
+import { batched } from '../db/batched.js';
+import { closedStretchesAt } from '../roads/closures.js';
+import { jumpSlackM, readPost } from './car.js';
+import { isCourseOf, positionOf, steer } from './course.js';
+import { relayPositions } from './relay.js';
+import { addDrivers, readDrivers, readPolylines, writeDrivers } from './store.js';
+import { recentTripsOf, tripOfFix } from './traces.js';
+
+const MAX_ATTEMPTS = 20;
+/** About 200 MB at most, and a few thousand trips. A route never changes, so none goes stale. */
+const CACHED_POINTS = 3_000_000;
+/** A car that turns up this far from where it was may now be the one for a waiting search. */
+const ELSEWHERE_M = 1000;
+
+const hasBacklog = ({ post, driver }, now) =>
+  post?.earlier?.length > 0 || (post?.at && now - driver.heardAt > STALE_AFTER);
+
+function becameAvailable({ online, heardAt, memory }, latest, now) {
+  if (!online || now - heardAt > STALE_AFTER || !memory?.latest) return true;
+  return metresBetween(memory.latest, latest) > ELSEWHERE_M;
+}
+
+/**
+ * Takes in drivers' posts. Those that arrive together are read in one statement and stored in
+ * another, and each is answered only once it is stored. All state is in the database, so that one
+ * driver's posts may land on any instance.
+ */
+export function createTracker(service) {
+  const paths = new LRUCache({
+    maxSize: CACHED_POINTS,
+    sizeCalculation: (path) => path.points.length,
+  });
+  const relay = relayPositions(service);
+
+  async function loadPaths(drivers) {
+    const missing = drivers.filter(({ memory, trip }) => {
+      const course = memory?.course;
+      return isCourseOf(course, trip) && course.routeId && !paths.has(course.routeId);
+    });
+    if (missing.length === 0) return;
+    const polylines = await readPolylines(
+      service,
+      missing.map(({ id }) => id),
+    );
+    for (const [routeId, line] of polylines) if (routeId) paths.set(routeId, decodePath(line));
+  }
+
+  function steerCar({ trip, memory }, moved, closed) {
+    const { course, latest } = memory ?? {};
+    const known = { course, path: course?.routeId && paths.get(course.routeId), fix: latest };
+    const steered = steer({ roads: service.region.roads, closed, trip }, known, moved);
+    if (steered.polyline) paths.set(steered.course.routeId, steered.path);
+    return steered;
+  }
+
+  /** What a post changes, and what to answer once that is stored. */
+  function work({ driver, post }, { now, closed, recentTrips }) {
+    const { id, version, trip } = driver;
+    const slackM = jumpSlackM(service.settings, driver);
+    const { moved, trace, ...memory } = readPost(driver.memory ?? {}, post ?? {}, { now, slackM });
+    const { latest } = memory;
+    const { course, polyline } = trip && latest ? steerCar(driver, moved, closed) : {};
+    memory.course = course;
+    const online = post ? post.online : driver.online;
+    const fixes = [];
+    for (const fix of trace) {
+      const tripId = tripOfFix(fix, trip, recentTrips.get(id));
+      if (tripId) fixes.push({ ...fix, tripId, driverId: id });
+    }
+    const position = trip && positionOf(trip, memory, now);
+    return {
+      change: {
+        id,
+        version,
+        online,
+        lat: latest?.lat,
+        lng: latest?.lng,
+        heading: latest?.heading,
+        at: latest?.at,
+        heardAt: post ? now : driver.heardAt,
+        memory,
+        // The line of a trip that is over is a trace too.
+        polyline: course ? polyline : '',
+      },
+      fixes,
+      news: position && (moved.length > 0 || polyline) && { driverId: id, trip, position },
+      outcome: {
+        hasOffer: driver.hasOffer,
+        becameAvailable: online && !trip && latest && becameAvailable(driver, latest, now),
+      },
+    };
+  }
+
+  async function readContext(calls) {
+    const now = service.clock.now();
+    const onTrips = calls.map(({ driver }) => driver).filter(({ trip }) => trip);
+    const late = calls.filter((call) => hasBacklog(call, now)).map(({ driverId }) => driverId);
+    const [closed, recentTrips] = await Promise.all([
+      onTrips.length > 0 && closedStretchesAt(service, now),
+      recentTripsOf(service, late),
+      loadPaths(onTrips),
+    ]);
+    return { now: now.getTime(), closed, recentTrips };
+  }
+
+  /** Sets the outcome of each call that it can store, and answers those to try again. */
+  async function attempt(calls) {
+    const drivers = await readDrivers(
+      service,
+      calls.map(({ driverId }) => driverId),
+    );
+    for (const call of calls) call.driver = drivers.get(call.driverId);
+    const approved = calls.filter(({ driver }) => driver);
+    const newcomers = approved.filter(({ driver }) => driver.version === null);
+    if (newcomers.length > 0) {
+      await addDrivers(
+        service,
+        newcomers.map(({ driverId }) => driverId),
+      );
+      for (const { driver } of newcomers)
+        Object.assign(driver, { version: 0, online: false, heardAt: 0 });
+    }
+
+    const context = await readContext(approved);
+    const results = approved.map((call) => work(call, context));
+    const stored = await writeDrivers(
+      service,
+      results.map(({ change }) => change),
+      results.flatMap(({ fixes }) => fixes),
+    );
+    relay(
+      results.filter(({ change, news }) => news && stored.has(change.id)).map(({ news }) => news),
+    );
+    approved.forEach((call, i) => (call.outcome = results[i].outcome));
+    return approved.filter(({ driverId }) => !stored.has(driverId));
+  }
+
+  const submit = batched(
+    async (calls) => {
+      let left = calls;
+      for (let attempts = 0; left.length > 0; attempts++) {
+        if (attempts === MAX_ATTEMPTS) throw new Error('positions could not be stored');
+        for (const call of left) call.outcome = null;
+        left = await attempt(left);
+      }
+      return calls.map(({ outcome }) => outcome);
+    },
+    ({ driverId }) => driverId,
+  );
+
+  return {
+    /** Answers `{ hasOffer, becameAvailable }`, or null for a driver who is not approved. */
+    post: (driverId, post) => submit({ driverId, post }),
+    /** Plans the route of a leg that has begun since the driver's last post. */
+    replan: (driverId) => submit({ driverId }),
+  };
+}
