@@ -3,7 +3,7 @@ import { Growable } from '../osm/growable.js';
 import { RegionError } from '../pack/region-error.js';
 import { Contraction } from './contraction.js';
 import { buildHierarchy } from './hierarchy.js';
-import { CAN_STOP, UNITS_PER_DEGREE } from './layout.js';
+import { BACKWARD, CAN_STOP, FORWARD, UNITS_PER_DEGREE } from './layout.js';
 import { mainComponent } from './main-component.js';
 import { piecesOf } from './network.js';
 import { travelCosts } from './speeds.js';
@@ -114,16 +114,19 @@ export function compileNetwork(network, onProgress) {
 
   // Pieces that a car cannot both reach and leave are left out, so no trip is ever snapped to one.
   const isMain = mainComponent(graph);
+  const edgeFlags = new Uint8Array(network.edgeCount);
+  const bitOf = (move) => (move & 1 ? BACKWARD : FORWARD);
+  graph.moves.forEach((move, arc) => {
+    if (isMain[graph.tails[arc]] && isMain[graph.heads[arc]]) edgeFlags[move >> 1] |= bitOf(move);
+  });
   const usableArcs = graph.moves
     .map((_, arc) => arc)
-    .filter((arc) => isMain[graph.tails[arc]] && isMain[graph.heads[arc]]);
-  const edgeFlags = new Uint8Array(network.edgeCount);
+    .filter((arc) => edgeFlags[graph.moves[arc] >> 1] & bitOf(graph.moves[arc]));
   const contraction = new Contraction(graph.vertexCount);
   for (const arc of usableArcs) {
     const move = graph.moves[arc];
     const edge = move >> 1;
     const turnsBack = graph.uTurns.has(arc);
-    edgeFlags[edge] |= 1 << (move & 1);
     contraction.addMove(graph.tails[arc], graph.heads[arc], {
       move,
       cost: costMs[edge] + (turnsBack ? U_TURN.costMs : 0),

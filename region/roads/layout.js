@@ -9,7 +9,7 @@
 export const AWAY = 1;
 export const TOWARD = 2;
 
-/** Bits of `edgeFlags`. The first two are `1 << (move & 1)`. */
+/** Bits of `edgeFlags`. */
 export const FORWARD = 1;
 export const BACKWARD = 2;
 export const CAN_STOP = 4;

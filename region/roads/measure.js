@@ -1,6 +1,6 @@
 import { METRES_PER_DEGREE } from '#rules/geo.js';
 import { COVERAGE } from './coverage.js';
-import { eastScale, METRES_PER_E7 } from './network.js';
+import { eastScale } from './network.js';
 
 const CELL_M = 200;
 const CELL_LAT = CELL_M / METRES_PER_DEGREE;
@@ -17,15 +17,26 @@ const rowOf = (latE7) => clamp(Math.floor((latE7 / 1e7 - COVERAGE.south) / CELL_
 const columnOf = (lngE7) =>
   clamp(Math.floor((lngE7 / 1e7 - COVERAGE.west) / CELL_LNG), 0, COLUMNS - 1);
 
+const WGS84 = { radiusM: 6378137, eccentricitySquared: 0.00669437999 };
+
+/** Metres in 1e-7 degree at a latitude. A sphere would bill east-west trips 0.3 % short. */
+function ellipsoidScales(lat) {
+  const { radiusM, eccentricitySquared } = WGS84;
+  const cos = eastScale(lat);
+  const bulge = 1 / (1 - eccentricitySquared * (1 - cos * cos));
+  const metres = (radiusM * Math.sqrt(bulge) * Math.PI) / 180e7;
+  return { east: metres * cos, north: metres * bulge * (1 - eccentricitySquared) };
+}
+
 /** Calls `visit(edge, eastM, northM, row, column)` for each segment of each edge, in order. */
 function forEachSegment({ edgeCount, first, last, refs, latE7, lngE7 }, visit) {
   for (let edge = 0; edge < edgeCount; edge++) {
-    const metresPerLngE7 = METRES_PER_E7 * eastScale(latE7[refs[first[edge]]] / 1e7);
+    const metresPerE7 = ellipsoidScales(latE7[refs[first[edge]]] / 1e7);
     for (let i = first[edge]; i < last[edge]; i++) {
       const a = refs[i];
       const b = refs[i + 1];
-      const eastM = (lngE7[b] - lngE7[a]) * metresPerLngE7;
-      const northM = (latE7[b] - latE7[a]) * METRES_PER_E7;
+      const eastM = (lngE7[b] - lngE7[a]) * metresPerE7.east;
+      const northM = (latE7[b] - latE7[a]) * metresPerE7.north;
       if (eastM === 0 && northM === 0) continue;
       const row = rowOf((latE7[a] + latE7[b]) / 2);
       visit(edge, eastM, northM, row, columnOf((lngE7[a] + lngE7[b]) / 2));
