@@ -18,6 +18,13 @@
         margin: 0;
         overflow: hidden;
       }
+      body,
+      input,
+      textarea {
+        /* The typeface's narrow spaces all but vanish when letters snap to whole pixels. */
+        text-rendering: geometricPrecision;
+        word-spacing: 0.05rem;
+      }
       #root {
         display: flex;
       }

@@ -85,3 +85,27 @@ export async function signIn(page, world, email, { role = 'Book rides' } = {}) {
   }
   return session;
 }
+
+/** Every control on show is large enough for a thumb, and no text runs off the side. */
+export async function assertFits(page) {
+  const faults = await page.evaluate(() => {
+    const shown = (selector) =>
+      [...document.querySelectorAll(selector)].filter(
+        (node) => node.checkVisibility() && !node.closest('[aria-hidden=true], [data-testid=map]'),
+      );
+    const scrollsSideways = (node) =>
+      node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
+    const small = shown(
+      '[role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], input',
+    )
+      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+      .map((node) => `too small: ${node.ariaLabel ?? node.textContent}`);
+    const cut = shown('[dir=auto]')
+      .filter(
+        (node) => node.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(node),
+      )
+      .map((node) => `off the side: ${node.textContent}`);
+    return [...small, ...cut];
+  });
+  assert.deepEqual(faults, []);
+}

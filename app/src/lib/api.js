@@ -35,12 +35,13 @@ function toApiError({ response, code }) {
       : new ApiError({ code: 'unreachable', message: i18n.t('errors.unreachable') });
   }
   const { status, data: body } = response;
-  const message = (status < 500 && body?.message) || i18n.t('errors.server');
+  // Only our own server's answers, which have a code, are worded for the user.
+  const message = body?.code ? body.message : i18n.t('errors.server');
   return new ApiError({ code: body?.code ?? 'server_error', message, status, body });
 }
 
-function noteAnswer({ status, headers }) {
-  setOnline(!GATEWAY_STATUSES.includes(status));
+function noteAnswer({ status, headers, data }) {
+  setOnline(Boolean(data?.code) || !GATEWAY_STATUSES.includes(status));
   if (headers['x-server-time']) noteServerTime(Number(headers['x-server-time']));
 }
 

@@ -55,4 +55,6 @@ export const phoneIsOnAlpineTime = (instant = serverNow()) =>
 
 /** A day that comes back every year, given as "MM-DD". */
 export const formatDayOfYear = (monthDay) =>
-  alpine(`2000-${monthDay}T12:00Z`).toLocaleString({ day: 'numeric', month: 'short' });
+  alpine(`2000-${monthDay}T12:00Z`)
+    .toLocaleString({ day: 'numeric', month: 'short' })
+    .replace(' ', NO_BREAK);

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../constants';
 import { Text } from './Text';
 
-const initialsOf = (name) =>
-  (name?.match(/(?:^|\s)\p{L}/gu) ?? [])
-    .slice(0, 2)
-    .map((initial) => initial.trim().toUpperCase())
-    .join('');
+function initialsOf(name) {
+  const [first = '', ...rest] = name?.match(/(?:^|\s)\p{L}/gu) ?? [];
+  return (first.trim() + (rest.pop() ?? '').trim()).toUpperCase();
+}
 
 export function Avatar({ name, size = 48 }) {
   const initials = initialsOf(name);

@@ -15,7 +15,7 @@ export function DriverLine({ driver: { name, email, vehicle } }) {
       <Stack gap="none" grow>
         <Text variant="strong">{name || email || t('role.driver')}</Text>
         <Text variant="small" color="textMuted">
-          {facts?.join(' · ')}
+          {facts?.join('\u00A0· ')}
         </Text>
       </Stack>
     </Row>

@@ -4,6 +4,7 @@ import { rating } from '#rules/schemas/trip.js';
 import { useRateTrip } from '../../hooks/useTrips';
 import { useZodForm } from '../../hooks/useZodForm';
 import { Button, Card, ErrorNotice, Field, Text } from '../common';
+import { LeaveGuard } from '../ui/LeaveGuard';
 import { Section } from '../ui/Section';
 import { Stars } from './Stars';
 
@@ -36,6 +37,7 @@ function RatingForm({ trip }) {
           />
         </>
       )}
+      <LeaveGuard when={stars.value > 0 && !rate.isPending} />
     </Card>
   );
 }

@@ -33,7 +33,7 @@ function End({ label, address, compact, last }) {
             {label}
           </Text>
         )}
-        <Text numberOfLines={compact ? 1 : undefined}>{address}</Text>
+        <Text numberOfLines={compact ? 2 : undefined}>{address}</Text>
       </Stack>
     </Row>
   );

@@ -38,7 +38,7 @@ export function TripsScreen({ navigation }) {
             {canMove(trip.status, 'cancelled') && (
               <Button
                 small
-                variant="dangerOutline"
+                variant="dangerQuiet"
                 label={t('trips.cancel')}
                 onPress={() => setCancellingId(trip.id)}
               />

@@ -51,7 +51,7 @@ export function WelcomeScreen({ navigation }) {
   return (
     <LinearGradient colors={gradients.brand} style={styles.ground}>
       {focused && <StatusBar style="light" />}
-      <RidgeArt height={Math.max(height * 0.27, width * 0.2)} />
+      <RidgeArt height={Math.max(height * 0.23, width * 0.2)} />
       <KeyboardFrame>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -12,6 +12,7 @@ import {
   Row,
   Screen,
   Stack,
+  Text,
   ValueRow,
 } from '../../components/common';
 import { DriverLine } from '../../components/operator/DriverLine';
@@ -37,10 +38,12 @@ function Application({ driver }) {
           label={t('application.class')}
           value={t(`vehicleClass.${driver.vehicle.class}`)}
         />
-        <ValueRow label={t('approvals.email')} value={driver.email} />
         {driver.phone ? (
           <ValueRow label={t('profile.phone')} value={formatPhone(driver.phone)} />
         ) : null}
+        <Text selectable color="textMuted">
+          {driver.email}
+        </Text>
       </Stack>
       <ErrorNotice error={approve.error} />
       <Row wrap gap="sm">

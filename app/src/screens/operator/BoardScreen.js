@@ -3,7 +3,7 @@ import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, EmptyState, Row, Screen } from '../../components/common';
+import { Badge, EmptyState, Notice, Row, Screen } from '../../components/common';
 import { BoardFilters } from '../../components/operator/BoardFilters';
 import { SplitView, useSelection } from '../../components/operator/SplitView';
 import { TripCard } from '../../components/ride/TripCard';
@@ -27,6 +27,21 @@ function BoardCard({ trip, ...card }) {
         </Row>
       )}
     </TripCard>
+  );
+}
+
+/** An ended trip that needs an operator would otherwise wait unseen behind the other tab. */
+function EndedFlags({ onShow }) {
+  const { t } = useTranslation();
+  const flagged = useBoard({ status: 'ended', flagged: true }).data?.trips;
+  if (!flagged?.length) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={Flag}
+      title={t('board.endedFlagged', { count: flagged.length })}
+      action={{ label: t('board.show'), onPress: onShow }}
+    />
   );
 }
 
@@ -58,11 +73,16 @@ export function BoardScreen() {
           query={board}
           items={board.data?.trips}
           header={
-            <BoardFilters
-              filters={filters}
-              counts={board.data?.counts}
-              onChange={(change) => setFilters({ ...filters, ...change })}
-            />
+            <>
+              <BoardFilters
+                filters={filters}
+                counts={board.data?.counts}
+                onChange={(change) => setFilters({ ...filters, ...change })}
+              />
+              {group === 'live' && (
+                <EndedFlags onShow={() => setFilters({ group: 'ended', flagged: true, q: '' })} />
+              )}
+            </>
           }
           renderItem={(trip) => (
             <BoardCard trip={trip} selected={trip.id === tripId} onPress={() => select(trip.id)} />

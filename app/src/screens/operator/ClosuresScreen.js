@@ -19,6 +19,7 @@ import {
 } from '../../components/common';
 import { RoadOrderDialog } from '../../components/operator/RoadOrderDialog';
 import { PagedList } from '../../components/ui/PagedList';
+import { sizes } from '../../constants';
 import { useStretches, useWithdrawRoadOrder } from '../../hooks/useOperations';
 import { formatDateTime, formatDayOfYear } from '../../utils/format';
 
@@ -51,7 +52,7 @@ function Stretch({ stretch, onPress }) {
   const state = stretch.closedNow ? 'closed' : 'open';
   return (
     <Card>
-      <Touchable onPress={onPress}>
+      <Touchable onPress={onPress} style={{ minHeight: sizes.touch, justifyContent: 'center' }}>
         <Row>
           <Stack gap="none" grow>
             <Text variant="strong">{stretch.name}</Text>
