@@ -1,19 +1,23 @@
 import { packLists } from '../pack/lists.js';
 import { openBoxes, packBoxes } from './boxes.js';
+import { simplified } from './simplified.js';
 
 const UNITS_PER_DEGREE = 1e6;
 
 /** Compiles shapes, each a list of GeoJSON polygons, for `openShapes`. */
-export function packShapes(shapes) {
+export function packShapes(shapes, toleranceDegrees = 0) {
   const rings = shapes.flatMap((polygons, shape) =>
-    polygons.flat().map((ring) => ({ shape, ring })),
+    polygons.flat().map((ring) => {
+      const points = ring.map(([lng, lat]) => ({ lat, lng }));
+      return { shape, points: toleranceDegrees ? simplified(points, toleranceDegrees) : points };
+    }),
   );
-  const inUnits = ({ ring }) =>
-    ring.flatMap(([lng, lat]) => [lng, lat].map((value) => Math.round(value * UNITS_PER_DEGREE)));
+  const toUnits = (degrees) => Math.round(degrees * UNITS_PER_DEGREE);
+  const inUnits = ({ points }) => points.flatMap(({ lat, lng }) => [toUnits(lng), toUnits(lat)]);
   return {
     rings: packLists(rings.map(inUnits), Int32Array),
     ringShapes: Uint32Array.from(rings, ({ shape }) => shape),
-    boxes: packBoxes(rings, ({ ring }) => ring.map(([lng, lat]) => ({ lat, lng }))),
+    boxes: packBoxes(rings, ({ points }) => points),
   };
 }
 

@@ -22,7 +22,12 @@ const TABLE = {
   district: { kind: 'hamlet', weight: 18, words: 'quartier district' },
   hamlet: { kind: 'hamlet', weight: 12, words: 'hameau lieu dit quartier village' },
   locality: { kind: 'hamlet', weight: 4, words: 'lieu dit' },
-  train: { kind: 'station', weight: 24, words: 'gare station train railway rail sncf tgv ter' },
+  train: {
+    kind: 'station',
+    weight: 24,
+    words: 'gare station train railway rail sncf ter',
+    looseWords: 'tgv',
+  },
   coach: { kind: 'station', weight: 12, words: 'gare routiere bus coach station' },
   lift: { kind: 'poi', weight: 12, words: 'telecabine telepherique gondola cable car lift' },
   hotel: { kind: 'lodging', weight: 14, words: 'hotel', looseWords: LODGING },

@@ -16,6 +16,13 @@ const SAME_RESORT_M = 1000;
 
 const OUTSIDE = { fr: 'Hors de notre zone', en: 'Outside our service area' };
 
+/** Chalet owners often give coordinates for an address: "45.9237, 6.8694". */
+function positionIn(text) {
+  const match = text.trim().match(/^\(?(-?\d{1,2}[.,]\d{2,})[\s,;]+(-?\d{1,3}[.,]\d{2,})\)?$/);
+  const [lat, lng] = match?.slice(1).map((number) => Number(number.replace(',', '.'))) ?? [];
+  return match && { lat, lng };
+}
+
 export function openPlaces(packed, area) {
   const { settings, communes } = packed;
   const entries = new Entries(packed.entries);
@@ -48,7 +55,7 @@ export function openPlaces(packed, area) {
     return { ...certain, lat, lng };
   }
 
-  function describe(point, language) {
+  function placeAround(point, language) {
     const airport = airportOf(point);
     if (airport) return airportPlace(airport, language);
     if (!area.contains(point)) {
@@ -63,8 +70,19 @@ export function openPlaces(packed, area) {
     return present(hit, language);
   }
 
+  const describeAt = ({ lat, lng }, language) =>
+    withCarFreeNote({ ...placeAround({ lat, lng }, language), lat, lng }, language);
+
   return {
     search(text, { near, language = 'fr', limit = 8 } = {}) {
+      const position = positionIn(text);
+      if (position) {
+        const isServed = area.contains(position) || airportOf(position) !== undefined;
+        return {
+          results: isServed ? [describeAt(position, language)] : [],
+          outsideArea: !isServed,
+        };
+      }
       const { hits, outsideArea } = findHits(text, { near, limit });
       // Two rows that read the same give the rider nothing to choose by.
       const results = hits
@@ -78,9 +96,7 @@ export function openPlaces(packed, area) {
       for (let entry = 0; entry < entries.count; entry++) yield present({ entry }, language);
     },
 
-    describe({ lat, lng }, { language = 'fr' } = {}) {
-      return withCarFreeNote({ ...describe({ lat, lng }, language), lat, lng }, language);
-    },
+    describe: (point, { language = 'fr' } = {}) => describeAt(point, language),
 
     communeAt(point) {
       const airport = !area.contains(point) && airportOf(point);

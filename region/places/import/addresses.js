@@ -40,7 +40,7 @@ function forEachRow(file, onRow) {
     new Promise((complete, error) => {
       Papa.parse(Readable.from(text), {
         delimitersToGuess: [';', ',', '\t'],
-        skipEmptyLines: 'greedy',
+        skipEmptyLines: true,
         chunk({ data }, parser) {
           try {
             data.forEach(onRow);
@@ -68,6 +68,7 @@ export async function readAddresses(file) {
   let rows = 0;
 
   await forEachRow(file, (row) => {
+    if (row.every((field) => !field.trim())) return;
     if (!columns) return void (columns = columnsOf(row));
     rows++;
     const [numero, rep, name, postcode, insee, lon, latitude, former] = columns.map(

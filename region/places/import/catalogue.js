@@ -173,7 +173,7 @@ export function catalogueOf({ communes, entries: gathered, communeOf }) {
     const resorts = fromTables.filter(({ category }) => category === CATEGORY.resort);
     const all = [...new Set([...townsOf(commune, own, resorts), ...fromTables, ...own])];
     // Of two namesakes, the one in the larger town is asked for more often.
-    const townPoints = Math.round(sizePoints(commune.population) / 6);
+    const townPoints = Math.round(sizePoints(commune.population) / 4);
     for (const entry of all) entry.weight ??= entry.category.weight + townPoints;
     nameMainStation(commune, all);
     return withoutDoubles(all);

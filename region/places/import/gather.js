@@ -15,6 +15,9 @@ import { Streets, averageOf } from './streets.js';
 
 export const TOWNS_TABLE = new URL('../../starter/towns.csv', import.meta.url);
 
+/** Once everything is placed, outlines only name a position's commune, and 10 m is close enough. */
+const KEPT_OUTLINE_DEGREES = 1e-4;
+
 /** The starter has no outlines of communes, only the towns of its table. */
 export function gatherStarter(register) {
   const entries = readTable(TOWNS_TABLE)
@@ -30,7 +33,7 @@ export function gatherStarter(register) {
 
 export async function gatherStreets(sources, register, onProgress) {
   const boundaries = await readBoundaries(sources.communesFile);
-  const outlines = packShapes(boundaries.map(({ polygons }) => polygons));
+  const shapes = boundaries.map(({ polygons }) => polygons);
   const communes = boundaries.map(({ code, name, polygons }) => {
     // The outlines and the register may be of different years. The outlines decide what exists.
     const known = register.get(code);
@@ -39,7 +42,7 @@ export async function gatherStreets(sources, register, onProgress) {
     const middle = averageOf(polygons[0][0].map(([lng, lat]) => ({ lat, lng })));
     return { ...facts, formerNames: [...(facts.formerNames ?? [])], code, name, middle };
   });
-  const outlineAt = openShapes(outlines);
+  const outlineAt = openShapes(packShapes(shapes));
   const communeAt = (point) => communes[outlineAt(point)];
   onProgress(0.15);
 
@@ -62,6 +65,7 @@ export async function gatherStreets(sources, register, onProgress) {
     onProgress(0.7 + (0.3 * (i + 1)) / sources.addressFiles.length);
   }
   for (const street of streets.entries()) entries.push(street);
+  const outlines = packShapes(shapes, KEPT_OUTLINE_DEGREES);
   return { communes, outlines, entries, communeOf: communeAt };
 }
 

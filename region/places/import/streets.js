@@ -1,6 +1,6 @@
-import simplify from 'simplify-js';
 import { metresBetween } from '#rules/geo.js';
 import { least } from '../../area/boxes.js';
+import { simplified } from '../../area/simplified.js';
 import { CATEGORY } from '../categories.js';
 import { STREET_WORDS, looseKeyOf, wordsOf } from '../words.js';
 
@@ -8,12 +8,6 @@ import { STREET_WORDS, looseKeyOf, wordsOf } from '../words.js';
 const LONGEST_GAP_M = 1200;
 const BOUNDARY_PRECISION_M = 25;
 const TOLERANCE_DEGREES = 4e-5;
-
-const simplified = (points) =>
-  simplify(
-    points.map((point) => ({ x: point.lng, y: point.lat, point })),
-    TOLERANCE_DEGREES,
-  ).map(({ point }) => point);
 
 const halfway = (a, b) => ({ lat: (a.lat + b.lat) / 2, lng: (a.lng + b.lng) / 2 });
 
@@ -69,7 +63,10 @@ export class Streets {
   }
 
   addWay(name, points, communeAt) {
-    for (const { commune, line } of cutByCommune(simplified(points), communeAt)) {
+    for (const { commune, line } of cutByCommune(
+      simplified(points, TOLERANCE_DEGREES),
+      communeAt,
+    )) {
       this.#namesakes(commune, name).lines.push(line);
     }
   }

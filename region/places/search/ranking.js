@@ -1,13 +1,21 @@
 import { CATEGORIES, CATEGORY, isTown } from '../categories.js';
 import { BONUS, COST, NEARNESS_HALVED_M, WIDEST_GAP } from './costs.js';
+import { matchLabel } from './match.js';
 
 const takesNumbers = (category) => category === CATEGORY.street || category.kind === 'hamlet';
+
+/**
+ * Comparisons of a typed word with a label, after which a search settles for what it has. Real
+ * queries need far fewer; a text made only of the commonest words would take a second.
+ */
+const MOST_COMPARISONS = 300_000;
 
 /** Collects the best entries over several readings of one query. */
 export class Ranking {
   /** `{ entry, score, cost, house }`, best first, each entry once. */
   #hits = [];
   #floor = -Infinity;
+  #comparisons = 0;
 
   /** `namedSettings` are those of a town that the query names in full. */
   constructor(index, entries, { near, size, namedSettings }) {
@@ -41,8 +49,10 @@ export class Ranking {
       for (let i = starts[list]; i < starts[list + 1]; i++) {
         const label = values[i];
         if (labelWeights[label] + mostBonus <= this.#floor) return;
-        if (seen[label] === 0) this.#score(label, terms, reading, spare);
+        if (seen[label] === 1) continue;
+        if ((this.#comparisons += terms.length) > MOST_COMPARISONS) return;
         seen[label] = 1;
+        this.#score(label, terms, reading, spare);
       }
     };
     for (const term of rarest) {
@@ -52,80 +62,31 @@ export class Ranking {
   }
 
   #score(label, terms, reading, spare) {
-    const { labelEntries, labelWeights, labelWords, omissionCosts } = this.index;
-    const entry = labelEntries[label];
-    const category = this.entries.category(entry);
-    if (reading.house && !takesNumbers(category)) return;
-    const setting = this.entries.setting(entry);
-    const { values: words, starts } = labelWords;
-    const first = starts[label];
-    const length = starts[label + 1] - first;
+    const { index, entries, namedSettings } = this;
+    const { house } = reading;
+    const entry = index.labelEntries[label];
+    const category = entries.category(entry);
+    if (house && !takesNumbers(category)) return;
+    const setting = entries.setting(entry);
+    const match = matchLabel(index, label, category.id, CATEGORIES.length + setting, terms, spare);
+    if (!match) return;
 
-    let cost = reading.cost;
-    let used = 0;
-    let previous = -1;
-    let isNamed = false;
-    let isSorted = false;
-    let isSituated = false;
-    let isLacking = false;
-    let isSpecific = false;
-    for (const term of terms) {
-      // A word of the name also saves the cost of omitting it, which decides between matches.
-      let at = -1;
-      let byName = Infinity;
-      for (let i = 0; i < length; i++) {
-        const match = term.wordCosts[words[first + i]];
-        if (match === 0 || used & (1 << i)) continue;
-        const net = match + (i < previous ? COST.outOfOrder : 0) - omissionCosts[words[first + i]];
-        if (net < byName) [at, byName] = [i, net];
-      }
-      const bySort = term.groupCosts[category.id] || Infinity;
-      const bySetting = term.groupCosts[CATEGORIES.length + setting] || Infinity;
-      const byGroup = Math.min(bySort, bySetting + (isSituated ? 0 : COST.surroundings));
-
-      if (at >= 0 && byName <= byGroup && !(term.isOptional && byName > term.extraCost + 8)) {
-        cost += byName + omissionCosts[words[first + at]] - 1;
-        used |= 1 << at;
-        previous = at;
-        isSpecific ||= !term.isVague && omissionCosts[words[first + at]] === COST.omittedWord;
-        isNamed ||= !term.isOptional || terms.length === 1 || terms.every((t) => t.isOptional);
-      } else if (term.isOptional) {
-        cost += Math.min(term.extraCost, bySetting - 1);
-      } else if (byGroup < Infinity) {
-        cost += byGroup - 1;
-        if (byGroup === bySort) isSorted ||= bySort < COST.looseSort;
-        else isSituated = true;
-      } else if (spare-- > 0) {
-        cost += COST.extraWord;
-        isLacking = true;
-      } else return;
-    }
-    // "Pharmacie Morzine" names no place, yet says enough.
-    if (!isNamed && !(isSorted && isSituated)) return;
-    // Without one of the words, being a chalet in Morzine does not.
-    if (isLacking && !isSpecific) return;
-
-    let omitted = 0;
-    let isStart = true;
-    for (let i = 0; i < length; i++) {
-      const omission = omissionCosts[words[first + i]];
-      const isMain = omission === COST.omittedWord;
-      if (!(used & (1 << i))) omitted += omission + (isMain && isStart ? COST.omittedStart : 0);
-      if (isMain) isStart = false;
-    }
-
+    const { omitted, isSorted, isSituated, isByNeighbour } = match;
+    const cost = reading.cost + match.cost;
     const mostOmitted = isSorted ? COST.omittedAtMostOfSort : COST.omittedAtMost;
-    let score = labelWeights[label] - cost - Math.min(omitted, mostOmitted);
-    // A town's surroundings hold its neighbours' names: "Courchevel 1650" is not Courchevel 1850.
-    const isAddress = isSituated && !isTown(category);
-    if (omitted === 0 && (isAddress || cost < COST.unfinished + reading.cost))
-      score += BONUS.wholeName;
-    if (isAddress && this.namedSettings.size > 0) {
-      score += this.namedSettings.has(setting) ? BONUS.namedTown : -COST.otherTown;
+    let score = index.labelWeights[label] - cost - Math.min(omitted, mostOmitted);
+
+    // A station goes by its town's name, so "Sallanches 74700" is no address of it.
+    const isAddress = isSituated && !isTown(category) && category !== CATEGORY.train;
+    // "Méribel Village, Les Allues" is whole, but "Courchevel 1650" is not Courchevel 1850.
+    const isPlacedTown = isSituated && isTown(category) && !isSorted && !isByNeighbour;
+    const isWhole = omitted === 0 && (isAddress || isPlacedTown || match.cost < COST.unfinished);
+    if (isWhole) score += BONUS.wholeName;
+    if (isAddress && namedSettings.size > 0) {
+      score += namedSettings.has(setting) ? BONUS.namedTown : -COST.otherTown;
     }
     if (this.metresTo) score += BONUS.nearness / (1 + this.metresTo(entry) / NEARNESS_HALVED_M);
-    const { house } = reading;
-    if (house && this.entries.hasNumber(entry, house.number)) score += BONUS.knownNumber;
+    if (house && entries.hasNumber(entry, house.number)) score += BONUS.knownNumber;
     if (score > this.#floor) this.#keep({ entry, score, cost, house });
   }
 

@@ -43,7 +43,7 @@ export function openSearch(packed, entries) {
         const isLast = i === reading.words.length - 1;
         const isPiece = reading.pieces?.includes(word) ?? false;
         const key = `${word} ${isLast} ${isPiece}`;
-        const spelling = spellings?.get(word) ?? 'loose';
+        const spelling = spellings?.get(word) ?? (spare > 0 ? 'start' : 'loose');
         if (!terms.has(key)) {
           const term = termOf(index, word, { isLast, isPiece, spelling });
           const isVague =
@@ -80,7 +80,6 @@ export function openSearch(packed, entries) {
     // "Bern" may be the start of Bernex, and a small town may share its name with a hamlet.
     const goesOn = (hit) => isTown(categoryOf(hit)) && nameOf(hit).startsWith(key);
     const isTwin = (hit) => categoryOf(hit) === CATEGORY.hamlet && nameOf(hit) === key;
-    if (town.fame === FAME.known && hits.some(goesOn)) return { hits, outsideArea: false };
     const kept = hits.filter((hit) => goesOn(hit) || (town.fame === FAME.known && isTwin(hit)));
     return { hits: [...airportsOf([town]), ...kept], outsideArea: true };
   }
@@ -102,6 +101,13 @@ export function openSearch(packed, entries) {
     const despiteSlip = rank(words, options);
     const isOutside = town.fame === FAME.known || despiteSlip.length === 0;
     return { hits: despiteSlip, outsideArea: isOutside };
+  }
+
+  /** Sion is a village of ours, but mostly the Swiss city. A commune or resort holds its own. */
+  function isOutshone(town) {
+    if (town.fame < FAME.large) return false;
+    const [best] = rank(town.words, { limit: 1 });
+    return ![CATEGORY.commune, CATEGORY.resort].includes(categoryOf(best));
   }
 
   function airportsOf(towns) {
@@ -134,13 +140,16 @@ export function openSearch(packed, entries) {
     if (outside) return answerTextWithTown(words, outside, towns, options);
 
     const hits = rank(words, options);
-    if (hits.length === 0 || hits[0].cost >= COST.slip) {
-      const hasOurTown = hits.length > 0 && isTown(categoryOf(hits[0]));
-      if (!hasOurTown && gazetteer.resemblesFamous(nameWords)) {
-        const airports = hits.filter((hit) => categoryOf(hit) === CATEGORY.airport);
-        return { hits: airports, outsideArea: true };
-      }
+    const [best] = hits;
+    const isDoubtful = !best || (best.cost >= COST.slip && !isTown(categoryOf(best)));
+    if (isDoubtful && gazetteer.resemblesFamous(nameWords)) {
+      const airports = hits.filter((hit) => categoryOf(hit) === CATEGORY.airport);
+      return { hits: airports, outsideArea: true };
     }
-    return { hits: hits.length > 0 ? hits : rankLoosely(words, options), outsideArea: false };
+    const restsOnTown = Boolean(ending?.isOurs) && !hasOurPostcode && (!best || ending.from === 0);
+    return {
+      hits: best ? hits : rankLoosely(words, options),
+      outsideArea: restsOnTown && isOutshone(ending),
+    };
   };
 }

@@ -54,7 +54,10 @@ export function termOf(index, text, { isLast, isPiece, spelling }) {
       (slips - 1) * COST.secondSlip +
       (isWord ? COST.slipOfRealWord : 0) +
       (word < sameStartFrom || word >= sameStartTo ? COST.slipInFirstLetter : 0);
-    const onWord = (word, slips) => slips > 0 && offer(word, costOf(word, slips));
+    // "Lac" is no slip for "la".
+    const isPlausible = (word) => !isWord || index.omissionCosts[word] !== COST.omittedSmallWord;
+    const onWord = (word, slips) =>
+      slips > 0 && isPlausible(word) && offer(word, costOf(word, slips));
     const onStart = (from, to, slips) =>
       slips === 1 && offerStarts(from, to, costOf(from, slips) + COST.unfinishedWithSlip);
     if (maxSlips > 0) {

@@ -123,6 +123,17 @@ for (const [kind, open, expected, skip] of [
       }
     });
 
+    test('a small namesake of a Swiss town is offered only with the flag', () => {
+      for (const text of ['Sion', 'Nyon', 'Martigny']) assert.ok(search(text).outsideArea, text);
+    });
+
+    test('coordinates are a place too', () => {
+      const [{ address, lat, lng }] = search('45.857, 6.618').results;
+      assert.deepEqual({ lat, lng }, MEGEVE);
+      assert.match(address, /Megève/);
+      assert.deepEqual(search('48,8566 2,3522'), { results: [], outsideArea: true });
+    });
+
     test('any text gives whole rows, or none', () => {
       const word = fc.constantFrom(
         'rue',
