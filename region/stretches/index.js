@@ -9,7 +9,7 @@ function readSeason({ closed_from: from, closed_to: to }) {
   return from ? { from, to } : null;
 }
 
-const readLine = (text) =>
+const readGates = (text) =>
   text.split(';').map((gate) => {
     const [lat, lng] = gate.split(' ').map(Number);
     return { lat, lng };
@@ -17,12 +17,20 @@ const readLine = (text) =>
 
 /**
  * The passes, tunnels and resort roads that can be closed. A closure covers the road from the first
- * of its `gates` to the last, and each of its `branches` likewise.
+ * of its `gates` to the last.
  */
 export const STRETCHES = readTable(TABLE).map((row) => {
   const { id, name, kind, lat, lng, between } = row;
-  const [gates, ...branches] = row.gates.split('|').map(readLine);
-  return { id, name, kind, lat, lng, between, season: readSeason(row), gates, branches };
+  return {
+    id,
+    name,
+    kind,
+    lat,
+    lng,
+    between,
+    season: readSeason(row),
+    gates: readGates(row.gates),
+  };
 });
 
 /** The ids of the stretches that their season closes on a `YYYY-MM-DD` date, both ends included. */

@@ -3,7 +3,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { gzipSync } from 'node:zlib';
-import opentype from 'opentype.js';
 import { PbfWriter } from 'pbf';
 import { FONTS } from './label-layers.js';
 
@@ -93,9 +92,13 @@ const sectionOf = (name, start) => `glyphs ${name} ${start}`;
 
 /** The gzipped glyph files of the style's fonts, as sections of the pack. */
 export function packGlyphs() {
-  const { resolve } = createRequire(import.meta.url);
+  // Loaded here, because only a build needs it.
+  const require = createRequire(import.meta.url);
+  const opentype = require('opentype.js');
   const files = Object.values(FONTS).flatMap((name) => {
-    const file = resolve(`@expo-google-fonts/plus-jakarta-sans/${name.split('_')[1]}/${name}.ttf`);
+    const file = require.resolve(
+      `@expo-google-fonts/plus-jakarta-sans/${name.split('_')[1]}/${name}.ttf`,
+    );
     const font = opentype.parse(new Uint8Array(readFileSync(file)).buffer);
     return RANGE_STARTS.map((start) => {
       const glyphs = Array.from({ length: 256 }, (_, i) => ({ font, code: start + i })).filter(

@@ -2,7 +2,7 @@ import { PALETTE } from './palette.js';
 
 export const FONTS = { medium: 'PlusJakartaSans_500Medium', bold: 'PlusJakartaSans_700Bold' };
 
-const byZoom = (...stops) => ['interpolate', ['linear'], ['zoom'], ...stops];
+export const byZoom = (...stops) => ['interpolate', ['linear'], ['zoom'], ...stops];
 const ofKind = (kind) => [
   'all',
   ['==', ['get', 'kind'], kind],

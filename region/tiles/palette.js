@@ -11,7 +11,7 @@ export const PALETTE = {
   water: '#B7D5F3',
   edge: '#2F70C7',
   road: '#FFFFFF',
-  roadCasing: '#CDD4DD',
+  roadCasing: '#C7CFD9',
   mainCasing: '#B6C0CD',
   motorway: '#C5D3E8',
   motorwayCasing: '#A5B7D3',

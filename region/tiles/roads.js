@@ -2,7 +2,7 @@ import { starterWays } from '../starter/ways.js';
 import { feature } from './feature.js';
 
 /** The classes that are drawn, and the zoom at which each comes into the tiles. */
-export const ROAD_ZOOMS = {
+const ROAD_ZOOMS = {
   motorway: 5,
   primary: 7,
   secondary: 8,

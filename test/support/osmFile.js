@@ -24,8 +24,11 @@ function blobOf(type, data) {
 
 const deltas = (values) => values.map((value, i) => value - (values[i - 1] ?? 0));
 
-/** Writes `nodes` (`{ id, lat, lng, tags? }`) and `ways` (`{ id, nodeIds, tags }`) as OSM PBF. */
-export async function writeOsmFile(file, { nodes, ways }) {
+/**
+ * Writes `nodes` (`{ id, lat, lng, tags? }`) and `ways` (`{ id, nodeIds, tags }`) as OSM PBF, and
+ * `relations` of ways (`{ id, members: [{ id, role }], tags }`).
+ */
+export async function writeOsmFile(file, { nodes, ways, relations = [] }) {
   const strings = [''];
   const stringId = (text) =>
     strings.includes(text) ? strings.indexOf(text) : strings.push(text) - 1;
@@ -51,6 +54,18 @@ export async function writeOsmFile(file, { nodes, ways }) {
     groupOf(3, ways, (pbf, { id, nodeIds }) => {
       pbf.writeVarintField(1, id);
       pbf.writePackedSVarint(8, deltas(nodeIds));
+    }),
+    groupOf(4, relations, (pbf, { id, members }) => {
+      pbf.writeVarintField(1, id);
+      pbf.writePackedVarint(
+        8,
+        members.map(({ role }) => stringId(role)),
+      );
+      pbf.writePackedSVarint(9, deltas(members.map((member) => member.id)));
+      pbf.writePackedVarint(
+        10,
+        members.map(() => 1),
+      );
     }),
   ];
   const block = message((pbf) => {
