@@ -12,7 +12,6 @@ const LONGEST_GLIDE_M = 3000;
 const LONGEST_SLIDE_M = 250;
 /** A smaller step backwards is noise, and the car waits for the fixes to catch up. */
 const BACK_STEP_M = 50;
-const ON_LINE_M = 25;
 const BRAKING_M_S2 = 2.5;
 
 /** The part of a path between two distances, as points. */
@@ -55,7 +54,7 @@ export function poseAt(glide, share) {
   if (slide) {
     const turn = (((position.heading ?? fromHeading) - fromHeading + 540) % 360) - 180;
     const heading = (fromHeading + turn * share + 360) % 360;
-    return { ...pointAt(slide, slide.lengthM * share), heading, alongM: position.alongM ?? 0 };
+    return { ...pointAt(slide, slide.lengthM * share), heading, alongM: 0 };
   }
   const alongM = fromM + (toM - fromM) * share;
   return { ...carAt(path, alongM), alongM };
@@ -63,7 +62,7 @@ export function poseAt(glide, share) {
 
 /**
  * The car's next move, on hearing of `position` when `share` of the `previous` glide had run. It
- * follows `path` when the position lies on it, and otherwise slides straight.
+ * follows `path` when the position has an `alongM`, and otherwise slides straight.
  */
 export function planGlide(previous, share, position, path) {
   const shown = previous && poseAt(previous, share);
@@ -71,10 +70,7 @@ export function planGlide(previous, share, position, path) {
     previous?.position.updatedAt && position.updatedAt
       ? msBetween(previous.position.updatedAt, position.updatedAt)
       : 0;
-  const isOnLine =
-    path?.lengthM > 0 &&
-    Number.isFinite(position.alongM) &&
-    metresBetween(pointAt(path, position.alongM), position) <= ON_LINE_M;
+  const isOnLine = path?.lengthM > 0 && Number.isFinite(position.alongM);
   const move = isOnLine
     ? alongLine(previous, shown, position, path, elapsed)
     : offLine(shown, position);

@@ -57,8 +57,8 @@ test('a new route starts the car at its place on that route', () => {
 });
 
 test('away from the line the car slides to its true place, turning the short way', () => {
-  const parked = follow({ ...at(100, -80), alongM: 100, heading: 350 });
-  const glide = planGlide(parked, 1, { ...at(140, -80), alongM: 100, heading: 30 }, HAIRPIN);
+  const parked = follow({ ...at(100, -80), alongM: null, heading: 350 });
+  const glide = planGlide(parked, 1, { ...at(140, -80), alongM: null, heading: 30 }, HAIRPIN);
   const halfway = poseAt(glide, 0.5);
   assert.ok(metresBetween(halfway, at(120, -80)) < 0.5);
   near(halfway.heading, 10);

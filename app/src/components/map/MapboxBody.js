@@ -21,14 +21,11 @@ if (MAPBOX_TOKEN) Mapbox.setAccessToken(MAPBOX_TOKEN);
 
 const stopAt = (view) => ({ centerCoordinate: lngLat(view), zoomLevel: view.zoom });
 
-/** Mapbox's own style, or ours when that cannot be had. Ours loses its names: it has no glyphs. */
+/** Mapbox's own style, or ours when that cannot be had. */
 function useMapStyle() {
   const ours = useBaseStyle();
   const [state, setState] = useState('loading');
-  const styleJSON = useMemo(
-    () => JSON.stringify({ ...ours, layers: ours.layers.filter(({ type }) => type !== 'symbol') }),
-    [ours],
-  );
+  const styleJSON = useMemo(() => JSON.stringify(ours), [ours]);
   const settle = (outcome) => () => setState((now) => (now === 'loading' ? outcome : now));
   return {
     isOurs: state === 'failed',

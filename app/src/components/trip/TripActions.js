@@ -9,7 +9,7 @@ import { colors, radius, sizes, spacing } from '../../constants';
 import { IconDisc, Row, Text, Touchable } from '../common';
 import { ChatButton } from './ChatButton';
 
-function Action({ icon, caption, label = caption, tone = 'neutral', dot, onPress }) {
+export function Action({ icon, caption, label = caption, tone = 'neutral', dot, onPress }) {
   return (
     <Touchable label={label} onPress={onPress} style={styles.action}>
       <View>

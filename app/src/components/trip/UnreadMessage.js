@@ -3,13 +3,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes, spacing } from '../../constants';
 import { useChat } from '../../hooks/useChat';
+import { useUser } from '../../store/session';
 import { chatText } from '../../utils/liveTrip';
 import { Text, Touchable } from '../common';
 
-/** The driver's latest words, shown in the sheet: "I am outside" should not wait behind a dot. */
+/** The other side's latest words, shown in the sheet: "I am outside" should not wait behind a dot. */
 export function UnreadMessage({ trip }) {
   const navigation = useNavigation();
-  const latest = useChat(trip.id).data?.findLast(({ senderId }) => senderId !== trip.riderId);
+  const { id } = useUser();
+  const latest = useChat(trip.id).data?.findLast(({ senderId }) => senderId !== id);
   if (!latest) return null;
   return (
     <Touchable
