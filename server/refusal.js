@@ -7,6 +7,7 @@ const CODES_BY_STATUS = {
   403: ['forbidden', 'awaiting_approval'],
   404: ['not_found'],
   409: [
+    'already_approved',
     'already_assigned',
     'already_rated',
     'card_in_use',

@@ -44,6 +44,7 @@ export default {
   awaiting_approval:
     'Awaiting approval. You can go online once an operator has approved your account.',
   'awaiting_approval.rejected': 'Your application was not approved, so you cannot go online.',
+  already_approved: 'Your application has already been approved.',
   trip_active: 'You already have a trip under way.',
   'trip_active.named': ({ drop, when }) =>
     `Your trip to ${drop} (${when}) is still active. Finish or cancel it first.`,

@@ -46,6 +46,7 @@ export default {
     'En attente de validation. Vous pourrez passer en ligne dès qu’un opérateur aura validé votre compte.',
   'awaiting_approval.rejected':
     'Votre candidature n’a pas été retenue : vous ne pouvez pas passer en ligne.',
+  already_approved: 'Votre candidature a déjà été validée.',
   trip_active: 'Vous avez déjà une course en cours.',
   'trip_active.named': ({ drop, when }) =>
     `Votre course vers ${drop} (${when}) est toujours active. Terminez-la ou annulez-la d’abord.`,

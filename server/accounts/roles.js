@@ -33,7 +33,7 @@ export const applyToDrive = (service, id, { licenceNumber, vehicle }) =>
 export const withdrawApplication = (service, id) =>
   inTransaction(service, async (tx) => {
     const { driverStatus } = await lockUser(tx, id);
-    if (driverStatus === 'approved') throw new Refusal('forbidden');
+    if (driverStatus === 'approved') throw new Refusal('already_approved');
     await tx.db.delete(vehicles).where(eq(vehicles.driverId, id));
     return changeRole(tx, id, { role: 'rider', driverStatus: null, licenceNumber: null });
   });

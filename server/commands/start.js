@@ -1,7 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { readSettings } from '../settings.js';
-import { startSimulatedDrivers } from '../simulated/index.js';
 import { listen } from './listen.js';
 import { answerOperatorRequests } from './operatorRequests.js';
 
@@ -27,6 +26,7 @@ export async function run(args) {
     console.log(`From a phone: ${networkAddresses(new URL(url).port).join(' or ')}`);
   if (!settings.smtpUrl) console.log('Sign in with any e-mail address: its code is printed here.');
 
-  if (settings.simulatedDrivers)
-    service.onClose((await startSimulatedDrivers({ service, baseUrl: url })).stop);
+  if (!settings.simulatedDrivers) return;
+  const { startSimulatedDrivers } = await import('../simulated/index.js');
+  service.onClose((await startSimulatedDrivers({ service, baseUrl: url })).stop);
 }

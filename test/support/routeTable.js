@@ -58,6 +58,7 @@ export const ROUTE_TABLE = {
   'GET /health/live': [EVERYONE],
   'GET /openapi.json': [EVERYONE],
   'GET /map/style.json': [EVERYONE],
+  'GET /map/fonts/:font/:range.pbf': [EVERYONE],
   'GET /map/outside.json': [EVERYONE],
   'GET /map/tiles/:z/:x/:y.pbf': [EVERYONE],
   'GET /shared/:token': [EVERYONE],
@@ -130,6 +131,7 @@ export function sampleCall(name, scene) {
   const [allowed, sample] = ROUTE_TABLE[name];
   const path = pattern
     .replace(':z/:x/:y', '8/132/91')
+    .replace(':font/:range', 'PlusJakartaSans_500Medium/0-255')
     .replace(/:id|:token/, () => scene.ids[pattern.split('/')[1]]);
   const input = JSON.parse(
     JSON.stringify((typeof sample === 'function' ? sample(scene) : sample) ?? {}),

@@ -47,7 +47,7 @@ const EVENT_TABLE = {
     ({ rider }, ids) => rider.post(`/trips/${ids.trips}/messages`, { body: 'Hello' }),
   ],
   trip: [
-    ['rider', 'driver', 'operator'],
+    ['rider', 'driver', 'operator', 'link'],
     ({ driver }, ids) => driver.post(`/trips/${ids.trips}/status`, { status: 'driver_en_route' }),
   ],
   notification: [
@@ -81,7 +81,9 @@ test('every socket event is in the table', () => {
     .filter((file) => file.endsWith('.js'))
     .map((file) => readFileSync(new URL(file, folder), 'utf8'))
     .join('\n');
-  const emitted = [...source.matchAll(/live\.to\w*\([^']*'(\w+)'/g)].map(([, event]) => event);
+  const emitted = [...source.matchAll(/(?:live\.to\w*|\.emit)\([^']*'(\w+)'/g)].map(
+    ([, event]) => event,
+  );
   assert.deepEqual([...new Set(emitted)].sort(), Object.keys(EVENT_TABLE).sort());
 });
 
