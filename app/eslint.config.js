@@ -19,6 +19,6 @@ module.exports = [
       ],
     },
   },
-  { files: ['*.js', 'test/**'], languageOptions: { globals: globals.node } },
+  { files: ['*.js', 'scripts/**', 'test/**'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
 ];

@@ -2,13 +2,14 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { DRIVER_STEPS, hasEnded, WITH_DRIVER } from '#rules/tripStates.js';
 import { announceOffers } from '../lib/duty/alerts';
+import { rememberAssigned } from '../lib/duty/assigned';
 import { keys, queryClient } from '../lib/queryClient';
 import { acceptOffer, declineOffer, fetchEarnings, fetchOffers } from '../services/driving';
 import { usePollInterval } from '../services/socket';
 import { useDuty } from '../store/duty';
 import { useUser } from '../store/session';
 import { usePagedQuery } from './usePagedQuery';
-import { rememberTrip, useTrip, useTrips } from './useTrips';
+import { useTrip, useTrips } from './useTrips';
 
 /** The trip as the driver has left it: with the taps that the server has yet to hear. */
 function withTaps(trip, taps) {
@@ -64,7 +65,7 @@ export const useAcceptOffer = ({ id }, { onAccepted, onGone }) =>
   useMutation({
     mutationFn: () => acceptOffer(id),
     onSuccess(trip) {
-      rememberTrip(trip);
+      rememberAssigned(trip);
       onAccepted(trip);
       return dropOffer(id);
     },

@@ -22,10 +22,8 @@ export function useLeg(trip) {
   const leg = legOf(trip.status);
   const goal = ends[leg];
 
-  // Before the car heads anywhere, the trip itself is what the driver wants to see.
-  if (trip.status === 'scheduled' || trip.status === 'arrived') {
-    return { goal, map: { ...ends, route: trip.routePolyline, car: underWay ? ownCar : null } };
-  }
+  if (!underWay) return { goal, map: { ...ends, route: trip.routePolyline } };
+  if (trip.status === 'arrived') return { goal, map: { pickup: goal, car: ownCar } };
 
   const known = data?.leg === leg ? data : null;
   const live = connected && known?.updatedAt && !known.stale ? known : null;

@@ -1,4 +1,4 @@
-import Navigation from 'lucide-react-native/icons/navigation-2';
+import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../constants';

@@ -1,33 +1,24 @@
-import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { openLink } from '../../lib/openLink';
+import { sizes } from '../../constants';
 import { formatPhone } from '../../utils/phone';
-import { Avatar, IconButton, Row, Stack, Text } from '../common';
-import { ChatButton } from '../trip';
+import { Avatar, Row, Stack, Text } from '../common';
 
-export function RiderRow({ trip }) {
+export function RiderRow({ rider }) {
   const { t } = useTranslation();
-  const { name, phone } = trip.rider ?? {};
-  const shownName = name || t('proof.rider');
-  // A tablet has no dialler, and the number is on show.
-  const call = () => openLink(`tel:${phone}`).catch(() => {});
+  const name = rider?.name || t('proof.rider');
   return (
-    <Row gap="sm">
-      <Avatar name={shownName} size={44} />
+    <Row>
+      <Avatar name={name} size={sizes.touch} />
       <Stack gap="none" grow>
         <Text variant="strong" numberOfLines={2}>
-          {shownName}
+          {name}
         </Text>
-        {phone ? (
+        {rider?.phone ? (
           <Text selectable variant="small" color="textMuted">
-            {formatPhone(phone)}
+            {formatPhone(rider.phone)}
           </Text>
         ) : null}
       </Stack>
-      {phone ? (
-        <IconButton icon={Phone} variant="quiet" label={t('driverTrip.call')} onPress={call} />
-      ) : null}
-      {trip.status !== 'scheduled' && <ChatButton trip={trip} />}
     </Row>
   );
 }

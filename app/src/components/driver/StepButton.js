@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import Navigation from 'lucide-react-native/icons/navigation';
+import CarFront from 'lucide-react-native/icons/car-front';
 import Play from 'lucide-react-native/icons/play';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ import { formatDateTime, formatDistance } from '../../utils/format';
 import { Button, ConfirmDialog } from '../common';
 
 const ICONS = {
-  driver_en_route: Navigation,
+  driver_en_route: CarFront,
   arrived: MapPinCheck,
   in_progress: Play,
   completed: Check,

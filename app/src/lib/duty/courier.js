@@ -1,8 +1,8 @@
-import { rememberTrip } from '../../hooks/useTrips';
 import { postFixes, postOffline, postStatus } from '../../services/driving';
 import { useDuty } from '../../store/duty';
 import { keys, queryClient } from '../queryClient';
 import { announceOffers, announceRefusal, armSilenceAlarm } from './alerts';
+import { rememberAssigned } from './assigned';
 
 /** An ended session, a timeout or a rate limit: none is a verdict on what was sent. */
 const TRY_AGAIN_STATUSES = [401, 408, 429];
@@ -28,7 +28,7 @@ export function createCourier({ save, onBarred }) {
 
   const senders = {
     fix: sendFixes,
-    tap: async ([tap]) => rememberTrip(await postStatus(tap)),
+    tap: async ([tap]) => rememberAssigned(await postStatus(tap)),
     // Going online again since then has overruled it.
     offline: () => useDuty.getState().online || postOffline(),
   };

@@ -1,22 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import FileCheck from 'lucide-react-native/icons/file-check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
-import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canMove, hasEnded } from '#rules/tripStates.js';
-import {
-  Divider,
-  IconButton,
-  ListRow,
-  Notice,
-  QueryState,
-  Screen,
-  Stack,
-  ValueRow,
-} from '../../components/common';
+import { hasEnded } from '#rules/tripStates.js';
+import { Divider, IconButton, Notice, QueryState, Screen, ValueRow } from '../../components/common';
+import { DriverActions } from '../../components/driver/DriverActions';
 import { DriverMap } from '../../components/driver/DriverMap';
 import {
   BrowserNotice,
@@ -25,11 +14,9 @@ import {
   SilenceNotice,
   UnsentNotice,
 } from '../../components/driver/DutyNotices';
-import { GiveUpDialog } from '../../components/driver/GiveUpDialog';
 import { LeaveBadge } from '../../components/driver/LeaveBadge';
 import { LegHeading } from '../../components/driver/LegHeading';
 import { Party } from '../../components/driver/Party';
-import { ProofDialog } from '../../components/driver/ProofDialog';
 import { RiderRow } from '../../components/driver/RiderRow';
 import { StepButton } from '../../components/driver/StepButton';
 import { TripOutcome } from '../../components/driver/TripOutcome';
@@ -39,7 +26,7 @@ import { useDriverTrip } from '../../hooks/useDriving';
 import { useLeg } from '../../hooks/useLeg';
 import { formatMoney } from '../../utils/format';
 
-const SHEET_AT_REST = 220;
+const SHEET_AT_REST = 264;
 
 function Briefing({ trip }) {
   const { t } = useTranslation();
@@ -60,7 +47,6 @@ function Briefing({ trip }) {
       <Divider />
       <RouteEnds from={trip.pickupAddress} to={trip.dropAddress} />
       <ValueRow strong label={t('trip.fare')} value={formatMoney(trip.quotedFare)} />
-      <Divider />
     </>
   );
 }
@@ -68,10 +54,7 @@ function Briefing({ trip }) {
 function Driving({ trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [dialog, setDialog] = useState(null);
   const { map, goal, etaMin, navigate } = useLeg(trip);
-  const mayCancel = canMove(trip.status, 'cancelled');
-  const close = () => setDialog(null);
   return (
     <DriverMap
       map={map}
@@ -88,28 +71,12 @@ function Driving({ trip }) {
       <UnsentNotice />
       <SilenceNotice />
       {trip.unreadMessages > 0 && <UnreadMessage trip={trip} />}
-      <RiderRow trip={trip} />
+      <RiderRow rider={trip.rider} />
+      <DriverActions trip={trip} />
+      <Divider />
       <Briefing trip={trip} />
-      <Stack gap="none">
-        <ListRow
-          chevron
-          icon={FileCheck}
-          title={t('proof.title')}
-          onPress={() => setDialog('proof')}
-        />
-        {mayCancel && (
-          <ListRow
-            icon={X}
-            tone="danger"
-            title={t('live.cancelTrip')}
-            onPress={() => setDialog('cancel')}
-          />
-        )}
-      </Stack>
       <BrowserNotice />
       <PlacingNotice />
-      {dialog === 'proof' && <ProofDialog trip={trip} onClose={close} />}
-      {dialog === 'cancel' && mayCancel && <GiveUpDialog trip={trip} onClose={close} />}
     </DriverMap>
   );
 }

@@ -1,0 +1,15 @@
+import { hasEnded } from '#rules/tripStates.js';
+import { rememberTrip } from '../../hooks/useTrips';
+import { keys, queryClient } from '../queryClient';
+
+/** Puts the server's answer in the driver's list too: the signal may go before it is read again. */
+export function rememberAssigned(trip) {
+  queryClient.setQueryData(keys.trips('upcoming'), (list) => {
+    const pages = list?.pages.map((page, index) => {
+      const others = page.trips.filter(({ id }) => id !== trip.id);
+      return { ...page, trips: index === 0 && !hasEnded(trip.status) ? [trip, ...others] : others };
+    });
+    return list && { ...list, pages };
+  });
+  rememberTrip(trip);
+}
