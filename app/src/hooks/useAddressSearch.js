@@ -1,21 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE } from '#rules/time.js';
 import { describePosition, searchAddresses } from '../services/booking';
+import { useSettled } from './useSettled';
 
 /** Shorter than the gap between two letters of a thumb, longer than that of a fast typist. */
 const PAUSE_MS = 100;
 export const MAX_QUERY_LENGTH = 200;
-
-function useSettled(value) {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
-}
 
 /**
  * Type-ahead. Each text is a query of its own, so a late answer can never replace a newer one.
@@ -23,7 +14,7 @@ function useSettled(value) {
  */
 export function useAddressSearch(text, near) {
   const { language } = useTranslation().i18n;
-  const q = useSettled(text.trim());
+  const q = useSettled(text.trim(), PAUSE_MS);
   const query = useQuery({
     queryKey: ['addresses', q, near?.lat, near?.lng, language],
     queryFn: ({ signal }) => searchAddresses(q, near, signal),

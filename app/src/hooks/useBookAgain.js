@@ -11,7 +11,11 @@ export function useBookAgain() {
   const navigation = useNavigation();
   return (trip, { reverse, schedule, confirm } = {}) => {
     const now = serverNow();
-    resetDraft({ ...draftFromTrip(trip, { reverse, now }), ...(schedule && scheduledSoon(now)) });
+    resetDraft({
+      copied: true,
+      ...draftFromTrip(trip, { reverse, now }),
+      ...(schedule && scheduledSoon(now)),
+    });
     navigation.navigate('TripOptions');
     if (confirm) navigation.navigate('Confirm');
   };

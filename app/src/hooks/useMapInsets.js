@@ -6,7 +6,8 @@ export function useMapInsets() {
   const [bottom, setBottom] = useState(0);
   return {
     insets: { top, bottom },
-    onTopLayout: ({ nativeEvent: { layout } }) => setTop(layout.y + layout.height),
+    onTopLayout: ({ nativeEvent: { layout } }) =>
+      layout.height > 0 && setTop(layout.y + layout.height),
     onSheetHeight: setBottom,
   };
 }

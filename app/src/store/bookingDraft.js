@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { newRequestKey } from '../lib/requestKey';
 import { samePoint } from '../utils/draft';
 import { onSignOut } from './session';
 
@@ -18,10 +18,12 @@ const emptyDraft = () => ({
   purpose: null,
   flightNumber: '',
   note: '',
+  /** Copied from an earlier trip, whose pickup must not linger on Home. */
+  copied: false,
   /** Half-filled forms, by name, so that a step back loses nothing. Never written to disk. */
   typed: {},
   /** However often Book is tapped, one draft makes one trip. */
-  requestKey: randomUUID(),
+  requestKey: newRequestKey(),
 });
 
 export const useDraft = create(emptyDraft);
@@ -32,6 +34,10 @@ export const resetDraft = (choices) => useDraft.setState({ ...emptyDraft(), ...c
 export function startDraft(drop) {
   const draft = useDraft.getState();
   if (!samePoint(draft.drop, drop)) resetDraft({ pickup: draft.pickup, typed: draft.typed, drop });
+}
+
+export function dropCopiedDraft() {
+  if (useDraft.getState().copied) resetDraft();
 }
 
 /** An arrival time was for the airport that was the drop-off. */

@@ -14,7 +14,7 @@ export function BookingRecap({ card, trip, onPress }) {
     <Touchable onPress={onPress} style={styles.recap}>
       <Row gap="sm">
         <CreditCard size={sizes.icon} color={colors.brand} />
-        <Text variant="buttonSmall">{cardName(card, t)}</Text>
+        <Text variant="buttonSmall">{card ? cardName(card, t) : t('confirm.payment')}</Text>
       </Row>
       <Text variant="captionStrong" color={due ? 'warningText' : 'successText'}>
         {title}

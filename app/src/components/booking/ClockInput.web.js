@@ -1,13 +1,21 @@
 import { useState } from 'react';
-import { colors, sizes, type } from '../../constants';
+import { colors, sizes, spacing, type } from '../../constants';
 import { Text } from '../common';
 import { ClockPill } from './ClockPill';
 
-const PLAIN = { border: 0, outline: 0, padding: 0, background: 'none', cursor: 'pointer' };
-const STYLES = {
-  // The browser's own day field lacks the weekday, so it lies unseen over our wording of it.
-  date: { ...PLAIN, position: 'absolute', inset: 0, width: '100%', height: '100%', opacity: 0 },
-  time: { ...PLAIN, ...type.strong, flex: 'auto', minHeight: sizes.touch, color: colors.text },
+const FIELD = {
+  ...type.strong,
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  boxSizing: 'border-box',
+  padding: `0 0 0 ${spacing.lg + sizes.icon + spacing.sm}px`,
+  border: 0,
+  outline: 0,
+  background: 'none',
+  color: colors.text,
+  cursor: 'pointer',
 };
 const HIDE_BROWSER_ICON = 'input[type=time]::-webkit-calendar-picker-indicator { display: none }';
 const COMPLETE = { date: /^2\d{3}-\d\d-\d\d$/, time: /^\d\d:\d\d$/ };
@@ -17,6 +25,8 @@ export function ClockInput({ mode, label, text, value, min, max, invalid, onChan
   const [focused, setFocused] = useState(false);
   // While a field is half typed, the browser reports it as empty or in the year 0002.
   const [partial, setPartial] = useState(null);
+  // The browser's fields lack the weekday and may count in AM and PM, so ours is the text on show.
+  const typing = focused && mode === 'time';
 
   function change({ target }) {
     const complete = COMPLETE[mode].test(target.value);
@@ -26,11 +36,9 @@ export function ClockInput({ mode, label, text, value, min, max, invalid, onChan
 
   return (
     <ClockPill mode={mode} focused={focused} invalid={invalid}>
-      {mode === 'date' && (
-        <Text variant="strong" aria-hidden>
-          {text}
-        </Text>
-      )}
+      <Text variant="strong" aria-hidden style={{ opacity: typing ? 0 : 1 }}>
+        {text}
+      </Text>
       <style href="clock-input" precedence="default">
         {HIDE_BROWSER_ICON}
       </style>
@@ -49,7 +57,7 @@ export function ClockInput({ mode, label, text, value, min, max, invalid, onChan
           setFocused(false);
           setPartial(null);
         }}
-        style={STYLES[mode]}
+        style={{ ...FIELD, opacity: typing ? 1 : 0 }}
       />
     </ClockPill>
   );

@@ -19,6 +19,7 @@ export function ClockPill({ mode, focused, invalid, children, ...props }) {
 const styles = StyleSheet.create({
   pill: {
     flexGrow: 1,
+    minWidth: '46%',
     minHeight: sizes.input,
     flexDirection: 'row',
     alignItems: 'center',

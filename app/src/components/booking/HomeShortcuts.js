@@ -7,7 +7,6 @@ import { useNearbyResorts, useSuggestions } from '../../hooks/useSuggestions';
 import { shortName } from '../../utils/draft';
 import { Chip, ChipRow, QueryState, Row, Skeleton, Stack, Text, Touchable } from '../common';
 import { PLACE_ICONS } from './PlaceRow';
-import { PlaceSection } from './PlaceShortcuts';
 
 const TILE_HEIGHT = 60;
 
@@ -40,43 +39,45 @@ function Pending() {
   );
 }
 
-/** One tap to an airport, a saved place, a resort near `pickup` or a recent destination. */
+/** One tap to an airport, a saved place or a resort near `pickup`. */
 export function HomeShortcuts({ pickup, onPick }) {
-  const { t } = useTranslation();
   const saved = usePlaces().data ?? [];
   const resorts = useNearbyResorts(pickup);
   return (
     <QueryState query={useSuggestions()} skeleton={<Pending />}>
-      {({ airports, recents }) => (
-        <>
-          <Stack>
-            <Row gap="sm" wrap>
-              {airports.map((airport) => (
-                <AirportTile key={airport.code} airport={airport} onPick={onPick} />
-              ))}
-            </Row>
-            <ChipRow>
-              {[...saved, ...resorts].map((place) => (
-                <Chip
-                  key={place.id ?? place.address}
-                  icon={place.id ? PLACE_ICONS.saved : PLACE_ICONS.resort}
-                  label={shortName(place)}
-                  onPress={() => onPick(place)}
-                />
-              ))}
-            </ChipRow>
-          </Stack>
-          <PlaceSection title={t('search.recent')} places={recents} kind="recent" onPick={onPick} />
-        </>
+      {({ airports }) => (
+        <Stack>
+          {/* In pairs, so that large text makes two even rows. */}
+          <Row gap="sm" wrap>
+            {[airports.slice(0, 2), airports.slice(2)].map((pair) => (
+              <Row key={pair[0].code} gap="sm" style={styles.pair}>
+                {pair.map((airport) => (
+                  <AirportTile key={airport.code} airport={airport} onPick={onPick} />
+                ))}
+              </Row>
+            ))}
+          </Row>
+          <ChipRow>
+            {[...saved, ...resorts].map((place) => (
+              <Chip
+                key={place.id ?? place.address}
+                icon={place.id ? PLACE_ICONS.saved : PLACE_ICONS.resort}
+                label={shortName(place)}
+                onPress={() => onPick(place)}
+              />
+            ))}
+          </ChipRow>
+        </Stack>
       )}
     </QueryState>
   );
 }
 
 const styles = StyleSheet.create({
+  pair: { flexGrow: 1, minWidth: '48%' },
   tile: {
     flexGrow: 1,
-    minWidth: '22%',
+    minWidth: '46%',
     minHeight: TILE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',

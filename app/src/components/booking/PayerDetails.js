@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Field, Stack, Text } from '../common';
+import { ContactFields } from '../account/ContactFields';
+import { Stack, Text } from '../common';
 import { PaymentCards } from './PaymentCards';
 
 const Section = ({ title, children }) => (
@@ -11,32 +12,6 @@ const Section = ({ title, children }) => (
   </Stack>
 );
 
-function ContactFields({ form }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Field
-        control={form.control}
-        name="name"
-        label={t('confirm.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('phone')}
-      />
-      <Field
-        control={form.control}
-        name="phone"
-        label={t('confirm.phone')}
-        hint={t('confirm.phoneHint')}
-        placeholder="06 12 34 56 78"
-        inputMode="tel"
-        autoComplete="tel"
-      />
-    </>
-  );
-}
-
 /** Who rides and who pays. `contactForm` is null once the account has a name and a phone. */
 export function PayerDetails({ contactForm, payment }) {
   const { t } = useTranslation();
@@ -44,7 +19,7 @@ export function PayerDetails({ contactForm, payment }) {
     <>
       {contactForm && (
         <Section title={t('confirm.contact')}>
-          <ContactFields form={contactForm} />
+          <ContactFields control={contactForm.control} />
         </Section>
       )}
       <Section title={t('confirm.payment')}>

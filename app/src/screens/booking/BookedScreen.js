@@ -114,7 +114,7 @@ function Booked({ trip, navigation }) {
           chevron
           icon={Pencil}
           title={t('change.title')}
-          subtitle={t(trip.airport ? 'booked.changeFlight' : 'booked.change')}
+          subtitle={t(trip.airport?.end === 'pickup' ? 'booked.changeFlight' : 'booked.change')}
           onPress={() => navigation.navigate('ChangeTrip', { tripId })}
         />
         <ListRow

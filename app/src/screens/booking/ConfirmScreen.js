@@ -88,8 +88,11 @@ export function ConfirmScreen({ navigation }) {
           onMended={book.reset}
         />
       )}
+      {online && !error && !payment.cards.data && (
+        <ErrorNotice error={payment.cards.error} onRetry={payment.cards.refetch} />
+      )}
       {!online && <OfflineNotice />}
-      {quote && payment.card && !newcomer && !book.error && (
+      {quote && online && !book.error && (
         <BookingRecap card={payment.card} trip={terms} onPress={() => page.current.scrollToEnd()} />
       )}
     </>

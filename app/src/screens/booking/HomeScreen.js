@@ -1,10 +1,12 @@
-import { useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { inAlps, MINUTE } from '#rules/time.js';
 import { NextTrip, PickupCard, WhereTo } from '../../components/booking/HomeCards';
 import { HomeShortcuts } from '../../components/booking/HomeShortcuts';
 import { LocationNotice } from '../../components/booking/LocationNotice';
+import { PlaceSection } from '../../components/booking/PlaceShortcuts';
 import { column, MenuButton, Row, Stack } from '../../components/common';
 import { MapView } from '../../components/map';
 import { MapSheet } from '../../components/ui/MapSheet';
@@ -21,18 +23,18 @@ import { useSuggestions } from '../../hooks/useSuggestions';
 import { useTrips } from '../../hooks/useTrips';
 import { serverNow } from '../../lib/serverClock';
 import { tripRoute } from '../../navigation/tripRoute';
-import { startDraft, updateDraft, useDraft } from '../../store/bookingDraft';
+import { dropCopiedDraft, startDraft, updateDraft, useDraft } from '../../store/bookingDraft';
 import { useUser } from '../../store/session';
 import { scheduledSoon } from '../../utils/draft';
 
-/** The sheet rests just high enough for its shortcuts, and rises for the rest of the recents. */
-const RESTING = { shortcuts: 238, nextTrip: 84, recents: 140 };
+const HEIGHTS = { frame: 36, shortcuts: 192, twoRecents: 148 };
+const RESTING_SHARE = 0.55;
 
-function useSnapPoints(next) {
+/** The sheet rests just high enough for its shortcuts, and rises for the rest of the recents. */
+function useSnapPoints(shortcutsHeight, hasRecents) {
   const { height } = useWindowDimensions();
-  const hasRecents = useSuggestions().data?.recents.length > 0;
-  const extra = (next ? RESTING.nextTrip : 0) + (hasRecents ? RESTING.recents : 0);
-  const resting = Math.min(RESTING.shortcuts + extra + useBottomInset(), height * 0.55);
+  const wanted = HEIGHTS.frame + shortcutsHeight + (hasRecents ? HEIGHTS.twoRecents : 0);
+  const resting = Math.min(wanted + useBottomInset(), height * RESTING_SHARE);
   return useMemo(() => [resting, '88%'], [resting]);
 }
 
@@ -45,19 +47,28 @@ function Greeting() {
 }
 
 export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
   const { insets, onTopLayout, onSheetHeight } = useMapInsets();
   const { pickup } = useBooking();
   const chosenPickup = useDraft((draft) => draft.pickup);
   const { position } = useRiderPosition();
   const { status } = useHere();
   const upcoming = useTrips('upcoming');
+  const recents = useSuggestions().data?.recents ?? [];
+  const [shortcutsHeight, setShortcutsHeight] = useState(HEIGHTS.shortcuts);
+  useFocusEffect(dropCopiedDraft);
   useLocateOnFocus();
   useResumeTrip(upcoming);
 
   const trips = upcoming.data ?? [];
   const next = tripUnderWay(trips) ?? trips.find((trip) => trip.needsCard) ?? trips[0];
-  const snapPoints = useSnapPoints(next);
+  const snapPoints = useSnapPoints(shortcutsHeight, recents.length > 0);
   const centre = chosenPickup ?? (status === 'outside' ? pickup : (position ?? pickup));
+
+  function measureShortcuts({ nativeEvent: { layout } }) {
+    // On the web, a screen under another one measures nothing.
+    if (layout.height > 0) setShortcutsHeight(layout.height);
+  }
 
   function goTo(place) {
     startDraft(place);
@@ -94,11 +105,20 @@ export function HomeScreen({ navigation }) {
         </Stack>
       </MapTopBar>
       <MapSheet snapPoints={snapPoints} onHeight={onSheetHeight}>
-        <WhereTo onPress={() => search({})} onSchedule={() => search(scheduledSoon(serverNow()))} />
-        {next && (
-          <NextTrip trip={next} onPress={() => navigation.navigate(...tripRoute(next, 'rider'))} />
-        )}
-        <HomeShortcuts pickup={pickup} onPick={goTo} />
+        <Stack gap="lg" onLayout={measureShortcuts}>
+          <WhereTo
+            onPress={() => search({})}
+            onSchedule={() => search(scheduledSoon(serverNow()))}
+          />
+          {next && (
+            <NextTrip
+              trip={next}
+              onPress={() => navigation.navigate(...tripRoute(next, 'rider'))}
+            />
+          )}
+          <HomeShortcuts pickup={pickup} onPick={goTo} />
+        </Stack>
+        <PlaceSection title={t('search.recent')} places={recents} kind="recent" onPick={goTo} />
       </MapSheet>
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlaceRow, PlaceRowSkeleton } from '../../components/booking/PlaceRow';
 import { OutsideAreaNotice } from '../../components/booking/SearchResults';
-import { BottomBar, Button, ErrorNotice, Notice } from '../../components/common';
+import { BottomBar, Button, ErrorNotice, Notice, Text } from '../../components/common';
 import { MapView } from '../../components/map';
 import { MapTopBar } from '../../components/ui/MapTopBar';
 import { StatusPill } from '../../components/ui/StatusPill';
@@ -30,6 +30,9 @@ export function PinScreen({ navigation, route }) {
 
   const above = (
     <>
+      <Text variant="small" color="textMuted">
+        {t(start?.confirmPin ? 'pin.unsure' : `pin.${end}`)}
+      </Text>
       {place && !outside && <PlaceRow place={place} />}
       {address.isLoading && <PlaceRowSkeleton />}
       {outside && <OutsideAreaNotice />}
@@ -43,7 +46,7 @@ export function PinScreen({ navigation, route }) {
       <View style={styles.fill}>
         <MapView centrePin focus={start ? [start] : []} onCentreChange={setMoved} />
         <MapTopBar style={styles.centred}>
-          <StatusPill label={t(start?.confirmPin ? 'pin.unsure' : `pin.${end}`)} />
+          <StatusPill label={t(`search.${end}`)} />
         </MapTopBar>
       </View>
       <BottomBar onBack={navigation.goBack} above={above}>

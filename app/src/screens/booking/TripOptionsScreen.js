@@ -12,11 +12,20 @@ import {
 import { RouteFigures } from '../../components/booking/RouteFigures';
 import { VehicleChoice } from '../../components/booking/VehicleChoice';
 import { WhenChoice } from '../../components/booking/WhenChoice';
-import { BottomBar, Button, ErrorNotice, Notice, Stack, Text } from '../../components/common';
+import {
+  BottomBar,
+  Button,
+  ErrorNotice,
+  Notice,
+  Stack,
+  Text,
+  ValueRow,
+} from '../../components/common';
 import { MapView } from '../../components/map';
 import { MapSheet } from '../../components/ui/MapSheet';
 import { MapTopBar } from '../../components/ui/MapTopBar';
 import { useBooking, useHere } from '../../hooks/useBooking';
+import { useCards } from '../../hooks/useCards';
 import { useDetailFields } from '../../hooks/useDetailFields';
 import { useDraftQuote } from '../../hooks/useDraftQuote';
 import { useMapInsets } from '../../hooks/useMapInsets';
@@ -24,6 +33,7 @@ import { useOnline } from '../../lib/connection';
 import { serverNow } from '../../lib/serverClock';
 import { updateDraft } from '../../store/bookingDraft';
 import { scheduledSoon } from '../../utils/draft';
+import { formatMoney } from '../../utils/format';
 
 const SNAP_POINTS = ['60%'];
 
@@ -45,18 +55,25 @@ export function TripOptionsScreen({ navigation }) {
   const { query, quote, lastQuote, loading, error, timeError } = useDraftQuote(booking);
   const airport = lastQuote?.airport;
   const details = useDetailFields(booking, airport, updateDraft);
+  // Loaded now, so that Book is ready as soon as the next screen is.
+  useCards();
   const { pickup, drop, vehicleClass } = booking;
   const edit = (end) => navigation.navigate('Search', { end });
 
   function proceed() {
-    if (!details.check()) return;
-    // From here on, a late position or a newer booking must not change what is being confirmed.
-    updateDraft(booking);
-    navigation.navigate('Confirm');
+    if (details.check()) navigation.navigate('Confirm');
   }
 
+  // The date and time fields push the fares out of view.
+  const fare = quote?.scheduledFor && (
+    <ValueRow
+      strong
+      label={t(`vehicleClass.${vehicleClass}`)}
+      value={formatMoney(quote.fares[vehicleClass].total)}
+    />
+  );
   const footer = (
-    <BottomBar onBack={navigation.goBack} above={!online && <OfflineNotice />}>
+    <BottomBar onBack={navigation.goBack} above={online ? fare : <OfflineNotice />}>
       <Button
         sheen
         label={t('common.continue')}
@@ -80,7 +97,9 @@ export function TripOptionsScreen({ navigation }) {
           {(quote || loading) && <RouteFigures quote={quote} vehicleClass={vehicleClass} />}
           <WhenChoice booking={booking} quote={quote} airport={airport} error={timeError} />
           <VehicleChoice booking={booking} quote={quote} loading={loading} />
-          {airport && <FlightField {...details.flight} onSubmitEditing={quote && proceed} />}
+          {airport && (
+            <FlightField {...details.flight} onSubmitEditing={() => quote && online && proceed()} />
+          )}
           {quote && (
             <>
               <NoDriverNear
@@ -91,16 +110,16 @@ export function TripOptionsScreen({ navigation }) {
               <RouteNotices quote={quote} />
             </>
           )}
+          {lastQuote?.approximate && (
+            <Text variant="small" color="textMuted">
+              {t('quote.approximate')}
+            </Text>
+          )}
           <MeetingPoint airport={airport} />
           <PartyOptions booking={booking} />
         </Stack>
         <NoteField {...details.note} />
         <PurposeChoice value={booking.purpose ?? lastQuote?.purpose ?? null} />
-        {lastQuote?.approximate && (
-          <Text variant="small" color="textMuted">
-            {t('quote.approximate')}
-          </Text>
-        )}
       </MapSheet>
     </View>
   );
