@@ -4,10 +4,10 @@ import { readPhoneClock } from './phoneClock.js';
 /** Outside production, cars are also moved by hand, in coarse steps. */
 const BY_HAND_SLACK_M = 2000;
 
-/** How far a car may move in no time at all. */
-export function jumpSlackM({ mode }, { simulated, trip }) {
+/** How far a car may move in no time at all. The app marks a car placed by hand as exact. */
+export function jumpSlackM({ mode }, { simulated, trip }, post) {
   if (mode === 'production') return JUMP_SLACK_M;
-  return simulated || !trip ? Infinity : BY_HAND_SLACK_M;
+  return simulated || !trip || post?.accuracy === 0 ? Infinity : BY_HAND_SLACK_M;
 }
 
 const dated = ({ lat, lng, heading, accuracy }, phoneAt, at) => ({
@@ -38,7 +38,7 @@ function datedFixes(post, clock, now) {
  * when the whole drive is known.
  */
 export function readPost(memory, post, { now, slackM }) {
-  const clock = post.at ? readPhoneClock(memory.clock, +post.at, now) : memory.clock;
+  const clock = post.at ? readPhoneClock(memory.clock, post, now) : memory.clock;
   const fixes = datedFixes(post, clock, now);
   let { latest, doubted } = memory;
   const moved = [];

@@ -98,7 +98,8 @@ export const startTrack = (at) => ({
 export function followLine(line, track, fix) {
   const seconds = Math.max(0, fix.at - track.at) / 1000;
   const fromM = Math.min(track.alongM, ...track.guesses.map(({ alongM }) => alongM)) - ON_LINE_M;
-  const reachM = track.guesses[0].alongM + TOP_SPEED * seconds + ON_LINE_M;
+  const [{ alongM: lastM, speed }] = track.guesses;
+  const reachM = lastM + Math.max(TOP_SPEED, 2 * speed) * seconds + ON_LINE_M;
   let places = placesNear(line, fix, fromM, reachM);
   if (places.length === 0 && metresBetween(fix, pointAt(line, track.alongM)) > BEYOND_NOISE_M) {
     places = placesNear(line, fix, reachM, line.lengthM);

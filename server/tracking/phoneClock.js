@@ -1,6 +1,6 @@
 import { HOUR, SECOND } from '#rules/time.js';
 
-/** Nothing that a phone gives as its latest position is this old: its clock must be wrong. */
+/** Unless it ends a backlog, no position is this old: the phone's clock must be wrong. */
 const TOO_OLD_TO_BE_LATE = 6 * HOUR;
 const TICK = 2 * SECOND;
 /** A post this slow says more about the network than about the clock. */
@@ -12,10 +12,10 @@ function keepsPace(clock, phoneAt, now) {
   return elapsed >= TICK && Math.abs(phoneAt - clock.phoneAt - elapsed) <= elapsed / 2;
 }
 
-function offsetFor(clock, phoneAt, now) {
+function offsetFor(clock, phoneAt, now, isBacklog) {
   const lag = now - phoneAt;
   const lateBy = lag - (clock?.offset ?? 0);
-  if (lateBy < 0 || lateBy > TOO_OLD_TO_BE_LATE) return lag;
+  if (lateBy < 0 || (lateBy > TOO_OLD_TO_BE_LATE && !isBacklog)) return lag;
   if (!clock) return 0;
   if (lateBy <= USUAL_DELAY) return clock.offset;
   // A clock that ran ahead has been put right.
@@ -24,12 +24,12 @@ function offsetFor(clock, phoneAt, now) {
 }
 
 /**
- * What we know of a phone's clock after a post dated `phoneAt`: adding `offset` to its times gives
+ * What we know of a phone's clock after a dated post: adding `offset` to its times gives
  * ours. A fix from the future shows a fast clock at once. One from the past may just be late, so a
  * slow clock is believed from the second post that keeps pace with ours. Times are epoch milliseconds.
  */
-export const readPhoneClock = (clock, phoneAt, now) => ({
-  offset: offsetFor(clock, phoneAt, now),
-  phoneAt,
+export const readPhoneClock = (clock, { at, earlier }, now) => ({
+  offset: offsetFor(clock, +at, now, earlier?.length > 0),
+  phoneAt: +at,
   heardAt: now,
 });

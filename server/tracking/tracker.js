@@ -60,7 +60,7 @@ export function createTracker(service) {
   /** What a post changes, and what to answer once that is stored. */
   function work({ driver, post }, { now, closed, recentTrips }) {
     const { id, version, trip } = driver;
-    const slackM = jumpSlackM(service.settings, driver);
+    const slackM = jumpSlackM(service.settings, driver, post);
     const { moved, trace, ...memory } = readPost(driver.memory ?? {}, post ?? {}, { now, slackM });
     const { latest } = memory;
     const { course, polyline } = trip && latest ? steerCar(driver, moved, closed) : {};
