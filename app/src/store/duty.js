@@ -7,6 +7,8 @@ export const SAVED_DUTY = {
   placed: null,
   /** Why the server refused the taps of a trip, as `{ tripId, code, message }`, until it is read. */
   refusals: [],
+  /** How far the server's clock was ahead of the phone's, for a launch with no signal. */
+  clockGapMs: 0,
 };
 
 export const NO_DUTY = {

@@ -1,5 +1,16 @@
 import { inAlps } from '#rules/time.js';
+import { WHOLE_REGION } from '../constants/map';
 import { i18n } from '../i18n';
+
+/** About 50 km round the region's corners. */
+const REGION_MARGIN_DEGREES = 0.5;
+
+export const isFarFromRegion = (point) =>
+  ['lat', 'lng'].some(
+    (axis) =>
+      point[axis] < WHOLE_REGION[0][axis] - REGION_MARGIN_DEGREES ||
+      point[axis] > WHOLE_REGION[1][axis] + REGION_MARGIN_DEGREES,
+  );
 
 export const sameDay = (a, b) => inAlps(a).hasSame(inAlps(b), 'day');
 

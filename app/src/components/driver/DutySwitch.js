@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Power from 'lucide-react-native/icons/power';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, sizes, spacing } from '../../constants';
 import { goOffline, goOnline } from '../../hooks/useDutyControls';
 import { useDuty } from '../../store/duty';
@@ -43,7 +43,7 @@ export function DutySwitch({ driverStatus, onTrip }) {
           {t(`duty.switch.${state}.title`)}
         </Text>
         <Text variant="caption" color={ink}>
-          {t(`duty.switch.${state}.hint`)}
+          {t(`duty.switch.${state}.hint`, { context: Platform.OS })}
         </Text>
       </Stack>
     </Touchable>

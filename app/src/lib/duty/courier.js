@@ -3,6 +3,7 @@ import { useDuty } from '../../store/duty';
 import { keys, queryClient } from '../queryClient';
 import { announceOffers, announceRefusal, armSilenceAlarm } from './alerts';
 import { rememberAssigned } from './assigned';
+import { clockGap, isOtherGap } from './clock';
 
 /** An ended session, a timeout or a rate limit: none is a verdict on what was sent. */
 const TRY_AGAIN_STATUSES = [401, 408, 429];
@@ -47,6 +48,7 @@ export function createCourier({ save, onBarred }) {
     const [first] = entries;
     try {
       await senders[first.kind](entries);
+      if (isOtherGap(useDuty.getState().clockGapMs)) save({ clockGapMs: clockGap() });
     } catch (error) {
       // A 4xx without our own code comes from something in between, such as a hotel's Wi-Fi.
       const final = error.refused && error.body?.code && !TRY_AGAIN_STATUSES.includes(error.status);

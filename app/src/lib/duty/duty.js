@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { bearingBetween } from '#rules/geo.js';
 import { FIX_INTERVAL } from '#rules/limits.js';
 import { NO_DUTY, SAVED_DUTY, useDuty } from '../../store/duty';
-import { serverNow } from '../serverClock';
 import { announceOffers, armSilenceAlarm, disarmSilenceAlarm, prepareAlerts } from './alerts';
+import { restoreClockGap, serverTime } from './clock';
 import { createCourier } from './courier';
 import { mayLocate, REST_LIFE_MS, startLocating, stopLocating } from './locator';
 import { openOutbox } from './outbox';
@@ -12,9 +12,6 @@ import { createSampler } from './sampler';
 const { getState, setState } = useDuty;
 
 const isTap = ({ kind }) => kind === 'tap';
-
-/** Times are sent by the server's clock, so that a phone set wrong changes nothing. */
-const serverTime = (deviceTime) => new Date(deviceTime + serverNow() - Date.now()).toISOString();
 
 function showTaps(entries) {
   const taps = entries.filter(isTap);
@@ -31,10 +28,14 @@ export async function openDuty(accountId) {
   function save(change) {
     setState(change);
     const saved = Object.keys(SAVED_DUTY).map((name) => [name, getState()[name]]);
-    return AsyncStorage.setItem(savedKey, JSON.stringify(Object.fromEntries(saved)));
+    // A full disk must not keep a driver from working.
+    return AsyncStorage.setItem(savedKey, JSON.stringify(Object.fromEntries(saved))).catch(
+      () => {},
+    );
   }
 
   setState({ ...NO_DUTY, ...JSON.parse(await AsyncStorage.getItem(savedKey)) });
+  restoreClockGap(getState().clockGapMs);
   const outbox = await openOutbox({
     accountId,
     storage: AsyncStorage,
@@ -90,7 +91,7 @@ export async function openDuty(accountId) {
 
   /** Resolves to false, and stays offline, when the position cannot be had. */
   async function goOnline(placed = getState().placed) {
-    if (!placed && !(await mayLocate())) return false;
+    if (!placed && !(await mayLocate().catch(() => false))) return false;
     await save({ online: true, placed, ...(placed && { car: placed }) });
     try {
       await start();

@@ -28,7 +28,6 @@ export async function mayLocate() {
 export async function askToLocate() {
   const inUse = await Location.requestForegroundPermissionsAsync();
   if (inUse.granted) await Location.requestBackgroundPermissionsAsync();
-  return mayLocate();
 }
 
 export const openLocationSettings = () => Linking.openSettings();

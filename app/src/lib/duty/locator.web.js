@@ -7,11 +7,18 @@ export const REST_LIFE_MS = Infinity;
 /** A page cannot open the browser's settings. */
 export const openLocationSettings = null;
 
-export const mayLocate = async () => (await Location.getForegroundPermissionsAsync()).granted;
+/** A browser that allows location for one visit may go on saying that it has not been asked. */
+let allowedThisVisit = false;
 
-/** The status is "granted" even when the first position fails to come. */
-export const askToLocate = async () =>
-  (await Location.requestForegroundPermissionsAsync()).status === 'granted';
+export async function mayLocate() {
+  const { granted, status } = await Location.getForegroundPermissionsAsync();
+  return granted || (allowedThisVisit && status !== 'denied');
+}
+
+export async function askToLocate() {
+  // The status is "granted" even when the first position fails to come.
+  allowedThisVisit = (await Location.requestForegroundPermissionsAsync()).status === 'granted';
+}
 
 let watch = null;
 

@@ -12,13 +12,16 @@ function nextBatch(rows) {
 /**
  * One account's queue of what the server must hear, in order. An entry is saved before it is sent,
  * and removed only once `deliver(entries)` resolves, so a kill can repeat a request but lose none.
- * Each has a key of its own: hours without signal make adding no slower, and no write undoes another.
+ * Each has a key of its own: a backlog of hours is never rewritten, and no write undoes another.
  */
 export async function openOutbox({ accountId, storage, deliver, onChange }) {
   const prefix = `outbox:${accountId}:`;
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort();
   const saved = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
-  let rows = keys.map((key) => ({ key, entry: JSON.parse(saved.get(key)) }));
+  // Another browser tab may have sent an entry since the keys were listed.
+  let rows = keys
+    .filter((key) => saved.get(key))
+    .map((key) => ({ key, entry: JSON.parse(saved.get(key)) }));
   let serial = Number(keys.at(-1)?.slice(prefix.length) ?? 0);
   let saving = Promise.resolve();
   let sending = null;

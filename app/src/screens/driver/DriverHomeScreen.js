@@ -2,7 +2,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import { MINUTE } from '#rules/time.js';
-import { MenuButton } from '../../components/common';
+import { MenuButton, Notice } from '../../components/common';
 import { ApplicationStatus } from '../../components/driver/ApplicationStatus';
 import { DayPlan } from '../../components/driver/DayPlan';
 import { DriverMap } from '../../components/driver/DriverMap';
@@ -19,7 +19,7 @@ import { useAssignedTrips, useEarnings } from '../../hooks/useDriving';
 import { useNow } from '../../hooks/useNow';
 import { useDuty } from '../../store/duty';
 import { useUser } from '../../store/session';
-import { earningsAt } from '../../utils/driving';
+import { earningsAt, isFarFromRegion } from '../../utils/driving';
 
 const SHEET_AT_REST = 290;
 
@@ -31,10 +31,11 @@ function Working({ user }) {
   const trips = useAssignedTrips();
   const weeks = useEarnings().data;
   const earned = weeks && earningsAt(weeks, now);
+  const far = Boolean(car) && isFarFromRegion(car);
   const waiting = trips.underWay ? 'busy' : 'on';
   return (
     <DriverMap
-      map={{ car: car && { ...car, stale: !online } }}
+      map={{ car: car && !far ? { ...car, stale: !online } : null }}
       restHeight={SHEET_AT_REST}
       leading={<MenuButton />}
       status={{ icon: online ? Radio : Moon, label: t(`duty.pill.${online ? waiting : 'off'}`) }}
@@ -42,11 +43,12 @@ function Working({ user }) {
     >
       <SilenceNotice />
       <UnsentNotice />
+      {far && online && <Notice tone="warning">{t('duty.far')}</Notice>}
       <EarningsStrip earned={earned} />
-      <BrowserNotice />
+      <PlacingNotice />
       <DayPlan query={trips} done={earned?.tripsToday ?? []} now={now} />
       <VehicleCard vehicle={user.vehicle} />
-      <PlacingNotice />
+      <BrowserNotice />
     </DriverMap>
   );
 }
