@@ -43,9 +43,21 @@ for (const key of ['trips', 'trip', 'places'])
 
 const storageKey = (userId) => `cache:${userId}`;
 
+let keptKey = null;
+
+const storage = {
+  getItem(key) {
+    keptKey = key;
+    return AsyncStorage.getItem(key);
+  },
+  // Writes are throttled, so one may still be on its way when the account signs out.
+  setItem: async (key, value) => key === keptKey && AsyncStorage.setItem(key, value),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+};
+
 /** Keeps the queries marked `meta: { persist: true }` on the phone, for one account. */
 export const persistOptionsFor = (userId) => ({
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: storageKey(userId) }),
+  persister: createAsyncStoragePersister({ storage, key: storageKey(userId) }),
   maxAge: KEEP_MS,
   hydrateOptions: { defaultOptions: { queries: { gcTime: KEEP_MS } } },
   dehydrateOptions: {
@@ -56,6 +68,7 @@ export const persistOptionsFor = (userId) => ({
 });
 
 export async function clearCache(userId) {
+  keptKey = null;
   queryClient.clear();
   await AsyncStorage.removeItem(storageKey(userId));
 }

@@ -14,15 +14,14 @@ const SIGN_IN_SCREENS = [
   { name: 'Code', component: CodeScreen },
 ];
 
-const named = (name, load) => lazy(async () => ({ default: (await load())[name] }));
+const later = (name) => lazy(async () => ({ default: (await import('./areas'))[name] }));
 
-// Each part is fetched on the web only by those who need it, so that sign-in loads quickly.
-const SharedTrip = named('SharedTripScreen', () => import('../screens/live/SharedTripScreen'));
-const NewAccountStack = named('NewAccountStack', () => import('./NewAccountStack'));
+const SharedTrip = later('SharedTripScreen');
+const NewAccountStack = later('NewAccountStack');
 const STACKS = {
-  rider: named('RiderStack', () => import('./RiderStack')),
-  driver: named('DriverStack', () => import('./DriverStack')),
-  operator: named('OperatorStack', () => import('./OperatorStack')),
+  rider: later('RiderStack'),
+  driver: later('DriverStack'),
+  operator: later('OperatorStack'),
 };
 
 const shareToken =

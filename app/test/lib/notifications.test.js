@@ -43,10 +43,12 @@ const wrapper = ({ children }) => (
   <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
 );
 
+const nextTick = () => new Promise((resolve) => setTimeout(resolve));
+
 async function openApp() {
   renderHook(useNotifications, { wrapper });
   await waitFor(() => expect(queryClient.getQueryData(keys.notifications)).toBeDefined());
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  await act(nextTick);
 }
 
 beforeEach(() => {
@@ -72,7 +74,7 @@ test('a new notification shows once, though socket and list both bring it, and a
 
   socket.listeners('notification').forEach((listener) => listener(ARRIVED));
   fetchNotifications.mockResolvedValue([ARRIVED, OLD]);
-  await act(() => queryClient.refetchQueries({ queryKey: keys.notifications }));
+  await act(() => queryClient.refetchQueries({ queryKey: keys.notifications }).then(nextTick));
 
   expect(useBanner.getState()).toMatchObject({ title: 'Arrived', body: 'Outside' });
   expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
