@@ -5,7 +5,7 @@ const { version } = require('./package.json');
 const BRAND_BLUE = '#2F70C7';
 const LOCALES = { en: './locales/en.json', fr: './locales/fr.json' };
 const GLYPH = './assets/glyph.png';
-const { APP_ID = 'fr.mountainride.app', GOOGLE_SERVICES_FILE } = process.env;
+const APP_ID = process.env.APP_ID ?? 'fr.mountainride.app';
 
 /** expo-task-manager asks for background fetch, which no task of ours uses. */
 const withoutBackgroundFetch = (config) =>
@@ -32,7 +32,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would carry unsent taps and riders' details to another phone.
     allowBackup: false,
     adaptiveIcon: {

@@ -7,6 +7,7 @@ import {
   euros,
   fareCard,
   GENEVA_TILE,
+  MORNING,
   searchFor,
   seeFares,
   typeCard,
@@ -22,6 +23,7 @@ const ROUGHLY = { withinM: 1000 };
 
 test('a newcomer rides from Megève to Geneva airport, driven by a person in a second browser', async (t) => {
   t.diagnostic(`region: ${(await world.api.get('/health')).region}`);
+  await world.setClock(MORNING);
   const cab = await world.open(await world.driver({ name: 'Marc Favre' }), { position: COMBLOUX });
   await switchOn(cab);
 

@@ -22,16 +22,15 @@ jest.mock('../../src/hooks/useAccount', () => ({ useService: () => ({ data: { lo
 
 /** The system's two questions, with what the driver will answer to the second. */
 function answerAlways(granted) {
-  for (const [kind, answer] of [
-    ['Foreground', true],
-    ['Background', granted],
-  ]) {
-    const status = { granted: false };
-    Location[`get${kind}PermissionsAsync`].mockResolvedValue(status);
-    Location[`request${kind}PermissionsAsync`].mockImplementation(async () =>
-      Object.assign(status, { granted: answer }),
-    );
-  }
+  const [inUse, always] = [{ granted: false }, { granted: false }];
+  Location.getForegroundPermissionsAsync.mockResolvedValue(inUse);
+  Location.getBackgroundPermissionsAsync.mockResolvedValue(always);
+  Location.requestForegroundPermissionsAsync.mockImplementation(async () =>
+    Object.assign(inUse, { granted: true }),
+  );
+  Location.requestBackgroundPermissionsAsync.mockImplementation(async () =>
+    Object.assign(always, { granted }),
+  );
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
 }
 
