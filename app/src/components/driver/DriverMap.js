@@ -5,23 +5,36 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants';
 import { useLocationStep } from '../../hooks/useDutyControls';
-import { BottomBar } from '../common';
+import { BottomBar, Stack } from '../common';
 import { MapView } from '../map';
 import { MapSheet } from '../ui/MapSheet';
 import { MapTopBar } from '../ui/MapTopBar';
 import { StatusPill } from '../ui/StatusPill';
 import { usePlacing } from './DutyNotices';
 
-const MOST_AT_REST = 0.42;
+const MOST_AT_REST = 0.48;
+const SHEET_HANDLE = 29;
+const USUAL_SUMMARY = 200;
 
-/** The frame of the driver's map screens: a bar on top, a sheet, and one `action` under the thumb. */
-export function DriverMap({ map, leading, status, action, restHeight, children }) {
+// On the web, a screen under another one measures nothing.
+const measuring =
+  (setHeight) =>
+  ({ nativeEvent: { layout } }) =>
+    layout.height && setHeight(layout.height);
+
+/**
+ * The frame of the driver's map screens: a bar on top, a sheet, and one `action` under the thumb.
+ * At rest the sheet shows its `summary`, and `peek` pixels of what follows.
+ */
+export function DriverMap({ map, leading, status, action, summary, peek = 0, children }) {
   const { t } = useTranslation();
   const placing = useLocationStep() === 'place';
   const top = useSafeAreaInsets().top + spacing.md + sizes.touch;
   const { height } = useWindowDimensions();
   const [footer, setFooter] = useState(0);
-  const atRest = Math.round(Math.min(restHeight, height * MOST_AT_REST));
+  const [summaryHeight, setSummaryHeight] = useState(USUAL_SUMMARY);
+  const wanted = SHEET_HANDLE + summaryHeight + spacing.md + peek;
+  const atRest = Math.round(Math.min(wanted, height * MOST_AT_REST));
   return (
     <View style={styles.screen}>
       <MapView insets={{ top, bottom: atRest + footer }} onPress={usePlacing()} {...map} />
@@ -32,13 +45,12 @@ export function DriverMap({ map, leading, status, action, restHeight, children }
       <MapSheet
         snapPoints={[atRest, '88%']}
         footer={
-          <View
-            onLayout={({ nativeEvent: { layout } }) => layout.height && setFooter(layout.height)}
-          >
+          <View onLayout={measuring(setFooter)}>
             <BottomBar>{action}</BottomBar>
           </View>
         }
       >
+        <Stack onLayout={measuring(setSummaryHeight)}>{summary}</Stack>
         {children}
       </MapSheet>
     </View>

@@ -10,8 +10,8 @@ import { Stack, Text, Touchable } from '../common';
 const LOOKS = {
   off: { track: colors.brand, ink: 'onBrand', thumb: colors.brand, Icon: Power },
   on: { track: colors.successText, ink: 'onBrand', thumb: colors.successText, Icon: Power },
-  locked: { track: colors.fill, ink: 'textMuted', thumb: colors.textMuted, Icon: Lock },
 };
+const LOCKED = { track: colors.fill, ink: 'textMuted', thumb: colors.textMuted, Icon: Lock };
 
 function stateOf({ driverStatus, online, onTrip }) {
   if (driverStatus !== 'approved') return driverStatus;
@@ -24,7 +24,7 @@ export function DutySwitch({ driverStatus, onTrip }) {
   const { t } = useTranslation();
   const online = useDuty((duty) => duty.online);
   const state = stateOf({ driverStatus, online, onTrip });
-  const { track, ink, thumb, Icon } = LOOKS[state] ?? LOOKS.locked;
+  const { track, ink, thumb, Icon } = LOOKS[state] ?? LOCKED;
   return (
     <Touchable
       role="switch"
@@ -39,7 +39,7 @@ export function DutySwitch({ driverStatus, onTrip }) {
         <Icon size={sizes.iconLarge} color={thumb} strokeWidth={2.5} />
       </View>
       <Stack gap="none" grow style={styles.words}>
-        <Text variant="button" color={ink}>
+        <Text variant={LOOKS[state] ? 'button' : 'strong'} color={ink}>
           {t(`duty.switch.${state}.title`)}
         </Text>
         <Text variant="caption" color={ink}>
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ground,
     ...shadows.md,
   },
-  words: { paddingHorizontal: spacing.lg },
+  words: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -8,7 +8,7 @@ export function EarnedRow({ trip, when }) {
   return (
     <Row>
       <Stack gap="none" grow>
-        <Text numberOfLines={2}>
+        <Text>
           {shortName(pickup)} → {shortName(drop)}
         </Text>
         <Text variant="small" color="textMuted">

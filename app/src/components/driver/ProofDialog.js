@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useService } from '../../hooks/useAccount';
 import { formatDate, formatTime } from '../../utils/format';
 import { formatPhone } from '../../utils/phone';
-import { Dialog, Text, ValueRow } from '../common';
+import { Button, Dialog, Text, ValueRow } from '../common';
 import { Section } from '../ui/Section';
 
 const inFull = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`;
@@ -37,6 +37,7 @@ export function ProofDialog({ trip, onClose }) {
           ))}
         </Section>
       ))}
+      <Button variant="outline" label={t('common.done')} onPress={onClose} />
     </Dialog>
   );
 }

@@ -21,7 +21,8 @@ import { useDuty } from '../../store/duty';
 import { useUser } from '../../store/session';
 import { earningsAt, isFarFromRegion } from '../../utils/driving';
 
-const SHEET_AT_REST = 290;
+/** The heading of today's trips, and the top of the first. */
+const PLAN_PEEK = 110;
 
 function Working({ user }) {
   const { t } = useTranslation();
@@ -36,16 +37,20 @@ function Working({ user }) {
   return (
     <DriverMap
       map={{ car: car && !far ? { ...car, stale: !online } : null }}
-      restHeight={SHEET_AT_REST}
+      peek={PLAN_PEEK}
       leading={<MenuButton />}
       status={{ icon: online ? Radio : Moon, label: t(`duty.pill.${online ? waiting : 'off'}`) }}
       action={<DutySwitch driverStatus={user.driverStatus} onTrip={Boolean(trips.underWay)} />}
+      summary={
+        <>
+          <SilenceNotice />
+          <UnsentNotice />
+          {far && online && <Notice tone="warning">{t('duty.far')}</Notice>}
+          <EarningsStrip earned={earned} />
+          <PlacingNotice />
+        </>
+      }
     >
-      <SilenceNotice />
-      <UnsentNotice />
-      {far && online && <Notice tone="warning">{t('duty.far')}</Notice>}
-      <EarningsStrip earned={earned} />
-      <PlacingNotice />
       <DayPlan query={trips} done={earned?.tripsToday ?? []} now={now} />
       <VehicleCard vehicle={user.vehicle} />
       <BrowserNotice />

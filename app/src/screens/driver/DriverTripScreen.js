@@ -26,8 +26,6 @@ import { useDriverTrip } from '../../hooks/useDriving';
 import { useLeg } from '../../hooks/useLeg';
 import { formatMoney } from '../../utils/format';
 
-const SHEET_AT_REST = 264;
-
 function Briefing({ trip }) {
   const { t } = useTranslation();
   const toMeet = trip.airport?.end === 'pickup' && trip.status !== 'in_progress';
@@ -58,21 +56,24 @@ function Driving({ trip }) {
   return (
     <DriverMap
       map={map}
-      restHeight={SHEET_AT_REST}
       leading={
         <IconButton icon={ChevronDown} label={t('live.minimise')} onPress={navigation.popToTop} />
       }
       status={{ label: t(`driverTrip.status.${trip.status}`) }}
       action={<StepButton trip={trip} />}
+      summary={
+        <>
+          <LegHeading trip={trip} goal={goal} etaMin={etaMin} onNavigate={navigate} />
+          <LeaveBadge trip={trip} />
+          {trip.status !== 'scheduled' && <NotSharingNotice />}
+          <UnsentNotice />
+          <SilenceNotice />
+          {trip.unreadMessages > 0 && <UnreadMessage trip={trip} />}
+          <RiderRow rider={trip.rider} />
+          <DriverActions trip={trip} />
+        </>
+      }
     >
-      <LegHeading trip={trip} goal={goal} etaMin={etaMin} onNavigate={navigate} />
-      <LeaveBadge trip={trip} />
-      {trip.status !== 'scheduled' && <NotSharingNotice />}
-      <UnsentNotice />
-      <SilenceNotice />
-      {trip.unreadMessages > 0 && <UnreadMessage trip={trip} />}
-      <RiderRow rider={trip.rider} />
-      <DriverActions trip={trip} />
       <Divider />
       <Briefing trip={trip} />
       <BrowserNotice />
