@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { sessions, users } from './tables.js';
+import { sessions } from './tables.js';
 
 export const hashSecret = (secret) => createHash('sha256').update(secret).digest('base64url');
 
@@ -12,15 +12,16 @@ export async function openSession({ db }, userId) {
   return token;
 }
 
-export async function findSessionUser({ db }, token) {
-  if (typeof token !== 'string') return null;
-  const { id, role, driverStatus, language } = users;
-  const [user] = await db
-    .select({ id, role, driverStatus, language })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, hashSecret(token)));
-  return user ?? null;
+/** The user of each token, or null. Nothing is cached, so a session that is closed fails at once. */
+export async function findSessionUsers({ db }, tokens) {
+  const hashes = tokens.map((token) => (typeof token === 'string' ? hashSecret(token) : '-'));
+  const { rows } = await db.execute(sql`
+    select json_agg((
+      select json_build_object('id', id, 'role', role, 'driverStatus', driver_status, 'language', language)
+      from users where id = (select user_id from sessions where token_hash = asked.hash)
+    ) order by place) as users
+    from unnest(string_to_array(${hashes.join(' ')}, ' ')) with ordinality as asked (hash, place)`);
+  return rows[0].users;
 }
 
 export async function closeSession(tx, token) {

@@ -1,5 +1,6 @@
 import Negotiator from 'negotiator';
-import { findSessionUser } from '../accounts/sessions.js';
+import { findSessionUsers } from '../accounts/sessions.js';
+import { batched } from '../db/batched.js';
 import { Refusal } from '../refusal.js';
 
 /** Visitors who ask for neither language are likelier to read English. */
@@ -9,6 +10,7 @@ export const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.
 
 /** Closes every route: one that does not say who may call it stops the server from starting. */
 export function requireAccess(app, service) {
+  const userOf = batched((tokens) => findSessionUsers(service, tokens));
   app.decorateRequest('user', null);
   app.decorateRequest('language', {
     getter() {
@@ -23,7 +25,7 @@ export function requireAccess(app, service) {
   app.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (request.is404 || access === 'public') return;
-    request.user = await findSessionUser(service, bearerToken(request));
+    request.user = await userOf(bearerToken(request));
     if (!request.user) throw new Refusal('signed_out');
     if (!access.includes(request.user.role)) throw new Refusal('forbidden');
   });

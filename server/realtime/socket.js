@@ -1,5 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { findSessionUser, sessionRoom } from '../accounts/sessions.js';
+import { findSessionUsers, sessionRoom } from '../accounts/sessions.js';
 import { findSharedTrip } from '../tracking/share.js';
 import { OPERATORS, shareRoom, userRoom } from './live.js';
 
@@ -8,7 +8,7 @@ async function roomsFor(service, { token, shareToken }) {
     const trip = await findSharedTrip(service, shareToken);
     return trip && [shareRoom(trip.id)];
   }
-  const user = await findSessionUser(service, token);
+  const [user] = await findSessionUsers(service, [token]);
   if (!user) return null;
   return [userRoom(user.id), sessionRoom(token), ...(user.role === 'operator' ? [OPERATORS] : [])];
 }

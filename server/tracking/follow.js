@@ -58,10 +58,10 @@ function moveCost(guess, alongM, seconds) {
   return Math.min(surprise ** 2 / 2, surprise) + reversing ** 2 / 2;
 }
 
-function bestGuessAt(alongM, ownCost, earlier, seconds) {
+function bestGuessAt(alongM, ownCost, earlier, seconds, isLeap) {
   let [from, cost] = [null, Infinity];
   for (const guess of earlier) {
-    const total = guess.cost + moveCost(guess, alongM, seconds);
+    const total = guess.cost + (isLeap ? 0 : moveCost(guess, alongM, seconds));
     if (total < cost) [from, cost] = [guess, total];
   }
   const seen = seconds > 0 ? Math.max(0, alongM - from.alongM) / seconds : from.speed;
@@ -101,14 +101,14 @@ export function followLine(line, track, fix) {
   const [{ alongM: lastM, speed }] = track.guesses;
   const reachM = lastM + Math.max(TOP_SPEED, 2 * speed) * seconds + ON_LINE_M;
   let places = placesNear(line, fix, fromM, reachM);
-  if (places.length === 0 && metresBetween(fix, pointAt(line, track.alongM)) > BEYOND_NOISE_M) {
-    places = placesNear(line, fix, reachM, line.lengthM);
-  }
+  const isLeap =
+    places.length === 0 && metresBetween(fix, pointAt(line, track.alongM)) > BEYOND_NOISE_M;
+  if (isLeap) places = placesNear(line, fix, reachM, line.lengthM);
   if (places.length === 0) return null;
 
   const guesses = likeliest(
     places.map((place) =>
-      bestGuessAt(place.alongM, fixCost(line, fix, place), track.guesses, seconds),
+      bestGuessAt(place.alongM, fixCost(line, fix, place), track.guesses, seconds, isLeap),
     ),
   );
   const [best] = guesses;

@@ -17,33 +17,42 @@ import { readTrace } from './traces.js';
 import { createTracker } from './tracker.js';
 import { canBeFollowed, readPresence, watchCar } from './watch.js';
 
+/** After an outage the whole fleet comes back at once. Searches look again by themselves anyway. */
+const WAKERS_AT_ONCE = 10;
+
 export async function trackingRoutes(app, { service }) {
   const tracker = createTracker(service);
   const offersOf = batched(async (driverIds) => {
     const offers = await pendingOffersOf(service, driverIds);
     return driverIds.map((id) => offers.filter(({ driverId }) => driverId === id));
   });
+  const wakeSearchesFor = batched(async (driverIds) => {
+    for (const id of driverIds.slice(0, WAKERS_AT_ONCE)) await wakeSearchesNear(service, id);
+    return [];
+  });
   const tripOf = ({ user, params }) => findVisibleTrip(service, user, params.id);
 
   app.post(
     '/presence',
-    route({
-      // An applicant may not be a driver yet, and is told to wait rather than turned away.
-      access: ['driver', 'rider'],
-      summary: "A driver's position, with those saved while there was no signal",
-      body: presencePost,
-      reply: replies.offersReply,
-    }),
+    {
+      ...route({
+        access: ['driver'],
+        summary: "A driver's position, with those saved while there was no signal",
+        body: presencePost,
+        reply: replies.offersReply,
+      }),
+      // A line for each post would drown the log.
+      logLevel: 'warn',
+    },
     async ({ user, body }) => {
-      if (!user.driverStatus) throw new Refusal('forbidden');
       const outcome = await tracker.post(user.id, body);
       if (!outcome) throw new Refusal('awaiting_approval');
       if (!body.online) {
         await inTransaction(service, (tx) => withdrawOffersOf(tx, user.id));
         return { offers: [] };
       }
-      if (outcome.becameAvailable) await wakeSearchesNear(service, user.id);
-      return { offers: outcome.hasOffer || outcome.becameAvailable ? await offersOf(user.id) : [] };
+      if (outcome.mayBeWanted) await wakeSearchesFor(user.id);
+      return { offers: outcome.hasOffer || outcome.mayBeWanted ? await offersOf(user.id) : [] };
     },
   );
 

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { isDeadlock } from '../db/transaction.js';
-import { tripHasDriver } from '../trips/open.js';
+import { tripHasDriver, tripIsOpen } from '../trips/open.js';
 
 // Every driver posts every few seconds, so these statements each serve a whole batch of them.
 
@@ -13,6 +13,7 @@ export async function readDrivers({ db }, driverIds) {
       select users.id, users.simulated, p.version, p.online, p.memory,
         date_part('epoch', p.heard_at) * 1000 as "heardAt",
         (select true from trip_offers o where o.driver_id = users.id and o.response = 'pending') as "hasOffer",
+        (select true from trips where ${tripIsOpen} and status = 'searching' limit 1) as "anySearch",
         (select to_json(trip) from (
           select trips.id, status, rider_id as "riderId", pickup_lat as "pickupLat", pickup_lng as "pickupLng",
             drop_lat as "dropLat", drop_lng as "dropLng", date_part('epoch', accepted_at) * 1000 as "acceptedAt",
