@@ -26,7 +26,7 @@ test('the driver’s screens fit a small phone in French with large text, and ar
   await check(page, 'pending', 'En attente de validation');
 
   await operator.post(`/drivers/${driver.id}/approval`, { approved: true });
-  await check(page, 'home', 'Aucune course pour l’instant');
+  await check(page, 'home', 'Pas encore de course');
   await tap(page, 'En ligne', 'switch');
   await check(page, 'location', 'Partagez votre position');
   await page.context().grantPermissions(['geolocation']);

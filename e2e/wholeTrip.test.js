@@ -36,7 +36,7 @@ test('a newcomer rides from Megève to Geneva airport, driven by a person in a s
   await fill(phone, 'Flight number', 'lx 1234');
   await tap(phone, 'Continue');
   await fill(phone, 'Full name', 'Alice Martin');
-  await fill(phone, 'Phone', '06 12 34 56 78');
+  await fill(phone, 'Phone number', '06 12 34 56 78');
   await typeCard(phone, GOOD_CARD.number);
   await tap(phone, BOOK);
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useService } from '../../hooks/useAccount';
 import { formatDate, formatTime } from '../../utils/format';
 import { formatPhone } from '../../utils/phone';
-import { Button, Dialog, Text, ValueRow } from '../common';
+import { Button, Dialog, Stack, Text } from '../common';
 import { Section } from '../ui/Section';
 
 const inFull = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`;
@@ -33,7 +33,12 @@ export function ProofDialog({ trip, onClose }) {
       {Object.entries(sections).map(([section, facts]) => (
         <Section key={section} title={t(`proof.${section}`)}>
           {Object.entries(facts).map(([fact, value]) => (
-            <ValueRow key={fact} label={t(`proof.${fact}`)} value={value || t('proof.missing')} />
+            <Stack key={fact} gap="none">
+              <Text variant="small" color="textMuted">
+                {t(`proof.${fact}`)}
+              </Text>
+              <Text variant="strong">{value || t('proof.missing')}</Text>
+            </Stack>
           ))}
         </Section>
       ))}
