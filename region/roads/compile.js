@@ -6,7 +6,6 @@ import { buildHierarchy } from './hierarchy.js';
 import { BACKWARD, CAN_STOP, FORWARD, UNITS_PER_DEGREE } from './layout.js';
 import { mainComponent } from './main-component.js';
 import { piecesOf } from './network.js';
-import { travelCosts } from './speeds.js';
 import { buildTurnGraph, U_TURN } from './turn-graph.js';
 
 const MAX_LABELS = 256;
@@ -109,7 +108,7 @@ export function compileNetwork(network, onProgress) {
   if (network.edgeCount === 0)
     throw new RegionError('The map files hold no road of the French Alps.');
   const { labels, edgeLabels } = labelEdges(network);
-  const costMs = travelCosts(network);
+  const { costMs, timeMs, lengthM } = network;
   const graph = buildTurnGraph(network);
 
   // Pieces that a car cannot both reach and leave are left out, so no trip is ever snapped to one.
@@ -130,7 +129,7 @@ export function compileNetwork(network, onProgress) {
     contraction.addMove(graph.tails[arc], graph.heads[arc], {
       move,
       cost: costMs[edge] + (turnsBack ? U_TURN.costMs : 0),
-      time: network.timeMs[edge] + (turnsBack ? U_TURN.timeMs : 0),
+      time: timeMs[edge] + (turnsBack ? U_TURN.timeMs : 0),
       label: edgeLabels[edge],
     });
   }
@@ -145,7 +144,7 @@ export function compileNetwork(network, onProgress) {
     edgeLabels,
     edgeFlags,
     costMs,
-    timeMs: network.timeMs,
-    lengthM: network.lengthM,
+    timeMs,
+    lengthM,
   };
 }

@@ -7,7 +7,7 @@ const METRES_PER_UNIT = METRES_PER_DEGREE / UNITS_PER_DEGREE;
 const FIRST_RADIUS_M = 40;
 
 /**
- * Finds the edges near a point. A spot is the nearest point of one edge:
+ * Finds the roads near a point. A spot is where an edge passes closest, once for each hairpin:
  * `{ edge, step, fraction, lat, lng, offsetM, bearing }`, where `step` is the position in `steps`
  * of its segment, and `fraction` is how much of the edge lies before it.
  */
@@ -17,42 +17,43 @@ export class EdgeFinder {
     this.index = Flatbush.from(edgeIndex.buffer, edgeIndex.byteOffset);
   }
 
-  /** The spot on an edge, or null beyond `withinM`. With `endsOnly`, the nearer of its two ends. */
-  #spotOn(edge, point, scale, withinM, endsOnly) {
+  /** Adds the spots of an edge within `withinM`. With `endsOnly`, its two ends are the only spots. */
+  #addSpots(spots, edge, point, scale, withinM, endsOnly) {
     const { steps, origins } = this;
-    const [start, end] = [this.firstStep[edge], this.firstStep[edge + 1]];
+    const start = this.firstStep[edge];
+    const end = this.firstStep[edge + 1];
+    const reachSquared = (withinM / METRES_PER_UNIT) ** 2;
+    const firstAdded = spots.length;
     let y = origins[2 * edge] - point.lat * UNITS_PER_DEGREE;
     let x = (origins[2 * edge + 1] - point.lng * UNITS_PER_DEGREE) * scale;
-    let least = (withinM / METRES_PER_UNIT) ** 2;
-    let [step, north, east, before, length] = [-1, 0, 0, 0, 0];
-    for (let at = start; at < end; at += 2) {
-      const dy = steps[at];
-      const dx = steps[at + 1] * scale;
+    let length = 0;
+    let approaching = true;
+    for (let step = start; step < end; step += 2) {
+      const dy = steps[step];
+      const dx = steps[step + 1] * scale;
       const stepLength = Math.sqrt(dx * dx + dy * dy);
-      let share = nearestShare(x, y, dx, dy);
-      if (endsOnly) share = Math.round(share);
-      const squared = (x + share * dx) ** 2 + (y + share * dy) ** 2;
-      if (squared <= least && (!endsOnly || at === (share === 0 ? start : end - 2))) {
-        least = squared;
-        step = at;
-        north = y + share * dy;
-        east = x + share * dx;
-        before = length + share * stepLength;
+      const share = endsOnly ? Math.round(nearestShare(x, y, dx, dy)) : nearestShare(x, y, dx, dy);
+      const east = x + share * dx;
+      const north = y + share * dy;
+      const isEnd = share === 0 ? step === start : share === 1 && step === end - 2;
+      const passesNearest = share < 1 && (share > 0 || approaching);
+      if ((isEnd || (passesNearest && !endsOnly)) && east * east + north * north <= reachSquared) {
+        spots.push({
+          edge,
+          step,
+          fraction: length + share * stepLength,
+          lat: point.lat + north / UNITS_PER_DEGREE,
+          lng: point.lng + east / scale / UNITS_PER_DEGREE,
+          offsetM: Math.sqrt(east * east + north * north) * METRES_PER_UNIT,
+          bearing: (Math.atan2(dx, dy) * 180) / Math.PI,
+        });
       }
+      approaching = share === 1;
       x += dx;
       y += dy;
       length += stepLength;
     }
-    if (step < 0) return null;
-    return {
-      edge,
-      step,
-      fraction: before / length,
-      lat: point.lat + north / UNITS_PER_DEGREE,
-      lng: point.lng + east / scale / UNITS_PER_DEGREE,
-      offsetM: Math.sqrt(least) * METRES_PER_UNIT,
-      bearing: (Math.atan2(steps[step + 1] * scale, steps[step]) * 180) / Math.PI,
-    };
+    for (let i = firstAdded; i < spots.length; i++) spots[i].fraction /= length;
   }
 
   #spotsWithin(point, radiusM, { toStop, stopAtJunctions }) {
@@ -69,10 +70,9 @@ export class EdgeFinder {
       const flags = this.edgeFlags[edge];
       const barred = toStop && (flags & CAN_STOP) === 0;
       if (flags === 0 || (barred && !stopAtJunctions)) continue;
-      const spot = this.#spotOn(edge, point, scale, radiusM, barred);
-      if (spot) spots.push(spot);
+      this.#addSpots(spots, edge, point, scale, radiusM, barred);
     }
-    return spots;
+    return spots.sort((a, b) => a.offsetM - b.offsetM);
   }
 
   /**
@@ -82,19 +82,15 @@ export class EdgeFinder {
   near(point, options) {
     const { withinM, slackM = 0 } = options;
     if (!Number.isFinite(point.lat + point.lng)) return [];
-    for (let radiusM = Math.min(FIRST_RADIUS_M, withinM); ;) {
-      const spots = this.#spotsWithin(point, radiusM, options);
-      spots.sort((a, b) => a.offsetM - b.offsetM);
-      if (spots.length === 0) {
-        if (radiusM >= withinM) return spots;
-        radiusM = Math.min(3 * radiusM, withinM);
-      } else {
-        const farthestM = spots[0].offsetM + slackM;
-        const enough = farthestM <= radiusM ? spots : this.#spotsWithin(point, farthestM, options);
-        return enough
-          .filter((spot) => spot.offsetM <= farthestM)
-          .sort((a, b) => a.offsetM - b.offsetM);
-      }
+    let radiusM = Math.min(FIRST_RADIUS_M, withinM);
+    let spots = this.#spotsWithin(point, radiusM, options);
+    while (spots.length === 0) {
+      if (radiusM >= withinM) return spots;
+      radiusM = Math.min(3 * radiusM, withinM);
+      spots = this.#spotsWithin(point, radiusM, options);
     }
+    const farthestM = spots[0].offsetM + slackM;
+    if (farthestM > radiusM) return this.#spotsWithin(point, farthestM, options);
+    return spots.filter((spot) => spot.offsetM <= farthestM);
   }
 }

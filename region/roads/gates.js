@@ -23,8 +23,6 @@ const MAX_BYPASS_RATIO = 1.5;
 /** A side piece with more edges than this is a village, whose own streets stay open. */
 const MAX_ENCLOSED_EDGES = 60;
 
-const linesOf = (stretch) => [stretch.gates, ...(stretch.branches ?? [])];
-
 /** The point of a way that ends its nearest segment to a gate, and that segment's distance. */
 function postOn({ refs, starts, latE7, lngE7 }, way, gate) {
   const east = (point) => (lngE7[point] - gate.lng * 1e7) * METRES_PER_E7 * eastScale(gate.lat);
@@ -42,7 +40,7 @@ function postOn({ refs, starts, latE7, lngE7 }, way, gate) {
 
 /** For each gate, where it may stand on the ways near it: Map of gate to `[{ point, offsetM }]`. */
 export function findGatePosts(ways, stretches) {
-  const gates = stretches.flatMap(linesOf).flat();
+  const gates = stretches.flatMap((stretch) => stretch.gates);
   const posts = new Map(gates.map((gate) => [gate, []]));
   if (gates.length === 0) return posts;
   const index = new Flatbush(gates.length);
@@ -128,8 +126,7 @@ function shutBypasses(network, leaving, line, edges) {
 /** The edges between the gates of a stretch, both ways, and the nodes at which its lines end. */
 function traceStretch(network, leaving, stretch, posts) {
   const edges = new Set();
-  const lines = linesOf(stretch)
-    .flatMap((gates) => [gates, gates.toReversed()])
+  const lines = [stretch.gates, stretch.gates.toReversed()]
     .map((gates) =>
       gates.slice(1).flatMap((gate, i) => {
         const maxM = MAX_WINDING * metresBetween(gates[i], gate) + 2 * GATE_REACH_M;

@@ -8,7 +8,7 @@ import { METRES_PER_DEGREE } from '#rules/geo.js';
  *   first, last   and runs through the points refs[first[e]] to refs[last[e]]
  *   refs, latE7, lngE7
  *   roads         its description (see profile.js)
- *   lengthM, timeMs
+ *   lengthM, timeMs, costMs
  *   stretchesOf   Map of edge to the ids of the closable stretches that hold it
  *   bannedTurns   sequences of moves that may not be driven
  *

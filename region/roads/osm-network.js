@@ -6,7 +6,7 @@ import { findGatePosts, markStretches } from './gates.js';
 import { blocksCars, RESTRICTION_KEYS, restrictionOf, roadOf } from './profile.js';
 import { bannedTurnsOf } from './restrictions.js';
 import { measureEdges } from './measure.js';
-import { travelTimes } from './speeds.js';
+import { timeEdges } from './speeds.js';
 
 /** A million ways have a few hundred distinct descriptions, so they share them. */
 function sharedRoads() {
@@ -102,7 +102,7 @@ export async function readOsmNetwork(files, stretches, onProgress) {
     roads: Array.from(edges.way, (way) => ways.values[way]),
   };
   Object.assign(network, measureEdges(network));
-  network.timeMs = travelTimes(network);
+  Object.assign(network, timeEdges(network));
   network.stretchesOf = markStretches(network, stretches, gatePosts);
   network.bannedTurns = bannedTurnsOf(network, relations, {
     wayIdOf: (edge) => ways.ids[edges.way[edge]],

@@ -5,7 +5,7 @@ import { readOsmNetwork } from './osm-network.js';
 import { Router } from './router.js';
 import { starterNetwork } from './starter-network.js';
 
-export const FORMAT = 1;
+export const FORMAT = 2;
 
 export const TABLES = [...STARTER_TABLES, ...STRETCH_TABLES];
 

@@ -112,7 +112,7 @@ export const RESTRICTION_KEYS = ['restriction', ...MODES.map((mode) => `restrict
 /** 'no' or 'only' for a turn restriction that binds a car, otherwise null. */
 export function restrictionOf(tags) {
   const exempt = tags.except?.split(';').some((mode) => MODES.includes(mode.trim()));
-  const rule = forCars(tags, 'restriction');
+  const rule = forCars(tags, 'restriction') ?? '';
   if (exempt || rule.endsWith('_on_red')) return null;
   return /^(no|only)_/.exec(rule)?.[1] ?? null;
 }

@@ -9,6 +9,10 @@ const OFF_ROAD = { winding: 1.5, metresPerSecond: 35 / 3.6 };
 /** Two positions of a slow car may come in the wrong order by this much, through noise alone. */
 const JITTER_M = 30;
 
+const NO_LIMIT = UNREACHED - 1;
+/** Most routes cost less than this for a straight line, so a search within it is tried first. */
+const usualCostMs = (straightM) => Math.round(60_000 + 350 * straightM);
+
 const offRoadSeconds = (straightM) => (straightM * OFF_ROAD.winding) / OFF_ROAD.metresPerSecond;
 const offRoadM = (end) => (end.offRoad ? end.placings[0].spot.offsetM : 0);
 const pointOf = ({ lat, lng }) => ({ lat, lng });
@@ -52,7 +56,7 @@ export class Router {
   }
 
   /** Points the search at an end, and returns the vertices from which its last move starts. */
-  #aimAt(end, closed) {
+  #aimAt(end, closed, limit = NO_LIMIT) {
     const { endVertices, junctions } = this.#sections;
     const targets = [];
     for (const placing of end.placings) {
@@ -72,7 +76,7 @@ export class Router {
         });
       }
     }
-    this.#search.aimAt(targets, closed);
+    this.#search.aimAt(targets, closed, limit);
     return targets;
   }
 
@@ -167,8 +171,19 @@ export class Router {
       if (refusal) return { refusal, end };
     }
 
-    const targets = this.#aimAt(ends.to, closed);
-    const way = this.#bestWay(ends.from, ends.to, moving === 'both' ? JITTER_M : 0);
+    const jitterM = moving === 'both' ? JITTER_M : 0;
+    const limit = Math.min(usualCostMs(metresBetween(fromPoint, toPoint)), NO_LIMIT);
+    let targets = this.#aimAt(ends.to, closed, limit);
+    let way = this.#bestWay(ends.from, ends.to, jitterM);
+    if (!way || way.cost > limit) {
+      // Between two positions, a long way round more often means that one strayed off its road.
+      if (moving === 'both') {
+        ends.from = this.#snapper.carAt(fromPoint, closed, true);
+        ends.to = this.#snapper.carAt(toPoint, closed, true);
+      }
+      targets = this.#aimAt(ends.to, closed);
+      way = this.#bestWay(ends.from, ends.to, jitterM);
+    }
     if (way) return this.#describe(way, ends.from, ends.to, targets);
     const stretch = closed.includes(1)
       ? firstClosed(this.route(fromPoint, toPoint, { moving }).stretches)

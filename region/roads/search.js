@@ -22,6 +22,7 @@ export class HierarchySearch {
   #heap = new MinHeap();
   #used = 0;
   #sweepLength = 0;
+  #limit = UNREACHED;
 
   constructor({ coreCount, firstArc, arcs, halves, arcLabels }) {
     Object.assign(this, { coreCount, firstArc, arcs, halves, arcLabels });
@@ -57,7 +58,8 @@ export class HierarchySearch {
     const { arcs, firstArc, slotOf } = this;
     const slot = this.#open(vertex);
     for (let at = 3 * firstArc[vertex], end = 3 * firstArc[vertex + 1]; at < end; at += 3) {
-      if (arcs[at] & TOWARD && slotOf[arcs[at] >> 2] === 0) this.#collect(arcs[at] >> 2);
+      if ((arcs[at] & TOWARD) === 0 || arcs[at + 1] > this.#limit) continue;
+      if (slotOf[arcs[at] >> 2] === 0) this.#collect(arcs[at] >> 2);
     }
     this.sweep[this.#sweepLength++] = slot;
   }
@@ -67,11 +69,13 @@ export class HierarchySearch {
     const { arcs, arcLabels, closed, firstArc, slotOf, slots } = this;
     const vertex = slots[slot + VERTEX];
     const cost = slots[slot + COST];
+    const limit = this.#limit;
+    if (cost > limit) return;
     for (let arc = firstArc[vertex], end = firstArc[vertex + 1]; arc < end; arc++) {
       const word = arcs[3 * arc];
-      if ((word & TOWARD) === 0) continue;
-      const other = slotOf[word >> 2];
       const otherCost = cost + arcs[3 * arc + 1];
+      if ((word & TOWARD) === 0 || otherCost > limit) continue;
+      const other = slotOf[word >> 2];
       if (otherCost >= slots[other + COST] || closed[arcLabels[arc]]) continue;
       slots[other + COST] = otherCost;
       slots[other + TIME] = slots[slot + TIME] + arcs[3 * arc + 2];
@@ -81,11 +85,15 @@ export class HierarchySearch {
     }
   }
 
-  /** `targets` are `{ vertex, cost, time }`; `closed[label]` is 1 for arcs that may not be used. */
-  aimAt(targets, closed) {
+  /**
+   * `targets` are `{ vertex, cost, time }`; `closed[label]` is 1 for arcs that may not be used.
+   * Costs up to `limit` come out exact. Dearer ways may be missed, which makes a search near by quick.
+   */
+  aimAt(targets, closed, limit) {
     const { slots, slotOf } = this;
     const heap = this.#heap;
     this.closed = closed;
+    this.#limit = limit;
     this.#reset();
     targets.forEach(({ vertex, cost, time }, i) => {
       if (slotOf[vertex] === 0) this.#collect(vertex);
@@ -115,7 +123,7 @@ export class HierarchySearch {
     slots[slot + CLIMBED] = 1;
     for (let arc = firstArc[vertex], end = firstArc[vertex + 1]; arc < end; arc++) {
       const word = arcs[3 * arc];
-      if ((word & AWAY) === 0) continue;
+      if ((word & AWAY) === 0 || arcs[3 * arc + 1] > this.#limit) continue;
       let other = slotOf[word >> 2];
       if (other === 0 || slots[other + CLIMBED] === 0) other = this.#climb(word >> 2);
       const cost = slots[other + COST] + arcs[3 * arc + 1];

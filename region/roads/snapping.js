@@ -15,8 +15,11 @@ const STARTER_RULES = {
 const NOISE_M = 25;
 /** With a heading, a road that runs that way is looked for this much further. */
 const HEADING_SLACK_M = 60;
+/** How much further to look when the likely roads make no sense of a drive. */
+const DOUBT_M = 100;
 /** Slower than any road, so that a car is never placed further along merely to save time. */
 const OFFSET_COST_MS_PER_M = 500;
+const OFFSET_COST_MS_PER_SQUARE_M = 10;
 const ALIGNED_DEGREES = 30;
 const OPPOSED_DEGREES = 100;
 const ASKEW_COST_MS_PER_DEGREE = 400;
@@ -45,7 +48,8 @@ export class Snapper {
     const placings = [];
     for (const spot of spots) {
       const flags = this.edgeFlags[spot.edge];
-      const offsetCost = (spot.offsetM - spots[0].offsetM) * OFFSET_COST_MS_PER_M;
+      const furtherM = spot.offsetM - spots[0].offsetM;
+      const offsetCost = furtherM * (OFFSET_COST_MS_PER_M + furtherM * OFFSET_COST_MS_PER_SQUARE_M);
       for (let backward = 0; backward < 2; backward++) {
         if ((flags & (backward ? BACKWARD : FORWARD)) === 0) continue;
         const angle = heading === null ? 0 : angleTo(heading, spot, backward);
@@ -65,14 +69,14 @@ export class Snapper {
   }
 
   /** The ways in which a car may be driving at a position. */
-  #carPlacings(point, withinM) {
-    const spots = this.finder.near(point, { withinM, slackM: NOISE_M });
-    if (!hasHeading(point)) return this.#placings(spots, null);
-    let placings = this.#placings(spots, point.heading);
-    if (placings.every(({ turnsBack }) => turnsBack)) {
-      const further = this.finder.near(point, { withinM, slackM: HEADING_SLACK_M });
-      placings = this.#placings(further, point.heading);
-    }
+  #carPlacings(point, withinM, inDoubt) {
+    const heading = hasHeading(point) ? point.heading : null;
+    const within = (slackM) =>
+      this.#placings(this.finder.near(point, { withinM, slackM }), heading);
+    if (inDoubt) return within(DOUBT_M);
+    let placings = within(NOISE_M);
+    if (heading === null) return placings;
+    if (placings.every(({ turnsBack }) => turnsBack)) placings = within(HEADING_SLACK_M);
     // A car can turn round on a two-way road, but cannot hop to the opposite carriageway.
     const ahead = new Set(placings.filter((way) => !way.turnsBack).map((way) => way.spot));
     return ahead.size > 0 ? placings.filter(({ spot }) => ahead.has(spot)) : placings;
@@ -101,8 +105,8 @@ export class Snapper {
   }
 
   /** Where a car at a position may be. Off the starter's roads, it is on its way to or from a stop. */
-  carAt(point, closed) {
-    const all = this.#carPlacings(point, this.isStarter ? NOISE_M : this.rules.withinM);
+  carAt(point, closed, inDoubt = false) {
+    const all = this.#carPlacings(point, this.isStarter ? NOISE_M : this.rules.withinM, inDoubt);
     if (all.length === 0 && this.isStarter) return this.stopAt(point, closed);
     const placings = all.filter(({ spot }) => !closed[this.edgeLabels[spot.edge]]);
     return placings.length > 0 ? { point, placings, offRoad: false } : this.#refusal(all[0]?.spot);

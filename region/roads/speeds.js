@@ -1,33 +1,53 @@
 /**
  * The time to drive a road is a sum of these terms: seconds a kilometre on each class of road when
- * it is straight and rural, seconds a radian of bend, and further seconds a kilometre in a town and
- * again in a city.
+ * it is straight and rural, further seconds a kilometre in a town and again in a city, and seconds
+ * a radian of bend, with more for a town's corners and roundabouts. `npm run bench -- accuracy`
+ * fits them to published trips.
  */
 export const PACE = {
-  motorway: 35,
-  trunk: 43,
-  ramp: 70,
-  primary: 52,
-  secondary: 57,
-  tertiary: 72,
-  lane: 110,
-  street: 125,
-  service: 220,
-  bend: 2,
-  town: 22,
+  motorway: 36.2,
+  trunk: 42.1,
+  ramp: 73,
+  primary: 55.5,
+  secondary: 55.5,
+  tertiary: 78,
+  lane: 108,
+  street: 126,
+  service: 209,
+  town: 21.6,
   city: 45,
   cityExpressway: 12,
+  bend: 1.76,
+  townBend: 1,
 };
+
+/**
+ * The same terms as a chauffeur weighs them in choosing a route, in about the same unit. Besides
+ * time they count tolls, the passengers' comfort on bends, and the risk of a jam in a city.
+ */
+const WEIGHT = {
+  motorway: 56,
+  trunk: 32.7,
+  ramp: 53,
+  primary: 73.3,
+  secondary: 88.1,
+  tertiary: 100,
+  lane: 174,
+  street: 340,
+  service: 420,
+  town: 5,
+  city: 134.4,
+  cityExpressway: 58,
+  bend: 3.6,
+  townBend: 3.4,
+};
+const LOCAL_ONLY_RELUCTANCE = 4;
+const UNPAVED_RELUCTANCE = 2;
 
 const SHARE_OF_LIMIT = 0.9;
 const UNPAVED_KMH = 20;
 
-/** A chauffeur keeps to the main road unless a smaller one saves much more than this factor. */
-const RELUCTANCE = { tertiary: 1.1, lane: 1.3, street: 1.3, service: 1.6 };
-const LOCAL_ONLY_RELUCTANCE = 4;
-const UNPAVED_RELUCTANCE = 2;
-
-/** Calls `add(term, amount)` for each term of PACE that applies to an edge. */
+/** Calls `add(term, amount)` for each term that applies to an edge of a measured network. */
 export function forEachTerm({ roads, lengthM, bendRadians, townM, cityM }, edge, add) {
   const { roadClass, expressway, tunnel } = roads[edge];
   add(roadClass, lengthM[edge] / 1000);
@@ -36,34 +56,33 @@ export function forEachTerm({ roads, lengthM, bendRadians, townM, cityM }, edge,
     return;
   }
   add('bend', bendRadians[edge]);
-  if (tunnel) return;
+  if (tunnel || townM[edge] + cityM[edge] === 0) return;
   add('town', townM[edge] / 1000);
   add('city', cityM[edge] / 1000);
+  add('townBend', (bendRadians[edge] * townM[edge]) / lengthM[edge]);
 }
 
-/** Milliseconds to drive each edge. Speed limits and bad surfaces can only slow the model down. */
-export function travelTimes(network, pace = PACE) {
-  let seconds;
-  const add = (term, amount) => (seconds += pace[term] * amount);
-  return Int32Array.from(network.roads, ({ limitKmh, unpaved }, edge) => {
-    seconds = 0;
+/**
+ * For each edge, the milliseconds to drive it and the cost that the router minimises. A speed limit
+ * or a bad surface can only slow the model down, and raises both in proportion.
+ */
+export function timeEdges(network) {
+  const timeMs = new Int32Array(network.edgeCount);
+  const costMs = new Int32Array(network.edgeCount);
+  const sums = { seconds: 0, weight: 0 };
+  function add(term, amount) {
+    sums.seconds += PACE[term] * amount;
+    sums.weight += WEIGHT[term] * amount;
+  }
+  network.roads.forEach(({ limitKmh, unpaved, localOnly }, edge) => {
+    sums.seconds = sums.weight = 0.001;
     forEachTerm(network, edge, add);
-    const topKmh = Math.min(
-      (limitKmh ?? Infinity) * SHARE_OF_LIMIT,
-      unpaved ? UNPAVED_KMH : Infinity,
-    );
-    return Math.max(
-      1,
-      Math.round(1000 * Math.max(seconds, (network.lengthM[edge] * 3.6) / topKmh)),
-    );
+    const legalKmh = (limitKmh ?? Infinity) * SHARE_OF_LIMIT;
+    const topKmh = unpaved ? Math.min(legalKmh, UNPAVED_KMH) : legalKmh;
+    const seconds = Math.max(sums.seconds, (network.lengthM[edge] * 3.6) / topKmh);
+    const reluctance = (localOnly ? LOCAL_ONLY_RELUCTANCE : 1) * (unpaved ? UNPAVED_RELUCTANCE : 1);
+    timeMs[edge] = Math.round(1000 * seconds);
+    costMs[edge] = Math.round(1000 * sums.weight * (seconds / sums.seconds) * reluctance);
   });
-}
-
-/** What the router minimises on each edge: its time, weighted by reluctance to use such a road. */
-export function travelCosts({ roads, timeMs }) {
-  return timeMs.map((ms, edge) => {
-    const { roadClass, localOnly, unpaved } = roads[edge];
-    const reluctance = localOnly ? LOCAL_ONLY_RELUCTANCE : (RELUCTANCE[roadClass] ?? 1);
-    return Math.round(ms * reluctance * (unpaved ? UNPAVED_RELUCTANCE : 1));
-  });
+  return { timeMs, costMs };
 }

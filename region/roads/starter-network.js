@@ -27,6 +27,7 @@ export function starterNetwork(ways) {
       });
     });
   }
+  const timeMs = Int32Array.from(links, ({ minutes }) => Math.max(1, Math.round(minutes * 60_000)));
   return {
     nodeCount: nodeOfPlace.size,
     edgeCount: links.length,
@@ -38,7 +39,8 @@ export function starterNetwork(ways) {
     lngE7: points.map(({ lng }) => Math.round(lng * 1e7)),
     roads,
     lengthM: Float32Array.from(links, ({ km }) => km * 1000),
-    timeMs: Int32Array.from(links, ({ minutes }) => Math.max(1, Math.round(minutes * 60_000))),
+    timeMs,
+    costMs: timeMs,
     stretchesOf,
     bannedTurns: [],
   };

@@ -1,6 +1,13 @@
-import { writeFile } from 'node:fs/promises';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
+
+const MEMBER_TYPES = ['node', 'way', 'relation'];
+
+const deltas = (values) => values.map((value, i) => value - (values[i - 1] ?? 0));
+const toE7 = (degrees) => Math.round(degrees * 1e7);
 
 function message(write) {
   const pbf = new PbfWriter();
@@ -8,73 +15,107 @@ function message(write) {
   return pbf.finish();
 }
 
-function blobOf(type, data) {
-  const blob = message((pbf) => {
-    pbf.writeVarintField(2, data.length);
-    pbf.writeBytesField(3, deflateSync(data));
+function blob(type, bytes) {
+  const body = message((pbf) => {
+    pbf.writeVarintField(2, bytes.length);
+    pbf.writeBytesField(3, deflateSync(bytes));
   });
   const header = message((pbf) => {
     pbf.writeStringField(1, type);
-    pbf.writeVarintField(3, blob.length);
+    pbf.writeVarintField(3, body.length);
   });
   const length = Buffer.alloc(4);
   length.writeUInt32BE(header.length);
-  return [length, header, blob];
+  return Buffer.concat([length, header, body]);
 }
 
-const deltas = (values) => values.map((value, i) => value - (values[i - 1] ?? 0));
+/** One block whose group has `items` in `field`, each written by `write(pbf, item, indexOfText)`. */
+function dataBlob(field, items, write) {
+  const texts = [''];
+  const indexOf = (text) => (texts.includes(text) ? texts.indexOf(text) : texts.push(text) - 1);
+  const group = message((pbf) => {
+    for (const item of items)
+      pbf.writeBytesField(
+        field,
+        message((inner) => write(inner, item, indexOf)),
+      );
+  });
+  const table = message((pbf) => texts.forEach((text) => pbf.writeStringField(1, text)));
+  const block = message((pbf) => {
+    pbf.writeBytesField(1, table);
+    pbf.writeBytesField(2, group);
+  });
+  return blob('OSMData', block);
+}
+
+function writeTags(pbf, { tags = {} }, indexOf) {
+  pbf.writePackedVarint(2, Object.keys(tags).map(indexOf));
+  pbf.writePackedVarint(3, Object.values(tags).map(indexOf));
+}
+
+function writePlainNode(pbf, node, indexOf) {
+  pbf.writeSVarintField(1, node.id);
+  writeTags(pbf, node, indexOf);
+  pbf.writeSVarintField(8, toE7(node.lat));
+  pbf.writeSVarintField(9, toE7(node.lng));
+}
+
+function writeDenseNodes(pbf, nodes, indexOf) {
+  const pairs = nodes.flatMap(({ tags = {} }) => [...Object.entries(tags).flat().map(indexOf), 0]);
+  pbf.writePackedSVarint(1, deltas(nodes.map(({ id }) => id)));
+  pbf.writePackedSVarint(8, deltas(nodes.map(({ lat }) => toE7(lat))));
+  pbf.writePackedSVarint(9, deltas(nodes.map(({ lng }) => toE7(lng))));
+  pbf.writePackedVarint(10, pairs);
+}
+
+function writeWay(pbf, way, indexOf) {
+  pbf.writeVarintField(1, way.id);
+  writeTags(pbf, way, indexOf);
+  pbf.writePackedSVarint(8, deltas(way.nodeIds));
+}
+
+function writeRelation(pbf, relation, indexOf) {
+  const { id, members } = relation;
+  pbf.writeVarintField(1, id);
+  writeTags(pbf, relation, indexOf);
+  pbf.writePackedVarint(
+    8,
+    members.map(({ role }) => indexOf(role)),
+  );
+  pbf.writePackedSVarint(9, deltas(members.map((member) => member.id)));
+  pbf.writePackedVarint(
+    10,
+    members.map(({ type = 'way' }) => MEMBER_TYPES.indexOf(type)),
+  );
+}
 
 /**
- * Writes `nodes` (`{ id, lat, lng, tags? }`) and `ways` (`{ id, nodeIds, tags }`) as OSM PBF, and
- * `relations` of ways (`{ id, members: [{ id, role }], tags }`).
+ * Writes `nodes` (`{ id, lat, lng, tags? }`), `ways` (`{ id, nodeIds, tags? }`) and `relations`
+ * (`{ id, members: [{ type = 'way', id, role }], tags }`) as OSM PBF.
  */
-export async function writeOsmFile(file, { nodes, ways, relations = [] }) {
-  const strings = [''];
-  const stringId = (text) =>
-    strings.includes(text) ? strings.indexOf(text) : strings.push(text) - 1;
-  const groupOf = (field, elements, write) =>
-    message((group) => {
-      for (const element of elements) {
-        const { tags = {} } = element;
-        const bytes = message((pbf) => {
-          pbf.writePackedVarint(2, Object.keys(tags).map(stringId));
-          pbf.writePackedVarint(3, Object.values(tags).map(stringId));
-          write(pbf, element);
-        });
-        group.writeBytesField(field, bytes);
-      }
-    });
-
-  const groups = [
-    groupOf(1, nodes, (pbf, { id, lat, lng }) => {
-      pbf.writeSVarintField(1, id);
-      pbf.writeSVarintField(8, Math.round(lat * 1e7));
-      pbf.writeSVarintField(9, Math.round(lng * 1e7));
-    }),
-    groupOf(3, ways, (pbf, { id, nodeIds }) => {
-      pbf.writeVarintField(1, id);
-      pbf.writePackedSVarint(8, deltas(nodeIds));
-    }),
-    groupOf(4, relations, (pbf, { id, members }) => {
-      pbf.writeVarintField(1, id);
-      pbf.writePackedVarint(
-        8,
-        members.map(({ role }) => stringId(role)),
-      );
-      pbf.writePackedSVarint(9, deltas(members.map((member) => member.id)));
-      pbf.writePackedVarint(
-        10,
-        members.map(() => 1),
-      );
-    }),
+export function writeOsmFile(file, { nodes = [], ways = [], relations = [], dense = true }) {
+  const blobs = [
+    blob(
+      'OSMHeader',
+      message((pbf) => pbf.writeStringField(4, 'OsmSchema-V0.6')),
+    ),
+    dense ? dataBlob(2, [nodes], writeDenseNodes) : dataBlob(1, nodes, writePlainNode),
+    dataBlob(3, ways, writeWay),
+    dataBlob(4, relations, writeRelation),
   ];
-  const block = message((pbf) => {
-    pbf.writeBytesField(
-      1,
-      message((table) => strings.forEach((text) => table.writeStringField(1, text))),
-    );
-    for (const group of groups) pbf.writeBytesField(2, group);
-  });
-  const header = message((pbf) => pbf.writeStringField(4, 'OsmSchema-V0.6'));
-  await writeFile(file, [...blobOf('OSMHeader', header), ...blobOf('OSMData', block)]);
+  writeFileSync(file, Buffer.concat(blobs));
+}
+
+let scratch;
+let written = 0;
+
+/** The same, to a file that is removed when the process ends. Returns its path. */
+export function temporaryOsmFile(elements) {
+  if (!scratch) {
+    scratch = mkdtempSync(path.join(tmpdir(), 'osm-'));
+    process.on('exit', () => rmSync(scratch, { recursive: true }));
+  }
+  const file = path.join(scratch, `map-${++written}.osm.pbf`);
+  writeOsmFile(file, elements);
+  return file;
 }

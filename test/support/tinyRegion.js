@@ -84,7 +84,7 @@ export async function writeTinyRegion(folder, { hotel = 'Hôtel des Marmottes' }
     [45.86, 6.6102, { railway: 'station', name: 'Megève' }],
     [48.85, 2.35, { tourism: 'hotel', name: 'Hôtel de la Capitale' }],
   ];
-  await writeOsmFile(path.join(folder, 'tiny.osm.pbf'), {
+  writeOsmFile(path.join(folder, 'tiny.osm.pbf'), {
     nodes: points.map(([lat, lng, tags], i) => ({ id: i + 1, lat, lng, tags })),
     ways: [
       { id: 1, nodeIds: [1, 2], tags: { highway: 'residential', name: 'Rue des Gentianes' } },

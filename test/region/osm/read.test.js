@@ -2,19 +2,19 @@ import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { readOsm } from '#region/osm/index.js';
-import { writePbf } from './write-pbf.js';
+import { temporaryOsmFile } from '../../support/osmFile.js';
 
 // Ids of today's OSM do not fit in 32 bits.
 const BASE = 12_000_000_000;
 const node = (n, tags) => ({ id: BASE + n, lat: 45 + n / 8, lng: 6 - n / 8, tags });
 const pointOf = (n) => ({ lat: node(n).lat, lng: node(n).lng });
-const way = (id, nodes, tags) => ({ id, nodes: nodes.map((n) => BASE + n), tags });
+const way = (id, nodes, tags) => ({ id, nodeIds: nodes.map((n) => BASE + n), tags });
 const named = (key) => ({ keys: [key], pick: (tags) => tags.name });
 
 for (const dense of [true, false]) {
   test(`gives what the filters choose, from ${dense ? 'dense' : 'plain'} nodes`, async () => {
     const members = [{ type: 'way', id: 8, role: 'outer' }];
-    const file = writePbf({
+    const file = temporaryOsmFile({
       dense,
       nodes: [node(1), node(2, { place: 'town', name: 'Megève' }), node(3, { name: 'A tree' })],
       ways: [
@@ -42,8 +42,8 @@ test('merges overlapping files by id, and skips the points that none holds', asy
   const ways = [way(7, [1, 2, 3, 4], { highway: 'primary', name: 'Border road' })];
   const town = node(2, { place: 'town', name: 'Border town' });
   const files = [
-    writePbf({ nodes: [node(1), town], ways }),
-    writePbf({ nodes: [town, node(3)], ways }),
+    temporaryOsmFile({ nodes: [node(1), town], ways }),
+    temporaryOsmFile({ nodes: [town, node(3)], ways }),
   ];
   const steps = [];
   const found = await readOsm(files, {
@@ -61,7 +61,10 @@ test('merges overlapping files by id, and skips the points that none holds', asy
 });
 
 test('offers untagged ways that are asked for by id', async () => {
-  const file = writePbf({ nodes: [node(1), node(2)], ways: [way(7, [1, 2]), way(8, [2, 1])] });
+  const file = temporaryOsmFile({
+    nodes: [node(1), node(2)],
+    ways: [way(7, [1, 2]), way(8, [2, 1])],
+  });
   const { ways } = await readOsm([file], { ways: { keys: [], ids: new Set([8]), pick: () => 1 } });
   assert.deepEqual([...ways.ids], [8]);
 });
@@ -74,7 +77,7 @@ const DAMAGE = {
 };
 for (const [name, damage] of Object.entries(DAMAGE)) {
   test(`names a file that is ${name}`, async () => {
-    const [good, bad] = [1, 2].map((n) => writePbf({ nodes: [node(n)] }));
+    const [good, bad] = [1, 2].map((n) => temporaryOsmFile({ nodes: [node(n)] }));
     writeFileSync(bad, damage(readFileSync(bad)));
     await assert.rejects(
       readOsm([good, bad], { ways: named('highway') }),

@@ -3,7 +3,7 @@ import { compileNetwork } from '#region/roads/compile.js';
 import { readOsmNetwork } from '#region/roads/osm-network.js';
 import { Router } from '#region/roads/router.js';
 import { metresBetween, METRES_PER_DEGREE } from '#rules/geo.js';
-import { writePbf } from '../osm/write-pbf.js';
+import { temporaryOsmFile } from '../../support/osmFile.js';
 
 export const pointsOf = (route) =>
   polyline.decode(route.polyline).map(([lat, lng]) => ({ lat, lng }));
@@ -34,11 +34,11 @@ export async function asciiMap(drawing, ways, options = {}) {
       ? { role, type: 'node', id: idOfNode(name) }
       : { role, type: 'way', id: Object.keys(ways).indexOf(name) + 1 };
 
-  const file = writePbf({
+  const file = temporaryOsmFile({
     nodes: letters.map((letter) => ({ id: idOfNode(letter), ...at[letter], tags: nodes[letter] })),
     ways: Object.entries(ways).map(([name, tags], i) => ({
       id: i + 1,
-      nodes: [...name].map(idOfNode),
+      nodeIds: [...name].map(idOfNode),
       tags: { highway: 'primary', ...tags },
     })),
     relations: restrictions.map(([from, via, to, tags], i) => ({

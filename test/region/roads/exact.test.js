@@ -20,10 +20,14 @@ function randomNetwork(random) {
     if (random.chance(0.2)) continue;
     const [x, y] = [(cell >> 1) % SIDE, Math.floor((cell >> 1) / SIDE)];
     const points = [corner(x, y), cell & 1 ? corner(x + 1, y) : corner(x, y + 1)];
-    const highway = random.pick(['primary', 'secondary', 'street']);
-    ways.push({ highway, points, links: [{ km: 0.3, minutes: random.between(0.2, 3) }] });
+    ways.push({
+      highway: 'primary',
+      points,
+      links: [{ km: 0.3, minutes: random.between(0.2, 3) }],
+    });
   }
   const network = starterNetwork(ways);
+  network.costMs = network.timeMs.map((ms) => ms * random.between(1, 2));
   for (const road of network.roads) {
     if (random.chance(0.25)) road[random.pick(['forward', 'backward'])] = false;
   }

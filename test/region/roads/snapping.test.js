@@ -56,6 +56,15 @@ describe('the end of a trip', async () => {
   });
 });
 
+test('a stray fix between wide carriageways does not add a loop', async () => {
+  const { route } = await asciiMap(
+    `d${' '.repeat(100)}c\na${' '.repeat(100)}b`,
+    { abcda: { oneway: 'yes' } },
+    { cellM: 50 },
+  );
+  assertNear(route(pointAt(1000, 50), pointAt(1300, 5), { moving: 'both' }).distanceM, 300, 5);
+});
+
 describe('a moving car', async () => {
   // Carriageways 20 m apart: eastwards along the south, westwards along the north.
   const { route, roads } = await asciiMap(

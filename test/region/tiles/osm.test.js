@@ -16,7 +16,7 @@ const GRID = Array.from({ length: 99 }, (_, i) => i + 1).map((id) => ({
 
 async function read({ ways, relations, nodes = [] }) {
   const numbered = ways.map(([nodeIds, tags], i) => ({ id: i + 1, nodeIds, tags }));
-  await writeOsmFile(file, { nodes: [...GRID, ...nodes], ways: numbered, relations });
+  writeOsmFile(file, { nodes: [...GRID, ...nodes], ways: numbered, relations });
   return readOsmMap([file]);
 }
 
