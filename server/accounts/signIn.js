@@ -6,7 +6,7 @@ import { inTransaction } from '../db/transaction.js';
 import { Refusal } from '../refusal.js';
 import { hashSecret, openSession } from './sessions.js';
 import { signInCodes } from './tables.js';
-import { ensureUser, readUser } from './users.js';
+import { ensureUser, lockUser, readUser } from './users.js';
 
 const CODES_PER_WINDOW = 10;
 const WINDOW = HOUR;
@@ -67,6 +67,8 @@ export async function signIn(service, { email, code, language }) {
   if (!(await spendCode(service, { email, code }))) throw new Refusal('wrong_code');
   return inTransaction(service, async (tx) => {
     const { user, isNew } = await ensureUser(tx, { email, language });
+    // No session outlives an account that is being deleted.
+    await lockUser(tx, user.id);
     return { token: await openSession(tx, user.id), user: await readUser(tx, user.id), isNew };
   });
 }

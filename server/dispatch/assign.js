@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
+import { after, MINUTE } from '#rules/time.js';
 import { canMove } from '#rules/tripStates.js';
 import { users, vehicles } from '../accounts/tables.js';
 import { lockUser, selectUsers } from '../accounts/users.js';
@@ -10,15 +11,24 @@ import { presence } from '../tracking/tables.js';
 import { findVisibleTrip, lockTrip } from '../trips/access.js';
 import { pickupOf } from '../trips/journey.js';
 import { moveTrip, refusalFor, updateTrip } from '../trips/move.js';
-import { fitsInDiary } from './diary.js';
-import { isFree, isListening, suitsTrip } from './fleet.js';
-import { withdrawOffersOf } from './offers.js';
+import { fitsInDiary, staysPunctual } from './diary.js';
+import { carPosition, isFree, isListening, suitsTrip } from './fleet.js';
+import { pendingOffersOf, withdrawOffersOf } from './offers.js';
 import { minutesOf } from './soonest.js';
 
 const CANDIDATES_LISTED = 50;
+/** A phone that died while online never says so. A longer silence is no tunnel or gorge. */
+const LONGEST_DEAD_ZONE = 15 * MINUTE;
 
-export const isOnline = async ({ db }, driverId) =>
-  (await db.$count(presence, and(eq(presence.driverId, driverId), presence.online))) > 0;
+export async function isOnline({ db, clock }, driverId) {
+  const heardLately = gte(presence.heardAt, after(clock.now(), -LONGEST_DEAD_ZONE));
+  return (
+    (await db.$count(
+      presence,
+      and(eq(presence.driverId, driverId), presence.online, heardLately),
+    )) > 0
+  );
+}
 
 const driverMeets = async (service, driverId, condition) =>
   (await selectUsers(service).where(and(eq(users.id, driverId), condition))).length > 0;
@@ -32,20 +42,27 @@ export async function takeDriver(tx, driverId) {
 }
 
 /** Makes a taken driver the trip's own. A scheduled trip passes through `searching` on the way. */
-export async function giveTrip(tx, trip, driverId, by) {
+export async function giveTrip(tx, trip, driverId, { by, at }) {
   const released =
-    trip.status === 'scheduled' ? await moveTrip(tx, trip, 'searching', { by }) : trip;
-  return moveTrip(tx, released, 'accepted', { by, driverId });
+    trip.status === 'scheduled' ? await moveTrip(tx, trip, 'searching', { by, at }) : trip;
+  return moveTrip(tx, released, 'accepted', { by, at, driverId });
 }
 
 async function assignAhead(tx, trip, driverId) {
   if (!(await fitsInDiary(tx, driverId, trip))) throw new Refusal('driver_busy');
-  return updateTrip(tx, trip, { driverId });
+  const assigned = await updateTrip(tx, trip, { driverId });
+  const [offer] = await pendingOffersOf(tx, [driverId]);
+  if (offer) {
+    const car = { driverId, seconds: offer.etaMin * 60 };
+    if (!(await staysPunctual(tx, car, { ...offer, id: offer.tripId })))
+      await withdrawOffersOf(tx, driverId);
+  }
+  return assigned;
 }
 
 async function assignNow(tx, trip, driverId) {
   if (!(await takeDriver(tx, driverId))) throw new Refusal('driver_busy');
-  return giveTrip(tx, trip, driverId, 'operator');
+  return giveTrip(tx, trip, driverId, { by: 'operator' });
 }
 
 /** The operator assigns a trip, or reassigns one that has not started. */
@@ -68,14 +85,12 @@ export const assignDriver = (service, tripId, { driverId, currentDriverId }) =>
 export async function listCandidates(service, operator, tripId) {
   const { db, clock, region } = service;
   const trip = await findVisibleTrip(service, operator, tripId);
-  const { lat, lng } = presence;
   const drivers = await db
     .select({
       id: users.id,
       name: users.name,
       vehicle: vehicles,
-      lat,
-      lng,
+      ...carPosition,
       online: isListening(clock.now()),
     })
     .from(users)

@@ -12,11 +12,11 @@ const TIME_TO_SPARE = 15 * MINUTE;
 
 const later = (a, b) => (a > b ? a : b);
 
+/** A pickup that a closure cuts off is timed as if open: it is no reason to keep its driver idle. */
 function driveMs({ region }, from, trip, closedAt) {
-  const [seconds] = region.roads.timesTo([from], pickupOf(trip), {
-    closed: closedAt(trip.pickupAt),
-  });
-  return seconds * SECOND;
+  const secondsWith = (closed) => region.roads.timesTo([from], pickupOf(trip), { closed })[0];
+  const seconds = secondsWith(closedAt(trip.pickupAt));
+  return (Number.isFinite(seconds) ? seconds : secondsWith([])) * SECOND;
 }
 
 /** Whether the driver can do `trip` at its `pickupAt` and all their others, with `spareMs` between. */

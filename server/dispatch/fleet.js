@@ -1,4 +1,4 @@
-import { and, between, eq, gte, notExists } from 'drizzle-orm';
+import { and, between, eq, gte, notExists, sql } from 'drizzle-orm';
 import { METRES_PER_DEGREE } from '#rules/geo.js';
 import { STALE_AFTER } from '#rules/limits.js';
 import { after } from '#rules/time.js';
@@ -54,9 +54,16 @@ export function isWithinBox({ lat, lng }, radiusM) {
   );
 }
 
+/** The heading tells a motorway's carriageways apart. Android reports 0 when it does not know. */
+export const carPosition = {
+  lat: presence.lat,
+  lng: presence.lng,
+  heading: sql`nullif(${presence.heading}, 0)`,
+};
+
 export const selectCars = ({ db }, ...conditions) =>
   db
-    .select({ driverId: users.id, lat: presence.lat, lng: presence.lng })
+    .select({ driverId: users.id, ...carPosition })
     .from(presence)
     .innerJoin(users, eq(users.id, presence.driverId))
     .innerJoin(vehicles, eq(vehicles.driverId, users.id))

@@ -7,6 +7,7 @@ import { notify } from '../notifications/notify.js';
 import { lockTrip } from '../trips/access.js';
 import { announceTrip } from '../trips/announce.js';
 import { moveTrip } from '../trips/move.js';
+import { staysPunctual } from './diary.js';
 import { isFree, isListening, mayBeOffered, selectCars, suitsTrip } from './fleet.js';
 import { withdrawOfferFor } from './offers.js';
 import { findFreeDriver, minutesOf } from './soonest.js';
@@ -56,7 +57,7 @@ async function makeOffer(tx, tripId, { driverId, seconds }) {
     isFree(db),
     mayBeOffered(db, tripId),
   );
-  if (!car) return { trip };
+  if (!car || !(await staysPunctual(tx, { driverId, seconds }, trip))) return { trip };
 
   const expiresAt = sooner(after(now, OFFER_LIFE), trip.searchEndsAt);
   await db

@@ -1,4 +1,4 @@
-import { and, eq, lte, min, sql } from 'drizzle-orm';
+import { and, eq, lte, min, ne, sql } from 'drizzle-orm';
 import { after, SECOND } from '#rules/time.js';
 import { jobs } from './tables.js';
 
@@ -27,14 +27,17 @@ export async function schedule(tx, kind, subject, at) {
   if (runAt <= now) tx.afterCommit(() => tx.jobs.runNow({ kind, subject }));
 }
 
-/** Takes due jobs, or just the one named in `only`, leaving those that another instance is taking. */
+/**
+ * Takes due jobs, or just the one named in `only`, leaving those that another instance is taking.
+ * Searches go first, so that a backlog behind a slow gateway or push sender does not hold them up.
+ */
 export function claimDue({ db, clock }, { limit, only }) {
   const now = clock.now();
   const due = db
     .select({ kind: jobs.kind, subject: jobs.subject })
     .from(jobs)
     .where(and(lte(jobs.runAt, now), only && isJob(only)))
-    .orderBy(jobs.runAt)
+    .orderBy(ne(jobs.kind, 'dispatch'), jobs.runAt)
     .limit(limit)
     .for('update', { skipLocked: true });
   return db

@@ -7,8 +7,22 @@ import { measureDrive } from '../tracking/measureDrive.js';
 import { findVisibleTrip, lockTrip } from './access.js';
 import { moveTrip, refusalFor, updateTrip } from './move.js';
 
+const RIDER_ABOARD = ['in_progress', 'completed'];
+
 /** A queued tap keeps its own time. One that cannot be true comes from a wrong clock. */
-const believableTime = (trip, at, now) => (at && at >= trip.statusAt && at <= now ? at : now);
+function believableTime(trip, at, now) {
+  if (!at || at > now) return now;
+  if (at >= trip.statusAt) return at;
+  // A driver without signal may have set off before the trip was released to them.
+  return trip.status === 'accepted' ? trip.statusAt : now;
+}
+
+/** A trace that cannot be measured must not keep the trip from ending: the quote stands. */
+const measureOrGiveUp = (service, trip, until) =>
+  measureDrive(service, trip, until).catch((err) => {
+    service.log.error({ err, tripId: trip.id }, 'a drive could not be measured');
+    return null;
+  });
 
 function finalFareOf(trip, driven) {
   const { total, lines, recalculated } = priceFinalFare(trip, driven);
@@ -22,9 +36,9 @@ function finalFareOf(trip, driven) {
 }
 
 /** Setting off on a trip assigned ahead releases it to this driver. */
-async function setOffEarly(tx, trip) {
+async function setOffEarly(tx, trip, at) {
   if (!(await takeDriver(tx, trip.driverId))) throw new Refusal('driver_busy');
-  return giveTrip(tx, trip, trip.driverId, 'driver');
+  return giveTrip(tx, trip, trip.driverId, { by: 'driver', at });
 }
 
 async function applyTap(tx, user, id, { status, at }, driven) {
@@ -32,14 +46,15 @@ async function applyTap(tx, user, id, { status, at }, driven) {
   const now = tx.clock.now();
   if (trip.status === 'cancelled') {
     // The driver carried on without knowing, perhaps with the rider aboard: a person must judge.
-    if (user.role !== 'driver') return trip;
+    if (user.role !== 'driver' || !RIDER_ABOARD.includes(status)) return trip;
     return updateTrip(tx, trip, { tapAfterCancelAt: now, needsReview: true });
   }
   // The answer to this tap was lost, and the phone is sending it again.
   if (DRIVER_STEPS.indexOf(status) <= DRIVER_STEPS.indexOf(trip.status)) return trip;
 
   const time = believableTime(trip, at, now);
-  if (trip.status === 'scheduled' && status === DRIVER_STEPS[0]) trip = await setOffEarly(tx, trip);
+  if (trip.status === 'scheduled' && status === DRIVER_STEPS[0])
+    trip = await setOffEarly(tx, trip, time);
   const fare = status === 'completed' && finalFareOf(trip, driven);
   return moveTrip(tx, trip, status, { by: user.role, at: time, ...fare });
 }
@@ -51,7 +66,7 @@ export async function advanceTrip(service, user, id, tap) {
   // Measuring is slow, so it happens before the trip is locked.
   const driven =
     tap.status === 'completed' && seen.status === 'in_progress'
-      ? await measureDrive(service, seen, believableTime(seen, tap.at, service.clock.now()))
+      ? await measureOrGiveUp(service, seen, believableTime(seen, tap.at, service.clock.now()))
       : null;
   const trip = await inTransaction(service, (tx) => applyTap(tx, user, id, tap, driven));
   if (trip.status === 'cancelled') throw refusalFor(trip);

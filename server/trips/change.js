@@ -45,7 +45,7 @@ export async function changeWithHold(service, trip, cardId, changes) {
       throw new Refusal('quote_expired');
     await adoptHold();
     return changes.quotedFare
-      ? applyChanges(tx, locked, { ...changes, needsCard: false })
+      ? applyChanges(tx, locked, changes)
       : updateTrip(tx, locked, { needsCard: false });
   });
 }
@@ -62,6 +62,8 @@ export async function changeTrip(service, user, id, { quoteId, ...changes }) {
       throw new Refusal('quote_mismatch');
     Object.assign(changes, termsOf(quote, trip.vehicleClass, service.clock.now()), {
       pickupAt: quote.scheduledFor,
+      // Either the present hold lasts until the new time, or a new one is made.
+      needsCard: false,
     });
     const { covered, cardId } = await readCover(service, id, changes.pickupAt);
     if (!covered || changes.quotedFare !== trip.quotedFare)

@@ -9,7 +9,7 @@ import { found, Refusal } from '../refusal.js';
 import { closedStretchesAt, closureCalendar, stretchName } from '../roads/closures.js';
 import { airportOf, journeyEnds } from './journey.js';
 import { noticesFor } from './notices.js';
-import { checkEnds, planRoute, proposePickup } from './planning.js';
+import { checkEnds, kerbside, planRoute, proposePickup } from './planning.js';
 import { quotes } from './tables.js';
 
 const SHORT_TRIP_KM = 25;
@@ -35,7 +35,7 @@ const perClass = async (make) =>
 export async function createQuote(service, user, { pickup, drop, arriveBy, ...asked }) {
   const { db, region } = service;
   const now = service.clock.now();
-  const ends = { pickup, drop };
+  const ends = { pickup: kerbside(region, pickup), drop: kerbside(region, drop) };
   checkEnds(region, ends);
   const closedAt = await closureCalendar(service);
   const { scheduledFor = null, margins = [] } = arriveBy

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables.js';
+import { lockUser } from '../accounts/users.js';
 import { inTransaction } from '../db/transaction.js';
 import { Refusal } from '../refusal.js';
 import { lockTrip } from './access.js';
@@ -7,6 +8,8 @@ import { ratings } from './tables.js';
 
 export const rateTrip = (service, user, id, { stars, comment }) =>
   inTransaction(service, async (tx) => {
+    // No comment outlives an account that is being deleted.
+    await lockUser(tx, user.id);
     const trip = await lockTrip(tx, id, user);
     if (trip.status !== 'completed') throw new Refusal('not_completed');
     const added = await tx.db

@@ -24,7 +24,7 @@ async function release(tx, trip) {
   const { driverId } = trip;
   const keepsDriver =
     driverId && (await isOnline(tx, driverId)) && (await takeDriver(tx, driverId));
-  if (keepsDriver) return giveTrip(tx, trip, driverId, 'system');
+  if (keepsDriver) return giveTrip(tx, trip, driverId, { by: 'system' });
   return moveTrip(tx, trip, 'searching', { by: 'system', driverId: null });
 }
 

@@ -105,7 +105,10 @@ function viewOne({ region }, user, trip, related) {
     fare: { total: trip.finalFare ?? trip.quotedFare, lines: trip.fareLines },
     driven:
       trip.drivenKm === null ? null : { distanceKm: trip.drivenKm, durationMin: trip.drivenMin },
-    payment,
+    // A note may hold a name, a number or a door code.
+    note: mayContactRider ? trip.note : '',
+    payment: isDriver ? { ...payment, owed: 0 } : payment,
+    needsCard: !isDriver && trip.needsCard,
     vat: vatIncludedIn(payment.charged - payment.refunded),
     card: isDriver ? null : privately.card,
     paymentIntentId: isDriver ? null : privately.paymentIntentId,

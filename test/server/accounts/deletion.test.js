@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { rateTrip } from '#server/trips/rating.js';
 import { GOOD_CARD } from '../../support/people.js';
 import { dumpDatabase, refused, reread, useWorld } from '../../support/sharedWorld.js';
 import { GENEVA_AIRPORT } from '../../support/spots.js';
@@ -113,4 +114,12 @@ test('signing in again starts an empty account', async () => {
   for (const list of ['trips?when=past', 'places', 'cards', 'threads', 'notifications']) {
     assert.deepEqual((await again.get(`/${list}`))[list.split('?')[0]], [], list);
   }
+});
+
+test('a rating that was on its way during the deletion is not stored', async () => {
+  const [rider, driver] = [await world.rider(), await world.driver({ at: CHALET })];
+  await world.book(rider);
+  const trip = await driver.driveTo(await driver.accept());
+  const user = await rider.delete('/me');
+  await refused(rateTrip(world.service, user, trip.id, { stars: 5, comment: 'Hi' }), 'not_found');
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { notificationsOf, refused, reread, useWorld } from '../../support/sharedWorld.js';
-import { ANNECY, CHAMONIX, COMBLOUX, MEGEVE } from '../../support/spots.js';
+import { ANNECY, CHAMONIX, COMBLOUX, FLAINE, MEGEVE } from '../../support/spots.js';
 
 const world = useWorld();
 const [MINUTE, HOUR] = [60, 3600];
@@ -96,3 +96,48 @@ test('a trip assigned ahead keeps away only the offers that would make its drive
   const short = await world.book(await world.rider(), { drop: COMBLOUX });
   assert.equal((await driver.offer()).tripId, short.id);
 });
+
+test('at its release, a trip is not left with a driver whose phone died while online', async () => {
+  const { assign, file } = await desk({ scheduledFor: world.in(HOUR) });
+  await assign(await world.driver({ at: COMBLOUX }));
+  await world.advance(45 * MINUTE);
+  const { status, driverId } = await file();
+  assert.deepEqual([status, driverId], ['searching', null]);
+});
+
+test('assigning ahead takes back an open offer only if it would make the driver late', async () => {
+  const driver = await world.driver({ at: MEGEVE });
+  await world.book(await world.rider(), { drop: ANNECY });
+  await (await desk({ scheduledFor: world.in(8 * HOUR) })).assign(driver);
+  assert.ok(await driver.offer());
+  await (await desk({ scheduledFor: world.in(HOUR) })).assign(driver);
+  assert.equal(await driver.offer(), undefined);
+});
+
+test('tomorrow’s pickup behind a closed road does not keep today’s offers away', async () => {
+  const driver = await world.driver({ at: MEGEVE });
+  const { operator, assign } = await desk({ pickup: FLAINE, scheduledFor: world.in(24 * HOUR) });
+  await assign(driver);
+  const storm = { from: world.in(20 * HOUR), until: world.in(30 * HOUR) };
+  await operator.post('/road-orders', { stretchId: 'flaine-road', state: 'closed', ...storm });
+  const trip = await world.book(await world.rider());
+  assert.equal((await driver.offer()).tripId, trip.id);
+});
+
+for (const released of [false, true]) {
+  test(`taps queued on a trip assigned ahead keep their times ${released ? 'after' : 'before'} its release`, async () => {
+    const driver = await world.driver({ at: COMBLOUX });
+    const { trip, assign } = await desk({ scheduledFor: world.in(HOUR) });
+    await assign(driver);
+    const start = released ? 44 : 30;
+    const [setOff, arrived] = [world.in(start * MINUTE), world.in((start + 6) * MINUTE)];
+    await world.advance(start * MINUTE);
+    await driver.ping();
+    await world.advance(10 * MINUTE);
+    const tap = (status, at) => driver.post(`/trips/${trip.id}/status`, { status, at });
+    await tap('driver_en_route', setOff);
+    const { acceptedAt, arrivedAt } = await tap('arrived', arrived);
+    assert.equal(arrivedAt, arrived.toISOString());
+    assert.ok(acceptedAt < arrivedAt);
+  });
+}

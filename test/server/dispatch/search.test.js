@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { metresBetween } from '#rules/geo.js';
+import { carAt, decodePath } from '#rules/path.js';
 import { notificationsOf, refused, reread, useWorld } from '../../support/sharedWorld.js';
 import {
   ANNECY,
@@ -118,4 +119,18 @@ test('accepting twice gives the same trip', async () => {
   await world.book(await world.rider());
   const url = `/offers/${(await driver.offer()).id}/accept`;
   assert.deepEqual(await driver.post(url), await driver.post(url));
+});
+
+test('of two cars on one spot, the one heading for the pickup is asked first', async () => {
+  const rider = await world.rider();
+  const { routePolyline } = await rider.post('/quotes', { pickup: CHAMONIX, drop: MEGEVE });
+  const { lat, lng, heading } = carAt(decodePath(routePolyline), 5000);
+  const drivers = [];
+  for (const turn of [180, 0, 180]) {
+    const driver = await world.driver();
+    await driver.post('/presence', { online: true, lat, lng, heading: (heading + turn) % 360 });
+    drivers.push(driver);
+  }
+  await world.book(rider);
+  assert.deepEqual(await asked(drivers), [false, true, false]);
 });

@@ -22,6 +22,7 @@ async function startedTrip() {
   const payment = async () => (await reread(rider, trip)).payment;
   return {
     rider,
+    driver,
     operator,
     trip,
     payment,
@@ -79,10 +80,11 @@ for (const fault of ['fail', 'timeout']) {
 }
 
 test('a charge that is declined shows as owed, and is collected at the next booking', async () => {
-  const { rider, operator, trip, complete, payment } = await startedTrip();
+  const { rider, driver, operator, trip, complete, payment } = await startedTrip();
   failCalls('authorise', 'decline');
   await complete(1500);
   assert.equal((await payment()).owed, 1500);
+  assert.equal((await reread(driver, trip)).payment.owed, 0);
   assert.deepEqual((await operator.get('/board?status=ended&flagged=true')).trips[0].flags, [
     'owed',
   ]);

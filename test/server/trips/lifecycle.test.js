@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { notificationsOf, refused, reread, useWorld } from '../../support/sharedWorld.js';
-import { COMBLOUX } from '../../support/spots.js';
+import { COMBLOUX, MEGEVE } from '../../support/spots.js';
 
 const world = useWorld();
 
@@ -59,17 +59,18 @@ test('earnings are in Alpine weeks, and a page holds whole weeks', async () => {
   assert.equal(second.next, null);
 });
 
-test('the driver sees the rider’s name and phone only while the trip is theirs and open', async () => {
+test('the driver sees the rider’s name, phone and note only while the trip is theirs and open', async () => {
   const [rider, driver] = [await world.rider(), await world.driver({ at: COMBLOUX })];
-  const trip = await world.book(rider);
-  assert.equal((await reread(driver, trip)).rider, null);
+  const trip = await world.book(rider, { note: 'Door code 1234' });
+  const contactIn = (seen) => [seen.rider, seen.note];
+  assert.deepEqual(contactIn(await reread(driver, trip)), [null, '']);
   const accepted = await driver.accept();
   assert.deepEqual(
-    [accepted.rider, accepted.card],
-    [{ name: 'Test Rider', phone: '+33612345678' }, null],
+    [...contactIn(accepted), accepted.card],
+    [{ name: 'Test Rider', phone: '+33612345678' }, 'Door code 1234', null],
   );
   assert.ok(!JSON.stringify(accepted).includes(rider.email));
-  assert.equal((await driver.driveTo(trip)).rider, null);
+  assert.deepEqual(contactIn(await driver.driveTo(trip)), [null, '']);
 });
 
 test('steps cannot be skipped, and a repeated one changes nothing', async () => {
@@ -146,12 +147,27 @@ test('a started trip cannot be cancelled, but the operator can complete it', asy
 test('a queued start for a trip cancelled meanwhile is refused, and flagged to the operator', async () => {
   const { rider, driver, trip, tap, cancel } = await acceptedTrip();
   const operator = await world.operator();
-  await driver.driveTo(trip, 'arrived');
+  await driver.driveTo(trip, 'driver_en_route');
   await cancel(rider);
-  await refused(tap('in_progress'), 'trip_cancelled');
   const flagged = async () =>
     (await operator.get('/board?status=ended&flagged=true')).trips.map(({ flags }) => flags);
+  await refused(tap('arrived'), 'trip_cancelled');
+  assert.deepEqual(await flagged(), []);
+  await refused(tap('in_progress'), 'trip_cancelled');
   assert.deepEqual(await flagged(), [['tap_after_cancel']]);
   await operator.post(`/board/${trip.id}/acknowledge`);
   assert.deepEqual(await flagged(), []);
+});
+
+test('a trip whose drive cannot be measured still ends, at its quote', async (t) => {
+  const { driver, trip, tap } = await acceptedTrip();
+  await driver.driveTo(trip, 'in_progress');
+  for (const at of [MEGEVE, COMBLOUX]) {
+    await world.advance(300);
+    await driver.ping(at);
+  }
+  t.mock.method(world.service.region.roads, 'route', () => assert.fail('a broken router'));
+  const logged = t.mock.method(world.service.log, 'error', () => {});
+  assert.equal((await tap('completed')).payment.charged, trip.quotedFare);
+  assert.equal(logged.mock.callCount(), 1);
 });

@@ -109,3 +109,14 @@ test('a time to be at the airport gives a pickup time with its margins, at the s
     (await quote(rider, MEGEVE, GENEVA_AIRPORT, { scheduledFor: proposed.scheduledFor })).fares,
   );
 });
+
+test('an airport pinned on its runway is served at the terminal’s kerb', async () => {
+  const rider = await world.rider();
+  const runway = { address: 'GVA', lat: 46.2381, lng: 6.1089 };
+  const [{ lat, lng }] = (await rider.get('/addresses?q=GVA')).results;
+  const [pinned, atKerb] = [
+    await quote(rider, MEGEVE, runway),
+    await quote(rider, MEGEVE, { address: 'GVA', lat, lng }),
+  ];
+  assert.deepEqual([pinned.drop, pinned.fares], [atKerb.drop, atKerb.fares]);
+});

@@ -131,3 +131,13 @@ test('a driver assigned ahead is told of a change, and loses the trip if it clas
     'unassigned',
   ]);
 });
+
+test('after a declined renewal, a trip brought forward into its first hold needs no other card', async () => {
+  const { moveTo, now } = await scheduleIn(7 * DAY);
+  declineHolds();
+  await world.advance(5 * DAY);
+  assert.equal((await now()).needsCard, true);
+  await moveTo(world.in(5 * HOUR));
+  await world.advance(4 * HOUR);
+  assert.equal((await now()).status, 'scheduled');
+});
