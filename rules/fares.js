@@ -47,16 +47,13 @@ export const routeChanged = (quotedKm, drivenKm) =>
   tenthsOf(quotedKm) * ROUTE_CHANGE_PERCENT;
 
 /**
- * What a completed trip costs. `driven` is `{ distanceKm, durationMin }`, or null when the trace
- * cannot tell, in which case the quote stands.
+ * A completed trip's new fare, or null when its `quotedFare` stands. `driven` is
+ * `{ distanceKm, durationMin }`, or null when the trace cannot tell.
  */
-export function priceFinalFare(quoted, driven) {
-  const fare = priceFare(quoted);
-  if (!driven || !routeChanged(quoted.distanceKm, driven.distanceKm)) {
-    return { ...fare, recalculated: false };
-  }
-  const cap = Math.floor((fare.total * CAP_PERCENT) / 100 / 100) * 100;
-  return { ...priceFare({ ...quoted, ...driven, cap }), recalculated: true };
+export function repriceFare(trip, driven) {
+  if (!driven || !routeChanged(trip.distanceKm, driven.distanceKm)) return null;
+  const cap = Math.floor((trip.quotedFare * CAP_PERCENT) / 100 / 100) * 100;
+  return priceFare({ ...trip, ...driven, cap });
 }
 
 export const VAT_PERCENT = 10;

@@ -26,9 +26,16 @@ export const cents = z.int().min(0).max(100_000_000);
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
+/** ISO 8601 may leave out the seconds and the offset's colon, which zod's check insists on. */
+const asRfc3339 = (time) =>
+  time.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
 /** An ISO 8601 instant with its offset, read into a Date. */
-export const instant = z.iso
-  .datetime({ offset: true, error: 'invalid_time' })
+export const instant = z
+  .string('invalid_time')
+  .max(64, { error: 'invalid_time', abort: true })
+  .overwrite(asRfc3339)
+  .check(z.iso.datetime({ offset: true, error: 'invalid_time' }))
   .transform((value) => new Date(value))
   .refine((date) => date.getUTCFullYear() >= 1970 && date.getUTCFullYear() < 9999, 'invalid_time');
 

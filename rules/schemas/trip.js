@@ -55,11 +55,14 @@ export const tripOptions = seated(partyFields);
 export const booking = seated(partyFields.extend({ quoteId: id, cardId: id }));
 
 /** A new time is given as a quote for the same two ends, so that its fare has been seen. */
-export const tripChange = z.object({ quoteId: id, flightNumber, note }).partial();
-
-export const cancellation = z
-  .object({ acceptedFee: cents, reason: requiredText(MAX_NOTE_LENGTH, 'note_too_long') })
+export const tripChange = z
+  .object({ quoteId: id.nullable(), flightNumber: flightNumber.nullable(), note: note.nullable() })
   .partial();
+
+export const cancellation = z.object({
+  acceptedFee: cents.nullish(),
+  reason: requiredText(MAX_NOTE_LENGTH, 'note_too_long').nullish(),
+});
 
 export const statusTap = z.object({ status: z.enum(DRIVER_STEPS), at: instant.nullish() });
 

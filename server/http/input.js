@@ -1,3 +1,7 @@
+/** Clients leave a parameter empty when they have no value for it, and `lat=` is not latitude 0. */
+const withoutBlanks = (query) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 /** Reads bodies as JSON only, and checks every part of a request against its zod schema. */
 export function readInput(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -7,8 +11,9 @@ export function readInput(app) {
     body === '' ? done(null, {}) : parseJson(request, body, done),
   );
 
-  app.setValidatorCompiler(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input ?? {}, { reportInput: true });
+  app.setValidatorCompiler(({ schema, httpPart }) => (input) => {
+    const given = httpPart === 'querystring' ? withoutBlanks(input) : input;
+    const { data, error } = schema.safeParse(given ?? {}, { reportInput: true });
     return error
       ? { error: Object.assign(new Error('invalid input'), { issues: error.issues }) }
       : { value: data };

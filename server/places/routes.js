@@ -38,7 +38,7 @@ export async function placeRoutes(app, { service }) {
     route({
       access: ANYONE,
       summary: 'Type-ahead over the service area',
-      query: nearQuery.extend({ q: text(200) }),
+      query: nearQuery.extend({ q: text(200).default('') }),
       reply: listOf('results', placeReply).extend({ outsideArea: z.boolean() }),
     }),
     async ({ query, language }) =>

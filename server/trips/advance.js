@@ -1,4 +1,4 @@
-import { priceFinalFare } from '#rules/fares.js';
+import { repriceFare } from '#rules/fares.js';
 import { DRIVER_STEPS } from '#rules/tripStates.js';
 import { inTransaction } from '../db/transaction.js';
 import { giveTrip, takeDriver } from '../dispatch/assign.js';
@@ -25,11 +25,11 @@ const measureOrGiveUp = (service, trip, until) =>
   });
 
 function finalFareOf(trip, driven) {
-  const { total, lines, recalculated } = priceFinalFare(trip, driven);
-  if (!recalculated) return { finalFare: trip.quotedFare };
+  const fare = repriceFare(trip, driven);
+  if (!fare) return { finalFare: trip.quotedFare };
   return {
-    finalFare: total,
-    fareLines: lines,
+    finalFare: fare.total,
+    fareLines: fare.lines,
     drivenKm: driven.distanceKm,
     drivenMin: driven.durationMin,
   };

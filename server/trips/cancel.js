@@ -9,12 +9,12 @@ import { moveTrip, refusalFor } from './move.js';
 const FREE = { amount: 0, reason: null };
 
 /** Only the rider's own cancellation can cost anything, and never more than `acceptedFee`. */
-export const cancelTrip = (service, user, id, { acceptedFee = Infinity, reason }) =>
+export const cancelTrip = (service, user, id, { acceptedFee, reason }) =>
   inTransaction(service, async (tx) => {
     const trip = await lockTrip(tx, id, user);
     if (!canMove(trip.status, 'cancelled')) throw refusalFor(trip);
     const fee = user.role === 'rider' ? riderCancellationFee(trip, tx.clock.now()) : FREE;
-    if (fee.amount > acceptedFee) {
+    if (fee.amount > (acceptedFee ?? Infinity)) {
       throw new Refusal('fee_changed', (language) => ({ fee: moneyText(fee.amount, language) }), {
         fee: fee.amount,
       });

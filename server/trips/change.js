@@ -53,6 +53,7 @@ export async function changeWithHold(service, trip, cardId, changes) {
 /** A new time, flight number or note, until the trip is released. The hold follows the fare. */
 export async function changeTrip(service, user, id, { quoteId, ...changes }) {
   const trip = changeable(await findVisibleTrip(service, user, id));
+  if (changes.note === null) changes.note = '';
   if ('flightNumber' in changes)
     changes.flightNumber = flightNumberFor(service.region, trip, changes.flightNumber);
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {
   measureForPricing,
   priceFare,
-  priceFinalFare,
+  repriceFare,
   routeChanged,
   vatIncludedIn,
 } from '#rules/fares.js';
@@ -65,13 +65,18 @@ test('exactly 15 % is not a change of route, in either direction', () => {
 });
 
 test('a detour is priced again, and capped at 1.3 times the quote, rounded down', () => {
-  const quoted = sedan(50, 52);
+  const quoted = { ...sedan(50, 52), quotedFare: 13900 };
   assert.equal(priceFare(quoted).total, 13900);
-  assert.equal(priceFinalFare(quoted, { distanceKm: 60, durationMin: 60 }).total, 16400);
-  assert.equal(priceFinalFare(quoted, { distanceKm: 200, durationMin: 200 }).total, 18000);
-  assert.equal(priceFinalFare(quoted, { distanceKm: 20, durationMin: 20 }).total, 6000);
-  assert.equal(priceFinalFare(quoted, { distanceKm: 50, durationMin: 300 }).total, 13900);
-  assert.equal(priceFinalFare(quoted, null).total, 13900);
+  assert.equal(repriceFare(quoted, { distanceKm: 60, durationMin: 60 }).total, 16400);
+  assert.equal(repriceFare(quoted, { distanceKm: 200, durationMin: 200 }).total, 18000);
+  assert.equal(repriceFare(quoted, { distanceKm: 20, durationMin: 20 }).total, 6000);
+  assert.equal(repriceFare(quoted, { distanceKm: 50, durationMin: 300 }), null);
+  assert.equal(repriceFare(quoted, null), null);
+});
+
+test('the cap comes from the fare that was quoted, even if the tariff has changed since', () => {
+  const quoted = { ...sedan(50, 52), quotedFare: 10000 };
+  assert.equal(repriceFare(quoted, { distanceKm: 60, durationMin: 60 }).total, 13000);
 });
 
 test('any fare equals the formula worked in exact integers, and its lines add up to it', () => {
@@ -94,10 +99,10 @@ test('any fare equals the formula worked in exact integers, and its lines add up
 test('any final fare is whole euros within the cap, and its lines add up to it', () => {
   holds(trips, fc.record(measured), (quoted, driven) => {
     const quote = priceFare(quoted).total;
-    const { total, lines, recalculated } = priceFinalFare(quoted, driven);
+    const { total, lines } =
+      repriceFare({ ...quoted, quotedFare: quote }, driven) ?? priceFare(quoted);
     assert.ok(total * 10 <= quote * 13 && total % 100 === 0);
     assert.equal(sumOf(lines), total);
-    if (!recalculated) assert.equal(total, quote);
   });
 });
 

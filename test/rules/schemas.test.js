@@ -4,6 +4,7 @@ import en from '#rules/refusals/en.js';
 import fr from '#rules/refusals/fr.js';
 import { phone } from '#rules/schemas/account.js';
 import { newCard } from '#rules/schemas/card.js';
+import { instant } from '#rules/schemas/fields.js';
 import { codeCheck } from '#rules/schemas/signIn.js';
 import { flightNumber, note } from '#rules/schemas/trip.js';
 
@@ -55,4 +56,11 @@ test('a note takes 300 characters of any script, but nothing that cannot be stor
 
 test('every refusal is worded in both languages', () => {
   assert.deepEqual(Object.keys(fr), Object.keys(en));
+});
+
+test('an instant may leave out its seconds or its offset’s colon, but not its offset', () => {
+  for (const written of ['10:00+01:00', '10:00:00+0100', '09:00Z', '08:00:00.000-0100'])
+    assert.equal(instant.parse(`2027-01-16T${written}`).toISOString(), '2027-01-16T09:00:00.000Z');
+  for (const written of ['2027-01-16T10:00', '2027-02-30T10:00Z', 1800000000000, ['10:00']])
+    assert.equal(problem(instant, written), 'invalid_time');
 });

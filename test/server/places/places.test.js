@@ -35,3 +35,10 @@ test('search finds places inside the area, and flags those outside', async () =>
     false,
   );
 });
+
+test('a parameter left empty counts as not given', async () => {
+  const rider = await world.rider();
+  assert.deepEqual(await rider.get('/suggestions?lat=&lng='), await rider.get('/suggestions'));
+  assert.deepEqual((await rider.get('/addresses?q=')).results, []);
+  assert.deepEqual((await rider.get('/trips?when=past&cursor=')).trips, []);
+});

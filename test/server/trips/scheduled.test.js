@@ -141,3 +141,10 @@ test('after a declined renewal, a trip brought forward into its first hold needs
   await world.advance(4 * HOUR);
   assert.equal((await now()).status, 'scheduled');
 });
+
+test('null clears a note, and means nothing in a cancellation', async () => {
+  const { rider, trip } = await scheduleIn(HOUR, { note: 'Gate B' });
+  assert.equal((await rider.patch(`/trips/${trip.id}`, { quoteId: null, note: null })).note, '');
+  const body = { acceptedFee: null, reason: null };
+  assert.equal((await rider.post(`/trips/${trip.id}/cancel`, body)).cancelFee, trip.quotedFare / 2);
+});
