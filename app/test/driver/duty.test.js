@@ -144,6 +144,13 @@ test('a phone an hour slow dates its taps by the server’s clock, even restarte
   expect(heard().at(-1)).toBe('arrived 3605');
 });
 
+test('an answer that took 8 s does not date the next fix before the last', async () => {
+  const { app } = await online();
+  server.aheadMs = -8000;
+  for (let fix = 0; fix < 3; fix++) await app.locate(45.9);
+  expect(heard()).toEqual(['fixes 5', 'fixes 5.001', 'fixes 7']);
+});
+
 test('after a cancellation every tap is still reported, the driver is told once, and the queue moves on', async () => {
   const { duty } = await online();
   server.reachable = false;

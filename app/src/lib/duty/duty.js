@@ -3,7 +3,7 @@ import { bearingBetween } from '#rules/geo.js';
 import { FIX_INTERVAL } from '#rules/limits.js';
 import { NO_DUTY, SAVED_DUTY, useDuty } from '../../store/duty';
 import { announceOffers, armSilenceAlarm, disarmSilenceAlarm, prepareAlerts } from './alerts';
-import { restoreClockGap, serverTime } from './clock';
+import { createDater, restoreClockGap } from './clock';
 import { createCourier } from './courier';
 import { mayLocate, REST_LIFE_MS, startLocating, stopLocating } from './locator';
 import { openOutbox } from './outbox';
@@ -22,6 +22,7 @@ function showTaps(entries) {
 export async function openDuty(accountId) {
   const savedKey = `duty:${accountId}`;
   const sampler = createSampler(REST_LIFE_MS);
+  const [dateFix, dateTap] = [createDater(), createDater()];
   let heartbeat = null;
   let closed = false;
 
@@ -46,7 +47,7 @@ export async function openDuty(accountId) {
 
   async function send(readings) {
     for (const { time, speed, ...fix } of readings) {
-      await outbox.add({ kind: 'fix', fix: { ...fix, at: serverTime(time) } });
+      await outbox.add({ kind: 'fix', fix: { ...fix, at: dateFix(time) } });
     }
     await outbox.flush();
   }
@@ -128,7 +129,7 @@ export async function openDuty(accountId) {
 
     /** Resolves once the tap is saved, without waiting for the server. */
     async tap(tripId, status) {
-      await outbox.add({ kind: 'tap', tripId, status, at: serverTime(Date.now()) });
+      await outbox.add({ kind: 'tap', tripId, status, at: dateTap(Date.now()) });
       outbox.flush();
     },
 
