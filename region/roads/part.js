@@ -7,7 +7,7 @@ import { starterNetwork } from './starter-network.js';
 
 export const FORMAT = 2;
 
-export const TABLES = [...STARTER_TABLES, ...STRETCH_TABLES];
+export const TABLES = [...STARTER_TABLES, ...STRETCH_TABLES, new URL('speeds.js', import.meta.url)];
 
 const READING_SHARE = 0.2;
 

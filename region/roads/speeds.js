@@ -44,6 +44,9 @@ const WEIGHT = {
 const LOCAL_ONLY_RELUCTANCE = 4;
 const UNPAVED_RELUCTANCE = 2;
 
+/** The cost of a millisecond on a class of road, for roads whose time is given and not modelled. */
+export const weightOfTime = (roadClass) => WEIGHT[roadClass] / PACE[roadClass];
+
 const SHARE_OF_LIMIT = 0.9;
 const UNPAVED_KMH = 20;
 

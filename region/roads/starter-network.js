@@ -1,3 +1,5 @@
+import { weightOfTime } from './speeds.js';
+
 /** The network (see network.js) of the starter's chains of named points. */
 export function starterNetwork(ways) {
   const nodeOfPlace = new Map();
@@ -40,7 +42,7 @@ export function starterNetwork(ways) {
     roads,
     lengthM: Float32Array.from(links, ({ km }) => km * 1000),
     timeMs,
-    costMs: timeMs,
+    costMs: timeMs.map((ms, edge) => Math.ceil(ms * weightOfTime(roads[edge].roadClass))),
     stretchesOf,
     bannedTurns: [],
   };
