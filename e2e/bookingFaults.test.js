@@ -52,6 +52,7 @@ for (const [name, switches, message] of SWITCHES) {
       await world.faults(switches);
       await act();
       await see(page, message);
+      await page.getByRole('progressbar', { name: 'Loading…' }).last().waitFor({ state: 'hidden' });
       await world.faults({});
       await tap(page, retry);
     }
@@ -183,7 +184,7 @@ test('offline shows the banner, disables booking and keeps the next trip on Home
   await see(page, 'Sat 13 Feb, 09:00');
   await goToConfirm(page);
   await page.context().setOffline(true);
-  await see(page, 'You are offline');
+  await see(page, 'No connection. Reconnecting');
   assert.ok(await button(page, BOOK).isDisabled());
   await tap(page, 'Back');
   assert.ok(await button(page, 'Continue').isDisabled());

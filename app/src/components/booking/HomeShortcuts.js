@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes, spacing } from '../../constants';
 import { usePlaces } from '../../hooks/usePlaces';
-import { useNearbyResorts, useSuggestions } from '../../hooks/useSuggestions';
+import { useSuggestions } from '../../hooks/useSuggestions';
 import { shortName } from '../../utils/draft';
 import { Chip, ChipRow, QueryState, Row, Skeleton, Stack, Text, Touchable } from '../common';
 import { PLACE_ICONS } from './PlaceRow';
@@ -39,10 +39,9 @@ function Pending() {
   );
 }
 
-/** One tap to an airport, a saved place or a resort near `pickup`. */
-export function HomeShortcuts({ pickup, onPick }) {
+/** One tap to an airport, a saved place or one of `resorts`. */
+export function HomeShortcuts({ resorts, onPick }) {
   const saved = usePlaces().data ?? [];
-  const resorts = useNearbyResorts(pickup);
   return (
     <QueryState query={useSuggestions()} skeleton={<Pending />}>
       {({ airports }) => (

@@ -19,7 +19,7 @@ import { useMapInsets } from '../../hooks/useMapInsets';
 import { useNow } from '../../hooks/useNow';
 import { tripUnderWay, useResumeTrip } from '../../hooks/useResumeTrip';
 import { useLocateOnFocus, useRiderPosition } from '../../hooks/useRiderPosition';
-import { useSuggestions } from '../../hooks/useSuggestions';
+import { useNearbyResorts, useSuggestions } from '../../hooks/useSuggestions';
 import { useTrips } from '../../hooks/useTrips';
 import { serverNow } from '../../lib/serverClock';
 import { tripRoute } from '../../navigation/tripRoute';
@@ -48,12 +48,13 @@ function Greeting() {
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { insets, onTopLayout, onSheetHeight } = useMapInsets();
+  const { insets, onTopLayout, onSheetHeight } = useMapInsets(1 / 3);
   const { pickup } = useBooking();
   const chosenPickup = useDraft((draft) => draft.pickup);
   const { position } = useRiderPosition();
   const { status } = useHere();
   const upcoming = useTrips('upcoming');
+  const resorts = useNearbyResorts(pickup);
   const recents = useSuggestions().data?.recents ?? [];
   const [shortcutsHeight, setShortcutsHeight] = useState(HEIGHTS.shortcuts);
   useFocusEffect(dropCopiedDraft);
@@ -87,7 +88,7 @@ export function HomeScreen({ navigation }) {
       <MapView
         user={position}
         pickup={centre === position ? null : pickup}
-        focus={centre ? [centre] : []}
+        focus={centre ? [centre] : resorts}
         insets={insets}
       />
       <MapTopBar onLayout={onTopLayout}>
@@ -116,7 +117,7 @@ export function HomeScreen({ navigation }) {
               onPress={() => navigation.navigate(...tripRoute(next, 'rider'))}
             />
           )}
-          <HomeShortcuts pickup={pickup} onPick={goTo} />
+          <HomeShortcuts resorts={resorts} onPick={goTo} />
         </Stack>
         <PlaceSection title={t('search.recent')} places={recents} kind="recent" onPick={goTo} />
       </MapSheet>

@@ -9,6 +9,7 @@ import { MapTopBar } from '../../components/ui/MapTopBar';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useAddressAt } from '../../hooks/useAddressSearch';
 import { useBooking } from '../../hooks/useBooking';
+import { useNearbyResorts } from '../../hooks/useSuggestions';
 import { afterChoosing } from '../../navigation/afterChoosing';
 import { chooseEnd } from '../../store/bookingDraft';
 import { otherEnd, pinnedPlace } from '../../utils/draft';
@@ -18,6 +19,7 @@ export function PinScreen({ navigation, route }) {
   const { end } = route.params;
   const booking = useBooking();
   const [start] = useState(booking[end] ?? booking[otherEnd(end)]);
+  const resorts = useNearbyResorts();
   const [moved, setMoved] = useState(null);
   const address = useAddressAt(moved);
   const place = moved ? address.data && pinnedPlace(start, address.data) : booking[end];
@@ -44,7 +46,7 @@ export function PinScreen({ navigation, route }) {
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
-        <MapView centrePin focus={start ? [start] : []} onCentreChange={setMoved} />
+        <MapView centrePin={end} focus={start ? [start] : resorts} onCentreChange={setMoved} />
         <MapTopBar style={styles.centred}>
           <StatusPill label={t(`search.${end}`)} />
         </MapTopBar>

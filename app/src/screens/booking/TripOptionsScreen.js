@@ -36,6 +36,8 @@ import { scheduledSoon } from '../../utils/draft';
 import { formatMoney } from '../../utils/format';
 
 const SNAP_POINTS = ['60%'];
+/** The sheet and the bar under it together. */
+const COVERED_SHARE = 0.64;
 
 function MissingPickup({ onEdit }) {
   const { t } = useTranslation();
@@ -49,7 +51,7 @@ function MissingPickup({ onEdit }) {
 
 export function TripOptionsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { insets, onTopLayout, onSheetHeight } = useMapInsets();
+  const { insets, onTopLayout, onSheetHeight } = useMapInsets(COVERED_SHARE);
   const online = useOnline();
   const booking = useBooking();
   const { query, quote, lastQuote, loading, error, timeError } = useDraftQuote(booking);
@@ -64,8 +66,8 @@ export function TripOptionsScreen({ navigation }) {
     if (details.check()) navigation.navigate('Confirm');
   }
 
-  // The date and time fields push the fares out of view.
-  const fare = quote?.scheduledFor && (
+  // Planning around a flight pushes the fares out of view.
+  const fare = quote?.scheduledFor && airport?.end === 'drop' && (
     <ValueRow
       strong
       label={t(`vehicleClass.${vehicleClass}`)}
