@@ -27,8 +27,8 @@ export function pointAt({ points, metres }, alongM) {
     if (metres[middle] <= alongM) index = middle;
     else high = middle - 1;
   }
-  const from = points[index];
-  const to = points[index + 1] ?? from;
+  const from = points.at(index);
+  const to = points.at(Math.min(index + 1, points.length - 1));
   const lengthM = metres[index + 1] - metres[index];
   const share = lengthM > 0 ? Math.max(0, alongM - metres[index]) / lengthM : 0;
   return {

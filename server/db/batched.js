@@ -1,6 +1,8 @@
-import { setImmediate as afterThisTurn } from 'node:timers/promises';
+import { setImmediate as afterThisTurn, setTimeout as sleep } from 'node:timers/promises';
 
 const MAX_BATCH = 1000;
+/** Without this pause between starts, a steady trickle of calls would keep a core busy with tiny batches. */
+const PACE_MS = 8;
 
 /**
  * Turns `work(items) -> results` into a function of one item. Calls that come while a batch is under
@@ -26,13 +28,15 @@ export function batched(work, keyOf) {
     isRunning = true;
     while (waiting.length > 0) {
       await afterThisTurn();
-      const batch = takeBatch();
+      const [batch, startedAt] = [takeBatch(), performance.now()];
       try {
         const results = await work(batch.map(({ item }) => item));
         batch.forEach(({ resolve }, i) => resolve(results[i]));
       } catch (error) {
         for (const { reject } of batch) reject(error);
       }
+      const pauseMs = startedAt + PACE_MS - performance.now();
+      if (waiting.length > 0 && pauseMs > 0) await sleep(pauseMs);
     }
     isRunning = false;
   }

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { metresBetween } from '#rules/geo.js';
 import { FIX_INTERVAL, STALE_AFTER } from '#rules/limits.js';
-import { carAt, decodePath, pointAt } from '#rules/path.js';
+import { carAt, pointAt } from '#rules/path.js';
 import { followLine, knowsHeading, startTrack } from './follow.js';
+import { packPath } from './packedPath.js';
 
 /** One fix this near its line may be a reflection off a cliff: the next one decides. */
 const STRAY_M = 150;
 /** A car that has moved less than this has no heading to speak of, and no new route to find. */
 const STANDING_M = 25;
+const ETA_MARKS_APART_M = 1000;
 
 export const legOf = ({ status }) => (status === 'in_progress' ? 'drop' : 'pickup');
 
@@ -30,15 +32,15 @@ function plan({ roads, closed, trip }, before, previous, fix) {
   const drivenM = before?.routeId ? before.drivenM + before.distanceM - remainingM(before) : 0;
   const course = { tripId: trip.id, leg: legOf(trip), from, drivenM, closedCount: closed.length };
   if (route.refusal) return { course, path: null };
-  const path = decodePath(route.polyline);
+  const path = packPath(route.polyline);
   Object.assign(course, {
     routeId: randomUUID(),
     distanceM: route.distanceM,
     lengthM: path.lengthM,
     stretches: route.stretches.filter((id) => !closed.includes(id)),
-    etaS: route.durationS,
+    eta: { fromM: 0, fromS: route.durationS, toM: 0, toS: route.durationS },
     track: startTrack(fix.at),
-    offLine: metresBetween(fix, path.points[0]) > STRAY_M,
+    offLine: metresBetween(fix, path.points.at(0)) > STRAY_M,
   });
   return { course, path, polyline: route.polyline };
 }
@@ -58,10 +60,31 @@ function advance(course, path, fix) {
   return mayBeStray ? { ...course, strayed: true } : null;
 }
 
-/** Asked from the car's place on its line, not from the noisy fix, so that it only ever falls. */
+/**
+ * The time left is known at two marks on the line, behind and ahead of the car, and runs evenly
+ * between them: it never jumps with the noise, and the router is asked once a kilometre.
+ */
 function withEta({ roads, closed, trip }, course, path) {
-  const [seconds] = roads.timesTo([carAt(path, course.track.alongM)], goalOf(trip), { closed });
-  return { ...course, etaS: Math.min(course.etaS, seconds) };
+  const { eta, track } = course;
+  if (track.alongM <= eta.toM) return course;
+  const toM = Math.min(track.alongM + ETA_MARKS_APART_M, path.lengthM);
+  const marks = [track.alongM, toM].map((alongM) => carAt(path, alongM));
+  const [here, ahead] = roads.timesTo(marks, goalOf(trip), { closed });
+  const fromS = Math.min(eta.toS, here);
+  const toS = toM === path.lengthM ? 0 : Math.min(fromS, ahead);
+  return {
+    ...course,
+    eta: {
+      fromM: track.alongM,
+      fromS: Math.round(fromS),
+      toM: Math.ceil(toM),
+      toS: Math.round(toS),
+    },
+  };
+}
+
+function secondsLeft({ eta: { fromM, fromS, toM, toS }, track }) {
+  return toM > fromM ? fromS + ((toS - fromS) * (track.alongM - fromM)) / (toM - fromM) : toS;
 }
 
 /**
@@ -86,8 +109,7 @@ export function steer(context, known, fixes) {
     course = next ?? course;
   }
   if (!onCourse) return plan(context, course, previous, latest);
-  const hasAdvanced = course.track.alongM > known.course.track.alongM;
-  return { course: hasAdvanced ? withEta(context, course, known.path) : course, path: known.path };
+  return { course: withEta(context, course, known.path), path: known.path };
 }
 
 const NO_ROUTE = {
@@ -104,7 +126,7 @@ function progressOf(course, status) {
   const leftM = status === 'arrived' ? 0 : remainingM(course);
   const wholeM = course.drivenM + course.distanceM;
   return {
-    etaMin: leftM > STANDING_M ? Math.max(1, Math.round(course.etaS / 60)) : 0,
+    etaMin: leftM > STANDING_M ? Math.max(1, Math.round(secondsLeft(course) / 60)) : 0,
     routeId: course.routeId,
     alongM: course.offLine ? null : course.track.alongM,
     remainingM: Math.round(leftM),

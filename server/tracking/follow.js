@@ -25,12 +25,14 @@ function placesNear(line, fix, fromM, toM) {
   const eastScale = METRES_PER_DEGREE * Math.cos((fix.lat * Math.PI) / 180);
   const places = [];
   for (let i = pointAt(line, fromM).index; i < metres.length - 1 && metres[i] <= toM; i++) {
-    const x = (points[i].lng - fix.lng) * eastScale;
-    const y = (points[i].lat - fix.lat) * METRES_PER_DEGREE;
+    const from = points.at(i);
+    const x = (from.lng - fix.lng) * eastScale;
+    const y = (from.lat - fix.lat) * METRES_PER_DEGREE;
     const lengthM = metres[i + 1] - metres[i];
     if (x * x + y * y > (lengthM + ON_LINE_M) ** 2) continue;
-    const east = ((points[i + 1].lng - points[i].lng) * eastScale) / (lengthM || 1);
-    const north = ((points[i + 1].lat - points[i].lat) * METRES_PER_DEGREE) / (lengthM || 1);
+    const to = points.at(i + 1);
+    const east = ((to.lng - from.lng) * eastScale) / (lengthM || 1);
+    const north = ((to.lat - from.lat) * METRES_PER_DEGREE) / (lengthM || 1);
     const footM = Math.min(lengthM, Math.max(0, -x * east - y * north));
     const firstM = footM - STEP_M * Math.floor(Math.min(footM, 2 * NOISE_M) / STEP_M);
     for (let m = firstM; m <= Math.min(lengthM, footM + 2 * NOISE_M); m += STEP_M) {

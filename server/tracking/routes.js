@@ -43,6 +43,8 @@ export async function trackingRoutes(app, { service }) {
       }),
       // A line for each post would drown the log.
       logLevel: 'warn',
+      // No browser ever shows this answer, and its security headers would outweigh it fifty times.
+      helmet: false,
     },
     async ({ user, body }) => {
       const outcome = await tracker.post(user.id, body);

@@ -1,18 +1,18 @@
 import { LRUCache } from 'lru-cache';
 import { metresBetween } from '#rules/geo.js';
 import { STALE_AFTER } from '#rules/limits.js';
-import { decodePath } from '#rules/path.js';
 import { batched } from '../db/batched.js';
 import { closedStretchesAt } from '../roads/closures.js';
 import { jumpSlackM, readPost } from './car.js';
 import { isCourseOf, positionOf, steer } from './course.js';
+import { packPath } from './packedPath.js';
 import { relayPositions } from './relay.js';
 import { addDrivers, readDrivers, readPolylines, writeDrivers } from './store.js';
 import { recentTripsOf, tripOfFix } from './traces.js';
 
 const MAX_ATTEMPTS = 20;
-/** About 200 MB at most, and a few thousand trips. A route never changes, so none goes stale. */
-const CACHED_POINTS = 3_000_000;
+/** 180 MB at most, or a few thousand long trips. A route never changes, so none goes stale. */
+const CACHED_POINTS = 15_000_000;
 /** A car that turns up this far from where it was may now be the one for a waiting search. */
 const ELSEWHERE_M = 1000;
 
@@ -46,7 +46,7 @@ export function createTracker(service) {
       service,
       missing.map(({ id }) => id),
     );
-    for (const [routeId, line] of polylines) if (routeId) paths.set(routeId, decodePath(line));
+    for (const [routeId, line] of polylines) if (routeId) paths.set(routeId, packPath(line));
   }
 
   function steerCar({ trip, memory }, moved, closed) {
