@@ -12,7 +12,7 @@ const LONGEST_GLIDE_M = 3000;
 const LONGEST_SLIDE_M = 250;
 /** A smaller step backwards is noise, and the car waits for the fixes to catch up. */
 const BACK_STEP_M = 50;
-const BRAKING_M_S2 = 2.5;
+const BRAKING_M_S2 = 2;
 
 /** The part of a path between two distances, as points. */
 export function stretchOf(path, fromM, toM = path.lengthM) {
@@ -25,9 +25,14 @@ export function stretchOf(path, fromM, toM = path.lengthM) {
  * Aiming there takes back much of the lag, and never runs a red light on the driver's behalf.
  */
 function leadM(before, position, elapsed) {
-  if (elapsed < SECOND || elapsed > SILENCE) return 0;
-  const speed = Math.max(0, position.alongM - before.alongM) / (elapsed / SECOND);
-  return Math.min(speed ** 2 / (2 * BRAKING_M_S2), (speed * FIX_INTERVAL) / SECOND);
+  if (elapsed < SECOND / 2 || elapsed > SILENCE) return 0;
+  // A step can be the server correcting itself, and its own estimate is slow to notice a stop.
+  const stepSpeed = Math.max(0, position.alongM - before.alongM) / (elapsed / SECOND);
+  const speed = Math.min(stepSpeed, position.speed ?? stepSpeed);
+  return Math.min(
+    speed ** 2 / (2 * BRAKING_M_S2),
+    (speed * Math.min(elapsed, FIX_INTERVAL)) / SECOND,
+  );
 }
 
 function alongLine(previous, shown, position, path, elapsed) {

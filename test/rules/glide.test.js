@@ -34,7 +34,9 @@ test('the car goes round a hairpin, turning with it, and never cuts across', () 
 });
 
 test('a moving car is drawn ahead of its fix by its braking distance, and a parked one is not', () => {
-  near(follow(fix(500, 0), fix(550, 5)).toM, 570);
+  near(follow(fix(500, 0), fix(550, 5)).toM, 575);
+  near(follow(fix(500, 0), fix(530, 1)).toM, 560);
+  near(follow(fix(500, 0), { ...fix(700, 5), speed: 4 }).toM, 704);
   near(follow(fix(500, 0), fix(500, 5)).toM, 500);
   assert.equal(follow(fix(9300, 0), fix(9390, 5)).toM, HAIRPIN.lengthM);
 });

@@ -22,11 +22,12 @@ export function IconButton({ icon: Icon, variant = 'floating', dot, style, ...pr
   );
 }
 
-export function IconDisc({ icon: Icon, tone = 'brand', size = 40 }) {
+export function IconDisc({ icon: Icon, tone = 'brand', size = 40, dot }) {
   const { ground, text } = tones[tone];
   return (
     <View style={[styles.round, { width: size, height: size, backgroundColor: ground }]}>
       <Icon size={size / 2} color={colors[text]} />
+      {dot ? <View style={styles.dot} /> : null}
     </View>
   );
 }

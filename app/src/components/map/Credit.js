@@ -8,7 +8,10 @@ import { Text } from '../common';
 export function Credit({ insets }) {
   const { t } = useTranslation();
   return (
-    <View pointerEvents="none" style={[styles.credit, { bottom: insets.bottom + spacing.xs }]}>
+    <View
+      pointerEvents="none"
+      style={[styles.credit, { bottom: insets.bottom + spacing.xs, left: insets.side }]}
+    >
       <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1} style={styles.text}>
         {t('map.credit')}
       </Text>
@@ -19,7 +22,6 @@ export function Credit({ insets }) {
 const styles = StyleSheet.create({
   credit: {
     position: 'absolute',
-    left: spacing.lg,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.sm,
     backgroundColor: mapColors.credit,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { stretchOf } from '#rules/glide.js';
 import { decodePath } from '#rules/path.js';
-import { spacing } from '../../constants';
+import { sizes, spacing } from '../../constants';
 import { mapColors, mapSizes } from '../../constants/map';
 import { IconButton } from '../common';
 import { MapBody } from './MapBody';
@@ -24,7 +24,7 @@ const placed = (point) => (Number.isFinite(point?.lat) ? point : null);
  * - `focus`: the points to keep in view, by default all that is drawn. The camera yields to the
  *   user until they recentre, or a pin or `focusKey` changes.
  * - `insets`: the pixels covered at the `top` and `bottom`.
- * - `centrePin`: a fixed pin, whose point `onCentreChange` gives after each drag.
+ * - `centrePin`: a fixed `pickup` or `drop` pin, whose point `onCentreChange` gives after each drag.
  */
 export function MapView({
   route,
@@ -41,7 +41,10 @@ export function MapView({
   const [size, setSize] = useState(null);
   const path = useMemo(() => (route ? decodePath(route) : null), [route]);
   const [user, car] = [placed(props.user), placed(props.car)];
-  const insets = { top: props.insets?.top ?? 0, bottom: props.insets?.bottom ?? 0 };
+  const { top = 0, bottom = 0 } = props.insets ?? {};
+  // On a desktop the sheet is a column, and what stands on it keeps to its corners.
+  const beside = size && bottom > 0 ? Math.max(0, size.width - sizes.column) / 2 : 0;
+  const insets = { top, bottom, side: beside + spacing.lg };
   const pins = ['drop', 'pickup']
     .filter((kind) => placed(props[kind]))
     .map((kind) => ({
@@ -73,14 +76,14 @@ export function MapView({
       )}
       {size && centrePin && (
         <View pointerEvents="none" style={[styles.centrePin, { bottom: size.height - pinAt.y }]}>
-          <Pin kind="pickup" />
+          <Pin kind={centrePin} />
         </View>
       )}
       {isTaken && (
         <IconButton
           icon={LocateFixed}
           label={t('map.recentre')}
-          style={[styles.recentre, { bottom: insets.bottom + spacing.md }]}
+          style={[styles.recentre, { bottom: bottom + spacing.md, right: insets.side }]}
           onPress={() => {
             recentre();
             onRecentre?.();
@@ -94,5 +97,5 @@ export function MapView({
 const styles = StyleSheet.create({
   map: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: mapColors.ground },
   centrePin: { position: 'absolute', left: '50%', marginLeft: -mapSizes.pinLabel / 2 },
-  recentre: { position: 'absolute', right: spacing.lg },
+  recentre: { position: 'absolute' },
 });

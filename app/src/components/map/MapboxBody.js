@@ -71,8 +71,8 @@ export function MapboxBody({ camera, size, insets, pins, user, path, car, intera
         rotateEnabled={false}
         pitchEnabled={false}
         scaleBarEnabled={false}
-        logoPosition={{ left: spacing.lg, bottom }}
-        attributionPosition={{ left: spacing.lg + LOGO_WIDTH, bottom }}
+        logoPosition={{ left: insets.side, bottom }}
+        attributionPosition={{ left: insets.side + LOGO_WIDTH, bottom }}
         onCameraChanged={noteMove}
         onMapIdle={noteRest}
         onPress={({ geometry: { coordinates } }) =>

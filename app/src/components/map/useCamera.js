@@ -5,7 +5,7 @@ import { pointUnder, viewOf } from './projection';
 /** Room for a marker that stands on the edge of what is shown, with and without a label. */
 const MARGINS = {
   plain: { top: 48, bottom: 40, sides: 48 },
-  labelled: { top: 76, bottom: 32, sides: mapSizes.pinLabel / 2 + 6 },
+  labelled: { top: 76, bottom: 40, sides: mapSizes.pinLabel / 2 + 6 },
   centred: { top: 0, bottom: 0, sides: 0 },
 };
 

@@ -36,10 +36,10 @@ export function useGlide(car, path, draw) {
     [drawAt],
   );
 
-  const { lat, lng, heading, alongM, updatedAt } = car ?? {};
+  const { lat, lng, heading, alongM, speed, updatedAt } = car ?? {};
   useEffect(() => {
     const { glide: previous, share } = running.current;
-    const position = { lat, lng, heading, alongM, updatedAt };
+    const position = { lat, lng, heading, alongM, speed, updatedAt };
     const glide = lat === undefined ? null : planGlide(previous, share, position, path);
     const number = running.current.number + 2;
     running.current = { glide, number, share: 0 };
@@ -48,5 +48,5 @@ export function useGlide(car, path, draw) {
     framesPerGlide.set(Math.ceil(glide.duration / FRAME_MS));
     clock.set(number);
     clock.set(withTiming(number + 1, { duration: glide.duration, easing: Easing.linear }));
-  }, [lat, lng, heading, alongM, updatedAt, path, clock, framesPerGlide, drawAt]);
+  }, [lat, lng, heading, alongM, speed, updatedAt, path, clock, framesPerGlide, drawAt]);
 }

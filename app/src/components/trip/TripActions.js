@@ -3,19 +3,16 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { canMove } from '#rules/tripStates.js';
-import { colors, radius, sizes, spacing } from '../../constants';
+import { sizes, spacing } from '../../constants';
 import { IconDisc, Row, Text, Touchable } from '../common';
 import { ChatButton } from './ChatButton';
 
 export function Action({ icon, caption, label = caption, tone = 'neutral', dot, onPress }) {
   return (
     <Touchable label={label} onPress={onPress} style={styles.action}>
-      <View>
-        <IconDisc icon={icon} tone={tone} size={sizes.touch} />
-        {dot ? <View style={styles.dot} /> : null}
-      </View>
+      <IconDisc icon={icon} tone={tone} size={sizes.touch} dot={dot} />
       <Text variant="captionStrong" center>
         {caption}
       </Text>
@@ -50,14 +47,4 @@ export function TripActions({ trip, onShare, onCancel }) {
 
 const styles = StyleSheet.create({
   action: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  dot: {
-    position: 'absolute',
-    right: -2,
-    width: 14,
-    height: 14,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.ground,
-    backgroundColor: colors.danger,
-  },
 });

@@ -1,10 +1,8 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../../constants';
+import { useMapInsets } from '../../hooks/useMapInsets';
 import { legOf } from '../../utils/liveTrip';
 import { MapView } from '../map';
 import { MapSheet } from '../ui/MapSheet';
@@ -14,19 +12,18 @@ import { StatusPill } from '../ui/StatusPill';
 /** The map of a car on its way to `goal`, with a status pill above and a sheet below. */
 export function TripFrame({ status, label, position, goal, leading, snapPoints, children }) {
   const { t } = useTranslation();
-  const top = useSafeAreaInsets().top + spacing.md + sizes.touch;
-  const [covered, setCovered] = useState(0);
+  const { insets, onTopLayout, onSheetHeight } = useMapInsets();
   // Pulled right up, the sheet leaves too little map to fit anything in, so the camera stays put.
-  const bottom = snapPoints ? snapPoints[0] : covered;
+  const bottom = snapPoints ? snapPoints[0] : insets.bottom;
   return (
     <View style={styles.screen}>
       <MapView
         {...{ [legOf(status)]: goal }}
         route={status === 'arrived' ? null : position?.routePolyline}
         car={position}
-        insets={{ top, bottom }}
+        insets={{ ...insets, bottom }}
       />
-      <MapTopBar>
+      <MapTopBar onLayout={onTopLayout}>
         {leading}
         {position?.stale ? (
           <StatusPill icon={SatelliteDish} label={t('live.stale')} />
@@ -34,7 +31,7 @@ export function TripFrame({ status, label, position, goal, leading, snapPoints, 
           <StatusPill icon={Navigation} label={label} />
         )}
       </MapTopBar>
-      <MapSheet snapPoints={snapPoints} onHeight={setCovered}>
+      <MapSheet snapPoints={snapPoints} onHeight={onSheetHeight}>
         {children}
       </MapSheet>
     </View>

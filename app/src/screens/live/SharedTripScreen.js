@@ -1,18 +1,11 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import {
-  EmptyState,
-  LanguageSwitch,
-  Logo,
-  QueryState,
-  Row,
-  Screen,
-  Text,
-} from '../../components/common';
+import { EmptyState, Logo, QueryState, Screen } from '../../components/common';
 import { Arrival } from '../../components/trip/Arrival';
 import { DriverCard } from '../../components/trip/DriverCard';
 import { TripFrame } from '../../components/trip/TripFrame';
+import { sizes } from '../../constants';
 import { useSharedTrip } from '../../hooks/useDriverPosition';
 
 function Watching({ trip }) {
@@ -20,16 +13,15 @@ function Watching({ trip }) {
   const { status, goal, vehicle } = trip;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <TripFrame status={status} label={t(`status.${status}`)} position={trip} goal={goal}>
+      <TripFrame
+        status={status}
+        label={t(`status.${status}`)}
+        position={trip}
+        goal={goal}
+        leading={<Logo size={sizes.touch} />}
+      >
         <Arrival shared status={status} position={trip} />
         {vehicle && <DriverCard driver={trip} />}
-        <Row spread wrap>
-          <Row gap="sm">
-            <Logo size={32} />
-            <Text variant="buttonSmall">{t('appName')}</Text>
-          </Row>
-          <LanguageSwitch />
-        </Row>
       </TripFrame>
     </GestureHandlerRootView>
   );
@@ -41,7 +33,7 @@ export function SharedTripScreen({ token }) {
   const query = useSharedTrip(token);
   if (query.data && !query.hasEnded) return <Watching trip={query.data} />;
   return (
-    <Screen leading={null} title={t('appName')} right={<LanguageSwitch />}>
+    <Screen leading={null} title={t('appName')}>
       {query.hasEnded ? (
         <EmptyState icon={Flag} title={t('share.ended.title')} body={t('share.ended.body')} />
       ) : (
