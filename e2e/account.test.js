@@ -22,7 +22,7 @@ test('a mistyped address and a wrong code are explained, and a pasted code signs
   await fill(page, 'Sign-in code', code === '000000' ? '111111' : '000000');
   await see(page, 'That code is wrong or has expired');
   await fill(page, 'Sign-in code', `${code.slice(0, 3)} ${code.slice(3)}`);
-  await see(page, 'How will you use Mountain Ride?');
+  await see(page, 'How will you use the app?');
 });
 
 test('a new driver applies, and sees the approval without reloading', async () => {

@@ -67,13 +67,13 @@ test('with the server out of reach, the app opens on the saved trips under a ban
     route.request().resourceType() === 'xhr' ? route.abort() : route.continue();
   await page.route(`${world.url}/**`, cutApi);
   await page.reload();
-  await see(page, 'You are offline');
+  await see(page, 'No connection. Reconnecting');
   await tap(page, 'Past', 'tab');
   await tap(page, /Completed/);
   await see(page, 'Base fare');
 
   await page.unroute(`${world.url}/**`, cutApi);
-  await textOn(page, 'You are offline').waitFor({ state: 'hidden' });
+  await textOn(page, 'No connection. Reconnecting').waitFor({ state: 'hidden' });
 });
 
 test('a list that fails to load says so, and loads on a retry', async () => {

@@ -25,7 +25,6 @@ export const sizes = {
   column: 560,
   /** From this window width on, lists sit beside their detail. */
   wide: 1024,
-  page: 1200,
 };
 
 export const shadows = {

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import {
-  dismissNotifications,
+  stopNotifications,
   getDeviceToken,
   onNotificationTap,
   showNotification,
@@ -19,7 +19,7 @@ const BAD_NEWS = ['no_driver', 'trip_cancelled', 'renewal_declined', 'unassigned
 // Nothing waits on these, and the app works without them.
 const ignore = () => {};
 
-onSignOut(dismissNotifications);
+onSignOut(() => void stopNotifications().catch(ignore));
 
 function present({ id, type, title, body, tripId, threadId }) {
   // An offer has its own card, with a countdown.

@@ -48,4 +48,9 @@ export function onNotificationTap(handler) {
   return () => subscription.remove();
 }
 
-export const dismissNotifications = () => Notifications.dismissAllNotificationsAsync();
+/** Giving up the token also silences a phone that signs out where the server cannot be told. */
+export const stopNotifications = () =>
+  Promise.all([
+    Notifications.dismissAllNotificationsAsync(),
+    Notifications.unregisterForNotificationsAsync(),
+  ]);

@@ -3,4 +3,4 @@
 export const getDeviceToken = async () => null;
 export const showNotification = async () => {};
 export const onNotificationTap = () => () => {};
-export const dismissNotifications = async () => {};
+export const stopNotifications = async () => {};

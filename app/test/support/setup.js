@@ -1,4 +1,17 @@
+import { timeoutManager } from '@tanstack/react-query';
 import 'react-native-gesture-handler/jestSetup';
+
+// The cache keeps trips for weeks, and its timers must not keep Jest alive as long.
+function inBackground(timer) {
+  timer.unref?.();
+  return timer;
+}
+timeoutManager.setTimeoutProvider({
+  setTimeout: (task, delay) => inBackground(setTimeout(task, delay)),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (task, delay) => inBackground(setInterval(task, delay)),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

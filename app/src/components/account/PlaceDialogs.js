@@ -32,7 +32,7 @@ function NameDialog({ place: { id, label = '', address, lat, lng }, mutation, ti
         control={form.control}
         name="label"
         label={t('savedPlaces.name')}
-        onSubmitEditing={() => save()}
+        onSubmitEditing={() => mutation.isPending || save()}
       />
       <ChipRow wrap>
         {USUAL_NAMES.map((key) => t(`savedPlaces.usual.${key}`)).map((name) => (

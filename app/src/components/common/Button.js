@@ -12,7 +12,6 @@ const VARIANTS = {
   danger: { ground: colors.dangerText, text: 'onBrand' },
   dangerOutline: { ground: colors.ground, border: colors.danger, text: 'dangerText' },
   dangerQuiet: { ground: colors.fill, text: 'dangerText' },
-  dangerGhost: { text: 'dangerText' },
 };
 const SHEEN_WIDTH = 90;
 

@@ -48,6 +48,7 @@ export function Dialog({ visible, title, onClose, footer, children }) {
             <IconButton icon={X} variant="quiet" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.body, !footer && { paddingBottom }]}
           >

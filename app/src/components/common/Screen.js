@@ -37,15 +37,13 @@ export function Screen({
   footer,
   scroll = true,
   quiet,
-  wide,
   children,
 }) {
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
-  const width = [column, wide && styles.wide];
   return (
     <KeyboardFrame style={{ backgroundColor: quiet ? colors.groundQuiet : colors.ground }}>
-      <Row style={[width, styles.header, { marginTop: top }]}>
+      <Row style={[column, styles.header, { marginTop: top }]}>
         {leading && <LeadingButton kind={leading} onBack={onBack} />}
         <Stack gap="none" grow>
           {title ? (
@@ -66,7 +64,7 @@ export function Screen({
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
-            width,
+            column,
             styles.content,
             { paddingBottom: spacing.lg + (footer ? 0 : bottom) },
           ]}
@@ -74,7 +72,7 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={[width, styles.fill]}>{children}</View>
+        <View style={[column, styles.fill]}>{children}</View>
       )}
       {footer}
     </KeyboardFrame>
@@ -108,7 +106,6 @@ export function BottomBar({ onBack, above, children }) {
 }
 
 const styles = StyleSheet.create({
-  wide: { maxWidth: sizes.page },
   header: { minHeight: 68, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   fill: { flex: 1 },

@@ -83,7 +83,7 @@ export function WelcomeScreen({ navigation }) {
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="go"
-                onSubmitEditing={() => submit()}
+                onSubmitEditing={() => request.isPending || submit()}
               />
               <ErrorNotice error={request.error} />
               <Button
