@@ -1,8 +1,10 @@
+import { SECOND } from '#rules/time.js';
 import { isNullIsland, isVague, JUMP_SLACK_M, reasonToDrop } from './filters.js';
 import { readPhoneClock } from './phoneClock.js';
 
 /** Outside production, cars are also moved by hand, in coarse steps. */
 const BY_HAND_SLACK_M = 2000;
+const INSTANCE_SKEW = SECOND;
 
 /** How far a car may move in no time at all. The app marks a car placed by hand as exact. */
 export function jumpSlackM({ mode }, { simulated, trip }, post) {
@@ -37,7 +39,10 @@ function datedFixes(post, clock, now) {
  * that `moved` it, and those for its `trace`, which keeps the late and the doubtful: they are judged
  * when the whole drive is known.
  */
-export function readPost(memory, post, { now, slackM }) {
+export function readPost(remembered, post, { now, slackM }) {
+  // When our own clock has been set back, all that we remember would make each new fix look old.
+  const isFromTheFuture = remembered.latest?.at > now + INSTANCE_SKEW && post.lat != null;
+  const memory = isFromTheFuture ? {} : remembered;
   const clock = post.at ? readPhoneClock(memory.clock, post, now) : memory.clock;
   const fixes = datedFixes(post, clock, now);
   let { latest, doubted } = memory;

@@ -20,7 +20,7 @@ const hasBacklog = ({ post, driver }, now) =>
   post?.earlier?.length > 0 || (post?.at && now - driver.heardAt > STALE_AFTER);
 
 function becameAvailable({ online, heardAt, memory }, latest, now) {
-  if (!online || now - heardAt > STALE_AFTER || !memory?.latest) return true;
+  if (!online || Math.abs(now - heardAt) > STALE_AFTER || !memory?.latest) return true;
   return metresBetween(memory.latest, latest) > ELSEWHERE_M;
 }
 

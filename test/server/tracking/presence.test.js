@@ -127,6 +127,13 @@ for (const [name, seconds] of Object.entries({
   });
 }
 
+test("setting the server's own clock back freezes nothing either", async () => {
+  const driver = await world.driver({ at: ANNECY });
+  await world.setClock(world.in(-30));
+  await driver.ping(COMBLOUX);
+  await assertAt(() => driver.get('/presence'), COMBLOUX);
+});
+
 test('saved fixes are stored once, at their own times, however often they are sent', async () => {
   const { report, car } = await underWay();
   const count = () => world.service.db.$count(tripFixes);

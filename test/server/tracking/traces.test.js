@@ -4,7 +4,7 @@ import { TRACE_LIFE } from '#rules/limits.js';
 import { decodePath } from '#rules/path.js';
 import { tripFixes } from '#server/tracking/tables.js';
 import { fixesAlong, tripUnderWay, wayThrough } from '../../support/drives.js';
-import { refused, useWorld } from '../../support/sharedWorld.js';
+import { dumpDatabase, refused, useWorld } from '../../support/sharedWorld.js';
 import { CHAMONIX, CLUSES, COMBLOUX, MEGEVE } from '../../support/spots.js';
 
 const world = useWorld();
@@ -99,6 +99,10 @@ for (const who of ['rider', 'driver']) {
     await ride.driver.driveTo(ride.trip);
     assert.ok((await storedFixes()) > 0);
     await ride[who].delete('/me');
+    assert.deepEqual(
+      (await dumpDatabase(world)).filter((row) => row.includes('routeId')),
+      [],
+    );
     assert.equal(await storedFixes(), 0);
   });
 }
