@@ -1,13 +1,16 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radius, shadows, spacing } from '../../constants';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { column } from '../common';
 import { TextInputContext } from '../common/Input';
 
 const MAX_SHARE = 0.7;
+const AT_REST_MS = 80;
 /** A browser makes room for its keyboard by itself, and lacks what the sheet's input calls. */
 const SHEET_INPUT = { Control: Platform.OS === 'web' ? TextInput : BottomSheetTextInput };
 
@@ -18,24 +21,53 @@ const Handle = () => (
   </View>
 );
 
+/** The value for the sheet to animate, and where it last came to rest, in px from the top. */
+function useRestingPosition() {
+  const position = useSharedValue(null);
+  const [restingAt, setRestingAt] = useState(null);
+  const timer = useRef(null);
+  const moved = useCallback((to) => {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => setRestingAt(to), AT_REST_MS);
+  }, []);
+  useAnimatedReaction(
+    () => (position.value === null ? null : Math.round(position.value)),
+    (now, before) => {
+      if (now !== before) scheduleOnRN(moved, now);
+    },
+  );
+  return [position, restingAt];
+}
+
 /** The sheet over a map. `onHeight` tells how much of the map it hides, its footer included. */
-export function MapSheet({ ref, snapPoints, index = 0, footer, onHeight, children }) {
+export function MapSheet({ snapPoints, index = 0, footer, onHeight, children }) {
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const [room, setRoom] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = spacing.lg + (footer ? 0 : bottom);
+  const sheet = useRef(null);
+  const [position, restingAt] = useRestingPosition();
+
+  const shown = restingAt === null ? 0 : Math.round(room - restingAt);
+  const report = useEffectEvent((height) => onHeight?.(height));
+  useEffect(() => {
+    if (shown > 0) report(shown + footerHeight);
+  }, [footerHeight, shown]);
 
   return (
     <View style={styles.layer} pointerEvents="box-none">
       <View
         style={styles.room}
         pointerEvents="box-none"
+        // The sheet scrolls only once it is fully up, and a mouse cannot swipe it there.
+        onWheel={({ deltaY }) => deltaY > 0 && sheet.current?.expand()}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
         {room > 0 && (
           <BottomSheet
-            ref={ref}
+            ref={sheet}
+            animatedPosition={position}
             index={index}
             snapPoints={snapPoints}
             enableDynamicSizing={!snapPoints}
@@ -48,7 +80,6 @@ export function MapSheet({ ref, snapPoints, index = 0, footer, onHeight, childre
             accessibilityLabel={null}
             backgroundComponent={Ground}
             handleComponent={Handle}
-            onChange={(_, position) => onHeight?.(room - top - position + footerHeight)}
           >
             <BottomSheetScrollView
               tabIndex={0}
