@@ -111,6 +111,18 @@ test('location is explained first, and without it a car can be placed and moved 
   await eventually(async () => metresBetween(first, await driver.get('/presence')) > 50);
 });
 
+test('during a trip, a car moved by hand moves for its rider', async () => {
+  const { rider, page, id } = await openEnRoute(world);
+  const map = page.getByTestId('map').last();
+  await map.locator('canvas').waitFor();
+  // Taps pass through a pin to the map under it.
+  await map.getByTestId('map-pickup').click({ force: true });
+  await eventually(
+    async () => metresBetween(await rider.get(`/trips/${id}/driver`), MEGEVE) < 3000,
+  );
+  await see(page, 'Your car is placed by hand');
+});
+
 test('a trip assigned ahead shows its time to leave, and begins when the driver sets off', async () => {
   const { rider, driver, page } = await openOnline(world);
   const { id } = await world.book(rider, { scheduledFor: await inHours(world, 3) });
