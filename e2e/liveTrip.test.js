@@ -81,6 +81,7 @@ test('without tiles or without WebGL, the markers, the line and the ETA stay', a
     await page.reload();
     await see(page, /Pickup in \d+/);
     await seeCarAt(page, await ride.drive(20));
+    assert.equal(await textOn(page, /Reconnecting/).count(), 0);
     assert.ok(await page.getByTestId('map-pickup').last().isVisible());
     assert.match(await lineOn(page).getAttribute('d'), /^M.+L/);
     await shot(page, `live-without-${name}`);

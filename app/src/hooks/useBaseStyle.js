@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import axios from 'axios';
 import { useTranslation } from 'react-i18next';
+import { apiUrl } from '../config/env';
 import { mapColors } from '../constants/map';
-import { api } from '../lib/api';
 
 const RETRY_MS = 30_000;
 
@@ -17,7 +18,8 @@ export function useBaseStyle() {
   const { language } = useTranslation().i18n;
   const { data } = useQuery({
     queryKey: ['mapStyle', language],
-    queryFn: () => api.get('/map/style.json', { params: { language } }),
+    // Not through our client: a map that fails must not put the whole app offline.
+    queryFn: async () => (await axios(`${apiUrl}/map/style.json?language=${language}`)).data,
     staleTime: Infinity,
     placeholderData: (other) => other,
     refetchInterval: (query) => !query.state.data && RETRY_MS,

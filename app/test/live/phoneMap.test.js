@@ -1,7 +1,6 @@
 import '@rnmapbox/maps/setup-jest';
 import { encode } from '@mapbox/polyline';
 import { Camera, MapView as NativeMap, MarkerView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { NativeModules } from 'react-native';
@@ -12,7 +11,9 @@ import { projector } from '../../src/components/map/projection';
 import { i18n } from '../../src/i18n';
 
 jest.mock('../../src/config/mapbox', () => ({ MAPBOX_TOKEN: 'pk.test' }));
-jest.mock('../../src/lib/api', () => ({ api: { get: async () => ({ name: 'Our base map' }) } }));
+jest.mock('../../src/hooks/useBaseStyle', () => ({
+  useBaseStyle: () => ({ name: 'Our base map' }),
+}));
 
 // Both native modules have these two events, which the library's mock leaves out.
 Object.assign(NativeModules.RNMBXModule.EventTypes, {
@@ -42,13 +43,10 @@ const renders = jest.fn();
 let sent;
 
 async function show(props) {
-  const client = new QueryClient();
   const map = (now) => (
-    <QueryClientProvider client={client}>
-      <Profiler id="map" onRender={renders}>
-        <MapView {...now} />
-      </Profiler>
-    </QueryClientProvider>
+    <Profiler id="map" onRender={renders}>
+      <MapView {...now} />
+    </Profiler>
   );
   render(map(props));
   const layOut = (view) => fireEvent(view, 'layout', { nativeEvent: { layout: SIZE } });
