@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MEGEVE } from '../test/support/spots.js';
+import { CHAMONIX, MEGEVE } from '../test/support/spots.js';
 import {
   BOOK,
   button,
@@ -9,6 +9,7 @@ import {
   goToConfirm,
   MORNING,
   openHome,
+  searchFor,
   seeFares,
   upcomingOf,
 } from './support/booking.js';
@@ -74,9 +75,10 @@ for (const [name, switches, message] of SWITCHES) {
     await tap(page, 'Cancel for free');
     await see(page, message);
     await world.faults({});
-    // A slow cancellation has arrived by now, whereas the others need the second tap.
-    if (!switches.delayMs) await tap(page, 'Cancel for free');
-    await page.waitForURL(/receipt/);
+    // A slow cancellation may have arrived by now, and then needs no second tap.
+    const receipt = page.waitForURL(/receipt/);
+    await Promise.race([receipt, tap(page, 'Cancel for free')]);
+    await receipt;
     assert.equal((await rider.get(`/trips/${id}`)).status, 'cancelled');
   });
 }
@@ -87,7 +89,10 @@ test('a slow server shows skeletons and spinners, never a blank screen', async (
   await tap(page, 'Where to?');
   await fill(page, 'Drop-off', 'morzine');
   await page.getByRole('progressbar', { name: 'Loading…' }).waitFor();
-  await tap(page, /^Morzine/);
+  await page
+    .getByRole('button', { name: /^Morzine/ })
+    .first()
+    .click();
   await page.getByRole('radio', { name: 'Sedan, 4 seats', exact: true }).waitFor();
   await page.locator('[aria-busy=true]', { hasText: 'Continue' }).waitFor();
   await tap(page, 'Continue');
@@ -195,6 +200,16 @@ test('offline shows the banner, disables booking and keeps the next trip on Home
   await goToConfirm(page);
   await tap(page, BOOK);
   await see(page, 'Finding a driver');
+});
+
+test('a route that is refused says why, and leads back to the search', async () => {
+  const { page } = await openHome(world, { position: CHAMONIX });
+  await tap(page, 'Chalet');
+  await see(page, 'The pickup and the drop-off are the same place.');
+  assert.ok(await button(page, 'Continue').isDisabled());
+  await tap(page, 'Change the route');
+  await searchFor(page, 'Drop-off', 'megeve', /^Megève/);
+  await seeFares(page);
 });
 
 test('a second trip for now is refused, with a way to the first', async () => {

@@ -15,7 +15,7 @@ export async function openHome(world, { at = MORNING, profile, ...phone } = {}) 
   await rider.post('/places', { label: 'Chalet', ...CHAMONIX });
   const page = await world.open(rider, { position: MEGEVE, ...phone });
   await see(page, 'Chalet');
-  if (phone.position !== null) await see(page, /Megève/);
+  await see(page, (phone.position ?? MEGEVE).address);
   return { rider, page };
 }
 

@@ -2,7 +2,21 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../utils/format';
-import { Notice } from '../common';
+import { ErrorNotice, Notice } from '../common';
+
+const ROUTE_REFUSALS = ['outside_area', 'no_route', 'same_place'];
+
+/** Asking again would not mend a route that was refused, so that leads back to the search. */
+export function QuoteError({ error, onRetry, onEdit }) {
+  const { t } = useTranslation();
+  if (!ROUTE_REFUSALS.includes(error?.code)) return <ErrorNotice error={error} onRetry={onRetry} />;
+  const onPress = () => onEdit(error.body.end === 'pickup' ? 'pickup' : 'drop');
+  return (
+    <Notice tone="danger" action={{ label: t('quote.changeRoute'), onPress }}>
+      {error.message}
+    </Notice>
+  );
+}
 
 export const RouteNotices = ({ quote }) =>
   quote.notices.map(({ kind, message }) => (

@@ -44,7 +44,9 @@ function Heading({ trip }) {
         <Text role="heading" variant="screenTitle">
           {t('booked.title')}
         </Text>
-        <Text color="textMuted">{pickupTimeText(trip.pickupAt, t)}</Text>
+        <Text color="textMuted">
+          {pickupTimeText(trip.pickupAt, t)} · {formatMoney(trip.quotedFare)}
+        </Text>
       </Stack>
     </Row>
   );

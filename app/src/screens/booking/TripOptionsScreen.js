@@ -7,20 +7,13 @@ import {
   MeetingPoint,
   NoDriverNear,
   OfflineNotice,
+  QuoteError,
   RouteNotices,
 } from '../../components/booking/QuoteNotices';
 import { RouteFigures } from '../../components/booking/RouteFigures';
 import { VehicleChoice } from '../../components/booking/VehicleChoice';
 import { WhenChoice } from '../../components/booking/WhenChoice';
-import {
-  BottomBar,
-  Button,
-  ErrorNotice,
-  Notice,
-  Stack,
-  Text,
-  ValueRow,
-} from '../../components/common';
+import { BottomBar, Button, Notice, Stack, Text, ValueRow } from '../../components/common';
 import { MapView } from '../../components/map';
 import { MapSheet } from '../../components/ui/MapSheet';
 import { MapTopBar } from '../../components/ui/MapTopBar';
@@ -95,7 +88,7 @@ export function TripOptionsScreen({ navigation }) {
       <MapSheet snapPoints={SNAP_POINTS} footer={footer} onHeight={onSheetHeight}>
         <Stack>
           {!pickup && <MissingPickup onEdit={edit} />}
-          <ErrorNotice error={error} onRetry={query.refetch} />
+          <QuoteError error={error} onRetry={query.refetch} onEdit={edit} />
           {(quote || loading) && <RouteFigures quote={quote} vehicleClass={vehicleClass} />}
           <WhenChoice booking={booking} quote={quote} airport={airport} error={timeError} />
           <VehicleChoice booking={booking} quote={quote} loading={loading} />
