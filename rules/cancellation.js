@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, msBetween } from './time.js';
 
-export const EN_ROUTE_GRACE = 3 * MINUTE;
+const EN_ROUTE_GRACE = 3 * MINUTE;
 export const EN_ROUTE_FEE = 1000;
 export const LATE_WINDOW = 2 * HOUR;
 

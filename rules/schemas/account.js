@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LANGUAGES, MAX_PASSENGERS, VEHICLE_CLASSES } from '../limits.js';
 import { latitude, longitude, requiredText, text } from './fields.js';
 
-export const personName = requiredText(100);
+const personName = requiredText(100);
 
 /** Read as people type it, French unless it says otherwise, and kept in E.164. */
 export const phone = text(40).transform((typed, check) => {

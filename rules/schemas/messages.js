@@ -8,7 +8,7 @@ export const QUICK_REPLIES = {
   driver: ['on_my_way', 'outside', 'slow_traffic', 'fitting_chains', 'where_are_you', 'thanks'],
 };
 
-export const messageBody = requiredText(MAX_MESSAGE_LENGTH, 'message_too_long');
+const messageBody = requiredText(MAX_MESSAGE_LENGTH, 'message_too_long');
 
 export const message = z.object({ body: messageBody });
 

@@ -35,24 +35,22 @@ export const quoteRequest = z
     error: 'two_times',
   });
 
-const partyFields = z.object({
-  vehicleClass: z.enum(VEHICLE_CLASSES),
-  passengers: z.int().min(1, 'invalid_passengers').max(MAX_PASSENGERS.van, 'invalid_passengers'),
-  luggage: z.int().min(0, 'invalid_luggage').max(MAX_LUGGAGE, 'invalid_luggage'),
-  skis: z.boolean(),
-  flightNumber: flightNumber.nullish(),
-  note: note.nullish(),
-  purpose: z.enum(PURPOSES).nullish(),
-});
-
-const seated = (schema) =>
-  schema.refine((trip) => trip.passengers <= MAX_PASSENGERS[trip.vehicleClass], {
+export const booking = z
+  .object({
+    quoteId: id,
+    cardId: id,
+    vehicleClass: z.enum(VEHICLE_CLASSES),
+    passengers: z.int().min(1, 'invalid_passengers').max(MAX_PASSENGERS.van, 'invalid_passengers'),
+    luggage: z.int().min(0, 'invalid_luggage').max(MAX_LUGGAGE, 'invalid_luggage'),
+    skis: z.boolean(),
+    flightNumber: flightNumber.nullish(),
+    note: note.nullish(),
+    purpose: z.enum(PURPOSES).nullish(),
+  })
+  .refine((trip) => trip.passengers <= MAX_PASSENGERS[trip.vehicleClass], {
     path: ['passengers'],
     error: 'too_many_passengers',
   });
-
-export const tripOptions = seated(partyFields);
-export const booking = seated(partyFields.extend({ quoteId: id, cardId: id }));
 
 /** A new time is given as a quote for the same two ends, so that its fare has been seen. */
 export const tripChange = z

@@ -3,7 +3,7 @@ import { inTransaction } from '../db/transaction.js';
 import { found } from '../refusal.js';
 import { users, vehicles } from './tables.js';
 
-export const isAccount = (id) => and(eq(users.id, id), isNull(users.deletedAt));
+const isAccount = (id) => and(eq(users.id, id), isNull(users.deletedAt));
 
 export const selectUsers = ({ db }) =>
   db.select().from(users).leftJoin(vehicles, eq(vehicles.driverId, users.id));

@@ -30,7 +30,7 @@ function waypointsBetween(context, fromM, toM, depth) {
   ];
 }
 
-export function waypointsAround(roads, closed, from, to) {
+function waypointsAround(roads, closed, from, to) {
   const route = roads.route(from, to, { closed, moving: true });
   if (route.refusal) return [];
   const path = decodePath(route.polyline);

@@ -5,7 +5,7 @@ import * as schema from '#server/db/schema.js';
 import { createPeople } from './people.js';
 import { createWorld, START } from './world.js';
 
-export const TABLE_NAMES = Object.values(schema)
+const TABLE_NAMES = Object.values(schema)
   .filter((item) => is(item, Table))
   .map(getTableName);
 

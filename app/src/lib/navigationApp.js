@@ -12,7 +12,7 @@ const LEAST_STEERED_M = 3000;
 const pair = ({ lat, lng }) => `${lat},${lng}`;
 
 /** Of the usual apps, only Google Maps takes waypoints in a link on every phone. */
-export function navigationUrl({ destination, waypoints }) {
+function navigationUrl({ destination, waypoints }) {
   const to = pair(destination);
   if (waypoints.length === 0 && Platform.OS === 'ios') {
     return `https://maps.apple.com/?daddr=${to}&dirflg=d`;
@@ -24,7 +24,7 @@ export function navigationUrl({ destination, waypoints }) {
 }
 
 /** Points spread over what is left of our own line, which follows open roads. */
-export function waypointsAhead(route, car) {
+function waypointsAhead(route, car) {
   const line = route ? decode(route).map(([lat, lng]) => ({ lat, lng })) : [];
   const gaps = line.map((point) => (car ? metresBetween(car, point) : 0));
   const ahead = line.slice(gaps.indexOf(gaps.reduce((a, b) => Math.min(a, b), Infinity)));
