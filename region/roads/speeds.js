@@ -27,25 +27,22 @@ export const PACE = {
  */
 const WEIGHT = {
   motorway: 56,
-  trunk: 32.7,
-  ramp: 53,
-  primary: 73.3,
-  secondary: 88.1,
-  tertiary: 100,
-  lane: 174,
-  street: 340,
-  service: 420,
-  town: 5,
-  city: 134.4,
-  cityExpressway: 58,
-  bend: 3.6,
-  townBend: 3.4,
+  trunk: 44,
+  ramp: 45.1,
+  primary: 67.9,
+  secondary: 89,
+  tertiary: 127.3,
+  lane: 147,
+  street: 380,
+  service: 490,
+  town: 3.6,
+  city: 120.3,
+  cityExpressway: 72.5,
+  bend: 3.7,
+  townBend: 7.8,
 };
 const LOCAL_ONLY_RELUCTANCE = 4;
 const UNPAVED_RELUCTANCE = 2;
-
-/** The cost of a millisecond on a class of road, for roads whose time is given and not modelled. */
-export const weightOfTime = (roadClass) => WEIGHT[roadClass] / PACE[roadClass];
 
 const SHARE_OF_LIMIT = 0.9;
 const UNPAVED_KMH = 20;

@@ -1,4 +1,16 @@
-import { weightOfTime } from './speeds.js';
+// The starter's times are given, not modelled, so these stand in for the weights of speeds.js and
+// make it choose the same roads as the street-level region.
+const WEIGHT_OF_TIME = {
+  motorway: 1.24,
+  trunk: 0.88,
+  primary: 1.15,
+  secondary: 1.26,
+  tertiary: 1.13,
+};
+const COST_MS_PER_KM = 5000;
+
+const costOf = (timeMs, { roadClass }, { km }) =>
+  Math.ceil(timeMs * WEIGHT_OF_TIME[roadClass] + km * COST_MS_PER_KM);
 
 /** The network (see network.js) of the starter's chains of named points. */
 export function starterNetwork(ways) {
@@ -42,7 +54,7 @@ export function starterNetwork(ways) {
     roads,
     lengthM: Float32Array.from(links, ({ km }) => km * 1000),
     timeMs,
-    costMs: timeMs.map((ms, edge) => Math.ceil(ms * weightOfTime(roads[edge].roadClass))),
+    costMs: timeMs.map((ms, edge) => costOf(ms, roads[edge], links[edge])),
     stretchesOf,
     bannedTurns: [],
   };

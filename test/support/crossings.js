@@ -35,7 +35,7 @@ export const CROSSINGS = {
   noyer: ['Saint-Étienne-en-Dévoluy', 'Le Noyer'],
   coq: ['Saint-Pierre-de-Chartreuse', 'Saint-Pancrasse'],
   bataille: ['Léoncel', 'Col de la Machine'],
-  epine: ['Novalaise', 'Saint-Sulpice'],
+  epine: ['Les Richards', 'Saint-Sulpice'],
   sapenay: ['Chindrieux', 'Cessens'],
   'mont-du-chat': ['Le Bourget-du-Lac', 'Yenne'],
   sarenne: ["Alpe d'Huez", 'Mizoën'],
