@@ -1,13 +1,7 @@
 // The starter's times are given, not modelled, so these stand in for the weights of speeds.js and
 // make it choose the same roads as the street-level region.
-const WEIGHT_OF_TIME = {
-  motorway: 1.24,
-  trunk: 0.88,
-  primary: 1.15,
-  secondary: 1.26,
-  tertiary: 1.13,
-};
-const COST_MS_PER_KM = 5000;
+const WEIGHT_OF_TIME = { motorway: 1.36, trunk: 1, primary: 1.15, secondary: 1.26, tertiary: 1.26 };
+const COST_MS_PER_KM = 2000;
 
 const costOf = (timeMs, { roadClass }, { km }) =>
   Math.ceil(timeMs * WEIGHT_OF_TIME[roadClass] + km * COST_MS_PER_KM);
