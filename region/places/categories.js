@@ -12,7 +12,8 @@ const TABLE = {
   airport: {
     kind: 'airport',
     weight: 54,
-    words: 'aeroport terminal international arrivals departures arrivees departs t 1 2',
+    words: `aeroport terminal international arrivals departures arrivees departs t 1 2
+      side sector swiss secteur cote francais`,
   },
   otherAirport: { kind: 'poi', weight: 44, words: 'aeroport terminal t' },
   resort: { kind: 'resort', weight: 46, words: `${TOWN} ski resort station` },

@@ -2,6 +2,7 @@
 import { openArea } from '../area/area.js';
 import { readBoundaries } from '../area/boundaries.js';
 import { packShapes } from '../area/polygons.js';
+import { shoreMarginOf } from '../area/shore.js';
 import { flatten, unflatten } from '../pack/lists.js';
 import { STRETCH_TABLES } from '../stretches/index.js';
 import { packEntries } from './entries.js';
@@ -14,7 +15,7 @@ import { RESORTS_TABLE } from './resorts.js';
 import { OUTSIDE_NAMES, OUTSIDE_TOWNS, packGazetteer } from './search/gazetteer.js';
 import { packIndex } from './search/pack-index.js';
 
-export const FORMAT = 3;
+export const FORMAT = 4;
 
 export const TABLES = [
   RESORTS_TABLE,
@@ -29,7 +30,7 @@ export const TABLES = [
 ];
 
 export async function build(sources, { onProgress }) {
-  const departments = await readBoundaries(sources.departmentsFile);
+  const departments = (await readBoundaries(sources.departmentsFile)).map((one) => one.polygons);
   const register = readRegister();
   const gathered =
     sources.kind === 'starter'
@@ -42,7 +43,7 @@ export async function build(sources, { onProgress }) {
   const index = packIndex(entries, searched, settingOf);
   onProgress(0.9);
   return flatten({
-    departments: packShapes(departments.map(({ polygons }) => polygons)),
+    departments: packShapes([...departments, shoreMarginOf(departments.flat())]),
     outlines: gathered.outlines,
     communes: gathered.communes.map(({ code, name, centre: { lat, lng } }) => {
       return { name, department: code.slice(0, 2), lat, lng };
@@ -50,7 +51,7 @@ export async function build(sources, { onProgress }) {
     settings: shown,
     entries: packEntries(entries, settingOf),
     index,
-    gazetteer: packGazetteer(byTown, register.outside),
+    gazetteer: packGazetteer(byTown, entries, register.outside),
   });
 }
 

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
+
+const FORM = { header: true, delimiter: ',', comments: '#', skipEmptyLines: true };
 
 /** The rows of one of the project's CSV tables, with `lat` and `lng` as numbers. */
 export function readTable(url) {
-  return parse(readFileSync(url), { columns: true, comment: '#' }).map((row) => ({
-    ...row,
-    lat: Number(row.lat),
-    lng: Number(row.lng),
-  }));
+  const { data, errors } = Papa.parse(readFileSync(url, 'utf8'), FORM);
+  if (errors.length > 0) throw new Error(`${url}, row ${errors[0].row + 1}: ${errors[0].message}`);
+  return data.map((row) => ({ ...row, lat: Number(row.lat), lng: Number(row.lng) }));
 }

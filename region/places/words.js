@@ -9,7 +9,7 @@ export const SMALL_WORDS = setOf(
 );
 
 /** Words that people add to an address, and that tell nothing within our area. */
-export const FILLER_WORDS = setOf('france fr french alps cedex bp no');
+export const FILLER_WORDS = setOf('france fr french alps cedex no');
 
 export const STREET_WORDS = setOf(
   `rue route chemin avenue impasse allee place boulevard montee quai cours passage voie traverse
@@ -52,6 +52,8 @@ export function wordsOf(text) {
 export const spellOut = (word) => SPELT_OUT.get(word) ?? word;
 
 export const SHORT_FORMS = [...SPELT_OUT.keys()];
+
+export const namesOf = ({ name, aliases = [] }) => [name, ...aliases];
 
 /** Equal for two spellings of one name. */
 export const keyOf = (text) => wordsOf(text).join(' ');

@@ -1,4 +1,5 @@
 /** Turns gathered entries into the catalogue: one entry a place, each weighed and situated. */
+import { group } from 'd3-array';
 import { metresBetween } from '#rules/geo.js';
 import { AIRPORTS, OTHER_AIRPORTS } from '../../area/airports.js';
 import { airportAt } from '../../area/area.js';
@@ -6,7 +7,7 @@ import { least, openBoxes, packBoxes } from '../../area/boxes.js';
 import { STRETCHES } from '../../stretches/index.js';
 import { CATEGORY, isTown } from '../categories.js';
 import { RESORTS } from '../resorts.js';
-import { LODGING_WORDS, keyOf, looseKeyOf, wordsOf } from '../words.js';
+import { LODGING_WORDS, keyOf, looseKeyOf, namesOf, wordsOf } from '../words.js';
 
 const SAME_TOWN_M = 3000;
 const SAME_HAMLET_M = 800;
@@ -19,19 +20,8 @@ const MAIN_STATION_POINTS = 6;
 /** The resorts at the head of the table weigh more, the first by this much. */
 const RENOWN = { points: 20, resorts: 40 };
 
-const namesOf = (entry) => [entry.name, ...(entry.aliases ?? [])];
 const isCalled = (entry, name) => namesOf(entry).some((n) => looseKeyOf(n) === looseKeyOf(name));
 const sizePoints = (population) => Math.max(0, Math.round(8 * Math.log10(population / 100)));
-
-function groupBy(items, keyOfItem) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOfItem(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 /** Gives the commune its `centre` entry, and each former name a village or else an alias. */
 function townsOf(commune, entries, resorts) {
@@ -133,6 +123,14 @@ function nameMainStation(commune, entries) {
   main.weight += MAIN_STATION_POINTS;
 }
 
+/** "Valence TGV Rhône-Alpes Sud" is "Valence TGV" to everybody. */
+function nameTgvStations(entries) {
+  for (const { category, name, aliases } of entries) {
+    const short = category === CATEGORY.train && name.match(/^.+ TGV(?= )/);
+    if (short) aliases.push(short[0]);
+  }
+}
+
 function tableEntries(communeOf) {
   const fromRow = (row, category, weight) => {
     const { name, aliases = [], lat, lng } = row;
@@ -163,9 +161,9 @@ const isNameless = ({ name }) => wordsOf(name).every((word) => LODGING_WORDS.has
 
 /** The four airports come first, in their table's order. */
 export function catalogueOf({ communes, entries: gathered, communeOf }) {
-  const listedIn = groupBy(tableEntries(communeOf), ({ commune }) => commune);
+  const listedIn = group(tableEntries(communeOf), ({ commune }) => commune);
   const named = gathered.filter((entry) => !isNameless(entry) && !repeatsAirport(entry));
-  const gatheredIn = groupBy(named, ({ commune }) => commune);
+  const gatheredIn = group(named, ({ commune }) => commune);
 
   const entries = communes.flatMap((commune) => {
     const own = gatheredIn.get(commune) ?? [];
@@ -176,6 +174,7 @@ export function catalogueOf({ communes, entries: gathered, communeOf }) {
     const townPoints = Math.round(sizePoints(commune.population) / 4);
     for (const entry of all) entry.weight ??= entry.category.weight + townPoints;
     nameMainStation(commune, all);
+    nameTgvStations(all);
     return withoutDoubles(all);
   });
   situate(entries);

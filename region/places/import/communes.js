@@ -18,7 +18,8 @@ export function readRegister() {
   for (const { type, code, nom: name, population = 0, departement, ...row } of rows) {
     if (type !== 'commune-actuelle') continue;
     if (!(departement in DEPARTMENTS)) {
-      outside.push({ name, population });
+      // Nobody asks to be driven overseas, so those towns must not outshine their namesakes here.
+      outside.push({ name, population: departement > '96' ? 0 : population });
       continue;
     }
     const commune = { code, name, population, postcodes: row.codesPostaux ?? [], formerNames: [] };

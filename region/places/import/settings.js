@@ -2,9 +2,7 @@
 import { AIRPORTS } from '../../area/airports.js';
 import { DEPARTMENTS } from '../../sources.js';
 import { isTown } from '../categories.js';
-import { keyOf } from '../words.js';
-
-const namesOf = (town) => (town ? [town.name, ...(town.aliases ?? [])] : []);
+import { keyOf, namesOf } from '../words.js';
 
 /**
  * Returns `settingOf(entry)`, and for each setting what is `shown` and what is `searched`.
@@ -39,7 +37,7 @@ export function settingsOf(entries, communes) {
       shown.push([communeIds.get(commune), locality, postcode]);
 
       const department = commune.code.slice(0, 2);
-      const names = [commune.name, ...namesOf(town)];
+      const names = [commune.name, ...(town ? namesOf(town) : [])];
       if (commune.centre.name.length < commune.name.length) names.push(commune.centre.name);
       const codes = [postcode, ...commune.postcodes, department];
       searched.push({

@@ -1,13 +1,14 @@
 /** The whole names of towns, ours and others, to tell which town a query speaks of. */
 import { listAt, packLists } from '../../pack/lists.js';
+import { CATEGORY, isTown } from '../categories.js';
 import { readTable } from '../table.js';
-import { keyOf } from '../words.js';
+import { FILLER_WORDS, isPostcode, keyOf, namesOf, wordsOf } from '../words.js';
 import { Lexicon, packLexicon } from './lexicon.js';
 
 export const OUTSIDE_TOWNS = new URL('../../starter/outside.csv', import.meta.url);
 export const OUTSIDE_NAMES = new URL('../outside-names.csv', import.meta.url);
 
-/** How surely a name means a place outside, even when something of ours is called the same. */
+/** How surely a name means a place outside: `none` when a town of ours has the better claim. */
 export const FAME = { none: 0, obscure: 1, known: 2, large: 3, famous: 4 };
 
 function fameOf(population) {
@@ -18,11 +19,22 @@ function fameOf(population) {
 
 const LONGEST_NAME = 8;
 
+/** The words by which towns are looked up. */
+export const nameWordsOf = (words) =>
+  words.filter((word) => !FILLER_WORDS.has(word) && !isPostcode(word));
+
+/** The greatest fame outside against which one of our towns keeps its name to itself. */
+function standingOf({ category, commune }) {
+  if (category === CATEGORY.resort) return FAME.famous;
+  if (category !== CATEGORY.commune) return FAME.obscure;
+  return fameOf(commune.population) >= FAME.known ? FAME.famous : FAME.known;
+}
+
 /** `settingsByTown` maps the keys of our towns' names to the settings that lie in them. */
-export function packGazetteer(settingsByTown, frenchCommunes) {
+export function packGazetteer(settingsByTown, entries, frenchCommunes) {
   const fames = new Map();
   function add(name, fame) {
-    const key = keyOf(name);
+    const key = nameWordsOf(wordsOf(name)).join(' ');
     if (key) fames.set(key, Math.max(fames.get(key) ?? FAME.none, fame));
   }
   for (const { name, population } of frenchCommunes) add(name, fameOf(population));
@@ -32,6 +44,11 @@ export function packGazetteer(settingsByTown, frenchCommunes) {
   }
   for (const { names, population } of readTable(OUTSIDE_NAMES)) {
     for (const name of names.split('|')) add(name, fameOf(Number(population)));
+  }
+  for (const town of entries.filter(({ category }) => isTown(category))) {
+    for (const key of namesOf(town).map(keyOf)) {
+      if (fames.get(key) <= standingOf(town)) fames.delete(key);
+    }
   }
 
   const keys = [...new Set([...fames.keys(), ...settingsByTown.keys()])].sort();

@@ -4,7 +4,7 @@
  */
 import { packLists } from '../../pack/lists.js';
 import { CATEGORIES, CATEGORY } from '../categories.js';
-import { LODGING_WORDS, SMALL_WORDS, STREET_WORDS, keyOf, wordsOf } from '../words.js';
+import { LODGING_WORDS, SMALL_WORDS, STREET_WORDS, keyOf, namesOf, wordsOf } from '../words.js';
 import { COST } from './costs.js';
 import { packLexicon } from './lexicon.js';
 
@@ -12,7 +12,7 @@ import { packLexicon } from './lexicon.js';
 const MOST_WORDS = 24;
 
 function labelsOf(entry, id) {
-  const names = [entry.name, ...(entry.aliases ?? [])].map(keyOf);
+  const names = namesOf(entry).map(keyOf);
   if (entry.commune?.centre === entry)
     names.push(keyOf(entry.commune.name), ...entry.commune.postcodes);
   // Spelt as one word, "valthorens" is found even with a slip in it.

@@ -1,18 +1,10 @@
 import { AIRPORTS } from '../../area/airports.js';
-import { DEPARTMENTS } from '../../sources.js';
 import { CATEGORY, isTown } from '../categories.js';
-import {
-  FILLER_WORDS,
-  LODGING_WORDS,
-  isNumber,
-  isPostcode,
-  isStreetWord,
-  keyOf,
-  wordsOf,
-} from '../words.js';
+import { LODGING_WORDS, isNumber, isPostcode, isStreetWord, keyOf } from '../words.js';
 import { COST } from './costs.js';
-import { FAME, Gazetteer } from './gazetteer.js';
+import { FAME, Gazetteer, nameWordsOf } from './gazetteer.js';
 import { Lexicon } from './lexicon.js';
+import { isPostcodeOfArea, queryWordsOf } from './postal.js';
 import { Ranking } from './ranking.js';
 import { readingsOf } from './readings.js';
 import { termOf } from './terms.js';
@@ -20,6 +12,7 @@ import { termOf } from './terms.js';
 /** Far above any real address. What lies beyond is not read. */
 const MOST_CHARACTERS = 200;
 const MOST_WORDS = 24;
+const MOST_WORDS_BY_EAR = 3;
 
 const AIRPORT_OF_CITY = new Map(
   AIRPORTS.flatMap(({ city }, entry) => city.map((name) => [keyOf(name), entry])),
@@ -30,9 +23,13 @@ export function openSearch(packed, entries) {
   const index = { ...packed.index, lexicon: new Lexicon(packed.index.lexicon) };
   const gazetteer = new Gazetteer(packed.gazetteer);
   const categoryOf = ({ entry }) => entries.category(entry);
+  const nameOf = ({ entry }) => keyOf(entries.name(entry));
+  const liesIn = (town, { entry }) => town.settings.includes(entries.setting(entry));
+  const isCalledAfter = (town, hit) => nameOf(hit).includes(town.words.join(' '));
+  const isKnown = (word) => index.lexicon.find(word) >= 0;
 
   /** `spellings` holds the words that must be read more strictly than usual. */
-  function rank(words, { near, limit, town, spellings, spare = 0 }) {
+  function rank(words, { near, limit, town, spellings, usual = 'loose', spare = 0 }) {
     const namedSettings = new Set(town?.settings);
     const ranking = new Ranking(index, entries, { near, size: limit, namedSettings });
     const terms = new Map();
@@ -43,7 +40,7 @@ export function openSearch(packed, entries) {
         const isLast = i === reading.words.length - 1;
         const isPiece = reading.pieces?.includes(word) ?? false;
         const key = `${word} ${isLast} ${isPiece}`;
-        const spelling = spellings?.get(word) ?? (spare > 0 ? 'start' : 'loose');
+        const spelling = spellings?.get(word) ?? usual;
         if (!terms.has(key)) {
           const term = termOf(index, word, { isLast, isPiece, spelling });
           const isVague =
@@ -62,19 +59,35 @@ export function openSearch(packed, entries) {
   /** Nothing has every word: offer what lacks one of them, and at least the town that is named. */
   function rankLoosely(words, options) {
     const { town } = options;
-    let hits = words.length > 1 ? rank(words, { ...options, spare: 1 }) : [];
+    let hits = words.length > 1 ? rank(words, { ...options, usual: 'start', spare: 1 }) : [];
     if (!town) return hits;
-    const isInTown = ({ entry }) => town.settings.includes(entries.setting(entry));
-    hits = hits.filter(isInTown).slice(0, options.limit - 1);
+    hits = hits.filter((hit) => liesIn(town, hit)).slice(0, options.limit - 1);
     const [itself] = rank(town.words, { ...options, limit: 1 });
     return itself && !hits.some(({ entry }) => entry === itself.entry) ? [...hits, itself] : hits;
+  }
+
+  /** Visitors spell a resort as they heard it: "Morzeen". */
+  function withResortsByEar(hits, words, options) {
+    if (options.town || words.length > MOST_WORDS_BY_EAR) return hits;
+    const heard = rank(words, { ...options, usual: 'byEar' }).filter(
+      (hit) =>
+        categoryOf(hit) === CATEGORY.resort && !hits.some(({ entry }) => entry === hit.entry),
+    );
+    return [...hits, ...heard].sort((a, b) => b.score - a.score);
+  }
+
+  /** Whether a hit owes nothing to a namesake of `town`: "Avenue de Genève", "Vernier, Nice". */
+  function standsApart(hit, town, towns) {
+    if (!hit) return false;
+    if (categoryOf(hit) === CATEGORY.airport) return true;
+    if (!isTown(categoryOf(hit)) && town.from > 0 && isCalledAfter(town, hit)) return true;
+    return towns.some((other) => other !== town && liesIn(other, hit));
   }
 
   /** The text is the name of a town outside, and no more. */
   function answerTownOutside(town, options) {
     const key = town.words.join(' ');
     const hits = rank(town.words, options);
-    const nameOf = ({ entry }) => keyOf(entries.name(entry));
     if (town.fame === FAME.obscure) return { hits, outsideArea: !(hits[0]?.cost < COST.plural) };
 
     // "Bern" may be the start of Bernex, and a small town may share its name with a hamlet.
@@ -90,12 +103,15 @@ export function openSearch(packed, entries) {
     const isPlain = ([best]) => best?.cost < COST.slip + COST.looseSort;
     // "Rue Claude Bern" is a street half typed, but "Rue Pasteur Paris" is not in Seyssinet-Pariset.
     const isStreetBegun = ([best]) =>
-      categoryOf(best) === CATEGORY.street &&
-      keyOf(entries.name(best.entry)).includes(town.words.join(' '));
+      categoryOf(best) === CATEGORY.street && isCalledAfter(town, best);
     const begun = rankSpelt('start');
     if (isPlain(begun)) {
       const hits = town.fame < FAME.large || isStreetBegun(begun) ? begun : rankSpelt('exact');
-      if (isPlain(hits)) return { hits, outsideArea: false };
+      if (isPlain(hits)) {
+        // "Rue de la Gare, Nantes" may be on its way to Nantes-en-Ratier, but is not there yet.
+        const isOurs = isCalledAfter(town, hits[0]) || standsApart(hits[0], town, towns);
+        return { hits, outsideArea: town.fame >= FAME.known && !isOurs };
+      }
     }
     if (town.fame >= FAME.large) return { hits: airportsOf(towns), outsideArea: true };
     const despiteSlip = rank(words, options);
@@ -103,26 +119,18 @@ export function openSearch(packed, entries) {
     return { hits: despiteSlip, outsideArea: isOutside };
   }
 
-  /** Sion is a village of ours, but mostly the Swiss city. A commune or resort holds its own. */
-  function isOutshone(town) {
-    if (town.fame < FAME.large) return false;
-    const [best] = rank(town.words, { limit: 1 });
-    return ![CATEGORY.commune, CATEGORY.resort].includes(categoryOf(best));
-  }
-
   function airportsOf(towns) {
     const served = towns.map(({ words }) => AIRPORT_OF_CITY.get(words.join(' ')));
     return [...new Set(served)].filter((entry) => entry >= 0).map((entry) => ({ entry }));
   }
 
-  const isPostcodeOutside = (word) =>
-    isPostcode(word) && !(word.slice(0, 2) in DEPARTMENTS) && index.lexicon.find(word) < 0;
+  const isPostcodeOutside = (word) => isPostcode(word) && !isPostcodeOfArea(word) && !isKnown(word);
 
   return (text, { near, limit }) => {
-    const words = wordsOf(text.slice(0, MOST_CHARACTERS)).slice(0, MOST_WORDS);
+    const words = queryWordsOf(text.slice(0, MOST_CHARACTERS), isKnown).slice(0, MOST_WORDS);
     if (words.length === 0) return { hits: [], outsideArea: false };
 
-    const nameWords = words.filter((word) => !FILLER_WORDS.has(word) && !isPostcode(word));
+    const nameWords = nameWordsOf(words);
     const towns = gazetteer.townsIn(nameWords);
     if (words.some(isPostcodeOutside)) return { hits: airportsOf(towns), outsideArea: true };
 
@@ -146,10 +154,12 @@ export function openSearch(packed, entries) {
       const airports = hits.filter((hit) => categoryOf(hit) === CATEGORY.airport);
       return { hits: airports, outsideArea: true };
     }
-    const restsOnTown = Boolean(ending?.isOurs) && !hasOurPostcode && (!best || ending.from === 0);
+    // Sion is a village of ours, but mostly the Swiss city.
+    const isOutshone = Boolean(ending?.isOurs) && ending.fame > FAME.none && !hasOurPostcode;
+    const found = isDoubtful ? withResortsByEar(hits, words, options) : hits;
     return {
-      hits: best ? hits : rankLoosely(words, options),
-      outsideArea: restsOnTown && isOutshone(ending),
+      hits: found.length > 0 ? found : rankLoosely(words, options),
+      outsideArea: isOutshone && !standsApart(best, ending, towns),
     };
   };
 }

@@ -30,6 +30,13 @@ const TOWNS = {
   grenoble: 'Grenoble',
   'morzine ski resort': 'Morzine',
   'chalet zzyzx morzine': 'Morzine',
+  morzeen: 'Morzine',
+  'F-74400 Chamonix': 'Chamonix',
+  '74 120': 'Megève',
+  'Megève, Rhône-Alpes': 'Megève',
+  "Nice, Provence-Alpes-Côte d'Azur, France": 'Nice',
+  "Nice, Côte d'Azur": 'Nice',
+  'geneva airport french side': 'Geneva Airport',
   GVA: 'Geneva Airport',
   'Geneva airport': 'Geneva Airport',
   'aeroport geneve': 'Geneva Airport',
@@ -46,6 +53,12 @@ const STREETS = {
   '37 prom des anglais': '37 Promenade des Anglais',
   'altapura val thorens': 'Altapura',
   'moutiers station': 'Moûtiers - Salins - Brides-les-Bains station',
+  'gare tgv valence': 'Valence TGV Rhône-Alpes Sud station',
+  '11 bd Jean Pain, CS 91066, 38021 Grenoble Cedex 1': '11 Boulevard Jean Pain',
+  '1 Rue Jean Jaurès, 74000 Annecy, Auvergne-Rhône-Alpes, France': '1 Rue Jean Jaurès',
+  '12-14 rue Royale, Annecy': '12 Rue Royale',
+  'rue de la gare nantes en ratier': 'Impasse de la Gare',
+  'Vitrolles 05110': 'Vitrolles',
   'Les Paris': 'Les Paris',
   'col de l iseran': "Col de l'Iseran",
 };
@@ -66,6 +79,7 @@ const OUTSIDE = [
   'Gare de Lyon',
   'Aix en Provence',
   'St Tropez',
+  'Tremblay-en-France',
   'Bernex Suisse',
   'Hôtel de Paris, Monaco',
 ];
@@ -123,8 +137,10 @@ for (const [kind, open, expected, skip] of [
       }
     });
 
-    test('a small namesake of a Swiss town is offered only with the flag', () => {
-      for (const text of ['Sion', 'Nyon', 'Martigny']) assert.ok(search(text).outsideArea, text);
+    test('a small namesake of a town outside is offered only with the flag', () => {
+      const towns = ['Sion', 'Nyon', 'Martigny', 'Saint-Maurice', 'Vitrolles', 'Rochefort'];
+      const streets = ['rue de la gare Nantes', 'avenue de la gare, Châteauroux, France'];
+      for (const text of [...towns, ...streets]) assert.ok(search(text).outsideArea, text);
     });
 
     test('coordinates are a place too', () => {
