@@ -15,7 +15,7 @@ import { RESORTS_TABLE } from './resorts.js';
 import { OUTSIDE_NAMES, OUTSIDE_TOWNS, packGazetteer } from './search/gazetteer.js';
 import { packIndex } from './search/pack-index.js';
 
-export const FORMAT = 4;
+export const FORMAT = 5;
 
 export const TABLES = [
   RESORTS_TABLE,

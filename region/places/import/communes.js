@@ -7,6 +7,9 @@ export const REGISTER = pathToFileURL(
   createRequire(import.meta.url).resolve('@etalab/decoupage-administratif/data/communes.json'),
 );
 
+/** Nobody asks to be driven overseas, so those towns count as small beside our communes. */
+const MOST_OVERSEAS_POPULATION = 5000;
+
 /**
  * INSEE's register of communes. `inside` maps the codes of our area, former ones too, to
  * `{ code, name, population, postcodes, formerNames }`; `outside` lists the rest of France.
@@ -18,8 +21,8 @@ export function readRegister() {
   for (const { type, code, nom: name, population = 0, departement, ...row } of rows) {
     if (type !== 'commune-actuelle') continue;
     if (!(departement in DEPARTMENTS)) {
-      // Nobody asks to be driven overseas, so those towns must not outshine their namesakes here.
-      outside.push({ name, population: departement > '96' ? 0 : population });
+      const most = departement > '96' ? MOST_OVERSEAS_POPULATION : Infinity;
+      outside.push({ name, population: Math.min(population, most) });
       continue;
     }
     const commune = { code, name, population, postcodes: row.codesPostaux ?? [], formerNames: [] };
