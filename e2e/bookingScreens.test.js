@@ -3,41 +3,14 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { CHAMONIX, COMBLOUX, MEGEVE } from '../test/support/spots.js';
 import { BOOK, GENEVA_TILE, MORNING, seeFares } from './support/booking.js';
-import { assertAccessible, fill, see, shot, tap, textOn } from './support/browser.js';
+import { assertAccessible, assertFits, fill, see, shot, tap, textOn } from './support/browser.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
 const WIDTH = 360;
 
-function textsIn(language) {
-  const read = (part) =>
-    JSON.parse(
-      readFileSync(new URL(`../app/src/i18n/parts/${part}.${language}.json`, import.meta.url)),
-    );
-  return { ...read('shell'), ...read('booking') };
-}
-
-/** Runs in the page: controls that are too small for a thumb, and text that runs off the side. */
-function layoutFaults() {
-  const shown = (node) =>
-    node.checkVisibility() &&
-    !node.closest('[aria-hidden=true], [data-testid=map], [role=navigation]');
-  const scrollsSideways = (node) =>
-    Boolean(node) &&
-    (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
-  const all = (selector) => [...document.querySelectorAll(selector)].filter(shown);
-  const name = (node) => node.ariaLabel ?? node.textContent;
-  const small = all(
-    'button, input, textarea, [role=button], [role=radio], [role=tab], [role=switch]',
-  ).filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 44);
-  const clipped = all('[dir=auto]').filter(
-    (node) => node.getBoundingClientRect().right > innerWidth && !scrollsSideways(node),
-  );
-  return [
-    ...small.map((node) => `small: ${name(node)}`),
-    ...clipped.map((node) => `clipped: ${name(node)}`),
-  ];
-}
+const textsIn = (language) =>
+  JSON.parse(readFileSync(new URL(`../app/src/i18n/${language}.json`, import.meta.url)));
 
 for (const language of ['en', 'fr']) {
   test(`every booking screen fits ${WIDTH} px with large text, and is accessible (${language})`, async () => {
@@ -56,7 +29,7 @@ for (const language of ['en', 'fr']) {
     const faults = [];
     async function check(name) {
       await assertAccessible(page).catch((error) => faults.push(name, error.actual));
-      faults.push(...(await page.evaluate(layoutFaults)).map((fault) => `${name}, ${fault}`));
+      await assertFits(page).catch((error) => faults.push(name, error.actual));
       await shot(page, `booking-${language}-${name}`);
     }
 

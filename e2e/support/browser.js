@@ -96,7 +96,7 @@ export async function assertFits(page) {
     const scrollsSideways = (node) =>
       node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
     const small = shown(
-      '[role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], input',
+      'button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]',
     )
       .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
       .map((node) => `too small: ${node.ariaLabel ?? node.textContent}`);
