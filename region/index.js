@@ -1,8 +1,8 @@
 import path from 'node:path';
-import { openPart } from './pack/open-part.js';
+import { openPart } from './pack/openPart.js';
 import { findSources } from './sources.js';
 
-export { RegionError } from './pack/region-error.js';
+export { RegionError } from './pack/regionError.js';
 
 const PARTS = ['roads', 'places', 'tiles'];
 

@@ -1,7 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { HOW_TO_MEND, RegionError, readingSource } from './pack/region-error.js';
+import { HOW_TO_MEND, RegionError, readingSource } from './pack/regionError.js';
 
 export const DEPARTMENTS = {
   '04': 'Alpes-de-Haute-Provence',

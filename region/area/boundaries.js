@@ -1,5 +1,5 @@
 import { JSONParser } from '@streamparser/json-node';
-import { streamSource } from '../pack/source-stream.js';
+import { streamSource } from '../pack/sourceStream.js';
 import { DEPARTMENTS } from '../sources.js';
 
 /**

@@ -3,8 +3,8 @@ import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import lockfile from 'proper-lockfile';
 import { openRegion } from '../index.js';
-import { RegionError } from '../pack/region-error.js';
-import { downloadFile } from './download-file.js';
+import { RegionError } from '../pack/regionError.js';
+import { downloadFile } from './downloadFile.js';
 import { PUBLISHED_URLS } from './publishers.js';
 
 /** The files of an interrupted download serve the next try for this long. */

@@ -1,4 +1,4 @@
-import { readingSource } from '../pack/region-error.js';
+import { readingSource } from '../pack/regionError.js';
 import { forEachBlock, listBlobs } from './blobs.js';
 import { Block } from './block.js';
 import { Growable } from './growable.js';

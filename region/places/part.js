@@ -13,7 +13,7 @@ import { settingsOf } from './import/settings.js';
 import { openPlaces } from './places.js';
 import { RESORTS_TABLE } from './resorts.js';
 import { OUTSIDE_NAMES, OUTSIDE_TOWNS, packGazetteer } from './search/gazetteer.js';
-import { packIndex } from './search/pack-index.js';
+import { packIndex } from './search/packIndex.js';
 
 export const FORMAT = 5;
 

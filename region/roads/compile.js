@@ -1,12 +1,12 @@
 import Flatbush from 'flatbush';
 import { Growable } from '../osm/growable.js';
-import { RegionError } from '../pack/region-error.js';
+import { RegionError } from '../pack/regionError.js';
 import { Contraction } from './contraction.js';
 import { buildHierarchy } from './hierarchy.js';
 import { BACKWARD, CAN_STOP, FORWARD, UNITS_PER_DEGREE } from './layout.js';
-import { mainComponent } from './main-component.js';
+import { mainComponent } from './mainComponent.js';
 import { piecesOf } from './network.js';
-import { buildTurnGraph, U_TURN } from './turn-graph.js';
+import { buildTurnGraph, U_TURN } from './turnGraph.js';
 
 const MAX_LABELS = 256;
 const MAX_STEP = 32_000;

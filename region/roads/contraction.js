@@ -1,5 +1,5 @@
 import { Growable } from '../osm/growable.js';
-import { ArcLists, ENTRY } from './arc-lists.js';
+import { ArcLists, ENTRY } from './arcLists.js';
 import { MinHeap } from './heap.js';
 import { WitnessSearch } from './witness.js';
 

@@ -1,5 +1,5 @@
 import { Growable } from '../osm/growable.js';
-import { ENTRY } from './arc-lists.js';
+import { ENTRY } from './arcLists.js';
 import { AWAY, TOWARD } from './layout.js';
 import { groupBy } from './network.js';
 

@@ -1,9 +1,9 @@
 import { STARTER_TABLES, starterWays } from '../starter/ways.js';
 import { STRETCH_TABLES, STRETCHES } from '../stretches/index.js';
 import { compileNetwork } from './compile.js';
-import { readOsmNetwork } from './osm-network.js';
+import { readOsmNetwork } from './osmNetwork.js';
 import { Router } from './router.js';
-import { starterNetwork } from './starter-network.js';
+import { starterNetwork } from './starterNetwork.js';
 
 export const FORMAT = 2;
 

@@ -2,7 +2,7 @@ import { metresBetween } from '#rules/geo.js';
 import { LineWriter } from './line.js';
 import { HierarchySearch, UNREACHED } from './search.js';
 import { Snapper } from './snapping.js';
-import { U_TURN } from './turn-graph.js';
+import { U_TURN } from './turnGraph.js';
 
 /** The starter's allowance for the small roads that it lacks. */
 const OFF_ROAD = { winding: 1.5, metresPerSecond: 35 / 3.6 };

@@ -1,6 +1,6 @@
-import { EdgeFinder } from './edge-finder.js';
+import { EdgeFinder } from './edgeFinder.js';
 import { BACKWARD, FORWARD } from './layout.js';
-import { U_TURN } from './turn-graph.js';
+import { U_TURN } from './turnGraph.js';
 
 /** How far a trip's end may lie from a street, and how much further an open one may be than a closed one. */
 const STREET_RULES = { withinM: 1000, openSlackM: () => 40 };

@@ -1,4 +1,4 @@
-import { ENTRY } from './arc-lists.js';
+import { ENTRY } from './arcLists.js';
 import { MinHeap } from './heap.js';
 
 /** Looks for ways round a vertex that make a shortcut through it needless. */

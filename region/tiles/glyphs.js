@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { gzipSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
-import { FONTS } from './label-layers.js';
+import { FONTS } from './labelLayers.js';
 
 const SIZE_PX = 24;
 const BORDER_PX = 3;

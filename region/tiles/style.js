@@ -1,5 +1,5 @@
 import { MAX_ZOOM, MIN_ZOOM } from './cut.js';
-import { byZoom, labelLayers } from './label-layers.js';
+import { byZoom, labelLayers } from './labelLayers.js';
 import { PALETTE } from './palette.js';
 
 const ATTRIBUTION =

@@ -87,15 +87,13 @@ export const writeInThread = (service, user, id, body) =>
     const { riderId } = await touchThread(tx, user, id, isReply ? {} : { status: 'open' });
     // Nothing new is stored about a rider who has deleted their account.
     await lockUser(tx, riderId);
-    await tx.db
-      .insert(messages)
-      .values({
-        threadId: id,
-        senderId: user.id,
-        recipientId: isReply ? riderId : null,
-        body,
-        sentAt: tx.clock.now(),
-      });
+    await tx.db.insert(messages).values({
+      threadId: id,
+      senderId: user.id,
+      recipientId: isReply ? riderId : null,
+      body,
+      sentAt: tx.clock.now(),
+    });
     if (isReply) await notify(tx, riderId, 'support_reply', { threadId: id });
     return readThread(tx, user, id);
   });

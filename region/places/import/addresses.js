@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { Readable } from 'node:stream';
-import { readingSource } from '../../pack/region-error.js';
-import { streamSource } from '../../pack/source-stream.js';
+import { readingSource } from '../../pack/regionError.js';
+import { streamSource } from '../../pack/sourceStream.js';
 import { NUMBER_SUFFIXES } from '../words.js';
 
 const COLUMNS = ['numero', 'rep', 'nom_voie', 'code_postal', 'code_insee', 'lon', 'lat'];

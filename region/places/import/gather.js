@@ -10,7 +10,7 @@ import { RESORTS } from '../resorts.js';
 import { readTable } from '../table.js';
 import { keyOf } from '../words.js';
 import { readAddresses } from './addresses.js';
-import { placeOfTags, placeOrStreetOfTags } from './osm-tags.js';
+import { placeOfTags, placeOrStreetOfTags } from './osmTags.js';
 import { Streets, averageOf } from './streets.js';
 
 export const TOWNS_TABLE = new URL('../../starter/towns.csv', import.meta.url);

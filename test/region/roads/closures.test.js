@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { asciiMap } from './ascii-map.js';
+import { asciiMap } from './asciiMap.js';
 
 describe('a pass', async () => {
   // Villages a and b, gates g and h, a summit road through s, a tunnel t, a car park p, a lane

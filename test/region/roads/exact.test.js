@@ -3,11 +3,11 @@ import { test } from 'node:test';
 import { compileNetwork } from '#region/roads/compile.js';
 import { canDrive, movesLeaving } from '#region/roads/network.js';
 import { Router } from '#region/roads/router.js';
-import { starterNetwork } from '#region/roads/starter-network.js';
+import { starterNetwork } from '#region/roads/starterNetwork.js';
 import { metresBetween } from '#rules/geo.js';
 import { seededRandom } from '../../support/random.js';
-import { pointAt, pointsOf } from './ascii-map.js';
-import { plainDijkstra, startOf } from './plain-dijkstra.js';
+import { pointAt, pointsOf } from './asciiMap.js';
+import { plainDijkstra, startOf } from './plainDijkstra.js';
 
 const SIDE = 12;
 const STRETCH_IDS = ['a', 'b', 'c', 'd', 'e', 'f'];

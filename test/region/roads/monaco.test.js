@@ -4,12 +4,12 @@ import path from 'node:path';
 import { before, describe, test } from 'node:test';
 import { readOsm } from '#region/osm/index.js';
 import { compileNetwork } from '#region/roads/compile.js';
-import { readOsmNetwork } from '#region/roads/osm-network.js';
+import { readOsmNetwork } from '#region/roads/osmNetwork.js';
 import { Router } from '#region/roads/router.js';
 import { STRETCHES } from '#region/stretches/index.js';
 import { seededRandom } from '../../support/random.js';
 import { STREETS_DIR } from '../../support/region.js';
-import { pointsOf } from './ascii-map.js';
+import { pointsOf } from './asciiMap.js';
 
 const FILE = path.join(STREETS_DIR, '../reference/monaco.osm.pbf');
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { asciiMap } from './ascii-map.js';
+import { asciiMap } from './asciiMap.js';
 
 /** A crossroads at x, and a block to drive round. */
 const crossroads = (...restrictions) =>

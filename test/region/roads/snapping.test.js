@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { metresBetween } from '#rules/geo.js';
-import { asciiMap, pointAt, pointsOf } from './ascii-map.js';
+import { asciiMap, pointAt, pointsOf } from './asciiMap.js';
 
 const assertNear = (actual, expected, within) =>
   assert.ok(Math.abs(actual - expected) <= within, `${actual} is not ${expected}`);

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { compileNetwork } from '#region/roads/compile.js';
 import { Router } from '#region/roads/router.js';
-import { starterNetwork } from '#region/roads/starter-network.js';
+import { starterNetwork } from '#region/roads/starterNetwork.js';
 import { metresBetween } from '#rules/geo.js';
-import { pointAt, pointsOf } from './ascii-map.js';
+import { pointAt, pointsOf } from './asciiMap.js';
 
 const at = (eastKm, southKm) => pointAt(eastKm * 1000, southKm * 1000);
 const [city, exit, town, resort] = [at(0, 0), at(40, 0), at(60, 0), at(60, 10)];

@@ -4,7 +4,7 @@ import { AIRPORTS } from '#region/area/airports.js';
 import { RESORTS } from '#region/places/resorts.js';
 import { metresBetween } from '#rules/geo.js';
 import { openStreets, skipWithoutStreets } from '../../support/region.js';
-import { pointsOf } from './ascii-map.js';
+import { pointsOf } from './asciiMap.js';
 
 const GENEVA_CENTRE = { lat: 46.2045, lng: 6.145 };
 

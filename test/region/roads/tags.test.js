@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { asciiMap } from './ascii-map.js';
+import { asciiMap } from './asciiMap.js';
 
 const SHORT = 'abmcd';
 const LONG = 'abefcd';

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
-import { readingSource } from './region-error.js';
+import { readingSource } from './regionError.js';
 
 /** Streams a source file, gzipped or not, through `stages`, and names it if that fails. */
 export function streamSource(file, ...stages) {

@@ -1,6 +1,6 @@
 import { BACKWARD, FORWARD } from '#region/roads/layout.js';
 import { movesLeaving } from '#region/roads/network.js';
-import { buildTurnGraph, U_TURN } from '#region/roads/turn-graph.js';
+import { buildTurnGraph, U_TURN } from '#region/roads/turnGraph.js';
 
 /**
  * Dijkstra's algorithm on the uncompiled network, written for clarity alone. A state is the last

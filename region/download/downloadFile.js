@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { RegionError } from '../pack/region-error.js';
+import { RegionError } from '../pack/regionError.js';
 
 const TRIES = 3;
 const FIRST_PAUSE_MS = 500;

@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import { mkdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import lockfile from 'proper-lockfile';
-import { readPack } from './pack-file.js';
-import { RegionError } from './region-error.js';
+import { readPack } from './packFile.js';
+import { RegionError } from './regionError.js';
 
 const LOCK = {
   realpath: false,
@@ -66,7 +66,7 @@ async function cacheKey(part, sources) {
 }
 
 async function buildApart(name, job, onProgress) {
-  const child = fork(new URL('./build-process.js', import.meta.url), { execArgv: [] });
+  const child = fork(new URL('./buildProcess.js', import.meta.url), { execArgv: [] });
   let error;
   child.on('message', ({ fraction, failure, mendable }) => {
     if (!failure) onProgress(Math.min(fraction, 0.99));

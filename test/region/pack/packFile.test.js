@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { readPack, writePack } from '#region/pack/pack-file.js';
+import { readPack, writePack } from '#region/pack/packFile.js';
 import { scratchFolder } from '../../support/tinyRegion.js';
 
 const folder = await scratchFolder();

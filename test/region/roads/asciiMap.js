@@ -1,6 +1,6 @@
 import polyline from '@mapbox/polyline';
 import { compileNetwork } from '#region/roads/compile.js';
-import { readOsmNetwork } from '#region/roads/osm-network.js';
+import { readOsmNetwork } from '#region/roads/osmNetwork.js';
 import { Router } from '#region/roads/router.js';
 import { metresBetween, METRES_PER_DEGREE } from '#rules/geo.js';
 import { temporaryOsmFile } from '../../support/osmFile.js';

@@ -1,6 +1,6 @@
 /** Builds one part of the region. It has a process of its own, which takes its garbage with it. */
-import { writePack } from './pack-file.js';
-import { RegionError } from './region-error.js';
+import { writePack } from './packFile.js';
+import { RegionError } from './regionError.js';
 
 process.once('disconnect', () => process.exit());
 
