@@ -62,8 +62,13 @@ for (const [name, switches, message] of SWITCHES) {
     await breakThenRetry(() => fill(page, 'Drop-off', 'morzine'));
     const morzine = page.locator('[aria-busy=false]').getByRole('button', { name: /^Morzine/ });
     await morzine.first().waitFor();
+    // The cards are fetched ahead with the quote. Kept from arriving, they are Confirm's to load.
+    await page.route('**/cards', (route) =>
+      route.fulfill({ status: 422, json: { code: 'refused' } }),
+    );
     await breakThenRetry(() => morzine.first().click());
     await seeFares(page);
+    await page.unroute('**/cards');
     await breakThenRetry(() => tap(page, 'Continue'));
     await see(page, '4242');
     await breakThenRetry(() => tap(page, BOOK), BOOK);

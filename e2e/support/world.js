@@ -72,7 +72,11 @@ export function useWorld(env) {
   };
 
   afterEach(async () => {
-    await Promise.all(contexts.splice(0).map((context) => context.close()));
+    for (const context of contexts.splice(0)) {
+      // A request that a test is intercepting may still be on its way.
+      for (const page of context.pages()) await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+    }
     await world.faults({});
     for (const driver of drivers.splice(0))
       await driver.try('POST', '/presence', { online: false });
