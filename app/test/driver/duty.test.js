@@ -172,6 +172,19 @@ test('after a cancellation every tap is still reported, the driver is told once,
   expect(opened.state().refusals).toMatchObject([{ tripId: 'trip-1', code: 'trip_cancelled' }]);
 });
 
+test('a cancellation that the driver has read is not told again for the next queued tap', async () => {
+  const { app, duty } = await online();
+  server.answer = ({ status }) => status && { status: 409, data: { code: 'trip_cancelled' } };
+  await duty.tap('trip-1', 'arrived');
+  await duty.flush();
+  expect(app.state().refusals).toHaveLength(1);
+  await duty.dismissRefusal(app.state().refusals[0]);
+
+  await duty.tap('trip-1', 'in_progress');
+  await duty.flush();
+  expect(app.state()).toMatchObject({ taps: [], refusals: [] });
+});
+
 test.each([
   ['a failing server', { status: 500, data: { code: 'server_error' } }],
   ['a rate limit', { status: 429, data: { code: 'rate_limited' } }],

@@ -16,6 +16,9 @@ const idsOf = (offers) => offers?.map(({ id }) => id).join();
  * so that the queue moves on, and rejects when the entries must be sent again.
  */
 export function createCourier({ save, onBarred }) {
+  // The trip that the driver was last told is gone, even if they have since closed that notice.
+  let lostTripId = null;
+
   async function sendFixes(entries) {
     const fixes = entries.map(({ fix }) => fix);
     const offers = await postFixes(fixes, useDuty.getState().online);
@@ -29,7 +32,11 @@ export function createCourier({ save, onBarred }) {
 
   const senders = {
     fix: sendFixes,
-    tap: async ([tap]) => rememberAssigned(await postStatus(tap)),
+    async tap([tap]) {
+      const trip = await postStatus(tap);
+      lostTripId = null;
+      return rememberAssigned(trip);
+    },
     // Going online again since then has overruled it.
     offline: () => useDuty.getState().online || postOffline(),
   };
@@ -38,7 +45,8 @@ export function createCourier({ save, onBarred }) {
     [keys.trip(tripId), keys.allTrips].forEach(refetch);
     const { refusals } = useDuty.getState();
     // The trip's later taps are still sent, for the operator to see, but one telling is enough.
-    if (refusals.some((refusal) => refusal.tripId === tripId)) return;
+    if (tripId === lostTripId || refusals.some((refusal) => refusal.tripId === tripId)) return;
+    if (status === 404 || code === 'trip_cancelled') lostTripId = tripId;
     const refusal = { tripId, code: status === 404 ? 'reassigned' : code, message };
     await save({ refusals: [...refusals, refusal] });
     announceRefusal(refusal);
