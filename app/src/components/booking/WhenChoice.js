@@ -30,13 +30,14 @@ function ProposedPickup({ quote }) {
 }
 
 /** Switching between the two kinds of time keeps the trip at about the same hour. */
-function switchTiming(byArrival, { time }, quote) {
+function switchTiming(byArrival, { time }, quote, lastQuote) {
   if (!byArrival) return { timing: 'leave', time: quote?.pickupAt ?? time };
-  const arrival = quote && after(quote.pickupAt, quote.durationMin * MINUTE + HOUR);
+  // The quote for this very time may still be on its way, and the one before tells the drive as well.
+  const arrival = time && lastQuote && after(time, lastQuote.durationMin * MINUTE + HOUR);
   return { timing: 'arrive', time: arrival ? roundUpTime(arrival) : time };
 }
 
-export function WhenChoice({ booking, quote, airport, error }) {
+export function WhenChoice({ booking, quote, lastQuote, airport, error }) {
   const { t } = useTranslation();
   const scheduled = booking.timing !== 'now';
   const byArrival = booking.timing === 'arrive';
@@ -71,7 +72,7 @@ export function WhenChoice({ booking, quote, airport, error }) {
           label={t('when.byArrival')}
           hint={!byArrival && t('when.byArrivalHint')}
           value={byArrival}
-          onChange={(on) => updateDraft(switchTiming(on, booking, quote))}
+          onChange={(on) => updateDraft(switchTiming(on, booking, quote, lastQuote))}
         />
       )}
     </Stack>

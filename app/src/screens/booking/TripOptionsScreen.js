@@ -90,7 +90,13 @@ export function TripOptionsScreen({ navigation }) {
           {!pickup && <MissingPickup onEdit={edit} />}
           <QuoteError error={error} onRetry={query.refetch} onEdit={edit} />
           {(quote || loading) && <RouteFigures quote={quote} vehicleClass={vehicleClass} />}
-          <WhenChoice booking={booking} quote={quote} airport={airport} error={timeError} />
+          <WhenChoice
+            lastQuote={lastQuote}
+            booking={booking}
+            quote={quote}
+            airport={airport}
+            error={timeError}
+          />
           <VehicleChoice booking={booking} quote={quote} loading={loading} />
           {airport && (
             <FlightField {...details.flight} onSubmitEditing={() => quote && online && proceed()} />
