@@ -31,7 +31,10 @@ export async function createService(settings, { region, log = createLog(settings
   };
   service.gateway = await loadGateway(settings.paymentGateway, service);
   service.pushSender = await loadPushSender(settings.pushSender, service);
-  service.jobs = createJobRunner(service);
-  service.onClose(service.jobs.stop);
+  // Jobs need roads. A one-off command, which loads none, leaves them to the running instances.
+  if (region) {
+    service.jobs = createJobRunner(service);
+    service.onClose(service.jobs.stop);
+  }
   return service;
 }

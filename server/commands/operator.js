@@ -7,9 +7,7 @@ import { askRunningService, grantOperator } from './operatorRequests.js';
 
 async function grant(settings, email) {
   try {
-    // Deadlines are left to the running instances, which have the region.
     const service = await createService(settings, {});
-    service.jobs.runNow = async () => {};
     return await grantOperator(service, email).finally(service.close);
   } catch (error) {
     if (!(error instanceof FolderInUse)) throw error;

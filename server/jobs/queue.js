@@ -11,32 +11,36 @@ const noLaterThan = (at) => sql`least(${jobs.runAt}, ${at.toISOString()}::timest
 
 /**
  * Has the `kind` job look at `subject` no later than `at`. Handlers read the current state and say
- * when they want to run again, so an early or repeated run is harmless. Work that is due at once
- * starts as soon as the transaction commits.
+ * when they want to run again, so an early or repeated run is harmless.
+ *
+ * Work that is due at once starts as soon as the transaction commits. It is written already claimed:
+ * if a sweep took it first, the request would be answered before the work that it caused.
  */
-export async function schedule(tx, kind, subject, at) {
+export async function schedule(tx, kind, subject, at = tx.clock.now()) {
   const now = tx.clock.now();
-  const runAt = at ?? now;
-  await tx.db
+  const claimed = tx.jobs && at <= now;
+  const runAt = claimed ? after(now, LEASE) : at;
+  const [job] = await tx.db
     .insert(jobs)
     .values({ kind, subject, runAt })
     .onConflictDoUpdate({
       target: [jobs.kind, jobs.subject],
-      set: { runAt: noLaterThan(runAt), stamp: newStamp },
-    });
-  if (runAt <= now) tx.afterCommit(() => tx.jobs.runNow({ kind, subject }));
+      set: { runAt: claimed ? runAt : noLaterThan(runAt), stamp: newStamp },
+    })
+    .returning();
+  if (claimed) tx.afterCommit(() => tx.jobs.runNow(job));
 }
 
 /**
- * Takes due jobs, or just the one named in `only`, leaving those that another instance is taking.
- * Searches go first, so that a backlog behind a slow gateway or push sender does not hold them up.
+ * Takes due jobs, leaving those that another instance is taking. Searches go first, so that a
+ * backlog behind a slow gateway or push sender does not hold them up.
  */
-export function claimDue({ db, clock }, { limit, only }) {
+export function claimDue({ db, clock }, limit) {
   const now = clock.now();
   const due = db
     .select({ kind: jobs.kind, subject: jobs.subject })
     .from(jobs)
-    .where(and(lte(jobs.runAt, now), only && isJob(only)))
+    .where(lte(jobs.runAt, now))
     .orderBy(ne(jobs.kind, 'dispatch'), jobs.runAt)
     .limit(limit)
     .for('update', { skipLocked: true });

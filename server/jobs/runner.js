@@ -39,7 +39,7 @@ export function createJobRunner(service) {
   /** Starts what is due without waiting for it, so that a slow gateway delays no other deadline. */
   async function sweep() {
     const limit = MAX_RUNNING - running.size;
-    const claimed = limit > 0 ? await claimDue(service, { limit }) : [];
+    const claimed = limit > 0 ? await claimDue(service, limit) : [];
     for (const job of claimed) track(run(job));
     return claimed.length;
   }
@@ -55,9 +55,9 @@ export function createJobRunner(service) {
   return {
     runChores,
 
-    async runNow(only) {
-      const done = track(claimDue(service, { limit: 1, only }).then(([job]) => job && run(job)));
-      if (HANDLERS[only.kind].unhurried) return;
+    async runNow(job) {
+      const done = track(run(job));
+      if (HANDLERS[job.kind].unhurried) return;
       const patience = new AbortController();
       await Promise.race([done, sleep(REQUEST_PATIENCE, null, patience).catch(() => {})]);
       patience.abort();
