@@ -19,7 +19,8 @@ const GATE_OFFSET_MS_PER_M = 500;
 /** Hairpins stay under this multiple of the straight line. Beyond it, the road meant is absent. */
 const MAX_WINDING = 6;
 const MAX_SUMMIT_MISS_M = 2000;
-const MAX_BYPASS_RATIO = 1.5;
+/** A lane round a pass is about as long as it, plus the way down to where it leaves below the gates. */
+const BYPASS = { maxRatio: 1.5, approachM: 4000 };
 /** A side piece with more edges than this is a village, whose own streets stay open. */
 const MAX_ENCLOSED_EDGES = 60;
 
@@ -114,7 +115,7 @@ function shutBypasses(network, leaving, line, edges) {
     const ends = [line[0], line.at(-1)].map((move, i) => [
       { node: network.ends[move ^ i], offsetM: 0 },
     ]);
-    const maxM = MAX_BYPASS_RATIO * lengthOf(network, line);
+    const maxM = BYPASS.maxRatio * lengthOf(network, line) + BYPASS.approachM;
     const bypass = quickestWay(network, leaving, ends, maxM, isOpen);
     let toMiddleM = lengthOf(network, bypass) / 2;
     const middle = bypass.find((move) => (toMiddleM -= network.lengthM[move >> 1]) <= 0);
