@@ -23,23 +23,24 @@ export const PACE = {
 
 /**
  * The same terms as a chauffeur weighs them in choosing a route, in about the same unit. Besides
- * time they count tolls, the passengers' comfort on bends, and the risk of a jam in a city.
+ * time they count tolls, the passengers' comfort on bends, and the risk of a jam in a city. Small
+ * roads stay near their pace: dearer ones would send short trips the long way, at the rider's cost.
  */
 const WEIGHT = {
-  motorway: 56,
-  trunk: 44,
-  ramp: 45.1,
-  primary: 67.9,
-  secondary: 89,
-  tertiary: 127.3,
-  lane: 147,
-  street: 380,
-  service: 490,
-  town: 3.6,
-  city: 120.3,
-  cityExpressway: 72.5,
-  bend: 3.7,
-  townBend: 7.8,
+  motorway: 41.1,
+  trunk: 25.7,
+  ramp: 52,
+  primary: 55.5,
+  secondary: 62.4,
+  tertiary: 80,
+  lane: 110,
+  street: 126,
+  service: 211,
+  town: 2.6,
+  city: 109,
+  cityExpressway: 44.3,
+  bend: 2.9,
+  townBend: 1.1,
 };
 const LOCAL_ONLY_RELUCTANCE = 4;
 const UNPAVED_RELUCTANCE = 2;
