@@ -11,7 +11,7 @@ const JITTER_M = 30;
 
 const NO_LIMIT = UNREACHED - 1;
 /** Most routes cost less than this for a straight line, so a search within it is tried first. */
-const usualCostMs = (straightM) => Math.round(60_000 + 350 * straightM);
+const usualCostMs = (straightM) => Math.round(60_000 + 260 * straightM);
 
 const offRoadSeconds = (straightM) => (straightM * OFF_ROAD.winding) / OFF_ROAD.metresPerSecond;
 const offRoadM = (end) => (end.offRoad ? end.placings[0].spot.offsetM : 0);
