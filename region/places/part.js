@@ -8,12 +8,13 @@ import { STRETCH_TABLES } from '../stretches/index.js';
 import { packEntries } from './entries.js';
 import { catalogueOf } from './import/catalogue.js';
 import { REGISTER, readRegister } from './import/communes.js';
-import { TOWNS_TABLE, gatherStarter, gatherStreets } from './import/gather.js';
+import { gatherStarter, gatherStreets } from './import/gather.js';
 import { settingsOf } from './import/settings.js';
 import { openPlaces } from './places.js';
 import { RESORTS_TABLE } from './resorts.js';
 import { OUTSIDE_NAMES, OUTSIDE_TOWNS, packGazetteer } from './search/gazetteer.js';
 import { packIndex } from './search/packIndex.js';
+import { TOWNS_TABLE } from './starterTowns.js';
 
 export const FORMAT = 5;
 

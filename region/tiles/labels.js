@@ -1,11 +1,10 @@
 import { metresBetween } from '#rules/geo.js';
 import { AIRPORTS } from '../area/airports.js';
 import { RESORTS } from '../places/resorts.js';
-import { readTable } from '../places/table.js';
 import { STRETCHES } from '../stretches/index.js';
 import { feature } from './feature.js';
 
-export const TOWNS_TABLE = new URL('../starter/towns.csv', import.meta.url);
+export { TOWNS_TABLE, readStarterTowns as starterLabels } from '../places/starterTowns.js';
 
 /** Cities round the area, to find one's bearings by. */
 const NEIGHBOURS = [
@@ -46,9 +45,6 @@ export function osmLabel({ name, place, population, railway, tourism, amenity })
   if (tourism === 'hotel' || amenity === 'hospital') return { name, kind: 'landmark', minZoom: 14 };
   return null;
 }
-
-export const starterLabels = () =>
-  readTable(TOWNS_TABLE).map((town) => ({ ...town, population: Number(town.population) }));
 
 function sized(label) {
   if (label.kind) return label;

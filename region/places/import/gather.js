@@ -7,20 +7,18 @@ import { openShapes, packShapes } from '../../area/polygons.js';
 import { readOsm } from '../../osm/index.js';
 import { CATEGORY } from '../categories.js';
 import { RESORTS } from '../resorts.js';
-import { readTable } from '../table.js';
+import { readStarterTowns } from '../starterTowns.js';
 import { keyOf } from '../words.js';
 import { readAddresses } from './addresses.js';
 import { placeOfTags, placeOrStreetOfTags } from './osmTags.js';
 import { Streets, averageOf } from './streets.js';
-
-export const TOWNS_TABLE = new URL('../../starter/towns.csv', import.meta.url);
 
 /** Once everything is placed, outlines only name a position's commune, and 10 m is close enough. */
 const KEPT_OUTLINE_DEGREES = 1e-4;
 
 /** The starter has no outlines of communes, only the towns of its table. */
 export function gatherStarter(register) {
-  const entries = readTable(TOWNS_TABLE)
+  const entries = readStarterTowns()
     .filter(({ insee }) => register.has(insee))
     .map(({ name, insee, lat, lng }) => {
       return { name, commune: register.get(insee), category: CATEGORY.village, lat, lng };
