@@ -16,7 +16,7 @@ import { OUTSIDE_NAMES, OUTSIDE_TOWNS, packGazetteer } from './search/gazetteer.
 import { packIndex } from './search/packIndex.js';
 import { TOWNS_TABLE } from './starterTowns.js';
 
-export const FORMAT = 5;
+export const FORMAT = 6;
 
 export const TABLES = [
   RESORTS_TABLE,
@@ -25,7 +25,7 @@ export const TABLES = [
   OUTSIDE_NAMES,
   REGISTER,
   ...STRETCH_TABLES,
-  ...['../area/airports.js', 'categories.js', 'words.js', 'search/costs.js'].map(
+  ...['../area/airports.js', 'categories.js', 'words.js', 'search/costs.js', 'search/sound.js'].map(
     (file) => new URL(file, import.meta.url),
   ),
 ];

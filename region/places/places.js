@@ -4,7 +4,7 @@ import { least } from '../area/boxes.js';
 import { openShapes } from '../area/polygons.js';
 import { CATEGORY, isTown } from './categories.js';
 import { Entries } from './entries.js';
-import { airportPlace, openPresenter, withCarFreeNote } from './present.js';
+import { airportPlace, openPresenter, withCarFreeNote, withoutRoad } from './present.js';
 import { RESORTS, carFreeResortAt } from './resorts.js';
 import { nearestEntry } from './reverse.js';
 import { openSearch } from './search/search.js';
@@ -74,7 +74,8 @@ export function openPlaces(packed, area) {
     withCarFreeNote({ ...placeAround({ lat, lng }, language), lat, lng }, language);
 
   return {
-    search(text, { near, language = 'fr', limit = 8 } = {}) {
+    /** `isOutOfReach(point)` tells the places that no car gets near, which then say so. */
+    search(text, { near, language = 'fr', limit = 8, isOutOfReach } = {}) {
       const position = positionIn(text);
       if (position) {
         const isServed = area.contains(position) || airportOf(position) !== undefined;
@@ -83,10 +84,11 @@ export function openPlaces(packed, area) {
           outsideArea: !isServed,
         };
       }
-      const { hits, outsideArea } = findHits(text, { near, limit });
+      const { hits, outsideArea } = findHits(text, { near, limit, isOutOfReach });
       // Two rows that read the same give the rider nothing to choose by.
       const results = hits
         .map((hit) => destination(hit, language))
+        .map((place) => (isOutOfReach?.(place) ? withoutRoad(place, language) : place))
         .filter((place, i, all) => i === all.findIndex(({ address }) => address === place.address));
       return { results: results.slice(0, limit), outsideArea };
     },

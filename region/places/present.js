@@ -63,6 +63,14 @@ export function withCarFreeNote(place, language) {
   return resort ? { ...place, note: resort.carFree.note[language] } : place;
 }
 
+const NO_ROAD = { fr: 'Inaccessible en voiture', en: 'No access by car' };
+
+/** The warning leads the row's second line, whose end may be cut off. */
+export const withoutRoad = (place, language) => ({
+  ...place,
+  detail: `${NO_ROAD[language]} · ${place.detail}`,
+});
+
 /** Returns `present({ entry, house }, language)`. */
 export function openPresenter(entries, settings, communes) {
   return ({ entry, house }, language) => {

@@ -9,7 +9,7 @@ export const SMALL_WORDS = setOf(
 );
 
 /** Words that people add to an address, and that tell nothing within our area. */
-export const FILLER_WORDS = setOf('france fr french alps cedex no');
+export const FILLER_WORDS = setOf('france fr french alps cedex no from');
 
 export const STREET_WORDS = setOf(
   `rue route chemin avenue impasse allee place boulevard montee quai cours passage voie traverse

@@ -32,6 +32,8 @@ const nearOf = ({ lat, lng }) =>
 export async function placeRoutes(app, { service }) {
   const { region } = service;
   const access = ['rider'];
+  // The router is asked, so that a suggestion and its quote always agree.
+  const isOutOfReach = (point) => region.roads.route(point, point).refusal === 'far_from_road';
 
   app.get(
     '/addresses',
@@ -42,7 +44,12 @@ export async function placeRoutes(app, { service }) {
       reply: listOf('results', placeReply).extend({ outsideArea: z.boolean() }),
     }),
     async ({ query, language }) =>
-      region.places.search(query.q, { near: nearOf(query), language, limit: RESULTS }),
+      region.places.search(query.q, {
+        near: nearOf(query),
+        language,
+        limit: RESULTS,
+        isOutOfReach,
+      }),
   );
 
   app.get(

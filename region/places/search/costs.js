@@ -17,6 +17,11 @@ export const COST = {
   plural: 12,
   unfinishedWithSlip: 12,
   rejoined: 6,
+  /** A town's name is spelt as it sounds, or nearly. */
+  byEar: 20,
+  slipByEar: 14,
+  /** From this cost on, a match is only a guess. */
+  poor: 40,
 
   /** The text names the place's surroundings or its sort. */
   surroundings: 6,
@@ -44,6 +49,9 @@ export const COST = {
   extraWord: 40,
   numberAfterStreet: 4,
   textBeforeNumber: 10,
+
+  /** No car gets near the place. Less than a slip, so that a hut is still found by its name. */
+  outOfReach: 15,
 };
 
 export const BONUS = {

@@ -3,6 +3,7 @@ import { listAt, packLists } from '../../pack/lists.js';
 import { CATEGORY, isTown } from '../categories.js';
 import { readTable } from '../table.js';
 import { FILLER_WORDS, isPostcode, keyOf, namesOf, wordsOf } from '../words.js';
+import { openEar, packEar } from './ear.js';
 import { Lexicon, packLexicon } from './lexicon.js';
 
 export const OUTSIDE_TOWNS = new URL('../../starter/outside.csv', import.meta.url);
@@ -51,17 +52,32 @@ export function packGazetteer(settingsByTown, entries, frenchCommunes) {
     }
   }
 
+  const heardOutside = [...fames].filter(([, fame]) => fame >= FAME.known);
+  const heard = [
+    ...heardOutside.map(([key, standing]) => ({ key, standing, isOurs: false })),
+    ...entries
+      .filter(({ category }) => ['resort', 'commune'].includes(category.kind))
+      .flatMap((town) =>
+        namesOf(town).map((name) => ({
+          key: keyOf(name),
+          standing: standingOf(town),
+          isOurs: true,
+        })),
+      ),
+  ];
+
   const keys = [...new Set([...fames.keys(), ...settingsByTown.keys()])].sort();
   return {
     lexicon: packLexicon(keys),
+    ear: packEar(heard),
     fames: Uint8Array.from(keys, (key) => fames.get(key) ?? FAME.none),
     settings: packLists(keys.map((key) => [...(settingsByTown.get(key) ?? [])])),
   };
 }
 
 export class Gazetteer {
-  constructor({ lexicon, fames, settings }) {
-    Object.assign(this, { lexicon: new Lexicon(lexicon), fames, settings });
+  constructor({ lexicon, ear, fames, settings }) {
+    Object.assign(this, { lexicon: new Lexicon(lexicon), hear: openEar(ear), fames, settings });
   }
 
   /** `{ words, from, to, fame, settings }` when these words name a town. Ours have settings. */

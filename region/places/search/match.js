@@ -20,6 +20,8 @@ export function matchLabel(index, label, sortGroup, settingGroup, terms, spare) 
   let isSorted = false;
   let isSituated = false;
   let isByNeighbour = false;
+  let isLocatedByTown = false;
+  let isLocatedOtherwise = false;
   for (const term of terms) {
     // A word of the name also saves the cost of omitting it, which decides between matches.
     let at = -1;
@@ -34,7 +36,7 @@ export function matchLabel(index, label, sortGroup, settingGroup, terms, spare) 
       }
     }
     const bySort = (term.groupCosts[sortGroup] || Infinity) - 1;
-    const bySetting = (term.groupCosts[settingGroup] || Infinity) - 1;
+    const bySetting = ((!term.isNameOnly && term.groupCosts[settingGroup]) || Infinity) - 1;
     const byGroup = Math.min(bySort, bySetting + (isSituated ? 0 : COST.surroundings));
 
     if (at >= 0 && byName <= byGroup) {
@@ -56,6 +58,8 @@ export function matchLabel(index, label, sortGroup, settingGroup, terms, spare) 
       cost += byGroup;
       isSituated = true;
       isByNeighbour ||= bySetting >= COST.sameCommune;
+      isLocatedByTown ||= term.isOfTown;
+      isLocatedOtherwise ||= !term.isOfTown && !term.isWide;
     }
   }
   // "Pharmacie Morzine" names no place, yet says enough. With a word left over, it does not.
@@ -63,11 +67,22 @@ export function matchLabel(index, label, sortGroup, settingGroup, terms, spare) 
 
   let omitted = 0;
   let isStart = true;
+  let isWhollyNamed = isSpecific;
   for (let i = 0; i < length; i++) {
     const omission = omissionCosts[words[first + i]];
     const isMain = omission === COST.omittedWord;
     if (!(used & (1 << i))) omitted += omission + (isMain && isStart ? COST.omittedStart : 0);
+    if (isMain && !(used & (1 << i))) isWhollyNamed = false;
     if (isMain) isStart = false;
   }
-  return { cost, omitted, isSorted, isSituated, isByNeighbour };
+  return {
+    cost,
+    omitted,
+    lacking,
+    isWhollyNamed,
+    isSorted,
+    isSituated,
+    isByNeighbour,
+    isLocatedByTownAlone: isLocatedByTown && !isLocatedOtherwise,
+  };
 }

@@ -2,6 +2,8 @@ import { CATEGORIES, CATEGORY, isTown } from '../categories.js';
 import { BONUS, COST, NEARNESS_HALVED_M, WIDEST_GAP } from './costs.js';
 import { matchLabel } from './match.js';
 
+/** The levels of a resort go by their altitudes. */
+const isAltitude = (word) => /^[12]\d\d0$/.test(word);
 const takesNumbers = (category) => category === CATEGORY.street || category.kind === 'hamlet';
 
 /**
@@ -12,7 +14,7 @@ const MOST_COMPARISONS = 300_000;
 
 /** Collects the best entries over several readings of one query. */
 export class Ranking {
-  /** `{ entry, score, cost, house }`, best first, each entry once. */
+  /** `{ entry, score, cost, house }` and how each matched, best first, each entry once. */
   #hits = [];
   #floor = -Infinity;
   #comparisons = 0;
@@ -82,12 +84,14 @@ export class Ranking {
     const isPlacedTown = isSituated && isTown(category) && !isSorted && !isByNeighbour;
     const isWhole = omitted === 0 && (isAddress || isPlacedTown || match.cost < COST.unfinished);
     if (isWhole) score += BONUS.wholeName;
+    const isOtherLevel = isTown(category) && isByNeighbour && reading.words.some(isAltitude);
+    if (isOtherLevel) score -= COST.sameCommune;
     if (isAddress && namedSettings.size > 0) {
       score += namedSettings.has(setting) ? BONUS.namedTown : -COST.otherTown;
     }
     if (this.metresTo) score += BONUS.nearness / (1 + this.metresTo(entry) / NEARNESS_HALVED_M);
     if (house && entries.hasNumber(entry, house.number)) score += BONUS.knownNumber;
-    if (score > this.#floor) this.#keep({ entry, score, cost, house });
+    if (score > this.#floor) this.#keep({ ...match, entry, score, cost, house });
   }
 
   #keep(hit) {

@@ -1,138 +1,101 @@
-import { AIRPORTS } from '../../area/airports.js';
-import { CATEGORY, isTown } from '../categories.js';
-import { LODGING_WORDS, isNumber, isPostcode, isStreetWord, keyOf } from '../words.js';
+import { listAt } from '../../pack/lists.js';
+import { CATEGORIES, CATEGORY } from '../categories.js';
+import { isNumber, isPostcode, keyOf } from '../words.js';
+import { openByEar } from './byEar.js';
 import { COST } from './costs.js';
 import { FAME, Gazetteer, nameWordsOf } from './gazetteer.js';
+import { openInTown } from './inTown.js';
 import { Lexicon } from './lexicon.js';
-import { isPostcodeOfArea, queryWordsOf } from './postal.js';
-import { Ranking } from './ranking.js';
-import { readingsOf } from './readings.js';
-import { termOf } from './terms.js';
+import { flagged, openOutside } from './outside.js';
+import { isPostcodeOfArea, linesOf, queryWordsOf } from './postal.js';
+import { distinct, isGuess, isWiderThanTown, namesStreet, openRank, spelt } from './rank.js';
 
 /** Far above any real address. What lies beyond is not read. */
 const MOST_CHARACTERS = 200;
 const MOST_WORDS = 24;
-const MOST_WORDS_BY_EAR = 3;
 
-const AIRPORT_OF_CITY = new Map(
-  AIRPORTS.flatMap(({ city }, entry) => city.map((name) => [keyOf(name), entry])),
-);
-
-/** Returns `search(text, { near, limit })`, which gives `{ hits: [{ entry, house }], outsideArea }`. */
+/**
+ * Returns `search(text, { near, limit, isOutOfReach })`, which gives
+ * `{ hits: [{ entry, house }], outsideArea }`.
+ */
 export function openSearch(packed, entries) {
   const index = { ...packed.index, lexicon: new Lexicon(packed.index.lexicon) };
   const gazetteer = new Gazetteer(packed.gazetteer);
-  const categoryOf = ({ entry }) => entries.category(entry);
-  const nameOf = ({ entry }) => keyOf(entries.name(entry));
-  const liesIn = (town, { entry }) => town.settings.includes(entries.setting(entry));
-  const isCalledAfter = (town, hit) => nameOf(hit).includes(town.words.join(' '));
+  const facts = {
+    categoryOf: ({ entry }) => entries.category(entry),
+    nameOf: ({ entry }) => keyOf(entries.name(entry)),
+    liesIn: (town, { entry }) => town.settings.includes(entries.setting(entry)),
+    communeOf: (setting) => packed.communes[packed.settings[setting]?.[0]],
+  };
+  const rank = openRank(index, entries);
+  const byEar = openByEar({ hear: gazetteer.hear, rank, entries });
+  const outside = openOutside({ rank, gazetteer, byEar, facts });
+  const keepToTown = openInTown({ rank, entries, facts });
+
   const isKnown = (word) => index.lexicon.find(word) >= 0;
-
-  /** `spellings` holds the words that must be read more strictly than usual. */
-  function rank(words, { near, limit, town, spellings, usual = 'loose', spare = 0 }) {
-    const namedSettings = new Set(town?.settings);
-    const ranking = new Ranking(index, entries, { near, size: limit, namedSettings });
-    const terms = new Map();
-    for (const reading of readingsOf(index, words, town?.words ?? [])) {
-      if ([...(spellings?.keys() ?? [])].some((word) => !reading.words.includes(word))) continue;
-      if (spare > 0 && reading.pieces) continue;
-      const readingTerms = reading.words.map((word, i) => {
-        const isLast = i === reading.words.length - 1;
-        const isPiece = reading.pieces?.includes(word) ?? false;
-        const key = `${word} ${isLast} ${isPiece}`;
-        const spelling = spellings?.get(word) ?? usual;
-        if (!terms.has(key)) {
-          const term = termOf(index, word, { isLast, isPiece, spelling });
-          const isVague =
-            town?.words.includes(word) || isStreetWord(word) || LODGING_WORDS.has(word);
-          terms.set(key, { ...term, isVague });
-        }
-        return terms.get(key);
-      });
-      ranking.consider(readingTerms, reading, spare);
-    }
-    return ranking.hits;
-  }
-
-  const spelt = (town, spelling) => new Map(town.words.map((word) => [word, spelling]));
-
-  /** Nothing has every word: offer what lacks one of them, and at least the town that is named. */
-  function rankLoosely(words, options) {
-    const { town } = options;
-    let hits = words.length > 1 ? rank(words, { ...options, usual: 'start', spare: 1 }) : [];
-    if (!town) return hits;
-    hits = hits.filter((hit) => liesIn(town, hit)).slice(0, options.limit - 1);
-    const [itself] = rank(town.words, { ...options, limit: 1 });
-    return itself && !hits.some(({ entry }) => entry === itself.entry) ? [...hits, itself] : hits;
-  }
-
-  /** Visitors spell a resort as they heard it: "Morzeen". */
-  function withResortsByEar(hits, words, options) {
-    if (options.town || words.length > MOST_WORDS_BY_EAR) return hits;
-    const heard = rank(words, { ...options, usual: 'byEar' }).filter(
-      (hit) =>
-        categoryOf(hit) === CATEGORY.resort && !hits.some(({ entry }) => entry === hit.entry),
-    );
-    return [...hits, ...heard].sort((a, b) => b.score - a.score);
-  }
-
-  /** Whether a hit owes nothing to a namesake of `town`: "Avenue de Genève", "Vernier, Nice". */
-  function standsApart(hit, town, towns) {
-    if (!hit) return false;
-    if (categoryOf(hit) === CATEGORY.airport) return true;
-    if (!isTown(categoryOf(hit)) && town.from > 0 && isCalledAfter(town, hit)) return true;
-    return towns.some((other) => other !== town && liesIn(other, hit));
-  }
-
-  /** The text is the name of a town outside, and no more. */
-  function answerTownOutside(town, options) {
-    const key = town.words.join(' ');
-    const hits = rank(town.words, options);
-    if (town.fame === FAME.obscure) return { hits, outsideArea: !(hits[0]?.cost < COST.plural) };
-
-    // "Bern" may be the start of Bernex, and a small town may share its name with a hamlet.
-    const goesOn = (hit) => isTown(categoryOf(hit)) && nameOf(hit).startsWith(key);
-    const isTwin = (hit) => categoryOf(hit) === CATEGORY.hamlet && nameOf(hit) === key;
-    const kept = hits.filter((hit) => goesOn(hit) || (town.fame === FAME.known && isTwin(hit)));
-    return { hits: [...airportsOf([town]), ...kept], outsideArea: true };
-  }
-
-  /** The text has the name of a town outside, which may also be part of ours: "Route de Genève". */
-  function answerTextWithTown(words, town, towns, options) {
-    const rankSpelt = (spelling) => rank(words, { ...options, spellings: spelt(town, spelling) });
-    const isPlain = ([best]) => best?.cost < COST.slip + COST.looseSort;
-    // "Rue Claude Bern" is a street half typed, but "Rue Pasteur Paris" is not in Seyssinet-Pariset.
-    const isStreetBegun = ([best]) =>
-      categoryOf(best) === CATEGORY.street && isCalledAfter(town, best);
-    const begun = rankSpelt('start');
-    if (isPlain(begun)) {
-      const hits = town.fame < FAME.large || isStreetBegun(begun) ? begun : rankSpelt('exact');
-      if (isPlain(hits)) {
-        // "Rue de la Gare, Nantes" may be on its way to Nantes-en-Ratier, but is not there yet.
-        const isOurs = isCalledAfter(town, hits[0]) || standsApart(hits[0], town, towns);
-        return { hits, outsideArea: town.fame >= FAME.known && !isOurs };
-      }
-    }
-    if (town.fame >= FAME.large) return { hits: airportsOf(towns), outsideArea: true };
-    const despiteSlip = rank(words, options);
-    const isOutside = town.fame === FAME.known || despiteSlip.length === 0;
-    return { hits: despiteSlip, outsideArea: isOutside };
-  }
-
-  function airportsOf(towns) {
-    const served = towns.map(({ words }) => AIRPORT_OF_CITY.get(words.join(' ')));
-    return [...new Set(served)].filter((entry) => entry >= 0).map((entry) => ({ entry }));
-  }
-
   const isPostcodeOutside = (word) => isPostcode(word) && !isPostcodeOfArea(word) && !isKnown(word);
 
-  return (text, { near, limit }) => {
-    const words = queryWordsOf(text.slice(0, MOST_CHARACTERS), isKnown).slice(0, MOST_WORDS);
-    if (words.length === 0) return { hits: [], outsideArea: false };
+  /** A postcode says where to look as well as a town does. */
+  function townOfPostcode(postcode) {
+    const groupsAndCosts = listAt(index.wordGroups, index.lexicon.find(postcode));
+    const groups = groupsAndCosts.filter((_, i) => i % 2 === 0);
+    return { words: [postcode], settings: groups.map((group) => group - CATEGORIES.length) };
+  }
 
+  /** Whether the text is something in `town`, and ends with it as an address does. */
+  function isAddressedTo(town, { nameWords, postal }) {
+    if (!(town?.from > 0) || namesStreet(nameWords, town.from)) return false;
+    if (postal && !postal.settings.some((one) => town.settings.includes(one))) return false;
+    return nameWords.slice(town.to).every(isWiderThanTown);
+  }
+
+  /** In English, "Aime la Plagne station" is where the train stops, and not the resort. */
+  function withTrainFirst(words, hits) {
+    if (words.at(-1) !== 'station' || hits.length === 0) return hits;
+    if (facts.nameOf(hits[0]).endsWith('station')) return hits;
+    const isMeant = (hit) =>
+      facts.categoryOf(hit) === CATEGORY.train &&
+      hit.cost < COST.slip &&
+      facts.nameOf(hit).startsWith(words[0]);
+    return distinct([...hits.filter(isMeant).slice(0, 1), ...hits]);
+  }
+
+  /** Only guesses have every word: keep to a town or postcode, or else offer what lacks one word. */
+  function rankLoosely(query, guesses, options) {
+    const { words, nameWords, postal } = query;
+    const isNamed = options.town && !namesStreet(nameWords, options.town.from);
+    const town = isNamed ? options.town : postal;
+    if (town && (postal || guesses.length === 0)) {
+      return keepToTown(query, guesses, { ...options, town });
+    }
+    if (guesses.length > 0 || words.length === 1) return guesses;
+    return rank(words, { ...options, usual: 'start', spare: 1 });
+  }
+
+  function answerInArea(query, options) {
+    const { words, nameWords, postal } = query;
+    const { town } = options;
+    if (isAddressedTo(town, query)) {
+      // A town's name is no slip for another's.
+      const strictly = { ...options, spellings: spelt(town, 'start') };
+      return { hits: keepToTown(query, rank(words, strictly), strictly) };
+    }
+    let hits = rank(words, options);
+    if (!(hits[0]?.cost < COST.slip)) {
+      const elsewhere = !postal && outside.answerMisspelt(query, hits, options);
+      if (elsewhere) return elsewhere;
+      hits = byEar.withTowns(nameWords, hits, options);
+    } else if (town?.words.length !== nameWords.length) {
+      hits = byEar.withResorts(nameWords, hits, options);
+    }
+    return { hits: isGuess(hits[0]) ? rankLoosely(query, hits, options) : hits };
+  }
+
+  function answer(words, lines, given) {
     const nameWords = nameWordsOf(words);
     const towns = gazetteer.townsIn(nameWords);
-    if (words.some(isPostcodeOutside)) return { hits: airportsOf(towns), outsideArea: true };
+    if (words.some(isPostcodeOutside)) return flagged(towns);
+    const postcode = words.find(isPostcode);
 
     // An address ends with its town. Failing that, it may start with a well-known one.
     const lastAt = nameWords.findLastIndex((word) => !isNumber(word));
@@ -140,26 +103,30 @@ export function openSearch(packed, entries) {
     const ending = towns.find(({ to }) => to > lastAt);
     const opening = towns.find(({ from, fame }) => from === 0 && fame >= FAME.large);
     const isOutside = (town) => town && !town.isOurs && (!ours || town.fame >= FAME.large);
-    const options = { near, limit, town: ours };
-    const hasOurPostcode = words.some(isPostcode);
+    const options = { ...given, town: ours };
 
-    const outside = hasOurPostcode ? null : [ending, !ours && opening].find(isOutside);
-    if (outside?.words.length === nameWords.length) return answerTownOutside(outside, options);
-    if (outside) return answerTextWithTown(words, outside, towns, options);
+    const other = postcode ? null : [ending, !ours && opening].find(isOutside);
+    if (other?.words.length === nameWords.length) return outside.answerTownOutside(other, options);
+    if (other) return outside.answerTextWithTown(words, other, towns, options);
 
-    const hits = rank(words, options);
-    const [best] = hits;
-    const isDoubtful = !best || (best.cost >= COST.slip && !isTown(categoryOf(best)));
-    if (isDoubtful && gazetteer.resemblesFamous(nameWords)) {
-      const airports = hits.filter((hit) => categoryOf(hit) === CATEGORY.airport);
-      return { hits: airports, outsideArea: true };
-    }
+    const query = { words, nameWords, lines, towns, postal: postcode && townOfPostcode(postcode) };
+    const { hits, outsideArea } = answerInArea(query, options);
     // Sion is a village of ours, but mostly the Swiss city.
-    const isOutshone = Boolean(ending?.isOurs) && ending.fame > FAME.none && !hasOurPostcode;
-    const found = isDoubtful ? withResortsByEar(hits, words, options) : hits;
+    const isOutshone = Boolean(ending?.isOurs) && ending.fame > FAME.none && !postcode;
     return {
-      hits: found.length > 0 ? found : rankLoosely(words, options),
-      outsideArea: isOutshone && !standsApart(best, ending, towns),
+      hits: withTrainFirst(words, hits),
+      outsideArea: outsideArea ?? (isOutshone && !outside.standsApart(hits[0], ending, towns)),
     };
+  }
+
+  return (typed, options) => {
+    const text = typed.slice(0, MOST_CHARACTERS);
+    const words = queryWordsOf(text, isKnown).slice(0, MOST_WORDS);
+    if (words.length === 0) return { hits: [], outsideArea: false };
+    const lines = linesOf(text, isKnown);
+    const found = answer(words, lines, options);
+    return found.outsideArea && lines.length > 1
+      ? outside.unlessAirport(found, lines, options)
+      : found;
   };
 }

@@ -8,8 +8,7 @@ const slipsAllowedIn = (word) => (word.length >= 8 ? 2 : word.length >= 3 ? 1 : 
  * All that one typed word may stand for. `wordCosts` and `groupCosts` are indexed by id and hold the
  * cost plus one, so that 0 means no match; `words` and `groups` list the ids that do match.
  *
- * `isLast` is for the word still being typed. `spelling` is 'exact', 'start' (no slips), 'loose',
- * or 'byEar' (two slips even in a short word).
+ * `isLast` is for the word still being typed. `spelling` is 'exact', 'start' (no slips) or 'loose'.
  */
 export function termOf(index, text, { isLast, isPiece, spelling }) {
   const { lexicon, wordLabels, wordGroups, groupLabels } = index;
@@ -46,9 +45,9 @@ export function termOf(index, text, { isLast, isPiece, spelling }) {
     }
   }
 
-  if (['loose', 'byEar'].includes(spelling) && !isNumber(text) && !isSmall && !isFiller) {
+  if (spelling === 'loose' && !isNumber(text) && !isSmall && !isFiller) {
     const isWord = exact >= 0 || MEANINGS.has(text);
-    const maxSlips = spelling === 'byEar' && text.length >= 6 ? 2 : slipsAllowedIn(text);
+    const maxSlips = slipsAllowedIn(text);
     const [sameStartFrom, sameStartTo] = lexicon.startingWith(text[0]);
     const costOf = (word, slips) =>
       COST.slip +
