@@ -38,10 +38,11 @@ export function packEntries(entries, settingOf) {
       housesOf(entry).flatMap((house) => [house.number, house.suffix, ...offsetsOf(entry, house)]),
     );
   const nameBytes = ({ name }) => Buffer.from(name.normalize().replace(/\s+/g, ' ').trim());
+  const settings = entries.map(settingOf);
   return {
     names: packLists(entries.map(nameBytes), Uint8Array),
     categories: Uint8Array.from(entries, ({ category }) => category.id),
-    settings: Uint32Array.from(entries, settingOf),
+    settings: (settings.every((id) => id < 2 ** 16) ? Uint16Array : Uint32Array).from(settings),
     lats: Int32Array.from(entries, ({ lat }) => toUnits(lat)),
     lngs: Int32Array.from(entries, ({ lng }) => toUnits(lng)),
     lines: packLists(entries.map(lineOffsets), Int16Array),

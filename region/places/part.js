@@ -16,7 +16,7 @@ import { OUTSIDE_NAMES, OUTSIDE_TOWNS, packGazetteer } from './search/gazetteer.
 import { packIndex } from './search/packIndex.js';
 import { TOWNS_TABLE } from './starterTowns.js';
 
-export const FORMAT = 6;
+export const FORMAT = 7;
 
 export const TABLES = [
   RESORTS_TABLE,

@@ -59,7 +59,14 @@ function spacingsOf(index, words) {
   words.forEach((word, i) => {
     if (isNumber(word)) return;
     const isLast = i === words.length - 1;
-    if (word.length >= 4) {
+    if (word.length === 3 && !isLast) {
+      // "del" and "ala" are two small words run together.
+      const pieces = splitsOf(index, word, isLast).find(
+        (split) => split.length === 2 && split.every((piece) => SMALL_WORDS.has(piece)),
+      );
+      if (pieces && !SMALL_WORDS.has(word))
+        spacings.push(respaced(i, 1, pieces, 2 * COST.rejoined));
+    } else if (word.length >= 4) {
       const splits = splitsOf(index, word, isLast);
       if (!isKnown(word, isLast)) {
         spacings.push(...splits.map((pieces) => respaced(i, 1, pieces, COST.rejoined)));
@@ -91,7 +98,10 @@ function withHouseNumber(reading, townWords) {
   const beforeStreet = houses.find(({ after }) => isStreetWord(after[0]));
   const leading = houses.find(({ before, after }) => before.length === 0 && after.length > 0);
   const trailing = houses.findLast(({ before }) => before.some(isStreetWord));
-  const { house, before, after } = beforeStreet ?? leading ?? trailing ?? {};
+  const afterTown = houses.find(
+    ({ before, after }) => before.join() === townWords.join() && after.length > 0,
+  );
+  const { house, before, after } = beforeStreet ?? leading ?? trailing ?? afterTown ?? {};
   if (!house) return [];
   if (before.length === 0) return [{ ...reading, words: after, house }];
   const around = {

@@ -16,7 +16,7 @@ const RULES = [
   [/y/g, 'i'],
   // Endings that are not spoken.
   [/(?<=[^aeiou]i)er$|e[tz]s?$|(?<=^[^aeiou]*)es?$/g, 'E'],
-  [/(?<=..)(e?s?|[tdxzp]+s?|(?<=r)g)$/g, ''],
+  [/(?<=..)(e?s?|[tdxz]+s?|(?<=r)g)$/g, ''],
   [/x/g, 'ks'],
   [/oi/g, 'oa'],
   [/(ai|ei|e|o)[nm](?=[^aeiouEnm])|(ai|ei|e|o)n$/g, 'an'],

@@ -28,6 +28,10 @@ test('a house is found however its address is typed', () => {
     '10 avenue des gentianes',
     'Chalet Flocon, apt 3, 10 rue des Gentianes',
     '10 rue des gent',
+    'Chalet Flocon\n10 rue des Gentianes\n2ème étage\n74120 Megève\nFrance',
+    'Chalet Flocon 10 rue des Gentianes 74120 Megève Frankreich Tel: +33 (0)4 50 21 00 00',
+    '10, rue des Gentianes, porte B, 74120',
+    'megeve 10 gentianes',
   ]) {
     assert.deepEqual(first(text), house, text);
   }
@@ -52,6 +56,33 @@ test('a road through two communes is a street of each, and the nearer comes firs
   assert.equal(
     first('route des cretes combloux', { near: { lat: 45.85, lng: 6.6 } }).detail,
     'Combloux',
+  );
+});
+
+test('a street that the named town lacks gives that town, not the street elsewhere', () => {
+  for (const text of ['10 rue des Gentianes, Combloux', 'route de Megève, Combloux']) {
+    assert.equal(first(text).name, 'Combloux', text);
+  }
+});
+
+test('a hotel is found in its pasted address, whatever is added to its name', () => {
+  for (const text of [
+    'Hôtel des Marmottes, Route des Crêtes, 74120 Megève, France',
+    'Best Western Marmottes & Spa 4*, Megève',
+  ]) {
+    assert.equal(first(text).name, 'Hôtel des Marmottes', text);
+  }
+});
+
+test('a place that no car reaches says so, and follows a namesake that one does', () => {
+  const details = (isOutOfReach) =>
+    places
+      .search('route des cretes', { language: 'en', isOutOfReach })
+      .results.map(({ detail }) => detail);
+  assert.deepEqual(details(), ['Megève', 'Combloux']);
+  assert.deepEqual(
+    details(({ lat }) => lat < 45.9),
+    ['Combloux', 'No access by car · Megève'],
   );
 });
 
