@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { keys } from '../lib/queryClient';
+import { keys, queryClient, refetch } from '../lib/queryClient';
 import * as account from '../services/account';
 import { endSession, finishRoleChoice, setUser, startSession } from '../store/session';
 
@@ -8,7 +8,14 @@ export const useRequestCode = () => useMutation({ mutationFn: account.requestCod
 export const useVerifyCode = (email) =>
   useMutation({ mutationFn: (code) => account.verifyCode(email, code), onSuccess: startSession });
 
-const useUserChange = (mutationFn) => useMutation({ mutationFn, onSuccess: setUser });
+function rememberUser(user) {
+  // A read that left before the change would otherwise undo it, so it starts over.
+  queryClient.cancelQueries({ queryKey: keys.me });
+  refetch(keys.me);
+  return setUser(user);
+}
+
+const useUserChange = (mutationFn) => useMutation({ mutationFn, onSuccess: rememberUser });
 
 export const useUpdateProfile = () => useUserChange(account.changeProfile);
 export const useWithdrawApplication = () => useUserChange(account.withdrawApplication);
@@ -16,7 +23,7 @@ export const useWithdrawApplication = () => useUserChange(account.withdrawApplic
 export const useApplyToDrive = () =>
   useMutation({
     mutationFn: account.applyToDrive,
-    onSuccess: (user) => Promise.all([setUser(user), finishRoleChoice()]),
+    onSuccess: (user) => Promise.all([rememberUser(user), finishRoleChoice()]),
   });
 
 export const useSignOut = () => useMutation({ mutationFn: () => endSession(account.closeSession) });
@@ -28,8 +35,8 @@ export const useDeleteAccount = () =>
 export function useFreshUser(refetchInterval) {
   useQuery({
     queryKey: keys.me,
-    queryFn: async () => {
-      const user = await account.fetchMe();
+    queryFn: async ({ signal }) => {
+      const user = await account.fetchMe(signal);
       await setUser(user);
       return user;
     },

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { FIX_INTERVAL, STALE_AFTER } from '#rules/limits.js';
 import { msBetween, SECOND } from '#rules/time.js';
-import { keys, queryClient } from '../lib/queryClient';
+import { keys, queryClient, refetch } from '../lib/queryClient';
 import { serverNow } from '../lib/serverClock';
 import { useSocketConnected, useSocketEvent } from '../services/socket';
 import { fetchDriverPosition, fetchSharedTrip, openSharedSocket } from '../services/tracking';
@@ -38,11 +38,11 @@ function everySecond(check) {
 }
 
 /** Silence is judged here too, since a rider with no signal hears nothing from the server. */
-function useWithStaleness({ data, error, refetch }) {
+function useWithStaleness({ data, error, refetch: retry }) {
   const isSilent = () =>
     Boolean(data?.updatedAt) && msBetween(data.updatedAt, serverNow()) > STALE_AFTER;
   const silent = useSyncExternalStore(everySecond, isSilent);
-  return { data: silent ? { ...data, stale: true } : data, error, refetch };
+  return { data: silent ? { ...data, stale: true } : data, error, refetch: retry };
 }
 
 /** Where a trip's driver is, with the line of the leg: pushed when it can be, polled otherwise. */
@@ -83,11 +83,11 @@ export function useSharedTrip(token) {
     if (hasEnded) return undefined;
     const queryKey = sharedKey(token);
     const socket = openSharedSocket(token);
-    const refetch = () => queryClient.invalidateQueries({ queryKey });
+    const reread = () => refetch(queryKey);
     for (const event of ['connect', 'disconnect']) {
-      socket.on(event, () => setConnected(socket.connected)).on(event, refetch);
+      socket.on(event, () => setConnected(socket.connected)).on(event, reread);
     }
-    socket.on('trip', refetch).on('position', (position) => applyPush(queryKey, position));
+    socket.on('trip', reread).on('position', (position) => applyPush(queryKey, position));
     return () => void socket.off().disconnect();
   }, [token, hasEnded]);
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { DRIVER_STEPS, hasEnded, WITH_DRIVER } from '#rules/tripStates.js';
 import { announceOffers } from '../lib/duty/alerts';
 import { rememberAssigned } from '../lib/duty/assigned';
-import { keys, queryClient } from '../lib/queryClient';
+import { keys, queryClient, refetch } from '../lib/queryClient';
 import { acceptOffer, declineOffer, fetchEarnings, fetchOffers } from '../services/driving';
 import { usePollInterval } from '../services/socket';
 import { useDuty } from '../store/duty';
@@ -57,7 +57,7 @@ export function useOffer() {
 async function dropOffer(id) {
   await queryClient.cancelQueries({ queryKey: keys.offers });
   queryClient.setQueryData(keys.offers, (offers) => offers?.filter((offer) => offer.id !== id));
-  queryClient.invalidateQueries({ queryKey: keys.offers });
+  refetch(keys.offers);
 }
 
 /** The callbacks are the mutation's own, since the card may have gone before the answer comes. */

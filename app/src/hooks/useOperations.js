@@ -10,7 +10,7 @@ import { usePagedQuery } from './usePagedQuery';
 
 /** Flags and closures also change with the mere passing of time, which no event announces. */
 const RECHECK_MS = 30_000;
-const useRecheckInterval = () => usePollInterval() || RECHECK_MS;
+const useRecheckInterval = () => usePollInterval(RECHECK_MS);
 
 const BRIEFLY = { gcTime: 60_000 };
 

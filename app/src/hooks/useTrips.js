@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { keys, queryClient } from '../lib/queryClient';
+import { keys, queryClient, refetch } from '../lib/queryClient';
 import { cancelTrip, fetchTrip, fetchTrips, rateTrip } from '../services/history';
 import { usePollInterval } from '../services/socket';
 import { usePagedQuery } from './usePagedQuery';
@@ -9,8 +9,8 @@ export function rememberTrip(trip) {
   // A read that left before the change would otherwise land after it.
   queryClient.cancelQueries({ queryKey: keys.trip(trip.id), exact: true });
   queryClient.setQueryData(keys.trip(trip.id), trip);
-  queryClient.invalidateQueries({ queryKey: keys.trip(trip.id) });
-  queryClient.invalidateQueries({ queryKey: keys.allTrips });
+  refetch(keys.trip(trip.id));
+  refetch(keys.allTrips);
 }
 
 const listedTrip = (id) =>

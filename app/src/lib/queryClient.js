@@ -41,6 +41,26 @@ export const queryClient = new QueryClient({
 for (const key of ['trips', 'trip', 'places'])
   queryClient.setQueryDefaults([key], { gcTime: KEEP_MS });
 
+/**
+ * Reads again the queries that match `filters`. React Query lets a first read run on instead of
+ * starting it over, and its answer may predate the change, so another read follows that one.
+ */
+export async function refetchWhere(filters) {
+  const firstReads = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries(filters);
+  await queryClient.invalidateQueries({
+    predicate: (query) => firstReads.includes(query) && query.state.data !== undefined,
+  });
+}
+
+export const refetch = (queryKey) => refetchWhere({ queryKey });
+
+/** The saved copy is written late, so however recent it is, it may lack the last change. */
+export const distrustSavedCopy = () => queryClient.invalidateQueries({ refetchType: 'none' });
+
 const storageKey = (userId) => `cache:${userId}`;
 
 let keptKey = null;

@@ -3,7 +3,7 @@ import { lazy, Suspense, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { LoadingState } from '../components/common';
 import { Recovery } from '../components/ui/Recovery';
-import { persistOptionsFor, queryClient } from '../lib/queryClient';
+import { distrustSavedCopy, persistOptionsFor, queryClient } from '../lib/queryClient';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { useSession } from '../store/session';
@@ -31,7 +31,11 @@ function Account({ id, role }) {
   const persistOptions = useMemo(() => persistOptionsFor(id), [id]);
   const RoleStack = STACKS[role];
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={distrustSavedCopy}
+    >
       <RoleStack />
     </PersistQueryClientProvider>
   );

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { io } from 'socket.io-client';
 import { create } from 'zustand';
 import { apiUrl } from '../config/env';
-import { keys, queryClient } from '../lib/queryClient';
+import { keys, refetch, refetchWhere } from '../lib/queryClient';
 import { readToken } from '../lib/token';
 
 const POLL_MS = 5000;
@@ -18,10 +18,14 @@ export const socket = io(apiUrl, {
 
 export const useSocketConnected = create(() => false);
 
-/** The `refetchInterval` of a query that the socket keeps fresh while it is up. */
-export const usePollInterval = () => (useSocketConnected() ? false : POLL_MS);
+/** The socket will not tell again of a change whose read has failed. */
+const missedChange = ({ data, error }) => data !== undefined && error && !error.refused;
 
-const refetch = (queryKey) => queryClient.invalidateQueries({ queryKey });
+/** The `refetchInterval` of a query that the socket keeps fresh. `whileUp` applies while it does. */
+export function usePollInterval(whileUp = false) {
+  const connected = useSocketConnected();
+  return ({ state }) => (connected && !missedChange(state) ? whileUp : POLL_MS);
+}
 
 let gathering = null;
 function refetchTripLists() {
@@ -55,7 +59,7 @@ socket.on('disconnect', () => useSocketConnected.setState(false, true));
 socket.on('connect', () => {
   useSocketConnected.setState(true, true);
   // Events may have been missed while it was down.
-  queryClient.invalidateQueries({ predicate: ({ queryKey }) => FED_BY_SOCKET.has(queryKey[0]) });
+  refetchWhere({ predicate: ({ queryKey }) => FED_BY_SOCKET.has(queryKey[0]) });
 });
 
 /** Socket.IO reconnects after a lost link, but not after the server has turned it away. */

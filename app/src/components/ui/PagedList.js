@@ -1,10 +1,26 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useOnline } from '../../lib/connection';
 import { Button, ErrorNotice, QueryState, SkeletonCards } from '../common';
+
+/** A refetch swallows a call for the next page, so the wish stands until the list has grown. */
+function useNextPage({ hasNextPage, isFetching, isError, fetchNextPage }, count) {
+  const [wantedAfter, setWantedAfter] = useState(null);
+  const isDue = wantedAfter === count && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (isDue) fetchNextPage({ cancelRefetch: false });
+  }, [fetchNextPage, isDue]);
+
+  const want = () => setWantedAfter(count);
+  function insist() {
+    want();
+    fetchNextPage({ cancelRefetch: false });
+  }
+  return { want, insist };
+}
 
 /** The items of a query, with its loading, empty and error states, paging and pull to refresh. */
 export function PagedList({ query, items = query.data, renderItem, header, empty }) {
@@ -18,7 +34,7 @@ export function PagedList({ query, items = query.data, renderItem, header, empty
     await query.refetch();
     setPulled(false);
   }
-  const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
+  const paging = useNextPage(query, items?.length);
   // Offline, the banner already says why the list may be old.
   const staleError = online && query.data && query.error;
 
@@ -31,7 +47,7 @@ export function PagedList({ query, items = query.data, renderItem, header, empty
       contentContainerStyle={[styles.content, { paddingBottom }]}
       refreshing={pulled}
       onRefresh={refresh}
-      onEndReached={() => !query.isError && loadMore()}
+      onEndReached={paging.want}
       ListHeaderComponent={
         (header || staleError) && (
           <View style={styles.header}>
@@ -52,7 +68,7 @@ export function PagedList({ query, items = query.data, renderItem, header, empty
             variant="ghost"
             label={t('common.showMore')}
             loading={query.isFetchingNextPage}
-            onPress={loadMore}
+            onPress={paging.insist}
           />
         )
       }

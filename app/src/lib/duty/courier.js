@@ -1,6 +1,6 @@
 import { postFixes, postOffline, postStatus } from '../../services/driving';
 import { useDuty } from '../../store/duty';
-import { keys, queryClient } from '../queryClient';
+import { keys, queryClient, refetch } from '../queryClient';
 import { announceOffers, announceRefusal, armSilenceAlarm } from './alerts';
 import { rememberAssigned } from './assigned';
 import { clockGap, isOtherGap } from './clock';
@@ -8,7 +8,6 @@ import { clockGap, isOtherGap } from './clock';
 /** An ended session, a timeout or a rate limit: none is a verdict on what was sent. */
 const TRY_AGAIN_STATUSES = [401, 408, 429];
 
-const refetch = (queryKey) => queryClient.invalidateQueries({ queryKey });
 const idsOf = (offers) => offers?.map(({ id }) => id).join();
 
 /**
