@@ -15,7 +15,7 @@ import {
   upcomingOf,
   valueOf,
 } from './support/booking.js';
-import { fill, see, tap, textOn } from './support/browser.js';
+import { dialogClosed, fill, see, tap, textOn } from './support/browser.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
@@ -154,6 +154,7 @@ test('a trip whose hold was not renewed asks for another card', async () => {
   await tap(page, 'Choose a card');
   await tap(page, /^Mastercard/, 'radio');
   await tap(page, `Hold ${euros(trip.quotedFare)}`);
+  await dialogClosed(page);
   await page.getByText('This trip needs another card').last().waitFor({ state: 'hidden' });
   const { card, payment } = await reread();
   assert.deepEqual([card.last4, payment.held], ['4444', trip.quotedFare]);

@@ -13,7 +13,7 @@ import {
   seeFares,
   upcomingOf,
 } from './support/booking.js';
-import { fill, see, tap } from './support/browser.js';
+import { fill, holdBack, see, tap } from './support/browser.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
@@ -90,19 +90,24 @@ for (const [name, switches, message] of SWITCHES) {
 
 test('a slow server shows skeletons and spinners, never a blank screen', async () => {
   const { page } = await openHome(world);
-  await world.faults({ delayMs: 3000 });
+  const suggest = await holdBack(page, /\/addresses\?/);
+  const quote = await holdBack(page, '**/quotes');
+  const book = await holdBack(page, '**/trips');
   await tap(page, 'Where to?');
   await fill(page, 'Drop-off', 'morzine');
   await page.getByRole('progressbar', { name: 'Loading…' }).waitFor();
+  suggest();
   await page
     .getByRole('button', { name: /^Morzine/ })
     .first()
     .click();
   await page.getByRole('radio', { name: 'Sedan, 4 seats', exact: true }).waitFor();
   await page.locator('[aria-busy=true]', { hasText: 'Continue' }).waitFor();
+  quote();
   await tap(page, 'Continue');
   await tap(page, BOOK);
   await page.locator('[aria-busy=true]', { hasText: 'Book' }).waitFor();
+  book();
   await see(page, 'Finding a driver');
 });
 

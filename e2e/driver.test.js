@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { metresBetween } from '#rules/geo.js';
 import { eventually } from '../test/support/eventually.js';
 import { BONNEVAL, MEGEVE, VAL_DISERE } from '../test/support/spots.js';
-import { BOOK, euros, goToConfirm, MORNING, openHome } from './support/booking.js';
+import { BOOK, button, euros, goToConfirm, MORNING, openHome } from './support/booking.js';
 import { see, tap } from './support/browser.js';
 import { moveTo, offerCard, openEnRoute, openOnline } from './support/driving.js';
 import { carOn, drawnCar, seeCarAt } from './support/ride.js';
@@ -63,7 +63,7 @@ test('an offer shows the trip, counts down on the server’s clock, and goes wit
   }
   await card.getByRole('timer', { name: /^(2\d|30) seconds left/ }).waitFor();
   await world.advance(20);
-  await card.getByRole('timer', { name: /^(\d|10) seconds left/ }).waitFor({ timeout: 12_000 });
+  await card.getByRole('timer', { name: /^(\d|10) seconds left/ }).waitFor();
 
   await rider.post(`/trips/${trip.id}/cancel`, {});
   await card.waitFor({ state: 'hidden' });
@@ -104,6 +104,7 @@ test('location is explained first, and without it a car can be placed and moved 
 
   await page.reload();
   await see(page, 'You are online');
+  await see(page, 'Your car is placed by hand');
   await page
     .getByTestId('map')
     .locator('canvas')
@@ -137,10 +138,14 @@ test('a trip assigned ahead shows its time to leave, and begins when the driver 
 test('a driver sees an unread message, and cancels with a reason at no cost to the rider', async () => {
   const { rider, page, id, readTrip } = await openEnRoute(world);
   await rider.post(`/trips/${id}/messages`, { quickReply: 'five_minutes' });
-  await tap(page, 'Chat, 1 unread message');
-  await page.getByRole('textbox').waitFor();
+  // The message comes and goes in the sheet, and moves the buttons under it each time.
   await see(page, 'I need 5 minutes');
+  const markedRead = page.waitForResponse(/messages\/read$/);
+  await tap(page, 'Chat, 1 unread message');
+  await page.getByRole('log').getByText('I need 5 minutes').waitFor();
+  await markedRead;
   await tap(page, 'Back');
+  await button(page, 'Chat').waitFor();
 
   await tap(page, 'Cancel trip');
   await tap(page, 'Road blocked', 'radio');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE, msBetween } from '#rules/time.js';
+import { eventually } from '../test/support/eventually.js';
 import { MORNING } from './support/booking.js';
 import { see, tap, textOn } from './support/browser.js';
 import { loseSignal, openEnRoute, openOnline } from './support/driving.js';
@@ -73,7 +74,8 @@ test('a trip cancelled meanwhile: the driver is told, the operator sees it, and 
   await see(page, 'It was cancelled before your steps reached us');
   await tap(page, 'Understood');
   await see(page, 'The rider cancelled');
-  assert.ok((await readOnBoard(id)).flags.includes('tap_after_cancel'));
+  // The driver is told at the first step, and the flag is raised by the second.
+  await eventually(async () => (await readOnBoard(id)).flags.includes('tap_after_cancel'));
 
   await tap(page, 'Back to home');
   const next = await world.book(rider);
@@ -89,6 +91,8 @@ test('a driver is warned when no position has gone out lately, until one does', 
   const { page } = await openOnline(world);
   await see(page, 'only while this page stays open');
   const regainSignal = await loseSignal(page);
+  // Positions go one at a time, so none is still on its way once one has failed.
+  await page.waitForEvent('requestfailed', (request) => request.url().endsWith('/presence'));
   await page.clock.setSystemTime(Date.now() + MINUTE);
   await see(page, 'Your position is not getting through');
   await regainSignal();

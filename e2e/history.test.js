@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PAGE_SIZE } from '#rules/limits.js';
+import { eventually } from '../test/support/eventually.js';
 import { fill, openFromMenu, see, tap, textOn } from './support/browser.js';
 import { inHours, tripDrivenTo } from './support/trips.js';
 import { useWorld } from './support/world.js';
@@ -53,7 +54,10 @@ test('a long list of trips is read page by page', async () => {
   const page = await world.open(rider, { path: '/app/trips' });
   const cards = page.getByRole('button', { name: 'Cancel trip' });
   await cards.first().hover();
-  while ((await cards.count()) < PAGE_SIZE + 2) await page.mouse.wheel(0, 600);
+  await eventually(async () => {
+    await page.mouse.wheel(0, 600);
+    return (await cards.count()) === PAGE_SIZE + 2;
+  });
   await textOn(page, 'Show more').waitFor({ state: 'hidden' });
 });
 

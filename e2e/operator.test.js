@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ANNECY, BONNEVAL, CLUSES, COMBLOUX, VAL_DISERE } from '../test/support/spots.js';
-import { fill, see, tap, textOn } from './support/browser.js';
+import { dialogClosed, fill, see, tap, textOn } from './support/browser.js';
 import { inHours, tripDrivenTo } from './support/trips.js';
 import { useWorld } from './support/world.js';
 
@@ -64,6 +64,7 @@ test('a stuck trip is completed, then refunded in part and in full, never beyond
   await tap(desk, 'Refund');
   await fill(desk, 'Reason', 'Goodwill');
   await tap(desk, /^Refund €/);
+  await dialogClosed(desk);
   await see(desk, 'Goodwill');
   assert.equal((await rider.get(`/trips/${trip.id}`)).payment.refunded, trip.quotedFare);
 

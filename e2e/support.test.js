@@ -44,9 +44,9 @@ test('with no socket, a reply still raises the banner, and a failed message is k
   const thread = await rider.post('/threads', { subject: 'Gloves', body: 'Left on the seat' });
   const page = await world.open(rider, { path: `/app/support/${thread.id}` });
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
-  const historyRead = page.waitForResponse(/\/notifications$/);
   await page.reload();
-  await historyRead;
+  // What is sent before the first read is history. With no socket, that read is repeated.
+  await page.waitForResponse(/\/notifications$/);
 
   await (await world.operator()).post(`/threads/${thread.id}/messages`, { body: 'We have them.' });
   await see(page, 'Support has replied');

@@ -29,6 +29,7 @@ test('a newcomer rides from Megève to Geneva airport, driven by a person in a s
 
   const phone = await world.open(null);
   const { token } = await signIn(phone, world, 'newcomer@example.com');
+  await see(phone, 'Location is off');
   await tap(phone, GENEVA_TILE);
   await searchFor(phone, 'Pickup', 'Megève', /^Megève/);
   await seeFares(phone);

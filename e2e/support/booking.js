@@ -15,7 +15,8 @@ export async function openHome(world, { at = MORNING, profile, ...phone } = {}) 
   await rider.post('/places', { label: 'Chalet', ...CHAMONIX });
   const page = await world.open(rider, { position: MEGEVE, ...phone });
   await see(page, 'Chalet');
-  await see(page, (phone.position ?? MEGEVE).address);
+  // The town's name alone could be a resort's chip, which shows before the rider is located.
+  await button(page, new RegExp(`^Pickup .*${(phone.position ?? MEGEVE).address}`, 'i')).waitFor();
   return { rider, page };
 }
 

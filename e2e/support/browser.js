@@ -54,6 +54,17 @@ export const tap = (page, name, role = 'button') =>
 export const fill = (page, name, value) =>
   page.getByRole('textbox', { name, exact: true }).last().fill(value);
 
+/** A dialog closes on the server's answer, whereas the socket may redraw the page before that. */
+export const dialogClosed = (page) => page.getByRole('dialog').waitFor({ state: 'hidden' });
+
+/** Keeps the requests to `url` waiting. Answers the way to let them go. */
+export async function holdBack(page, url) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.fallback()));
+  return release;
+}
+
 export async function openFromMenu(page, name) {
   await tap(page, 'Menu');
   await page.getByRole('navigation').getByRole('button', { name, exact: true }).click();
