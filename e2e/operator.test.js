@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ANNECY, BONNEVAL, CLUSES, COMBLOUX, VAL_DISERE } from '../test/support/spots.js';
+import { valueOf } from './support/booking.js';
 import { dialogClosed, fill, see, tap, textOn } from './support/browser.js';
 import { inHours, tripDrivenTo } from './support/trips.js';
 import { useWorld } from './support/world.js';
@@ -54,6 +55,9 @@ test('a stuck trip is completed, then refunded in part and in full, never beyond
 
   await tap(desk, 'Refund');
   await fill(desk, 'Reason', 'Late pickup');
+  await tap(desk, 'Cancel');
+  await tap(desk, 'Keep editing');
+  assert.equal(await valueOf(desk, 'Reason'), 'Late pickup');
   await fill(desk, 'Amount in euros', '9000');
   await tap(desk, 'Refund €9,000.00');
   await see(desk, 'can still be refunded');
@@ -62,6 +66,11 @@ test('a stuck trip is completed, then refunded in part and in full, never beyond
   await see(desk, '-€12.50');
 
   await tap(desk, 'Refund');
+  await fill(desk, 'Reason', 'Second thoughts');
+  await tap(desk, 'Close');
+  await tap(desk, 'Leave');
+  await tap(desk, 'Refund');
+  assert.equal(await valueOf(desk, 'Reason'), '');
   await fill(desk, 'Reason', 'Goodwill');
   await tap(desk, /^Refund €/);
   await dialogClosed(desk);

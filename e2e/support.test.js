@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { valueOf } from './support/booking.js';
 import { fill, openFromMenu, see, tap } from './support/browser.js';
 import { inHours } from './support/trips.js';
 import { useWorld } from './support/world.js';
@@ -57,4 +58,19 @@ test('with no socket, a reply still raises the banner, and a failed message is k
   await tap(page, 'Send');
   await see(page, 'The server refused this request.');
   assert.equal(await page.getByRole('textbox', { name: 'Message' }).inputValue(), 'Thank you');
+});
+
+test('an unsent message waits in its own conversation', async () => {
+  const rider = await world.rider();
+  for (const subject of ['Gloves', 'Invoice'])
+    await rider.post('/threads', { subject, body: 'Hello' });
+  const page = await world.open(rider, { path: '/app/support' });
+  await tap(page, /^Gloves/);
+  await fill(page, 'Message', 'They are red');
+  await tap(page, 'Back');
+  await tap(page, /^Invoice/);
+  assert.equal(await valueOf(page, 'Message'), '');
+  await tap(page, 'Back');
+  await tap(page, /^Gloves/);
+  assert.equal(await valueOf(page, 'Message'), 'They are red');
 });

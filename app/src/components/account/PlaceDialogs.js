@@ -25,6 +25,7 @@ function NameDialog({ place: { id, label = '', address, lat, lng }, mutation, ti
       confirmLabel={t('common.save')}
       loading={mutation.isPending}
       error={mutation.error}
+      unsaved={form.formState.isDirty}
       onConfirm={save}
       onClose={onClose}
     >

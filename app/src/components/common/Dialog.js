@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -61,6 +62,7 @@ export function Dialog({ visible, title, onClose, footer, children }) {
   );
 }
 
+/** With `unsaved` text in it, it asks before it closes. */
 export function ConfirmDialog({
   body,
   confirmLabel,
@@ -69,13 +71,17 @@ export function ConfirmDialog({
   loading,
   disabled,
   error,
+  unsaved,
   onConfirm,
+  onClose,
   children,
   ...dialog
 }) {
   const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const close = unsaved ? () => setAsking(true) : onClose;
   return (
-    <Dialog {...dialog}>
+    <Dialog {...dialog} onClose={close}>
       {body ? <Text color="textMuted">{body}</Text> : null}
       {children}
       <ErrorNotice error={error} />
@@ -87,13 +93,25 @@ export function ConfirmDialog({
           disabled={disabled}
           onPress={onConfirm}
         />
-        <Button
-          label={cancelLabel ?? t('common.cancel')}
-          variant="ghost"
-          onPress={dialog.onClose}
-        />
+        <Button label={cancelLabel ?? t('common.cancel')} variant="ghost" onPress={close} />
       </Stack>
+      {asking && <DiscardDialog onConfirm={onClose} onClose={() => setAsking(false)} />}
     </Dialog>
+  );
+}
+
+export function DiscardDialog(props) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      visible
+      danger
+      title={t('leave.title')}
+      body={t('leave.body')}
+      confirmLabel={t('leave.confirm')}
+      cancelLabel={t('leave.stay')}
+      {...props}
+    />
   );
 }
 

@@ -3,7 +3,7 @@ export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
-export { ConfirmDialog, Dialog } from './Dialog';
+export { ConfirmDialog, Dialog, DiscardDialog } from './Dialog';
 export { IconButton, IconDisc } from './IconButton';
 export { Field, Input } from './Input';
 export { KeyboardFrame } from './KeyboardFrame';

@@ -24,6 +24,7 @@ export function GiveUpDialog({ trip, onClose }) {
       disabled={!reason}
       loading={cancel.isPending}
       error={cancel.error}
+      unsaved={choice === 'other' && Boolean(reason)}
       onConfirm={() => cancel.mutate({ reason })}
       onClose={onClose}
     >

@@ -31,6 +31,7 @@ export function RefundDialog({ trip, onClose }) {
       }
       loading={refund.isPending}
       error={refund.error}
+      unsaved={form.formState.isDirty}
       onConfirm={form.handleSubmit((values) => refund.mutate(values, { onSuccess: onClose }))}
       onClose={onClose}
     >

@@ -23,7 +23,7 @@ function usualOrder(stretch) {
 
 export function RoadOrderDialog({ stretch, onClose }) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useZodForm(roadOrder, usualOrder(stretch));
+  const { control, handleSubmit, formState } = useZodForm(roadOrder, usualOrder(stretch));
   const { field: state } = useController({ control, name: 'state' });
   const give = useGiveRoadOrder();
   return (
@@ -35,6 +35,7 @@ export function RoadOrderDialog({ stretch, onClose }) {
       confirmLabel={t(`roads.confirm.${state.value}`)}
       loading={give.isPending}
       error={give.error}
+      unsaved={formState.isDirty}
       onConfirm={handleSubmit((order) => give.mutate(order, { onSuccess: onClose }))}
       onClose={onClose}
     >

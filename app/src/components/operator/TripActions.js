@@ -25,6 +25,7 @@ function CancelDialog({ trip, onClose }) {
       cancelLabel={t('common.back')}
       loading={cancel.isPending}
       error={cancel.error}
+      unsaved={form.formState.isDirty}
       onConfirm={form.handleSubmit(({ reason }) =>
         cancel.mutate({ reason: reason || undefined }, { onSuccess: onClose }),
       )}

@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_MESSAGE_LENGTH } from '#rules/limits.js';
 import { refusalText } from '#rules/refusals/index.js';
 import { colors, radius, sizes, spacing } from '../../constants';
+import { editUnsent, useUnsent } from '../../store/unsent';
 import { formatDateTime } from '../../utils/format';
 import { BottomBar, ErrorNotice, IconButton, Input, Row, Text } from '../common';
 
@@ -48,14 +49,15 @@ export function MessageList({ messages, empty }) {
   );
 }
 
-/** The text stays in the field until `onSend` has succeeded. */
-export function Composer({ onSend, above, disabled }) {
+/** The text stays in the field until `onSend` has succeeded, even if the screen is left. */
+export function Composer({ conversationId, onSend, above }) {
   const { t, i18n } = useTranslation();
-  const [text, setText] = useState('');
+  const text = useUnsent((texts) => texts[conversationId] ?? '');
   const send = useMutation({
     mutationFn: (typed) => onSend(typed.trim()),
     // Whatever was typed while the message travelled is the start of the next one.
-    onSuccess: (_, sent) => setText((now) => (now.startsWith(sent) ? now.slice(sent.length) : now)),
+    onSuccess: (_, sent) =>
+      editUnsent(conversationId, (now) => (now.startsWith(sent) ? now.slice(sent.length) : now)),
   });
   const tooLong = text.trim().length > MAX_MESSAGE_LENGTH;
   const lines = Math.max(text.split('\n').length, Math.ceil(text.length / LINE_CHARACTERS));
@@ -71,8 +73,7 @@ export function Composer({ onSend, above, disabled }) {
           label={t('common.message')}
           placeholder={t('common.writeMessage')}
           value={text}
-          onChangeText={setText}
-          readOnly={disabled}
+          onChangeText={(typed) => editUnsent(conversationId, () => typed)}
           error={tooLong ? refusalText('message_too_long', i18n.language) : undefined}
           style={styles.field}
           inputStyle={styles.input}
@@ -81,7 +82,7 @@ export function Composer({ onSend, above, disabled }) {
           icon={SendHorizontal}
           variant="brand"
           label={t('common.send')}
-          disabled={disabled || tooLong || send.isPending || !text.trim()}
+          disabled={tooLong || send.isPending || !text.trim()}
           onPress={() => send.mutate(text)}
           style={styles.send}
         />

@@ -75,6 +75,7 @@ export function ThreadView({ threadId, leading }) {
       footer={
         thread && (
           <Composer
+            conversationId={threadId}
             onSend={reply.mutateAsync}
             above={<Closing thread={thread} asSupport={asSupport} />}
           />

@@ -36,7 +36,13 @@ function Reply({ tripId, role }) {
       </ChipRow>
     </>
   );
-  return <Composer above={quickReplies} onSend={(body) => typed.mutateAsync({ body })} />;
+  return (
+    <Composer
+      conversationId={tripId}
+      above={quickReplies}
+      onSend={(body) => typed.mutateAsync({ body })}
+    />
+  );
 }
 
 function Chat({ trip }) {
