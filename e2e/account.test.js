@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../test/support/eventually.js';
 import { MEGEVE } from '../test/support/spots.js';
 import { fill, openFromMenu, see, signIn, tap, textOn } from './support/browser.js';
+import { loseSignal } from './support/driving.js';
 import { inHours, tripDrivenTo } from './support/trips.js';
 import { useWorld } from './support/world.js';
 
@@ -84,6 +86,24 @@ test('signing out ends the session and leaves nothing of the account on the phon
   // The cache is written at most once a second, so a late write would show by now.
   await page.waitForTimeout(1500);
   assert.doesNotMatch(await storedText(page), new RegExp(`Chamonix|${rider.id}|${rider.token}`));
+  assert.equal((await rider.try('GET', '/me')).status, 401);
+});
+
+test('a sign-out with no signal reaches the server later, even after a restart', async () => {
+  const rider = await world.rider();
+  const page = await world.open(rider, { path: '/app/profile' });
+  const regainSignal = await loseSignal(page);
+  await page.reload();
+  await see(page, 'No connection. Reconnecting');
+  await tap(page, 'Sign out');
+  await tap(page, 'Sign out');
+  await see(page, 'We e-mail you a code');
+  await page.goto(world.webUrl);
+  await see(page, 'No connection. Reconnecting');
+  assert.equal((await rider.try('GET', '/me')).status, 200);
+
+  await regainSignal();
+  await eventually(async () => !(await storedText(page)).includes(rider.token));
   assert.equal((await rider.try('GET', '/me')).status, 401);
 });
 

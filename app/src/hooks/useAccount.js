@@ -1,12 +1,22 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useOnline } from '../lib/connection';
 import { keys, queryClient, refetch } from '../lib/queryClient';
+import { finishSignOut, signOutOnServer } from '../lib/signOut';
 import * as account from '../services/account';
 import { endSession, finishRoleChoice, setUser, startSession } from '../store/session';
 
 export const useRequestCode = () => useMutation({ mutationFn: account.requestCode });
 
 export const useVerifyCode = (email) =>
-  useMutation({ mutationFn: (code) => account.verifyCode(email, code), onSuccess: startSession });
+  useMutation({
+    async mutationFn(code) {
+      // Told any later, the server would forget the push token of the new session.
+      await finishSignOut();
+      return account.verifyCode(email, code);
+    },
+    onSuccess: startSession,
+  });
 
 function rememberUser(user) {
   // A read that left before the change would otherwise undo it, so it starts over.
@@ -26,7 +36,15 @@ export const useApplyToDrive = () =>
     onSuccess: (user) => Promise.all([rememberUser(user), finishRoleChoice()]),
   });
 
-export const useSignOut = () => useMutation({ mutationFn: () => endSession(account.closeSession) });
+export const useSignOut = () => useMutation({ mutationFn: () => endSession(signOutOnServer) });
+
+/** Finishes a sign-out that was made with no signal, whenever the server is in reach again. */
+export function useLateSignOut() {
+  const online = useOnline();
+  useEffect(() => {
+    if (online) finishSignOut().catch(() => {});
+  }, [online]);
+}
 
 export const useDeleteAccount = () =>
   useMutation({ mutationFn: account.deleteAccount, onSuccess: () => endSession() });

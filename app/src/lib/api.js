@@ -54,7 +54,7 @@ export const api = create({
 
 api.interceptors.request.use(async (config) => {
   const token = await readToken();
-  if (token) config.headers.Authorization = `Bearer ${token}`;
+  if (token) config.headers.Authorization ??= `Bearer ${token}`;
   config.headers['Accept-Language'] = i18n.language;
   // Without this, a POST with no body claims to be a form, which the server does not read.
   if (config.data === undefined) config.headers['Content-Type'] = false;

@@ -3,6 +3,7 @@ import { lazy, Suspense, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { LoadingState } from '../components/common';
 import { Recovery } from '../components/ui/Recovery';
+import { useLateSignOut } from '../hooks/useAccount';
 import { distrustSavedCopy, persistOptionsFor, queryClient } from '../lib/queryClient';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
@@ -27,6 +28,11 @@ const STACKS = {
 const shareToken =
   Platform.OS === 'web' && window.location.pathname.match(/^\/share\/([^/]+)/)?.[1];
 
+function SignedOut() {
+  useLateSignOut();
+  return <ScreenStack screens={SIGN_IN_SCREENS} />;
+}
+
 function Account({ id, role }) {
   const persistOptions = useMemo(() => persistOptionsFor(id), [id]);
   const RoleStack = STACKS[role];
@@ -44,7 +50,7 @@ function Account({ id, role }) {
 function Area() {
   const { user, choosingRole } = useSession();
   if (shareToken) return <SharedTrip token={shareToken} />;
-  if (!user) return <ScreenStack screens={SIGN_IN_SCREENS} />;
+  if (!user) return <SignedOut />;
   if (choosingRole) return <NewAccountStack />;
   return <Account key={user.id} id={user.id} role={user.role} />;
 }

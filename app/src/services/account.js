@@ -2,7 +2,8 @@ import { api } from '../lib/api';
 
 export const requestCode = (email) => api.post('/auth/code', { email });
 export const verifyCode = (email, code) => api.post('/auth/verify', { email, code });
-export const closeSession = () => api.post('/auth/sign-out');
+export const closeSession = (token) =>
+  api.post('/auth/sign-out', undefined, { headers: { Authorization: `Bearer ${token}` } });
 export const fetchMe = (signal) => api.get('/me', { signal });
 export const changeProfile = (change) => api.patch('/me', change);
 export const deleteAccount = () => api.delete('/me');
