@@ -6,11 +6,13 @@ import {
   button,
   chooseChalet,
   euros,
+  GENEVA_TILE,
   goToConfirm,
   MORNING,
   openHome,
   searchFor,
   seeFares,
+  setClockField,
   upcomingOf,
 } from './support/booking.js';
 import { fill, holdBack, see, tap } from './support/browser.js';
@@ -191,6 +193,27 @@ test('a price that changed on expiry is shown before anything is held', async ()
   await tap(page, BOOK);
   await see(page, 'Finding a driver');
   assert.equal(byNight, `Book · ${euros((await assertOneTripAndOneHold(rider)).quotedFare)}`);
+});
+
+test('a pickup time that changed on expiry is shown before anything is booked', async () => {
+  const { rider, page } = await openHome(world);
+  await tap(page, GENEVA_TILE);
+  await fill(page, 'Flight number', 'LX1234');
+  await tap(page, 'Schedule', 'tab');
+  await tap(page, /^Plan around my flight/, 'switch');
+  await setClockField(page, 'Be at the airport by', { day: '2027-02-11', time: '15:00' });
+  await tap(page, 'Continue');
+  await see(page, '4242');
+  // A longer way to the airport would change the price too, so the renewal is asked for earlier.
+  await page.route('**/quotes', (route) =>
+    route.continue({
+      postData: { ...route.request().postDataJSON(), arriveBy: '2027-02-11T14:00:00+01:00' },
+    }),
+  );
+  await world.advance(11 * 60);
+  await tap(page, BOOK);
+  await see(page, 'The pickup time has changed');
+  assert.deepEqual(await upcomingOf(rider), []);
 });
 
 test('offline shows the banner, disables booking and keeps the next trip on Home', async () => {

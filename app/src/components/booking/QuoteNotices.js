@@ -1,7 +1,8 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Signpost from 'lucide-react-native/icons/signpost';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatMoney } from '../../utils/format';
+import { formatDateTime, formatMoney } from '../../utils/format';
 import { ErrorNotice, Notice } from '../common';
 
 const ROUTE_REFUSALS = ['outside_area', 'no_route', 'same_place'];
@@ -50,13 +51,31 @@ export function MeetingPoint({ airport }) {
   );
 }
 
-export function PriceChange({ from, to }) {
+/** What renewing a quote has changed since the rider first saw it here, and any sum still owed. */
+export function NewTermsNotices({ quote, vehicleClass }) {
   const { t } = useTranslation();
-  if (from === to) return null;
+  const [first, setFirst] = useState(quote);
+  if (quote && !first) setFirst(quote);
+  if (!quote) return null;
+
+  function change(texts, word) {
+    const [from, to] = [first, quote].map(word);
+    return (
+      from !== to && (
+        <Notice tone="warning" title={t(`quote.${texts}`)}>
+          {t(`quote.${texts}Body`, { from, to })}
+        </Notice>
+      )
+    );
+  }
   return (
-    <Notice tone="warning" title={t('quote.priceChanged')}>
-      {t('quote.priceChangedBody', { from: formatMoney(from), to: formatMoney(to) })}
-    </Notice>
+    <>
+      {change('priceChanged', ({ fares }) => formatMoney(fares[vehicleClass].total))}
+      {change('timeChanged', ({ scheduledFor }) => scheduledFor && formatDateTime(scheduledFor))}
+      {quote.owed > 0 && (
+        <Notice tone="warning">{t('confirm.owed', { sum: formatMoney(quote.owed) })}</Notice>
+      )}
+    </>
   );
 }
 

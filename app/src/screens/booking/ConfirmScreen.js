@@ -6,7 +6,11 @@ import { BookingRecap } from '../../components/booking/BookingRecap';
 import { CancellationTerms } from '../../components/booking/CancellationTerms';
 import { MapPage } from '../../components/booking/MapPage';
 import { PayerDetails } from '../../components/booking/PayerDetails';
-import { NoDriverNear, OfflineNotice, PriceChange } from '../../components/booking/QuoteNotices';
+import {
+  NewTermsNotices,
+  NoDriverNear,
+  OfflineNotice,
+} from '../../components/booking/QuoteNotices';
 import { RouteFigures } from '../../components/booking/RouteFigures';
 import { TripTable } from '../../components/booking/TripTable';
 import {
@@ -53,8 +57,6 @@ export function ConfirmScreen({ navigation }) {
   const { pickup, drop, vehicleClass } = booking;
   const { query, quote, loading, error, timeError } = useDraftQuote(booking);
   const fare = quote?.fares[vehicleClass].total;
-  const [firstFare, setFirstFare] = useState(fare);
-  if (fare && !firstFare) setFirstFare(fare);
 
   const { book, payment, contactForm } = useCheckout(booking, query, (trip) => {
     const [name, params] = tripRoute(trip, 'rider');
@@ -74,10 +76,7 @@ export function ConfirmScreen({ navigation }) {
 
   const above = (
     <>
-      {quote && <PriceChange from={firstFare ?? fare} to={fare} />}
-      {quote?.owed > 0 && (
-        <Notice tone="warning">{t('confirm.owed', { sum: formatMoney(quote.owed) })}</Notice>
-      )}
+      <NewTermsNotices quote={quote} vehicleClass={vehicleClass} />
       {timeError && <Notice tone="danger">{timeError}</Notice>}
       <ErrorNotice error={error} onRetry={query.refetch} />
       {quote && online && (
