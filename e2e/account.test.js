@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../test/support/eventually.js';
 import { MEGEVE } from '../test/support/spots.js';
-import { fill, openFromMenu, see, signIn, tap, textOn } from './support/browser.js';
+import {
+  dialogClosed,
+  dragMapNorth,
+  fill,
+  openFromMenu,
+  see,
+  signIn,
+  tap,
+  textOn,
+} from './support/browser.js';
 import { loseSignal } from './support/driving.js';
 import { inHours, tripDrivenTo } from './support/trips.js';
 import { useWorld } from './support/world.js';
@@ -158,4 +167,25 @@ test('a saved place is added, renamed and deleted', async () => {
   assert.match((await rider.get('/places')).places[0].address, /Morzine/);
   await tap(page, 'Delete');
   await see(page, 'No saved places yet');
+});
+
+test('a house number that we cannot place is saved where its pin is put', async () => {
+  const rider = await world.rider();
+  const page = await world.open(rider, { path: '/app/places' });
+  // The starter region has no house numbers.
+  const house = { ...MEGEVE, address: '999 Route du Jaillet, Megève', confirmPin: true };
+  await page.route(/addresses\?/, (route) => route.fulfill({ json: { results: [house] } }));
+  await tap(page, 'Add a place');
+  await fill(page, 'Address, hotel or resort', '999 route du jaillet');
+  await tap(page, /^999 Route du Jaillet/);
+  await see(page, 'We are not sure where this number is');
+  await dragMapNorth(page);
+  await tap(page, 'Confirm');
+  await tap(page, 'Chalet');
+  await tap(page, 'Save');
+  await dialogClosed(page);
+
+  const [{ address, lat }] = (await rider.get('/places')).places;
+  assert.equal(address, house.address);
+  assert.ok(lat > MEGEVE.lat, String(lat));
 });

@@ -18,7 +18,7 @@ import {
   upcomingOf,
   valueOf,
 } from './support/booking.js';
-import { fill, openFromMenu, see, signIn, tap } from './support/browser.js';
+import { dragMapNorth, fill, openFromMenu, see, signIn, tap } from './support/browser.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
@@ -200,13 +200,7 @@ test('the ends can be swapped, and the pin moved', async () => {
   await tap(page, /^Drop-off, .*Megève/);
   await tap(page, 'Set on the map');
   await see(page, 'Move the map to your drop-off');
-  const described = page.waitForResponse(/addresses\/reverse/);
-  await page.getByTestId('map').last().locator('canvas').waitFor();
-  await page.mouse.move(200, 300);
-  await page.mouse.down();
-  await page.mouse.move(200, 380, { steps: 4 });
-  await page.mouse.up();
-  await described;
+  await dragMapNorth(page);
   await tap(page, 'Confirm');
   await seeFares(page);
   await tap(page, 'Continue');

@@ -120,3 +120,15 @@ export async function assertFits(page) {
   });
   assert.deepEqual(faults, []);
 }
+
+/** Drags the map on top 80 px down, which moves its centre north, and waits for the address there. */
+export async function dragMapNorth(page) {
+  const described = page.waitForResponse(/addresses\/reverse/);
+  const canvas = page.getByTestId('map').last().locator('canvas');
+  await canvas.hover();
+  const { x, y, width, height } = await canvas.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2 + 80, { steps: 4 });
+  await page.mouse.up();
+  await described;
+}

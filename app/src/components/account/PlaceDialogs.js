@@ -3,11 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { placeLabel } from '#rules/schemas/account.js';
+import { radius } from '../../constants';
 import { MAX_QUERY_LENGTH, useAddressSearch } from '../../hooks/useAddressSearch';
+import { usePin } from '../../hooks/usePin';
 import { useAddPlace, useRemovePlace, useRenamePlace } from '../../hooks/usePlaces';
 import { useZodForm } from '../../hooks/useZodForm';
 import { SearchResults } from '../booking/SearchResults';
+import { UnderPin } from '../booking/UnderPin';
 import { Chip, ChipRow, ConfirmDialog, Dialog, Field, Input } from '../common';
+import { MapView } from '../map';
 
 const USUAL_NAMES = ['home', 'chalet', 'work', 'hotel'];
 
@@ -48,12 +52,36 @@ function NameDialog({ place: { id, label = '', address, lat, lng }, mutation, ti
   );
 }
 
+function PinDialog({ start, onConfirm, onClose }) {
+  const { t } = useTranslation();
+  const pin = usePin(start);
+  return (
+    <ConfirmDialog
+      visible
+      title={t('savedPlaces.add')}
+      body={t('pin.unsure')}
+      confirmLabel={t('pin.confirm')}
+      cancelLabel={t('common.back')}
+      disabled={!pin.place}
+      onConfirm={() => onConfirm(pin.place)}
+      onClose={onClose}
+    >
+      <View style={styles.map}>
+        <MapView centrePin="drop" focus={[start]} {...pin.map} />
+      </View>
+      <UnderPin pin={pin} />
+    </ConfirmDialog>
+  );
+}
+
 export function AddPlaceDialog({ onClose }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [place, setPlace] = useState(null);
   const search = useAddressSearch(text);
   const add = useAddPlace();
+  if (place?.confirmPin)
+    return <PinDialog start={place} onConfirm={setPlace} onClose={() => setPlace(null)} />;
   if (place)
     return (
       <NameDialog place={place} mutation={add} title={t('savedPlaces.nameIt')} onClose={onClose} />
@@ -99,5 +127,8 @@ export function RemovePlaceDialog({ place, onClose }) {
   );
 }
 
-// Taller than any phone, so that the field does not move as the list grows and shrinks.
-const styles = StyleSheet.create({ results: { minHeight: 720 } });
+const styles = StyleSheet.create({
+  // Taller than any phone, so that the field does not move as the list grows and shrinks.
+  results: { minHeight: 720 },
+  map: { height: 240, borderRadius: radius.lg, overflow: 'hidden' },
+});

@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PlaceRow, PlaceRowSkeleton } from '../../components/booking/PlaceRow';
-import { OutsideAreaNotice } from '../../components/booking/SearchResults';
-import { BottomBar, Button, ErrorNotice, Notice, Text } from '../../components/common';
+import { UnderPin } from '../../components/booking/UnderPin';
+import { BottomBar, Button, Text } from '../../components/common';
 import { MapView } from '../../components/map';
 import { MapTopBar } from '../../components/ui/MapTopBar';
 import { StatusPill } from '../../components/ui/StatusPill';
-import { useAddressAt } from '../../hooks/useAddressSearch';
 import { useBooking } from '../../hooks/useBooking';
+import { usePin } from '../../hooks/usePin';
 import { useNearbyResorts } from '../../hooks/useSuggestions';
 import { afterChoosing } from '../../navigation/afterChoosing';
 import { chooseEnd } from '../../store/bookingDraft';
-import { otherEnd, pinnedPlace } from '../../utils/draft';
+import { otherEnd } from '../../utils/draft';
 
 export function PinScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -20,13 +19,10 @@ export function PinScreen({ navigation, route }) {
   const booking = useBooking();
   const [start] = useState(booking[end] ?? booking[otherEnd(end)]);
   const resorts = useNearbyResorts();
-  const [moved, setMoved] = useState(null);
-  const address = useAddressAt(moved);
-  const place = moved ? address.data && pinnedPlace(start, address.data) : booking[end];
-  const outside = place?.served === false;
+  const pin = usePin(start, booking[end]);
 
   function confirm() {
-    chooseEnd(end, { ...place, confirmPin: false, rough: false });
+    chooseEnd(end, pin.place);
     afterChoosing(navigation, route.params, booking);
   }
 
@@ -35,24 +31,20 @@ export function PinScreen({ navigation, route }) {
       <Text variant="small" color="textMuted">
         {t(start?.confirmPin ? 'pin.unsure' : `pin.${end}`)}
       </Text>
-      {place && !outside && <PlaceRow place={place} />}
-      {address.isLoading && <PlaceRowSkeleton />}
-      {outside && <OutsideAreaNotice />}
-      {place?.note && <Notice>{place.note}</Notice>}
-      <ErrorNotice error={address.error} onRetry={address.refetch} />
+      <UnderPin pin={pin} />
     </>
   );
 
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
-        <MapView centrePin={end} focus={start ? [start] : resorts} onCentreChange={setMoved} />
+        <MapView centrePin={end} focus={start ? [start] : resorts} {...pin.map} />
         <MapTopBar style={styles.centred}>
           <StatusPill label={t(`search.${end}`)} />
         </MapTopBar>
       </View>
       <BottomBar onBack={navigation.goBack} above={above}>
-        <Button label={t('pin.confirm')} disabled={!place || outside} onPress={confirm} />
+        <Button label={t('pin.confirm')} disabled={!pin.place} onPress={confirm} />
       </BottomBar>
     </View>
   );
