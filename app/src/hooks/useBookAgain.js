@@ -5,16 +5,18 @@ import { draftFromTrip, scheduledSoon } from '../utils/draft';
 
 /**
  * Gives a function that starts a booking from an earlier trip: the same way or, with `reverse`, the
- * way back. `schedule` proposes a later time, and `confirm` goes straight to the last step.
+ * way back. `schedule` proposes a later time, and `confirm` goes straight to the last step. A
+ * `requestKey` carries on a booking that may already have been sent.
  */
 export function useBookAgain() {
   const navigation = useNavigation();
-  return (trip, { reverse, schedule, confirm } = {}) => {
+  return (trip, { reverse, schedule, confirm, requestKey } = {}) => {
     const now = serverNow();
     resetDraft({
       copied: true,
       ...draftFromTrip(trip, { reverse, now }),
       ...(schedule && scheduledSoon(now)),
+      ...(requestKey && { requestKey }),
     });
     navigation.navigate('TripOptions');
     if (confirm) navigation.navigate('Confirm');

@@ -1,34 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
-import { useBookAgain } from '../../hooks/useBookAgain';
-import { BottomBar, Button, Card, EmptyState, Notice, Screen } from '../common';
+import { RebookBar } from '../booking/RebookBar';
+import { Card, EmptyState, ListRow, Notice, Screen } from '../common';
 import { RouteEnds } from '../ride/RouteEnds';
 
 /** A trip that somebody else called off: who, why, that it cost nothing, and the way to rebook. */
 export function CancelledForRider({ trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const bookAgain = useBookAgain();
-  function rebook() {
-    navigation.popToTop();
-    bookAgain(trip, { confirm: true });
-  }
   return (
-    <Screen
-      leading="close"
-      onBack={navigation.popToTop}
-      footer={
-        <BottomBar>
-          <Button sheen label={t('live.cancelled.bookAgain')} onPress={rebook} />
-          <Button
-            variant="ghost"
-            label={t('live.cancelled.support')}
-            onPress={() => navigation.navigate('NewThread', { tripId: trip.id })}
-          />
-        </BottomBar>
-      }
-    >
+    <Screen leading="close" onBack={navigation.popToTop} footer={<RebookBar trip={trip} />}>
       <EmptyState
         icon={CircleX}
         tone="danger"
@@ -39,6 +22,12 @@ export function CancelledForRider({ trip }) {
       <Card>
         <RouteEnds from={trip.pickupAddress} to={trip.dropAddress} />
       </Card>
+      <ListRow
+        chevron
+        icon={LifeBuoy}
+        title={t('live.cancelled.support')}
+        onPress={() => navigation.navigate('NewThread', { tripId: trip.id })}
+      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -5,8 +6,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { HOUR, msBetween } from '#rules/time.js';
 import { hasEnded } from '#rules/tripStates.js';
 import { CompanyDetails } from '../../components/account/CompanyDetails';
+import { RebookBar } from '../../components/booking/RebookBar';
 import {
   BottomBar,
   Button,
@@ -26,6 +29,7 @@ import { TripRouteCard } from '../../components/ride/TripRouteCard';
 import { Section } from '../../components/ui/Section';
 import { useBookAgain } from '../../hooks/useBookAgain';
 import { useTrip } from '../../hooks/useTrips';
+import { serverNow } from '../../lib/serverClock';
 import { useFollowTrip } from '../../navigation/tripRoute';
 import { formatDate, formatMoney, formatTime } from '../../utils/format';
 
@@ -49,6 +53,26 @@ function Outcome({ trip }) {
   );
 }
 
+/** Past this, the rider of a trip that its driver cancelled is no longer waiting to leave. */
+const STRANDED_MS = 3 * HOUR;
+
+function Onward({ trip }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const bookAgain = useBookAgain();
+  if (trip.cancelledBy === 'driver' && msBetween(trip.pickupAt, serverNow()) < STRANDED_MS)
+    return <RebookBar key={trip.id} trip={trip} />;
+  return (
+    <BottomBar>
+      {trip.status === 'completed' ? (
+        <Button label={t('common.done')} onPress={navigation.goBack} />
+      ) : (
+        <Button label={t('receipt.bookAgain')} onPress={() => bookAgain(trip)} />
+      )}
+    </BottomBar>
+  );
+}
+
 export function ReceiptScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { tripId } = route.params;
@@ -64,17 +88,7 @@ export function ReceiptScreen({ navigation, route }) {
       quiet
       title={t('receipt.title')}
       leading="close"
-      footer={
-        trip && (
-          <BottomBar>
-            {completed ? (
-              <Button label={t('common.done')} onPress={navigation.goBack} />
-            ) : (
-              <Button label={t('receipt.bookAgain')} onPress={() => bookAgain(trip)} />
-            )}
-          </BottomBar>
-        )
-      }
+      footer={trip && <Onward trip={trip} />}
     >
       <QueryState query={{ ...query, data: trip }} skeleton={<SkeletonCards />}>
         {() => (

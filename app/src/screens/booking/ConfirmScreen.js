@@ -30,8 +30,7 @@ import { useCheckout } from '../../hooks/useCheckout';
 import { useDraftQuote } from '../../hooks/useDraftQuote';
 import { useOnline } from '../../lib/connection';
 import { serverNow } from '../../lib/serverClock';
-import { tripRoute } from '../../navigation/tripRoute';
-import { resetDraft, updateDraft } from '../../store/bookingDraft';
+import { updateDraft } from '../../store/bookingDraft';
 import { scheduledSoon } from '../../utils/draft';
 import { formatMoney } from '../../utils/format';
 
@@ -58,11 +57,7 @@ export function ConfirmScreen({ navigation }) {
   const { query, quote, loading, error, timeError } = useDraftQuote(booking);
   const fare = quote?.fares[vehicleClass].total;
 
-  const { book, payment, contactForm } = useCheckout(booking, query, (trip) => {
-    const [name, params] = tripRoute(trip, 'rider');
-    navigation.reset({ routes: [navigation.getState().routes[0], { name, params }] });
-    resetDraft();
-  });
+  const { book, payment, contactForm } = useCheckout(booking, query);
 
   function schedule() {
     navigation.goBack();
