@@ -1,28 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  TextInput,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, spacing } from '../../constants';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { useWide } from '../../hooks/useWide';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
-import { TextInputContext } from './Input';
 import { column, Row, Stack } from './Layout';
 import { ErrorNotice } from './Notice';
 import { Text } from './Text';
-
-/** A dialog opened from a bottom sheet must not move that sheet with its keyboard. */
-const PLAIN_INPUT = { Control: TextInput };
 
 export function Dialog({ visible, title, onClose, footer, children }) {
   const { t } = useTranslation();
@@ -53,7 +41,7 @@ export function Dialog({ visible, title, onClose, footer, children }) {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.body, !footer && { paddingBottom }]}
           >
-            <TextInputContext value={PLAIN_INPUT}>{children}</TextInputContext>
+            {children}
           </ScrollView>
           {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
         </View>

@@ -1,12 +1,9 @@
-import { createContext, useContext, useState } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, sizes, spacing, type } from '../../constants';
 import { Stack } from './Layout';
 import { MAX_TEXT_SCALE, Text } from './Text';
-
-/** A bottom sheet supplies its own text input, through which it follows the keyboard. */
-export const TextInputContext = createContext({ Control: TextInput });
 
 export function Input({
   label,
@@ -22,7 +19,6 @@ export function Input({
   inputStyle,
   ...props
 }) {
-  const { Control } = useContext(TextInputContext);
   const [focused, setFocused] = useState(false);
   return (
     <Stack gap="xs" style={style}>
@@ -40,7 +36,7 @@ export function Input({
         ]}
       >
         {Icon && <Icon size={sizes.icon} color={focused ? colors.brand : colors.textMuted} />}
-        <Control
+        <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
           multiline={multiline}

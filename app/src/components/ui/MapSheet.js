@@ -1,18 +1,15 @@
-import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radius, shadows, spacing } from '../../constants';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { column } from '../common';
-import { TextInputContext } from '../common/Input';
 
 const MAX_SHARE = 0.7;
 const AT_REST_MS = 80;
-/** A browser makes room for its keyboard by itself, and lacks what the sheet's input calls. */
-const SHEET_INPUT = { Control: Platform.OS === 'web' ? TextInput : BottomSheetTextInput };
 
 const Ground = ({ style }) => <View style={[style, styles.ground]} />;
 const Handle = () => (
@@ -39,8 +36,11 @@ function useRestingPosition() {
   return [position, restingAt];
 }
 
-/** The sheet over a map. `onHeight` tells how much of the map it hides, its footer included. */
-export function MapSheet({ snapPoints, index = 0, footer, onHeight, children }) {
+/**
+ * The sheet over a map. `onHeight` tells how much of the map it hides, its footer included.
+ * With fields, it belongs in a `KeyboardFrame`: the library would lift the sheet but not the footer.
+ */
+export function MapSheet({ snapPoints, footer, onHeight, children }) {
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const [room, setRoom] = useState(0);
@@ -68,13 +68,12 @@ export function MapSheet({ snapPoints, index = 0, footer, onHeight, children }) 
           <BottomSheet
             ref={sheet}
             animatedPosition={position}
-            index={index}
+
             snapPoints={snapPoints}
             enableDynamicSizing={!snapPoints}
             maxDynamicContentSize={room * MAX_SHARE}
             topInset={top}
-            keyboardBehavior="interactive"
-            keyboardBlurBehavior="restore"
+
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
@@ -86,7 +85,7 @@ export function MapSheet({ snapPoints, index = 0, footer, onHeight, children }) 
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={StyleSheet.flatten([styles.content, { paddingBottom }])}
             >
-              <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
+              {children}
             </BottomSheetScrollView>
           </BottomSheet>
         )}

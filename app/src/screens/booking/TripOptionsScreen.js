@@ -13,7 +13,15 @@ import {
 import { RouteFigures } from '../../components/booking/RouteFigures';
 import { VehicleChoice } from '../../components/booking/VehicleChoice';
 import { WhenChoice } from '../../components/booking/WhenChoice';
-import { BottomBar, Button, Notice, Stack, Text, ValueRow } from '../../components/common';
+import {
+  BottomBar,
+  Button,
+  KeyboardFrame,
+  Notice,
+  Stack,
+  Text,
+  ValueRow,
+} from '../../components/common';
 import { MapView } from '../../components/map';
 import { MapSheet } from '../../components/ui/MapSheet';
 import { MapTopBar } from '../../components/ui/MapTopBar';
@@ -21,6 +29,7 @@ import { useBooking, useHere } from '../../hooks/useBooking';
 import { useCards } from '../../hooks/useCards';
 import { useDetailFields } from '../../hooks/useDetailFields';
 import { useDraftQuote } from '../../hooks/useDraftQuote';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useMapInsets } from '../../hooks/useMapInsets';
 import { useOnline } from '../../lib/connection';
 import { serverNow } from '../../lib/serverClock';
@@ -28,7 +37,7 @@ import { updateDraft } from '../../store/bookingDraft';
 import { scheduledSoon } from '../../utils/draft';
 import { formatMoney } from '../../utils/format';
 
-const SNAP_POINTS = ['60%'];
+const SNAP_POINTS = { usual: ['60%'], typing: ['100%'] };
 /** The sheet and the bar under it together. */
 const COVERED_SHARE = 0.64;
 
@@ -46,6 +55,7 @@ export function TripOptionsScreen({ navigation }) {
   const { t } = useTranslation();
   const { insets, onTopLayout, onSheetHeight } = useMapInsets(COVERED_SHARE);
   const online = useOnline();
+  const snapPoints = useKeyboardShown() ? SNAP_POINTS.typing : SNAP_POINTS.usual;
   const booking = useBooking();
   const { query, quote, lastQuote, loading, error, timeError } = useDraftQuote(booking);
   const airport = lastQuote?.airport;
@@ -80,49 +90,54 @@ export function TripOptionsScreen({ navigation }) {
   );
 
   return (
-    <View style={styles.screen}>
-      <MapView pickup={pickup} drop={drop} route={lastQuote?.routePolyline} insets={insets} />
-      <MapTopBar onLayout={onTopLayout}>
-        <EndsBar booking={booking} onEdit={edit} />
-      </MapTopBar>
-      <MapSheet snapPoints={SNAP_POINTS} footer={footer} onHeight={onSheetHeight}>
-        <Stack>
-          {!pickup && <MissingPickup onEdit={edit} />}
-          <QuoteError error={error} onRetry={query.refetch} onEdit={edit} />
-          {(quote || loading) && <RouteFigures quote={quote} vehicleClass={vehicleClass} />}
-          <WhenChoice
-            lastQuote={lastQuote}
-            booking={booking}
-            quote={quote}
-            airport={airport}
-            error={timeError}
-          />
-          <VehicleChoice booking={booking} quote={quote} loading={loading} />
-          {airport && (
-            <FlightField {...details.flight} onSubmitEditing={() => quote && online && proceed()} />
-          )}
-          {quote && (
-            <>
-              <NoDriverNear
-                quote={quote}
-                vehicleClass={vehicleClass}
-                onSchedule={() => updateDraft(scheduledSoon(serverNow()))}
+    <KeyboardFrame>
+      <View style={styles.screen}>
+        <MapView pickup={pickup} drop={drop} route={lastQuote?.routePolyline} insets={insets} />
+        <MapTopBar onLayout={onTopLayout}>
+          <EndsBar booking={booking} onEdit={edit} />
+        </MapTopBar>
+        <MapSheet snapPoints={snapPoints} footer={footer} onHeight={onSheetHeight}>
+          <Stack>
+            {!pickup && <MissingPickup onEdit={edit} />}
+            <QuoteError error={error} onRetry={query.refetch} onEdit={edit} />
+            {(quote || loading) && <RouteFigures quote={quote} vehicleClass={vehicleClass} />}
+            <WhenChoice
+              lastQuote={lastQuote}
+              booking={booking}
+              quote={quote}
+              airport={airport}
+              error={timeError}
+            />
+            <VehicleChoice booking={booking} quote={quote} loading={loading} />
+            {airport && (
+              <FlightField
+                {...details.flight}
+                onSubmitEditing={() => quote && online && proceed()}
               />
-              <RouteNotices quote={quote} />
-            </>
-          )}
-          {lastQuote?.approximate && (
-            <Text variant="small" color="textMuted">
-              {t('quote.approximate')}
-            </Text>
-          )}
-          <MeetingPoint airport={airport} />
-          <PartyOptions booking={booking} />
-        </Stack>
-        <NoteField {...details.note} />
-        <PurposeChoice value={booking.purpose ?? lastQuote?.purpose ?? null} />
-      </MapSheet>
-    </View>
+            )}
+            {quote && (
+              <>
+                <NoDriverNear
+                  quote={quote}
+                  vehicleClass={vehicleClass}
+                  onSchedule={() => updateDraft(scheduledSoon(serverNow()))}
+                />
+                <RouteNotices quote={quote} />
+              </>
+            )}
+            {lastQuote?.approximate && (
+              <Text variant="small" color="textMuted">
+                {t('quote.approximate')}
+              </Text>
+            )}
+            <MeetingPoint airport={airport} />
+            <PartyOptions booking={booking} />
+          </Stack>
+          <NoteField {...details.note} />
+          <PurposeChoice value={booking.purpose ?? lastQuote?.purpose ?? null} />
+        </MapSheet>
+      </View>
+    </KeyboardFrame>
   );
 }
 

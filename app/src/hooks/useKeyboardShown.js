@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+function subscribe(onChange) {
+  const listeners = ['keyboardDidShow', 'keyboardDidHide'].map((event) =>
+    Keyboard.addListener(event, onChange),
+  );
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+/** Always false in a browser, which makes room for its keyboard by itself. */
+export const useKeyboardShown = () => useSyncExternalStore(subscribe, () => Keyboard.isVisible());
