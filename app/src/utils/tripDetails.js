@@ -1,4 +1,5 @@
 import { flightNumber, note } from '#rules/schemas/trip.js';
+import { i18n } from '../i18n';
 
 const problemOf = (schema, typed) => schema.safeParse(typed).error?.issues[0].message ?? null;
 
@@ -20,3 +21,12 @@ export const detailsToSend = (details, airport) => ({
   note: details.note,
   ...(airport && { flightNumber: details.flightNumber }),
 });
+
+export const partyText = ({ passengers, luggage, skis }) =>
+  [
+    i18n.t('trip.passengers', { count: passengers }),
+    luggage > 0 && i18n.t('trip.bags', { count: luggage }),
+    skis && i18n.t('trip.skis').toLowerCase(),
+  ]
+    .filter(Boolean)
+    .join(', ');

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatDateTime, phoneIsOnAlpineTime } from '../../utils/format';
+import { partyText } from '../../utils/tripDetails';
 import { Stack, Text, ValueRow } from '../common';
 
 export const pickupTimeText = (instant, t) =>
@@ -10,11 +11,6 @@ export const pickupTimeText = (instant, t) =>
 /** The choices of a trip, booked or about to be. `children` are further rows. */
 export function TripTable({ trip, children }) {
   const { t } = useTranslation();
-  const party = [
-    t('trip.passengers', { count: trip.passengers }),
-    trip.luggage > 0 && t('trip.bags', { count: trip.luggage }),
-    trip.skis && t('trip.skis').toLowerCase(),
-  ];
   return (
     <Stack gap="sm">
       <ValueRow
@@ -22,7 +18,7 @@ export function TripTable({ trip, children }) {
         value={trip.scheduledFor ? pickupTimeText(trip.scheduledFor, t) : t('common.now')}
       />
       <ValueRow label={t('options.vehicle')} value={t(`vehicleClass.${trip.vehicleClass}`)} />
-      <ValueRow label={t('confirm.party')} value={party.filter(Boolean).join(', ')} />
+      <ValueRow label={t('confirm.party')} value={partyText(trip)} />
       {trip.flightNumber ? <ValueRow label={t('trip.flight')} value={trip.flightNumber} /> : null}
       {trip.note ? (
         <Text color="textMuted">{t('confirm.note', { note: trip.note.trim() })}</Text>

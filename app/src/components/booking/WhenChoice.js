@@ -32,12 +32,12 @@ function ProposedPickup({ quote }) {
 /** Switching between the two kinds of time keeps the trip at about the same hour. */
 function switchTiming(byArrival, { time }, quote, lastQuote) {
   if (!byArrival) return { timing: 'leave', time: quote?.pickupAt ?? time };
-  // The quote for this very time may still be on its way, and the one before tells the drive as well.
+  // The quote for this time may still be on its way, and the one before knows the drive too.
   const arrival = time && lastQuote && after(time, lastQuote.durationMin * MINUTE + HOUR);
   return { timing: 'arrive', time: arrival ? roundUpTime(arrival) : time };
 }
 
-export function WhenChoice({ booking, quote, lastQuote, airport, error }) {
+export function WhenChoice({ booking, quote, lastQuote, error }) {
   const { t } = useTranslation();
   const scheduled = booking.timing !== 'now';
   const byArrival = booking.timing === 'arrive';
@@ -66,7 +66,7 @@ export function WhenChoice({ booking, quote, lastQuote, airport, error }) {
         />
       )}
       {byArrival && quote && <ProposedPickup quote={quote} />}
-      {scheduled && (byArrival || airport?.end === 'drop') && (
+      {scheduled && (byArrival || lastQuote?.airport?.end === 'drop') && (
         <SwitchRow
           icon={PlaneTakeoff}
           label={t('when.byArrival')}

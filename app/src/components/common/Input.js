@@ -5,6 +5,13 @@ import { colors, radius, sizes, spacing, type } from '../../constants';
 import { Stack } from './Layout';
 import { MAX_TEXT_SCALE, Text } from './Text';
 
+/** The pill round anything that takes a value. */
+export const fieldFrame = ({ focused, invalid }) => [
+  styles.box,
+  focused && styles.focused,
+  invalid && styles.invalid,
+];
+
 export function Input({
   label,
   hideLabel,
@@ -28,12 +35,7 @@ export function Input({
         </Text>
       )}
       <View
-        style={[
-          styles.box,
-          multiline && styles.multilineBox,
-          focused && styles.focused,
-          Boolean(error) && styles.invalid,
-        ]}
+        style={[fieldFrame({ focused, invalid: Boolean(error) }), multiline && styles.multilineBox]}
       >
         {Icon && <Icon size={sizes.icon} color={focused ? colors.brand : colors.textMuted} />}
         <TextInput

@@ -5,7 +5,7 @@ export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { ConfirmDialog, Dialog, DiscardDialog } from './Dialog';
 export { IconButton, IconDisc } from './IconButton';
-export { Field, Input } from './Input';
+export { Field, fieldFrame, Input } from './Input';
 export { KeyboardFrame } from './KeyboardFrame';
 export { LanguageSwitch } from './LanguageSwitch';
 export { column, Divider, Row, Stack } from './Layout';

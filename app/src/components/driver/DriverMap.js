@@ -1,26 +1,19 @@
 import MapPinned from 'lucide-react-native/icons/map-pinned';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants';
 import { useLocationStep } from '../../hooks/useDutyControls';
+import { useHeight } from '../../hooks/useHeight';
 import { BottomBar, Stack } from '../common';
 import { MapView } from '../map';
-import { MapSheet } from '../ui/MapSheet';
+import { MapSheet, SHEET_HANDLE } from '../ui/MapSheet';
 import { MapTopBar } from '../ui/MapTopBar';
 import { StatusPill } from '../ui/StatusPill';
 import { usePlacing } from './DutyNotices';
 
 const MOST_AT_REST = 0.48;
-const SHEET_HANDLE = 29;
 const USUAL_SUMMARY = 200;
-
-// On the web, a screen under another one measures nothing.
-const measuring =
-  (setHeight) =>
-  ({ nativeEvent: { layout } }) =>
-    layout.height && setHeight(layout.height);
 
 /**
  * The frame of the driver's map screens: a bar on top, a sheet, and one `action` under the thumb.
@@ -31,8 +24,8 @@ export function DriverMap({ map, leading, status, action, summary, peek = 0, chi
   const placing = useLocationStep() === 'place';
   const top = useSafeAreaInsets().top + spacing.md + sizes.touch;
   const { height } = useWindowDimensions();
-  const [footer, setFooter] = useState(0);
-  const [summaryHeight, setSummaryHeight] = useState(USUAL_SUMMARY);
+  const [footer, measureFooter] = useHeight();
+  const [summaryHeight, measureSummary] = useHeight(USUAL_SUMMARY);
   const wanted = SHEET_HANDLE + summaryHeight + spacing.md + peek;
   const atRest = Math.round(Math.min(wanted, height * MOST_AT_REST));
   return (
@@ -45,12 +38,12 @@ export function DriverMap({ map, leading, status, action, summary, peek = 0, chi
       <MapSheet
         snapPoints={[atRest, '88%']}
         footer={
-          <View onLayout={measuring(setFooter)}>
+          <View onLayout={measureFooter}>
             <BottomBar>{action}</BottomBar>
           </View>
         }
       >
-        <Stack onLayout={measuring(setSummaryHeight)}>{summary}</Stack>
+        <Stack onLayout={measureSummary}>{summary}</Stack>
         {children}
       </MapSheet>
     </View>

@@ -1,12 +1,12 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { msBetween } from '#rules/time.js';
 import { colors, radius, shadows, sizes, spacing } from '../../constants';
 import { useAcceptOffer, useDeclineOffer } from '../../hooks/useDriving';
+import { useHeight } from '../../hooks/useHeight';
 import { useNow } from '../../hooks/useNow';
 import { showBanner } from '../../store/banner';
 import { useDuty } from '../../store/duty';
@@ -78,7 +78,7 @@ export function OfferCard({ offer, onAccepted }) {
   const { t } = useTranslation();
   const top = useSafeAreaInsets().top + spacing.md + sizes.touch;
   const car = useDuty((duty) => duty.car);
-  const [covered, setCovered] = useState(0);
+  const [covered, measureCard] = useHeight();
   const onGone = ({ message }) => showBanner({ title: message, tone: 'warning' });
   const accept = useAcceptOffer(offer, { onAccepted, onGone });
   const decline = useDeclineOffer(offer);
@@ -90,10 +90,7 @@ export function OfferCard({ offer, onAccepted }) {
       <MapTopBar style={styles.bar}>
         <StatusPill icon={BellRing} label={t('offer.title')} />
       </MapTopBar>
-      <View
-        style={styles.card}
-        onLayout={({ nativeEvent }) => setCovered(nativeEvent.layout.height)}
-      >
+      <View style={styles.card} onLayout={measureCard}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.terms}>
           <Terms offer={offer} />
         </ScrollView>

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { vehicleName } from '../../utils/liveTrip';
 import { Avatar, Row, Stack, Text } from '../common';
 
 export function DriverLine({ driver: { name, email, vehicle } }) {
   const { t } = useTranslation();
   const facts = vehicle && [
-    `${vehicle.make} ${vehicle.model}`,
+    vehicleName(vehicle),
     vehicle.plate,
     t('operate.seats', { count: vehicle.seats }),
     vehicle.winterEquipped ? t('application.winter') : t('operate.notWinter'),

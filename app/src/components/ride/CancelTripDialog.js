@@ -5,7 +5,7 @@ import { useCancelTrip } from '../../hooks/useTrips';
 import { formatMoney } from '../../utils/format';
 import { ConfirmDialog, Notice } from '../common';
 
-function OpenDialog({ trip, onClose, onCancelled }) {
+function OpenDialog({ trip, onClose }) {
   const { t } = useTranslation();
   const cancel = useCancelTrip(trip.id);
   const { amount, reason } = riderCancellationFee(trip, useNow());
@@ -13,10 +13,6 @@ function OpenDialog({ trip, onClose, onCancelled }) {
   const fee = Math.max(amount, cancel.error?.body?.fee ?? 0);
   const shown = { fee: formatMoney(fee, { exact: true }) };
 
-  function finish(cancelled) {
-    onClose();
-    onCancelled?.(cancelled);
-  }
   return (
     <ConfirmDialog
       visible
@@ -27,7 +23,7 @@ function OpenDialog({ trip, onClose, onCancelled }) {
       cancelLabel={t('cancelTrip.keep')}
       loading={cancel.isPending}
       error={cancel.error}
-      onConfirm={() => cancel.mutate({ acceptedFee: fee }, { onSuccess: finish })}
+      onConfirm={() => cancel.mutate({ acceptedFee: fee }, { onSuccess: onClose })}
       onClose={onClose}
     >
       {fee > 0 && (

@@ -1,22 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../utils/format';
+import { partyText } from '../../utils/tripDetails';
 import { Divider, Stack, ValueRow } from '../common';
 import { RouteEnds } from '../ride/RouteEnds';
 
 export function TripDetails({ trip }) {
   const { t } = useTranslation();
-  const party = [
-    t('trip.passengers', { count: trip.passengers }),
-    trip.luggage > 0 && t('trip.bags', { count: trip.luggage }),
-    trip.skis && t('trip.skis'),
-  ];
   return (
     <Stack gap="lg">
       <Divider />
       <RouteEnds from={trip.pickupAddress} to={trip.dropAddress} />
       <Divider />
       <Stack gap="sm">
-        <ValueRow label={t('live.party')} value={party.filter(Boolean).join(' · ')} />
+        <ValueRow label={t('confirm.party')} value={partyText(trip)} />
         {trip.flightNumber ? <ValueRow label={t('trip.flight')} value={trip.flightNumber} /> : null}
         {trip.note ? <ValueRow label={t('trip.note')} value={trip.note} /> : null}
         {trip.card && <ValueRow label={t('live.card')} value={`•••• ${trip.card.last4}`} />}

@@ -10,6 +10,8 @@ import { column } from '../common';
 
 const MAX_SHARE = 0.7;
 const AT_REST_MS = 80;
+const GRIP = 5;
+export const SHEET_HANDLE = GRIP + 2 * spacing.md;
 
 const Ground = ({ style }) => <View style={[style, styles.ground]} />;
 const Handle = () => (
@@ -111,6 +113,6 @@ const styles = StyleSheet.create({
     ...shadows.lg,
   },
   handle: { alignItems: 'center', paddingVertical: spacing.md },
-  grip: { width: 44, height: 5, borderRadius: radius.pill, backgroundColor: colors.brand },
+  grip: { width: 44, height: GRIP, borderRadius: radius.pill, backgroundColor: colors.brand },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
 });

@@ -34,6 +34,7 @@ import { RouteEnds } from '../../components/ride/RouteEnds';
 import { sizes } from '../../constants';
 import { useBookAgain } from '../../hooks/useBookAgain';
 import { formatDateTime, formatMoney } from '../../utils/format';
+import { vehicleName } from '../../utils/liveTrip';
 
 function Heading({ trip }) {
   const { t } = useTranslation();
@@ -60,8 +61,8 @@ function Driver({ driver }) {
         {t('booked.whatNext')}
       </Text>
     );
-  const { make, model, plate, winterEquipped } = driver.vehicle;
-  const car = [`${make} ${model}`, winterEquipped && t('booked.winter')];
+  const { plate, winterEquipped } = driver.vehicle;
+  const car = [vehicleName(driver.vehicle), winterEquipped && t('booked.winter')];
   return (
     <Stack gap="xs">
       <ListRow

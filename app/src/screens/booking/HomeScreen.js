@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { inAlps, MINUTE } from '#rules/time.js';
@@ -15,6 +15,7 @@ import { StatusPill } from '../../components/ui/StatusPill';
 import { shadows } from '../../constants';
 import { useBooking, useHere } from '../../hooks/useBooking';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useHeight } from '../../hooks/useHeight';
 import { useMapInsets } from '../../hooks/useMapInsets';
 import { useNow } from '../../hooks/useNow';
 import { tripUnderWay, useResumeTrip } from '../../hooks/useResumeTrip';
@@ -56,7 +57,7 @@ export function HomeScreen({ navigation }) {
   const upcoming = useTrips('upcoming');
   const resorts = useNearbyResorts(pickup);
   const recents = useSuggestions().data?.recents ?? [];
-  const [shortcutsHeight, setShortcutsHeight] = useState(HEIGHTS.shortcuts);
+  const [shortcutsHeight, measureShortcuts] = useHeight(HEIGHTS.shortcuts);
   useFocusEffect(dropCopiedDraft);
   useLocateOnFocus();
   useResumeTrip(upcoming);
@@ -65,11 +66,6 @@ export function HomeScreen({ navigation }) {
   const next = tripUnderWay(trips) ?? trips.find((trip) => trip.needsCard) ?? trips[0];
   const snapPoints = useSnapPoints(shortcutsHeight, recents.length > 0);
   const centre = chosenPickup ?? (status === 'outside' ? pickup : (position ?? pickup));
-
-  function measureShortcuts({ nativeEvent: { layout } }) {
-    // On the web, a screen under another one measures nothing.
-    if (layout.height > 0) setShortcutsHeight(layout.height);
-  }
 
   function goTo(place) {
     startDraft(place);

@@ -101,13 +101,7 @@ export function TripOptionsScreen({ navigation }) {
             {!pickup && <MissingPickup onEdit={edit} />}
             <QuoteError error={error} onRetry={query.refetch} onEdit={edit} />
             {(quote || loading) && <RouteFigures quote={quote} vehicleClass={vehicleClass} />}
-            <WhenChoice
-              lastQuote={lastQuote}
-              booking={booking}
-              quote={quote}
-              airport={airport}
-              error={timeError}
-            />
+            <WhenChoice booking={booking} quote={quote} lastQuote={lastQuote} error={timeError} />
             <VehicleChoice booking={booking} quote={quote} loading={loading} />
             {airport && (
               <FlightField

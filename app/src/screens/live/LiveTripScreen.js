@@ -15,14 +15,15 @@ import { TripActions } from '../../components/trip/TripActions';
 import { TripDetails } from '../../components/trip/TripDetails';
 import { TripFrame } from '../../components/trip/TripFrame';
 import { UnreadMessage } from '../../components/trip/UnreadMessage';
+import { SHEET_HANDLE } from '../../components/ui/MapSheet';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDriverPosition } from '../../hooks/useDriverPosition';
+import { useHeight } from '../../hooks/useHeight';
 import { useTrip } from '../../hooks/useTrips';
 import { useFollowTrip } from '../../navigation/tripRoute';
 import { endsOf, shortName } from '../../utils/draft';
 import { firstName, legOf } from '../../utils/liveTrip';
 
-const SHEET_HANDLE = 29;
 const USUAL_SUMMARY = 290;
 /** At rest the sheet shows the whole summary, unless that would leave too little of the map. */
 const MOST_AT_REST = 0.62;
@@ -31,7 +32,7 @@ function Following({ trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [dialog, setDialog] = useState(null);
-  const [summary, setSummary] = useState(USUAL_SUMMARY);
+  const [summary, measureSummary] = useHeight(USUAL_SUMMARY);
   const { height } = useWindowDimensions();
   const atRest = Math.min(SHEET_HANDLE + summary + useBottomInset(), height * MOST_AT_REST);
 
@@ -53,7 +54,7 @@ function Following({ trip }) {
         <IconButton icon={ChevronDown} label={t('live.minimise')} onPress={navigation.popToTop} />
       }
     >
-      <Stack onLayout={({ nativeEvent: { layout } }) => layout.height && setSummary(layout.height)}>
+      <Stack onLayout={measureSummary}>
         <Arrival status={trip.status} position={position} />
         {trip.unreadMessages > 0 && <UnreadMessage trip={trip} />}
         {trip.airport?.end === leg && leg === 'pickup' && (

@@ -23,6 +23,7 @@ import { Section } from '../../components/ui/Section';
 import { useAcknowledgeFlag, useTripFile } from '../../hooks/useOperations';
 import { formatDateTime } from '../../utils/format';
 import { formatPhone } from '../../utils/phone';
+import { partyText } from '../../utils/tripDetails';
 
 function Flags({ trip }) {
   const { t } = useTranslation();
@@ -49,15 +50,10 @@ function Flags({ trip }) {
 
 function Booking({ trip }) {
   const { t } = useTranslation();
-  const party = [
-    t('trip.passengers', { count: trip.passengers }),
-    t('trip.bags', { count: trip.luggage }),
-    trip.skis && t('trip.skis'),
-  ];
   const rows = [
     [t('role.rider'), trip.rider?.name],
     [t('profile.phone'), formatPhone(trip.rider?.phone)],
-    [t('tripFile.party'), party.filter(Boolean).join(', ')],
+    [t('tripFile.party'), partyText(trip)],
     [t('tripFile.purpose'), t(`purpose.${trip.purpose}`)],
     [t('trip.flight'), trip.flightNumber],
     [t('trip.note'), trip.note],

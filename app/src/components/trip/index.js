@@ -1,1 +1,0 @@
-export { ChatButton } from './ChatButton';
