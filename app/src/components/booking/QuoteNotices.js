@@ -59,7 +59,7 @@ export function NewTermsNotices({ quote, vehicleClass }) {
   if (!quote) return null;
 
   function change(texts, word) {
-    const [from, to] = [first, quote].map(word);
+    const [from, to] = [first ?? quote, quote].map(word);
     return (
       from !== to && (
         <Notice tone="warning" title={t(`quote.${texts}`)}>
