@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ANNECY, BONNEVAL, CLUSES, COMBLOUX, VAL_DISERE } from '../test/support/spots.js';
 import { valueOf } from './support/booking.js';
-import { dialogClosed, fill, see, tap, textOn } from './support/browser.js';
+import { assertAccessible, dialogClosed, fill, see, tap, textOn } from './support/browser.js';
 import { inHours, tripDrivenTo } from './support/trips.js';
 import { useWorld } from './support/world.js';
 
@@ -56,6 +56,8 @@ test('a stuck trip is completed, then refunded in part and in full, never beyond
   await tap(desk, 'Refund');
   await fill(desk, 'Reason', 'Late pickup');
   await tap(desk, 'Cancel');
+  await see(desk, 'Leave without saving?');
+  await assertAccessible(desk);
   await tap(desk, 'Keep editing');
   assert.equal(await valueOf(desk, 'Reason'), 'Late pickup');
   await fill(desk, 'Amount in euros', '9000');

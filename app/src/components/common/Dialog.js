@@ -12,7 +12,8 @@ import { column, Row, Stack } from './Layout';
 import { ErrorNotice } from './Notice';
 import { Text } from './Text';
 
-export function Dialog({ visible, title, onClose, footer, children }) {
+/** `covered` hides it from screen readers while another dialog lies over it. */
+export function Dialog({ visible, covered, title, onClose, footer, children }) {
   const { t } = useTranslation();
   const wide = useWide();
   const paddingBottom = useBottomInset() + spacing.sm;
@@ -24,6 +25,7 @@ export function Dialog({ visible, title, onClose, footer, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={covered}
       animationType={still ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
@@ -69,7 +71,7 @@ export function ConfirmDialog({
   const [asking, setAsking] = useState(false);
   const close = unsaved ? () => setAsking(true) : onClose;
   return (
-    <Dialog {...dialog} onClose={close}>
+    <Dialog {...dialog} covered={asking} onClose={close}>
       {body ? <Text color="textMuted">{body}</Text> : null}
       {children}
       <ErrorNotice error={error} />
