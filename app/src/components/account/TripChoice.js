@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
 import { useTrip, useTrips } from '../../hooks/useTrips';
 import { formatDateTime } from '../../utils/format';
-import { Button, Card, Dialog, ListRow, Stack } from '../common';
+import { Card, Dialog, ListRow, Stack } from '../common';
+import { ShowMore } from '../ui/ShowMore';
 
 /** Lets a message to support name one of the rider's trips, or none. */
 export function TripChoice({ value, onChange }) {
@@ -38,15 +39,7 @@ export function TripChoice({ value, onChange }) {
           {trips.map((trip) => (
             <ListRow key={trip.id} icon={Route} {...rowOf(trip)} onPress={() => choose(trip.id)} />
           ))}
-          {past.hasNextPage && (
-            <Button
-              small
-              variant="ghost"
-              label={t('common.showMore')}
-              loading={past.isFetchingNextPage}
-              onPress={past.fetchNextPage}
-            />
-          )}
+          <ShowMore query={past} />
         </Stack>
       </Dialog>
     </>

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { hasEnded } from '#rules/tripStates.js';
 import { sameDay } from '../../utils/driving';
 import { formatTime } from '../../utils/format';
-import { Button, ListRow, QueryState, SkeletonCards, Stack, Text } from '../common';
+import { ListRow, QueryState, SkeletonCards, Stack, Text } from '../common';
 import { TripCard } from '../ride/TripCard';
 import { Section } from '../ui/Section';
+import { ShowMore } from '../ui/ShowMore';
 import { EarnedRow } from './EarnedRow';
 import { LeaveBadge } from './LeaveBadge';
 
@@ -61,15 +62,7 @@ export function DayPlan({ query, done, now }) {
           )}
         </Trips>
         {later.length > 0 && <Trips title={t('driverHome.later')} trips={later} />}
-        {query.hasNextPage && (
-          <Button
-            small
-            variant="ghost"
-            label={t('common.showMore')}
-            loading={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
+        <ShowMore query={query} />
       </>
     );
   }

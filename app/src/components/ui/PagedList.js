@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useOnline } from '../../lib/connection';
-import { Button, ErrorNotice, QueryState, SkeletonCards } from '../common';
+import { ErrorNotice, QueryState, SkeletonCards } from '../common';
+import { ShowMore } from './ShowMore';
 
 /** A refetch swallows a call for the next page, so the wish stands until the list has grown. */
 function useNextPage({ hasNextPage, isFetching, isError, fetchNextPage }, count) {
@@ -24,7 +24,6 @@ function useNextPage({ hasNextPage, isFetching, isError, fetchNextPage }, count)
 
 /** The items of a query, with its loading, empty and error states, paging and pull to refresh. */
 export function PagedList({ query, items = query.data, renderItem, header, empty }) {
-  const { t } = useTranslation();
   const online = useOnline();
   const paddingBottom = useBottomInset() + spacing.sm;
   const [pulled, setPulled] = useState(false);
@@ -61,17 +60,7 @@ export function PagedList({ query, items = query.data, renderItem, header, empty
           {() => empty}
         </QueryState>
       }
-      ListFooterComponent={
-        query.hasNextPage && (
-          <Button
-            small
-            variant="ghost"
-            label={t('common.showMore')}
-            loading={query.isFetchingNextPage}
-            onPress={paging.insist}
-          />
-        )
-      }
+      ListFooterComponent={query.hasNextPage && <ShowMore query={query} onPress={paging.insist} />}
     />
   );
 }
