@@ -207,9 +207,6 @@ test('when the driver cancels, the rider learns why, pays nothing and books agai
   await see(page, /You pay nothing/);
   await shot(page, 'live-called-off');
 
-  await tap(page, 'Book again');
-  await page
-    .getByRole('button', { name: /^Book\b.*€/ })
-    .last()
-    .waitFor();
+  await tap(page, /^Book again · €/);
+  await see(page, 'Finding a driver');
 });
