@@ -42,6 +42,10 @@ export async function openPhone(browser, storage, options) {
   return context;
 }
 
+/** From the next load on. */
+export const loseWebGl = (page) =>
+  page.addInitScript(() => (globalThis.HTMLCanvasElement.prototype.getContext = () => null));
+
 /** Screens further down the stack stay in the page, so only what is on show counts. */
 export const textOn = (page, text) => page.getByText(text).filter({ visible: true }).first();
 

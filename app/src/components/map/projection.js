@@ -38,6 +38,21 @@ export function pointUnder({ x, y }, view, size) {
   });
 }
 
+/** The tiles of zoom `z` that a view shows, each with its top left corner and its side in pixels. */
+export function tilesIn(view, size, z) {
+  const side = worldPx(view.zoom) / 2 ** z;
+  const centre = toWorld(view);
+  const spanOf = (middle, length) => {
+    const origin = length / 2 - (middle + 0.5) * worldPx(view.zoom);
+    const [first, last] = [0, length].map((edge) => Math.floor((edge - origin) / side));
+    const numbers = Array.from({ length: last - first + 1 }, (_, i) => first + i);
+    return numbers.map((number) => [number, origin + number * side]);
+  };
+  return spanOf(centre.x, size.width).flatMap(([x, left]) =>
+    spanOf(centre.y, size.height).map(([y, top]) => ({ z, x, y, left, top, side })),
+  );
+}
+
 /** The closest view that shows every point inside `padding` (`{ top, bottom, sides }`). */
 export function viewOf(points, size, padding, closest = zooms.street) {
   let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
