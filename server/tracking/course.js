@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { metresBetween } from '#rules/geo.js';
 import { FIX_INTERVAL, STALE_AFTER } from '#rules/limits.js';
 import { carAt, pointAt } from '#rules/path.js';
-import { followLine, knowsHeading, startTrack } from './follow.js';
-import { packPath } from './packedPath.js';
+import { routeOfCar } from './carRoute.js';
+import { followLine, knowsHeading } from './follow.js';
 
 /** One fix this near its line may be a reflection off a cliff: the next one decides. */
 const STRAY_M = 150;
@@ -23,24 +23,25 @@ export const isCourseOf = (course, trip) =>
 const remainingM = ({ distanceM, lengthM, track }) =>
   lengthM > 0 ? distanceM * (1 - track.alongM / lengthM) : 0;
 
-function plan({ roads, closed, trip }, before, previous, fix) {
-  const isMoving = previous && knowsHeading(fix) && metresBetween(previous, fix) > STANDING_M;
-  const from = { lat: fix.lat, lng: fix.lng, heading: isMoving ? fix.heading : null };
-  let route = roads.route(from, goalOf(trip), { closed, moving: true });
-  // A car that is on a closed road all the same has to leave it somehow.
-  if (route.end === 'from') route = roads.route(from, goalOf(trip), { moving: true });
+function plan(context, before, previous, fix) {
+  const { closed, trip } = context;
+  const isMoving = previous && metresBetween(previous, fix) > STANDING_M;
+  const heading = isMoving && knowsHeading(fix) ? fix.heading : null;
+  const from = { lat: fix.lat, lng: fix.lng, heading };
+  const justBefore = isMoving && fix.at - previous.at <= 2 * FIX_INTERVAL ? previous : null;
+  const way = routeOfCar(context, { ...from, at: fix.at }, justBefore, goalOf(trip));
   const drivenM = before?.routeId ? before.drivenM + before.distanceM - remainingM(before) : 0;
   const course = { tripId: trip.id, leg: legOf(trip), from, drivenM, closedCount: closed.length };
-  if (route.refusal) return { course, path: null };
-  const path = packPath(route.polyline);
+  if (!way) return { course, path: null };
+  const { route, path, track } = way;
   Object.assign(course, {
     routeId: randomUUID(),
     distanceM: route.distanceM,
     lengthM: path.lengthM,
     stretches: route.stretches.filter((id) => !closed.includes(id)),
     eta: { fromM: 0, fromS: route.durationS, toM: 0, toS: route.durationS },
-    track: startTrack(fix.at),
-    offLine: metresBetween(fix, path.points.at(0)) > STRAY_M,
+    track,
+    offLine: metresBetween(fix, pointAt(path, track.alongM)) > STRAY_M,
   });
   return { course, path, polyline: route.polyline };
 }

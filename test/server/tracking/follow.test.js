@@ -3,17 +3,21 @@ import { test } from 'node:test';
 import { carAt, measurePath } from '#rules/path.js';
 import { followLine, startTrack } from '#server/tracking/follow.js';
 import { blurred, moved } from '../../support/drives.js';
+import { driveAlong, fixesOf } from '../../support/mountainDrive.js';
 import { seededRandom } from '../../support/random.js';
 
 const FOOT = { lat: 45.06, lng: 6.04 };
-const [LEG_M, APART_M] = [300, 30];
+const APART_M = 30;
 
-/** Twenty hairpins, whose legs lie only three times the noise apart. */
-const climb = measurePath(
-  Array.from({ length: 20 }, (_, leg) =>
-    [leg % 2, 1 - (leg % 2)].map((side) => moved(FOOT, leg * APART_M, side * LEG_M)),
-  ).flat(),
-);
+const twentyHairpins = (legM, apartM) =>
+  measurePath(
+    Array.from({ length: 20 }, (_, leg) =>
+      [leg % 2, 1 - (leg % 2)].map((side) => moved(FOOT, leg * apartM, side * legM)),
+    ).flat(),
+  );
+
+/** Its legs lie only three times the noise apart. */
+const climb = twentyHairpins(300, APART_M);
 
 /** How far ahead of the truth each fix is placed, on a climb with 10 m of noise and a 90 s gap. */
 function errorsOf(seed, { withHeading }) {
@@ -53,6 +57,22 @@ test('with no heading to go by, the car is seldom on a wrong hairpin, and finds 
   const errors = overSeeds({ withHeading: false });
   const wrong = errors.filter((error) => Math.abs(error) > 80);
   assert.ok(wrong.length / errors.length < 0.02, `${wrong.length} of ${errors.length}`);
+});
+
+test('on legs twice the noise apart, the car is never put on a higher one, wherever the gap falls', () => {
+  const lacets = twentyHairpins(120, 20);
+  for (let seed = 0; seed < 300; seed++) {
+    const random = seededRandom(seed);
+    const drive = driveAlong(lacets, random);
+    const { fixes } = fixesOf(lacets, drive, random, { withHeading: seed % 2 === 0 });
+    let [track, aheadM] = [startTrack(0), 0];
+    for (const { ms, ...fix } of fixes) {
+      track = followLine(lacets, track, { ...fix, at: ms });
+      aheadM = track.alongM - drive.alongAt(ms);
+      assert.ok(aheadM < 80, `seed ${seed}: ${aheadM} m ahead at ${ms} ms`);
+    }
+    assert.ok(aheadM > -80, `seed ${seed}: the car never caught up`);
+  }
 });
 
 test('a fix away from the line is not on it, nor is one on a hairpin out of reach', () => {

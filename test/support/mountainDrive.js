@@ -1,7 +1,7 @@
 import { FIX_INTERVAL } from '#rules/limits.js';
 import { bearingAt, carAt } from '#rules/path.js';
 import { SECOND } from '#rules/time.js';
-import { blurred } from '../../test/support/drives.js';
+import { blurred } from './drives.js';
 
 const STEP_M = 5;
 const TOP_SPEED = 22;
