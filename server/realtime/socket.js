@@ -17,7 +17,7 @@ export async function attachSocket(app, service) {
   const { io } = service.live;
   if (service.pool) {
     const errorHandler = (err) => service.log.warn({ err }, 'socket relay failed');
-    io.adapter(createAdapter(service.pool, { errorHandler }));
+    service.live.relayThrough(createAdapter(service.pool, { errorHandler }));
   }
   io.use((socket, admit) =>
     roomsFor(service, socket.handshake.auth).then(

@@ -11,7 +11,7 @@ import { createClient } from '../../support/people.js';
 import { COMBLOUX } from '../../support/spots.js';
 
 test(
-  'posts that race through two instances make one course and one trace',
+  'posts that race through two instances make one course and one trace, and events cross between them',
   { skip: skipWithoutPostgres },
   async (t) => {
     const database = await createTestDatabase();
@@ -48,5 +48,12 @@ test(
     assert.ok(Math.abs((await car()).alongM - 500) < 15);
     const { polyline } = await (await one.operator()).get(`/trips/${trip.id}/trace`);
     assert.equal(decodePath(polyline).points.length, fixes.length);
+
+    const [[message]] = await Promise.all([
+      once(socket, 'message'),
+      driver.post(`/trips/${trip.id}/messages`, { body: 'Hello' }),
+    ]);
+    assert.deepEqual(message, { tripId: trip.id });
+    await Promise.all([once(socket, 'disconnect'), rider.post('/auth/sign-out')]);
   },
 );

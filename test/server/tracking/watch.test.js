@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { io } from 'socket.io-client';
 import { metresBetween } from '#rules/geo.js';
 import { carAt, decodePath } from '#rules/path.js';
+import { skipWithoutPostgres } from '../../support/database.js';
 import { blurred, fixesAlong, moved, tripUnderWay } from '../../support/drives.js';
 import { eventually } from '../../support/eventually.js';
 import { seededRandom } from '../../support/random.js';
@@ -24,7 +25,12 @@ async function connect(t, auth) {
   const heard = [];
   socket.onAny((event, payload) => heard.push({ event, ...payload }));
   const [refusal] = await Promise.race([once(socket, 'connect'), once(socket, 'connect_error')]);
-  return { refusal, heard, positions: () => heard.filter(({ event }) => event === 'position') };
+  return {
+    socket,
+    refusal,
+    heard,
+    positions: () => heard.filter(({ event }) => event === 'position'),
+  };
 }
 
 test('the line leads to the pickup and then to the drop-off, as soon as each leg begins', async () => {
@@ -168,3 +174,17 @@ test('a link shows the car and nothing of the rider, and ends with the trip', as
   await refused(rider.post(`/trips/${trip.id}/share`), 'trip_ended');
   assert.ok((await connect(t, { shareToken: token })).refusal);
 });
+
+test(
+  'events and sign-outs reach an instance’s own sockets without waiting for the relay',
+  { skip: skipWithoutPostgres },
+  async (t) => {
+    const rider = await world.rider();
+    const { socket, heard } = await connect(t, { token: rider.token });
+    t.mock.method(world.service.live.io.of('/').adapter, 'doPublish', () => new Promise(() => {}));
+    const { id } = await world.book(rider);
+    await rider.post('/auth/sign-out');
+    await eventually(() => socket.disconnected);
+    assert.ok(heard.some(({ event, tripId }) => event === 'trip' && tripId === id));
+  },
+);
