@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { metresBetween } from '#rules/geo.js';
+import { decodePath, pointAt } from '#rules/path.js';
 import { GENEVA_AIRPORT, MEGEVE } from '../test/support/spots.js';
 import { assertAccessible, fill, see, shot, tap, textOn } from './support/browser.js';
 import { carOn, drawnCar, seeCarAt, startRide } from './support/ride.js';
@@ -8,7 +9,18 @@ import { useWorld } from './support/world.js';
 
 const world = useWorld();
 
+/** From 12 m/s. A moving car is drawn this far beyond its last fix. */
+const BRAKING_M = 36;
+
 const lineOn = (page) => page.getByTestId('map-route').last().locator('path').first();
+
+/** Answers once the server has admitted a socket that the page has yet to open. */
+const socketAdmitted = (page) =>
+  new Promise((resolve) =>
+    page.on('websocket', (socket) =>
+      socket.on('framereceived', ({ payload }) => payload.startsWith('40') && resolve()),
+    ),
+  );
 
 test('the marker moves, goes stale and recovers', async () => {
   const ride = await startRide(world);
@@ -44,7 +56,9 @@ test('the car glides between two fixes, and the line starts under it', async () 
       attributes: true,
     });
   });
-  await seeCarAt(page, await ride.drive(14), { withinM: 15 });
+  await ride.drive(14);
+  const { routePolyline, alongM } = await ride.rider.get(`/trips/${ride.trip.id}/driver`);
+  await seeCarAt(page, pointAt(decodePath(routePolyline), alongM + BRAKING_M), { withinM: 15 });
   assert.ok((await page.evaluate(() => globalThis.drawn.size)) >= 5, 'the car jumped');
 
   const gapPx = await lineOn(page).evaluate((line) => {
@@ -62,7 +76,7 @@ test('with the socket down, polling moves the car and ends the trip', async () =
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
   await page.reload();
   await see(page, 'Marc is on the way');
-  await seeCarAt(page, await ride.drive(20), { patienceMs: 12_000 });
+  await seeCarAt(page, await ride.drive(20));
 
   for (const status of ['arrived', 'in_progress', 'completed']) await ride.tapStatus(status);
   await page.waitForURL(/receipt/);
@@ -101,6 +115,8 @@ test('the camera yields to a pan, and the button brings the car back above the s
   const recentre = page.getByRole('button', { name: 'Recentre the map' });
   await recentre.waitFor();
 
+  // The map takes the last steps of a drag at its next frame.
+  await (await pin.elementHandle()).waitForElementState('stable');
   const left = await pin.boundingBox();
   await seeCarAt(page, await ride.drive(60));
   assert.deepEqual(await pin.boundingBox(), left);
@@ -127,7 +143,7 @@ test('an airport pickup shows its meeting point, then the way to the drop-off', 
   await see(page, /Arriving in/);
   await page.getByTestId('map-drop').last().waitFor();
   assert.equal(await page.getByRole('button', { name: 'Cancel trip' }).count(), 0);
-  await ride.drive(600);
+  await seeCarAt(page, await ride.drive(600));
   await page.waitForFunction(
     () => globalThis.document.querySelector('[aria-valuenow]').getAttribute('aria-valuenow') > 0,
   );
@@ -169,9 +185,15 @@ test('a shared link shows the car and the ETA, nothing of the rider, and ends wi
   const link = await textOn(page, /\/share\//).textContent();
   await shot(page, 'live-share');
 
-  const guest = await world.open(null, { path: new URL(link).pathname });
+  const guest = await world.open(null);
+  await Promise.all([socketAdmitted(guest), guest.goto(world.webUrl + new URL(link).pathname)]);
   await see(guest, /Pickup in \d+/);
-  await seeCarAt(guest, await ride.drive(20), { patienceMs: 10_000 });
+  // With its reads held back, only the socket can move the car.
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await guest.route(/\/shared\//, (route) => released.then(() => route.fallback()));
+  await seeCarAt(guest, await ride.drive(20));
+  release();
   assert.doesNotMatch(await guest.locator('body').innerText(), /Alice|Martin/);
   await assertAccessible(guest);
   await shot(guest, 'shared');
@@ -190,7 +212,8 @@ test('cancelling after 4 minutes en route costs €10, shown first and on the re
   await tap(page, 'Cancel trip');
   await see(page, 'Cancellation fee: €10.00');
   await shot(page, 'live-cancel');
-  await tap(page, 'Cancel and pay €10.00');
+  // The socket can bring the receipt before the fee is captured, but the answer waits for that.
+  await Promise.all([page.waitForResponse(/\/cancel$/), tap(page, 'Cancel and pay €10.00')]);
   await page.waitForURL(/receipt/);
   await see(page, /€10/);
   const { cancelFee, payment } = await ride.rider.get(`/trips/${ride.trip.id}`);

@@ -126,7 +126,10 @@ test(
       .filter((line) => !line.startsWith('Building'))
       .map((line) => JSON.parse(line));
     assert.ok(log.some(({ req }) => req?.route === '/trips/:id/status'));
-    const written = JSON.stringify(log.map(({ time, responseTime, ...rest }) => rest));
+    // These hold no secret, but their digits could spell one by chance.
+    const written = JSON.stringify(
+      log.map(({ time, responseTime, pid, hostname, ...rest }) => rest),
+    );
     for (const secret of [
       rider.token,
       link.token,

@@ -88,11 +88,12 @@ describe('two server processes on one PostgreSQL', { skip: skipWithoutPostgres }
     async (round) => {
       const { trip, offer, accept } = await offeredTrip();
       const due = new Date(Date.now() + 20).toISOString();
-      const expire = () =>
-        books.db
-          .execute(sql`with due as (update jobs set run_at = ${due} where subject = ${trip.id} and kind = 'dispatch')
+      // Without a new stamp, a run of the job that is still ending would put the old deadline back.
+      await books.db.execute(sql`
+        with due as (
+          update jobs set run_at = ${due}, stamp = gen_random_uuid()
+          where subject = ${trip.id} and kind = 'dispatch')
         update trip_offers set expires_at = ${due} where id = ${offer.id}`);
-      await expire();
       await sleep(round * 3);
       const accepted = await accept();
       const { status, offers } = await eventually(async () => {
@@ -184,10 +185,8 @@ describe('two server processes on one PostgreSQL', { skip: skipWithoutPostgres }
       .execute(sql`with earlier as (update jobs set run_at = run_at - interval '5 minutes')
       update trips set search_ends_at = search_ends_at - interval '5 minutes' where id = ${trip.id}`);
     two = await start();
-    const ended = await eventually(async () => {
-      const seen = await reread(onTwo(rider), trip);
-      return seen.payment.held === 0 && seen;
-    });
-    assert.equal(ended.status, 'no_driver');
+    await eventually(async () => (await reread(onTwo(rider), trip)).payment.held === 0);
+    // That answer may have read the trip just before it ended, and its payment just after.
+    assert.equal((await reread(onTwo(rider), trip)).status, 'no_driver');
   });
 });

@@ -1,55 +1,66 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { metresBetween } from '#rules/geo.js';
-import { startSimulatedDrivers } from '#server/simulated/index.js';
+import { createSimulation, startSimulatedDrivers } from '#server/simulated/index.js';
 import { eventually } from '../../support/eventually.js';
 import { reread } from '../../support/sharedWorld.js';
-import { COMBLOUX, GENEVA_AIRPORT, MEGEVE, NICE } from '../../support/spots.js';
+import { CHAMONIX, COMBLOUX, GENEVA_AIRPORT, MEGEVE, NICE } from '../../support/spots.js';
 import { createWorld } from '../../support/world.js';
 
 const ISOLA = { address: 'Isola', lat: 44.1858, lng: 7.0525 };
+const MOST_TICKS = 200;
+const NEAR_MIN = 3;
 
 let world;
-let start;
+let baseUrl;
 before(async () => {
   world = await createWorld({ settings: { simulatedDrivers: true } });
-  const baseUrl = await world.listen();
-  start = () => startSimulatedDrivers({ service: world.service, baseUrl, tick: 10 });
+  baseUrl = await world.listen();
 });
 after(() => world.close());
 
-const reaching = (rider, trip, status) =>
-  eventually(async () => {
-    const now = await reread(rider, trip);
-    return now.status === status && now;
-  }, 120);
+/** Gives a function that plays the drivers tick by tick until `read` answers something. */
+async function simulateByHand() {
+  const steps = await createSimulation({ service: world.service, baseUrl });
+  return async (read) => {
+    for (let tick = 0; tick < MOST_TICKS; tick += 1) {
+      for (const step of steps) await step();
+      const value = await read();
+      if (value) return value;
+    }
+    assert.fail(`It did not happen within ${MOST_TICKS} ticks`);
+  };
+}
+
+const reaching = (rider, trip, status) => async () => {
+  const now = await reread(rider, trip);
+  return now.status === status && now;
+};
 
 test('a ride from Megève is driven to the end at the quoted fare, across a restart', async (t) => {
-  let fleet = await start();
-  t.after(() => fleet.stop());
+  const playUntil = await simulateByHand();
   const rider = await world.rider();
   const trip = await world.book(rider, { pickup: MEGEVE, drop: GENEVA_AIRPORT });
   const car = () => rider.get(`/trips/${trip.id}/driver`);
 
-  assert.match((await reaching(rider, trip, 'in_progress')).driver.name, /^Simulation \d$/);
+  const { driver } = await playUntil(reaching(rider, trip, 'in_progress'));
+  assert.match(driver.name, /^Simulation \d$/);
   await rider.post(`/trips/${trip.id}/messages`, { body: 'Is there time for a coffee?' });
-  await eventually(
+  await playUntil(
     async () => (await rider.get(`/trips/${trip.id}/messages`)).messages[1]?.quickReply,
   );
-  await eventually(async () => (await car()).progress > 0.1);
-  await fleet.stop();
-  const halted = await car();
-  assert.ok(halted.progress < 1);
+  await playUntil(async () => (await car()).progress > 0.1);
+  assert.ok((await car()).progress < 1);
 
-  fleet = await start();
-  const done = await reaching(rider, trip, 'completed');
+  t.after((await startSimulatedDrivers({ service: world.service, baseUrl, tick: 10 })).stop);
+  const done = await eventually(reaching(rider, trip, 'completed'), 120);
   assert.equal(done.finalFare, trip.quotedFare);
   const { drivers } = await (await world.operator()).get('/drivers?status=approved');
   assert.equal(drivers.length, 6);
 });
 
-test('a van is found at the far end of the area', async (t) => {
-  t.after((await start()).stop);
+test('a van is found at the far end of the area', async () => {
+  const playUntil = await simulateByHand();
   const rider = await world.rider();
   const trip = await world.book(rider, {
     pickup: NICE,
@@ -57,13 +68,19 @@ test('a van is found at the far end of the area', async (t) => {
     vehicleClass: 'van',
     passengers: 7,
   });
-  await reaching(rider, trip, 'in_progress');
+  await playUntil(reaching(rider, trip, 'in_progress'));
   assert.ok(metresBetween(await rider.get(`/trips/${trip.id}/driver`), NICE) < 20_000);
 });
 
-test('a person is asked before a simulated driver who is nearer', async (t) => {
-  t.after((await start()).stop);
-  const [rider, person] = [await world.rider(), await world.driver({ at: COMBLOUX })];
+test('a person is asked before a simulated driver who is nearer', async () => {
+  const playUntil = await simulateByHand();
+  const rider = await world.rider();
+  await playUntil(async () => {
+    const { fares } = await rider.post('/quotes', { pickup: MEGEVE, drop: CHAMONIX });
+    return fares.sedan.waitMin && fares.sedan.waitMin <= NEAR_MIN;
+  });
+  const person = await world.driver({ at: COMBLOUX });
   const trip = await world.book(rider);
-  assert.equal((await person.offer()).tripId, trip.id);
+  const { tripId, etaMin } = await person.offer();
+  assert.ok(tripId === trip.id && etaMin > NEAR_MIN);
 });
