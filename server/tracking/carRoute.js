@@ -10,6 +10,19 @@ const LONGEST_LEAD_IN_M = 1000;
 
 const metresLeft = ({ path, track }) => path.lengthM - track.alongM;
 
+const fromItsStart = (route, { at }) => ({
+  route,
+  path: packPath(route.polyline),
+  track: startTrack(at),
+});
+
+/** The way of a car that stands by a `stop`, which tells its road better than a fix can, or null. */
+export function routeFromStop({ roads, closed }, car, stop, goal) {
+  if (metresBetween(car, stop) > NEAR_ROAD_M) return null;
+  const route = roads.route(stop, goal, { closed });
+  return route.refusal ? null : fromItsStart(route, car);
+}
+
 /** The way from the road nearest to `start`, if it leads past the car and into the `quickest` way. */
 function leadingInto(quickest, start, { roads, closed, car, goal }) {
   const nearest = roads.nearestRoad(start, { withinM: NEAR_ROAD_M });
@@ -33,7 +46,7 @@ export function routeOfCar({ roads, closed }, car, justBefore, goal) {
   // A car that is on a closed road all the same has to leave it somehow.
   if (route.end === 'from') route = roads.route(car, goal, { moving: true });
   if (route.refusal) return null;
-  const quickest = { route, path: packPath(route.polyline), track: startTrack(car.at) };
+  const quickest = fromItsStart(route, car);
   const longer = (justBefore ? [car, justBefore] : [car])
     .map((start) => leadingInto(quickest, start, { roads, closed, car, goal }))
     .filter((way) => way && metresLeft(way) > metresLeft(quickest) + 2 * SAME_SPOT_M);

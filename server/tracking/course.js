@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { metresBetween } from '#rules/geo.js';
 import { FIX_INTERVAL, STALE_AFTER } from '#rules/limits.js';
 import { carAt, pointAt } from '#rules/path.js';
-import { routeOfCar } from './carRoute.js';
+import { routeFromStop, routeOfCar } from './carRoute.js';
 import { followLine, knowsHeading } from './follow.js';
 
 /** One fix this near its line may be a reflection off a cliff: the next one decides. */
@@ -29,7 +29,11 @@ function plan(context, before, previous, fix) {
   const heading = isMoving && knowsHeading(fix) ? fix.heading : null;
   const from = { lat: fix.lat, lng: fix.lng, heading };
   const justBefore = isMoving && fix.at - previous.at <= 2 * FIX_INTERVAL ? previous : null;
-  const way = routeOfCar(context, { ...from, at: fix.at }, justBefore, goalOf(trip));
+  const [car, goal] = [{ ...from, at: fix.at }, goalOf(trip)];
+  const setsOff = legOf(trip) === 'drop' && !before && !justBefore;
+  const way =
+    (setsOff && routeFromStop(context, car, endOf(trip, 'pickup'), goal)) ||
+    routeOfCar(context, car, justBefore, goal);
   const drivenM = before?.routeId ? before.drivenM + before.distanceM - remainingM(before) : 0;
   const course = { tripId: trip.id, leg: legOf(trip), from, drivenM, closedCount: closed.length };
   if (!way) return { course, path: null };

@@ -44,8 +44,12 @@ function locator({ points, metres }) {
 }
 
 /** What the rider's phone hears for each fix of a trip, and when. One fix came `earlier`. */
-function newsOf(roads, goal, [earlier, ...fixes], random) {
-  const trip = { id: 'trip', status: 'in_progress', dropLat: goal.lat, dropLng: goal.lng };
+function newsOf(roads, { points }, [earlier, ...fixes], random) {
+  const [{ lat: pickupLat, lng: pickupLng }, { lat: dropLat, lng: dropLng }] = [
+    points[0],
+    points.at(-1),
+  ];
+  const trip = { id: 'trip', status: 'in_progress', pickupLat, pickupLng, dropLat, dropLng };
   const read = (memory, { ms, ...fix }) =>
     readPost(memory, fix, { now: START + ms, slackM: JUMP_SLACK_M });
   let known = { memory: read({}, earlier) };
@@ -132,7 +136,7 @@ export function replayer(roads, path) {
     const { fixes, gapAt } = fixesOf(path, drive, random, { withHeading: seed % 2 === 0 });
     const joinsAt = joinsMidway ? Math.floor(random.between(1, 0.8 * fixes.length)) : 0;
     const posted = joinsMidway ? fixes.slice(joinsAt - 1) : [fixes[0], ...fixes];
-    const news = newsOf(roads, path.points.at(-1), posted, random);
+    const news = newsOf(roads, path, posted, random);
     return {
       reroutes: new Set(news.map(({ position }) => position.routeId)).size - 1,
       drawnBy: (drawer) =>

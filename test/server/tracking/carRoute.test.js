@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { metresBetween } from '#rules/geo.js';
 import { pointAt } from '#rules/path.js';
-import { routeOfCar } from '#server/tracking/carRoute.js';
+import { routeFromStop, routeOfCar } from '#server/tracking/carRoute.js';
 import { asciiMap } from '../../region/roads/asciiMap.js';
 
 describe('a route planned below a hairpin', async () => {
@@ -22,6 +22,12 @@ describe('a route planned below a hairpin', async () => {
   test('begins under the car, though the router would save time by starting above it', () => {
     assertAt(route('2', 'd', { moving: true }).from, 3);
     assertAt(drawnAt(at[2]), 2);
+  });
+
+  test('begins at the stop by which the car stands, whichever road its fix is on', () => {
+    const fromStop = (car) => routeFromStop({ roads, closed: [] }, car, at[2], at.d);
+    assertAt(fromStop(at[3]).route.from, 2);
+    assert.equal(fromStop(at[1]), null);
   });
 
   test('keeps the car below when one fix is on the road above and the one before was not', () => {
