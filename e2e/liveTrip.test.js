@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { metresBetween } from '#rules/geo.js';
 import { decodePath, pointAt } from '#rules/path.js';
 import { GENEVA_AIRPORT, MEGEVE } from '../test/support/spots.js';
-import { assertAccessible, fill, see, shot, tap, textOn } from './support/browser.js';
+import { assertAccessible, fill, loseWebGl, see, shot, tap, textOn } from './support/browser.js';
 import { carOn, drawnCar, seeCarAt, startRide } from './support/ride.js';
 import { useWorld } from './support/world.js';
 
@@ -87,8 +87,7 @@ test('without tiles or without WebGL, the markers, the line and the ETA stay', a
   const page = await ride.watch();
   const breakages = {
     tiles: () => page.route(/\/map\//, (route) => route.abort()),
-    webgl: () =>
-      page.addInitScript(() => (globalThis.HTMLCanvasElement.prototype.getContext = () => null)),
+    webgl: () => loseWebGl(page),
   };
   for (const [name, breakIt] of Object.entries(breakages)) {
     await breakIt();
