@@ -1,7 +1,9 @@
 import '@rnmapbox/maps/setup-jest';
 import { MapView as NativeMap } from '@rnmapbox/maps';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MapView } from '../../src/components/map/MapView';
 import * as redraw from '../../src/components/map/redraw';
 import '../../src/i18n';
@@ -11,7 +13,13 @@ const DROP = { lat: 38.6, lng: -120.2 };
 const ROUTE = '_p~iF~ps|U_pR?';
 
 function show(props) {
-  render(<MapView {...props} />);
+  // No tile ever comes.
+  const client = new QueryClient({ defaultOptions: { queries: { enabled: false } } });
+  render(
+    <QueryClientProvider client={client}>
+      <MapView {...props} />
+    </QueryClientProvider>,
+  );
   const layout = { width: 400, height: 800 };
   fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout } });
 }
@@ -36,8 +44,7 @@ test('a phone with no Mapbox token draws the pins on the line’s ends, without 
 test('a tap on plain ground gives its point', () => {
   const onPress = jest.fn();
   show({ focus: [PICKUP], centrePin: true, onPress });
-  const ground = screen.UNSAFE_root.find(({ props }) => props.onResponderRelease);
-  ground.props.onResponderRelease({ nativeEvent: { locationX: 200, locationY: 400 } });
+  fireGestureHandler(getByGestureTestId('map-tap'), [{ x: 200, y: 400 }]);
   expect(onPress.mock.lastCall[0].lat).toBeCloseTo(PICKUP.lat, 6);
   expect(onPress.mock.lastCall[0].lng).toBeCloseTo(PICKUP.lng, 6);
 });

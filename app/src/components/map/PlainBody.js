@@ -36,6 +36,7 @@ export function PlainBody({ camera, interactive, onGrab, onRelease, onPress, ...
   const gesture = Gesture.Race(
     Gesture.Simultaneous(moving(Gesture.Pan(), dragged), moving(Gesture.Pinch(), pinched)),
     Gesture.Tap()
+      .withTestId('map-tap')
       .enabled(Boolean(onPress))
       .runOnJS(true)
       .onEnd((event) => onPress(pointUnder(event, view, drawn.size))),
