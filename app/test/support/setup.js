@@ -1,5 +1,9 @@
 import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// React Native loads a component at its first use, and with no cache Jest takes seconds to compile it.
+configure({ asyncUtilTimeout: 20_000 });
 
 // The cache keeps trips for weeks, and its timers must not keep Jest alive as long.
 function inBackground(timer) {
