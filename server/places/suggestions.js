@@ -1,3 +1,4 @@
+import { rollup } from 'd3-array';
 import { desc, eq } from 'drizzle-orm';
 import { payments } from '../payments/tables.js';
 import { dropOf, pickupOf } from '../trips/journey.js';
@@ -16,7 +17,12 @@ export async function suggest({ db, region }, userId, { near, language }) {
     .where(eq(trips.riderId, userId))
     .orderBy(desc(trips.number))
     .limit(TRIPS_READ);
-  const drops = new Map(booked.map((row) => [row.trips.dropAddress, dropOf(row.trips)]));
+  // The newest trip to an address has the pin that the rider last corrected.
+  const drops = rollup(
+    booked,
+    ([newest]) => dropOf(newest.trips),
+    (row) => row.trips.dropAddress,
+  );
   const last = booked[0] && {
     ...booked[0].trips,
     cardId: booked[0].payments.cardId,

@@ -26,6 +26,14 @@ test('Home is offered the airports, near resorts, recent destinations and the la
   assert.deepEqual([last.pickup, last.vehicleClass, last.cardId], [MEGEVE, 'van', rider.cardId]);
 });
 
+test('a recent destination keeps the pin of its latest trip', async () => {
+  const rider = await world.rider();
+  const corrected = { ...CHAMONIX, lat: CHAMONIX.lat + 0.001 };
+  for (const drop of [CHAMONIX, corrected])
+    await world.book(rider, { drop, scheduledFor: world.in(86_400) });
+  assert.deepEqual((await rider.get('/suggestions')).recents, [corrected]);
+});
+
 test('search finds places inside the area, and flags those outside', async () => {
   const rider = await world.rider();
   assert.equal((await rider.get('/addresses?q=megeve&lat=45.9&lng=6.6')).results[0].name, 'Megève');
