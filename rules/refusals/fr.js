@@ -1,3 +1,12 @@
+// Card networks give their standard reasons in English. Any other is shown as the gateway wrote it.
+const BANK_REASONS = new Map([
+  ['Insufficient funds', 'provision insuffisante'],
+  ['Do not honour', 'paiement non autorisé'],
+  ['Expired card', 'carte expirée'],
+  ['Exceeds limit', 'plafond atteint'],
+]);
+const inFrench = (reason) => BANK_REASONS.get(reason) ?? reason;
+
 export default {
   // Fields
   required: 'Merci de remplir ce champ.',
@@ -71,14 +80,14 @@ export default {
   quote_mismatch: 'Ce devis ne correspond pas à un nouvel horaire de cette course.',
 
   // Payment
-  card_declined: ({ reason }) => `Votre banque a refusé la carte : ${reason}`,
+  card_declined: ({ reason }) => `Votre banque a refusé la carte : ${inFrench(reason)}`,
   card_expired: 'Cette carte a expiré.',
   card_in_use: 'Cette carte règle une course qui n’est pas terminée.',
   payment_unavailable: 'La banque n’a pas répondu. Réessayez : vous ne paierez pas deux fois.',
   fee_changed: ({ fee }) =>
     `Les frais d’annulation sont maintenant de ${fee}. Merci de confirmer à nouveau.`,
   refund_too_large: ({ left }) => `Il reste au plus ${left} à rembourser sur cette course.`,
-  refund_refused: ({ reason }) => `La banque a refusé le remboursement : ${reason}`,
+  refund_refused: ({ reason }) => `La banque a refusé le remboursement : ${inFrench(reason)}`,
 
   // Trips
   trip_cancelled: 'Cette course a été annulée.',

@@ -39,6 +39,12 @@ test('a declined card blocks the booking with the bank’s reason, and the quote
   assert.equal((await rider.post('/trips', booking, key('a'))).status, 'searching');
 });
 
+test('a French rider reads the bank’s reason in French', async () => {
+  const rider = await world.rider({ card: DECLINING_CARD, language: 'fr' });
+  const error = await refused(world.book(rider), 'card_declined');
+  assert.match(error.message, /refusé la carte.: provision insuffisante/);
+});
+
 test('a card’s number and security code reach no table', async () => {
   const card = { number: '5555 5555 5555 4444', expMonth: 1, expYear: 2039, cvc: '7391' };
   const rider = await world.rider({ card });
