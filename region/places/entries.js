@@ -113,9 +113,11 @@ export class Entries {
     const { lats, lngs } = this.#packed;
     const [lat, lng] = [toUnits(point.lat), toUnits(point.lng)];
     const narrowing = Math.cos((point.lat * Math.PI) / 180);
-    return (entry) =>
-      METRES_PER_UNIT *
-      Math.sqrt((lats[entry] - lat) ** 2 + ((lngs[entry] - lng) * narrowing) ** 2);
+    return (entry) => {
+      const north = lats[entry] - lat;
+      const east = (lngs[entry] - lng) * narrowing;
+      return METRES_PER_UNIT * Math.sqrt(north * north + east * east);
+    };
   }
 
   /** From `point` to the nearest part of a street's line; Infinity for an entry without one. */

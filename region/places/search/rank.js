@@ -50,12 +50,13 @@ export function openRank(index, entries) {
         terms.set(key, termOf(index, word, { isLast, isPiece, spelling }));
       }
       const isOfTown = townWords.includes(word);
+      // The spread comes last: V8 then gives all terms one shape, which the matching loop needs.
       return {
-        ...terms.get(key),
         isVague: isOfTown || isStreetWord(word) || LODGING_WORDS.has(word),
         isOfTown,
         isWide: isWiderThanTown(word),
         isNameOnly: !isOfTown && at < read.lastIndexOf(townWords[0]) && namesStreet(read, at),
+        ...terms.get(key),
       };
     }
 

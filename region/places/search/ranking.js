@@ -1,3 +1,4 @@
+import { listLength } from '../../pack/lists.js';
 import { CATEGORIES, CATEGORY, isTown } from '../categories.js';
 import { BONUS, COST, NEARNESS_HALVED_M, WIDEST_GAP } from './costs.js';
 import { matchLabel } from './match.js';
@@ -34,33 +35,45 @@ export class Ranking {
 
   /** Scores every label that has all of `terms`, but for `spare` of them. */
   consider(terms, reading, spare = 0) {
-    const { wordLabels, groupLabels, labelWeights } = this.index;
+    const { wordLabels, groupLabels, labelWeights, labelEntries, labelWords } = this.index;
     const needed = terms.filter(({ isOptional }) => !isOptional);
     const rarest = (needed.length > 0 ? needed : terms)
       .toSorted((a, b) => a.labelCount - b.labelCount)
       .slice(0, spare + 1);
-    const mostBonus =
-      BONUS.wholeName +
+    const leastCostOf = ({ leastCost }) =>
+      Math.min(leastCost, spare > 0 ? COST.extraWord : Infinity);
+    const bestCase =
       (this.namedSettings.size > 0 ? BONUS.namedTown : 0) +
-      (this.metresTo ? BONUS.nearness : 0) +
       (reading.house ? BONUS.knownNumber : 0) -
-      reading.cost;
+      terms.reduce((cost, term) => cost + leastCostOf(term), reading.cost);
+    const mostBonus = BONUS.wholeName + (this.metresTo ? BONUS.nearness : 0);
 
+    // Lists run from the weightiest label down. One that cannot reach the floor is not compared.
     const seen = new Uint8Array(labelWeights.length);
-    const scan = ({ starts, values }, list) => {
+    const scan = ({ starts, values }, list, addedCost) => {
       for (let i = starts[list]; i < starts[list + 1]; i++) {
         const label = values[i];
-        if (labelWeights[label] + mostBonus <= this.#floor) return;
+        const shortfall = this.#floor - (labelWeights[label] + bestCase - addedCost);
+        if (mostBonus <= shortfall) return;
         if (seen[label] === 1) continue;
+        const nearness = this.#nearnessOf(labelEntries[label]);
+        const mayBeWhole = listLength(labelWords, label) <= terms.length;
+        if (nearness + (mayBeWhole ? BONUS.wholeName : 0) <= shortfall) continue;
         if ((this.#comparisons += terms.length) > MOST_COMPARISONS) return;
         seen[label] = 1;
         this.#score(label, terms, reading, spare);
       }
     };
     for (const term of rarest) {
-      for (const word of term.words) scan(wordLabels, word);
-      if (terms.length > 1) for (const group of term.groups) scan(groupLabels, group);
+      const above = (costs, id) => costs[id] - 1 - leastCostOf(term);
+      for (const word of term.words) scan(wordLabels, word, above(term.wordCosts, word));
+      if (terms.length === 1) continue;
+      for (const group of term.groups) scan(groupLabels, group, above(term.groupCosts, group));
     }
+  }
+
+  #nearnessOf(entry) {
+    return this.metresTo ? BONUS.nearness / (1 + this.metresTo(entry) / NEARNESS_HALVED_M) : 0;
   }
 
   #score(label, terms, reading, spare) {
@@ -89,7 +102,7 @@ export class Ranking {
     if (isAddress && namedSettings.size > 0) {
       score += namedSettings.has(setting) ? BONUS.namedTown : -COST.otherTown;
     }
-    if (this.metresTo) score += BONUS.nearness / (1 + this.metresTo(entry) / NEARNESS_HALVED_M);
+    score += this.#nearnessOf(entry);
     if (house && entries.hasNumber(entry, house.number)) score += BONUS.knownNumber;
     if (score > this.#floor) this.#keep({ ...match, entry, score, cost, house });
   }

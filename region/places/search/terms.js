@@ -7,6 +7,7 @@ const slipsAllowedIn = (word) => (word.length >= 8 ? 2 : word.length >= 3 ? 1 : 
 /**
  * All that one typed word may stand for. `wordCosts` and `groupCosts` are indexed by id and hold the
  * cost plus one, so that 0 means no match; `words` and `groups` list the ids that do match.
+ * No label meets the term for less than `leastCost`.
  *
  * `isLast` is for the word still being typed. `spelling` is 'exact', 'start' (no slips) or 'loose'.
  */
@@ -70,7 +71,9 @@ export function termOf(index, text, { isLast, isPiece, spelling }) {
   const groups = [];
   let labelsByName = 0;
   let labelsByGroup = 0;
+  let leastCost = Infinity;
   for (const word of words) {
+    leastCost = Math.min(leastCost, wordCosts[word] - 1);
     labelsByName += listLength(wordLabels, word);
     for (let i = wordGroups.starts[word]; i < wordGroups.starts[word + 1]; i += 2) {
       const group = wordGroups.values[i];
@@ -83,13 +86,16 @@ export function termOf(index, text, { isLast, isPiece, spelling }) {
     }
   }
 
+  const isOptional = isSmall || isFiller;
+  const extraCost = isPiece ? COST.extraPiece : isFiller ? 0 : COST.extraSmallWord;
   return {
     wordCosts,
     words,
     groupCosts,
     groups,
     labelCount: labelsByName + labelsByGroup,
-    isOptional: isSmall || isFiller,
-    extraCost: isPiece ? COST.extraPiece : isFiller ? 0 : COST.extraSmallWord,
+    isOptional,
+    extraCost,
+    leastCost: isOptional ? Math.min(leastCost, extraCost) : leastCost,
   };
 }
