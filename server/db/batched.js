@@ -1,49 +1,57 @@
 import { setImmediate as afterThisTurn, setTimeout as sleep } from 'node:timers/promises';
 
-const MAX_BATCH = 1000;
+/** A crowd goes in several batches at once, so that the database works on one while we do another. */
+const FULL_BATCH = 100;
+const MOST_AT_ONCE = 3;
 /** Without this pause between starts, a steady trickle of calls would keep a core busy with tiny batches. */
 const PACE_MS = 8;
 
 /**
  * Turns `work(items) -> results` into a function of one item. Calls that come while a batch is under
  * way share the next, so that an idle server adds no wait, and a busy one makes few round trips.
- * Items with the same `keyOf` go in batches of their own, in order.
+ * Items with the same `keyOf` are worked on one after the other, in order.
  */
-export function batched(work, keyOf) {
+export function batched(work, keyOf = () => Symbol()) {
   let waiting = [];
-  let isRunning = false;
+  let runners = 0;
+  const busyKeys = new Set();
+
+  const needsMoreThan = (count) => waiting.length > (count * FULL_BATCH) / 2;
 
   function takeBatch() {
-    const [batch, later, keys] = [[], [], new Set()];
+    const [batch, later] = [[], []];
     for (const call of waiting) {
-      const key = keyOf ? keyOf(call.item) : call;
-      (batch.length < MAX_BATCH && !keys.has(key) ? batch : later).push(call);
-      keys.add(key);
+      const fits = batch.length < FULL_BATCH && !busyKeys.has(call.key);
+      if (fits) busyKeys.add(call.key);
+      (fits ? batch : later).push(call);
     }
     waiting = later;
     return batch;
   }
 
   async function run() {
-    isRunning = true;
-    while (waiting.length > 0) {
+    runners++;
+    do {
       await afterThisTurn();
       const [batch, startedAt] = [takeBatch(), performance.now()];
+      // Whatever is left waits for a key that another runner holds, and that one carries on.
+      if (batch.length === 0) break;
       try {
         const results = await work(batch.map(({ item }) => item));
         batch.forEach(({ resolve }, i) => resolve(results[i]));
       } catch (error) {
         for (const { reject } of batch) reject(error);
       }
+      for (const { key } of batch) busyKeys.delete(key);
       const pauseMs = startedAt + PACE_MS - performance.now();
       if (waiting.length > 0 && pauseMs > 0) await sleep(pauseMs);
-    }
-    isRunning = false;
+    } while (needsMoreThan(runners - 1));
+    runners--;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
-      waiting.push({ item, resolve, reject });
-      if (!isRunning) run();
+      waiting.push({ item, key: keyOf(item), resolve, reject });
+      if (runners < MOST_AT_ONCE && needsMoreThan(runners)) run();
     });
 }

@@ -100,20 +100,17 @@ export function createTracker(service) {
     const now = service.clock.now();
     const onTrips = calls.map(({ driver }) => driver).filter(({ trip }) => trip);
     const late = calls.filter((call) => hasBacklog(call, now)).map(({ driverId }) => driverId);
-    const [closed, recentTrips] = await Promise.all([
-      onTrips.length > 0 && closedStretchesAt(service, now),
-      recentTripsOf(service, late),
-      loadPaths(onTrips),
-    ]);
-    return { now: now.getTime(), closed, recentTrips };
+    const [recentTrips] = await Promise.all([recentTripsOf(service, late), loadPaths(onTrips)]);
+    return { now: now.getTime(), recentTrips };
   }
 
   /** Sets the outcome of each call that it can store, and answers those to try again. */
   async function attempt(calls) {
-    const drivers = await readDrivers(
-      service,
-      calls.map(({ driverId }) => driverId),
-    );
+    const driverIds = calls.map(({ driverId }) => driverId);
+    const [drivers, closed] = await Promise.all([
+      readDrivers(service, driverIds),
+      closedStretchesAt(service, service.clock.now()),
+    ]);
     for (const call of calls) call.driver = drivers.get(call.driverId);
     const approved = calls.filter(({ driver }) => driver);
     const newcomers = approved.filter(({ driver }) => driver.version === null);
@@ -126,7 +123,7 @@ export function createTracker(service) {
         Object.assign(driver, { version: 0, online: false, heardAt: 0 });
     }
 
-    const context = await readContext(approved);
+    const context = { closed, ...(await readContext(approved)) };
     const results = approved.map((call) => work(call, context));
     const stored = await writeDrivers(
       service,
