@@ -3,8 +3,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
-import en from './en.json';
-import fr from './fr.json';
+import { en, fr } from './parts';
 
 const STORAGE_KEY = 'language';
 
