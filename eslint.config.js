@@ -1,7 +1,7 @@
 import js from '@eslint/js';
 import globals from 'globals';
 
-/** Imports run one way: app → rules, server → region → rules. */
+/** Imports run one way: app → rules, server → region, planner → rules. */
 const forbidImports = (folder, banned) => ({
   files: [`${folder}/**`],
   rules: {
@@ -25,7 +25,8 @@ export default [
   },
   { ignores: ['rules/**'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**'], languageOptions: { globals: globals.browser } },
-  forbidImports('rules', 'app|server|region'),
-  forbidImports('region', 'app|server'),
+  forbidImports('rules', 'app|server|region|planner'),
+  forbidImports('planner', 'app|server|region'),
+  forbidImports('region', 'app|server|planner'),
   forbidImports('server', 'app'),
 ];
