@@ -6,8 +6,8 @@ import { openLink } from './openLink';
 
 /** As many as Google Maps takes in a phone's browser. */
 const SPARE_WAYPOINTS = 3;
-/** A shorter way than this needs no steering. */
-const LEAST_STEERED_M = 3000;
+/** A shorter way than this needs no waypoints. */
+const WAYPOINTS_FROM_M = 3000;
 
 const pair = ({ lat, lng }) => `${lat},${lng}`;
 
@@ -28,7 +28,7 @@ function waypointsAhead(route, car) {
   const line = route ? decode(route).map(([lat, lng]) => ({ lat, lng })) : [];
   const gaps = line.map((point) => (car ? metresBetween(car, point) : 0));
   const ahead = line.slice(gaps.indexOf(gaps.reduce((a, b) => Math.min(a, b), Infinity)));
-  if (ahead.length === 0 || metresBetween(ahead[0], ahead.at(-1)) < LEAST_STEERED_M) return [];
+  if (ahead.length === 0 || metresBetween(ahead[0], ahead.at(-1)) < WAYPOINTS_FROM_M) return [];
   const share = ahead.length / (SPARE_WAYPOINTS + 1);
   const picks = Array.from({ length: SPARE_WAYPOINTS }, (_, i) => Math.floor((i + 1) * share));
   return [...new Set(picks)].map((index) => ahead[index]);

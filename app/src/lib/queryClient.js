@@ -5,24 +5,6 @@ import { QueryClient } from '@tanstack/react-query';
 /** How long a saved copy may stand in for the server. Timers cannot exceed 24 days. */
 const KEEP_MS = 21 * 24 * 3600 * 1000;
 
-export const keys = {
-  me: ['me'],
-  service: ['service'],
-  allTrips: ['trips'],
-  trips: (when) => ['trips', when],
-  trip: (id) => ['trip', id],
-  tripDriver: (id) => ['tripDriver', id],
-  tripMessages: (id) => ['tripMessages', id],
-  offers: ['offers'],
-  places: ['places'],
-  cards: ['cards'],
-  threads: ['threads'],
-  thread: (id) => ['threads', 'one', id],
-  notifications: ['notifications'],
-  applications: ['applications'],
-  closures: ['closures'],
-};
-
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Calls are always tried: they are how the app learns that the server is back.
@@ -37,9 +19,8 @@ export const queryClient = new QueryClient({
   },
 });
 
-// Only what stays in memory is saved, so trips must outlive the screens that show them.
-for (const key of ['trips', 'trip', 'places'])
-  queryClient.setQueryDefaults([key], { gcTime: KEEP_MS });
+/** Only what stays in memory is saved, so such queries must outlive the screens that show them. */
+export const keepUnused = (queryKey) => queryClient.setQueryDefaults(queryKey, { gcTime: KEEP_MS });
 
 /**
  * Reads again the queries that match `filters`. React Query lets a first read run on instead of

@@ -5,7 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import { NewThreadScreen } from '../screens/account/NewThreadScreen';
 import { ReceiptScreen } from '../screens/account/ReceiptScreen';
 import { SavedPlacesScreen } from '../screens/account/SavedPlacesScreen';
-import { SupportScreen } from '../screens/account/SupportScreen';
+import { ThreadsScreen } from '../screens/account/ThreadsScreen';
 import { ThreadScreen } from '../screens/account/ThreadScreen';
 import { TripsScreen } from '../screens/account/TripsScreen';
 import { accountMenu, accountScreens } from './accountScreens';
@@ -19,7 +19,7 @@ const SCREENS = [
   { name: 'Trips', component: TripsScreen, path: 'trips' },
   { name: 'Receipt', component: ReceiptScreen, path: 'receipt/:tripId' },
   { name: 'SavedPlaces', component: SavedPlacesScreen, path: 'places' },
-  { name: 'Support', component: SupportScreen, path: 'support' },
+  { name: 'Support', component: ThreadsScreen, path: 'support' },
   { name: 'NewThread', component: NewThreadScreen, path: 'write' },
   { name: 'Thread', component: ThreadScreen, path: 'support/:threadId' },
   ...accountScreens,

@@ -3,7 +3,7 @@ import { lazy, Suspense, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { LoadingState } from '../components/common';
 import { Recovery } from '../components/ui/Recovery';
-import { useLateSignOut } from '../hooks/useAccount';
+import { useLateSignOut } from '../hooks/account/useAccount';
 import { distrustSavedCopy, persistOptionsFor, queryClient } from '../lib/queryClient';
 import { CodeScreen } from '../screens/auth/CodeScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';

@@ -9,12 +9,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { colors } from '../constants';
-import { useReduceMotion } from '../hooks/useReduceMotion';
+import { useReduceMotion } from '../hooks/common/useReduceMotion';
 
 const Stack = createStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
 
-export const navigationRef = createNavigationContainerRef();
+export const rootNavigation = createNavigationContainerRef();
 
 /**
  * On the web, screens live under /app/, clear of the API's paths. One without a `path` depends on
@@ -51,7 +51,7 @@ export function ScreenStack({ screens, layout, children }) {
   );
   return (
     <NavigationContainer
-      ref={navigationRef}
+      ref={rootNavigation}
       onReady={() => setReady(true)}
       theme={THEME}
       linking={linking}

@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SideMenu } from '../components/ui/SideMenu';
-import { useFreshUser } from '../hooks/useAccount';
-import { useNotifications } from '../hooks/useNotifications';
+import { useFreshUser } from '../hooks/account/useAccount';
+import { useNotifications } from '../hooks/account/useNotifications';
+import { watchUnansweredCalls } from '../lib/unansweredCalls';
 import { keepSocketOpen, usePollInterval } from '../services/socket';
-import { navigationRef, ScreenStack } from './ScreenStack';
+import { rootNavigation, ScreenStack } from './ScreenStack';
 
 function ServerLink() {
   useEffect(() => keepSocketOpen(), []);
+  useEffect(() => watchUnansweredCalls(), []);
   useFreshUser(usePollInterval());
   useNotifications();
   return null;
@@ -15,9 +17,9 @@ function ServerLink() {
 
 /** A screen chosen in the drawer lies directly on the home screen, so that Back leads there. */
 function showOverHome(name) {
-  const [home] = navigationRef.getRootState().routes;
+  const [home] = rootNavigation.getRootState().routes;
   const routes = name === home.name ? [home] : [home, { name }];
-  navigationRef.reset({ routes, index: routes.length - 1 });
+  rootNavigation.reset({ routes, index: routes.length - 1 });
 }
 
 /** What every role has round its screens: the socket, notifications and the drawer. */

@@ -2,11 +2,11 @@ import Info from 'lucide-react-native/icons/info';
 import User from 'lucide-react-native/icons/user';
 import { AboutScreen } from '../screens/account/AboutScreen';
 import { DriverApplicationScreen } from '../screens/account/DriverApplicationScreen';
-import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { OwnProfileScreen } from '../screens/account/OwnProfileScreen';
 
 /** Every role has these. */
 export const accountScreens = [
-  { name: 'Profile', component: ProfileScreen, path: 'profile' },
+  { name: 'Profile', component: OwnProfileScreen, path: 'profile' },
   { name: 'DriverApplication', component: DriverApplicationScreen },
   { name: 'About', component: AboutScreen, path: 'about' },
 ];

@@ -2,9 +2,9 @@ import { TransitionPresets } from '@react-navigation/stack';
 import { BookedScreen } from '../screens/booking/BookedScreen';
 import { ChangeTripScreen } from '../screens/booking/ChangeTripScreen';
 import { ConfirmScreen } from '../screens/booking/ConfirmScreen';
-import { HomeScreen } from '../screens/booking/HomeScreen';
+import { RiderHomeScreen } from '../screens/booking/RiderHomeScreen';
 import { PinScreen } from '../screens/booking/PinScreen';
-import { SearchScreen } from '../screens/booking/SearchScreen';
+import { PlaceSearchScreen } from '../screens/booking/PlaceSearchScreen';
 import { TripOptionsScreen } from '../screens/booking/TripOptionsScreen';
 import { WaitingScreen } from '../screens/booking/WaitingScreen';
 
@@ -15,8 +15,8 @@ const OVER_THE_MAP = {
 };
 
 export const bookingScreens = [
-  { name: 'Home', component: HomeScreen },
-  { name: 'Search', component: SearchScreen, options: OVER_THE_MAP },
+  { name: 'Home', component: RiderHomeScreen },
+  { name: 'Search', component: PlaceSearchScreen, options: OVER_THE_MAP },
   { name: 'Pin', component: PinScreen },
   { name: 'TripOptions', component: TripOptionsScreen },
   { name: 'Confirm', component: ConfirmScreen },

@@ -1,4 +1,6 @@
+import { i18n } from '../i18n';
 import { api } from '../lib/api';
+import { write } from '../lib/write';
 
 const pointOf = ({ address, lat, lng }) => ({ address, lat, lng });
 
@@ -14,12 +16,13 @@ export const fetchSuggestions = (near) =>
 export const requestQuote = ({ pickup, drop, ...time }) =>
   api.post('/quotes', { pickup: pointOf(pickup), drop: pointOf(drop), ...time });
 
-export const bookTrip = (booking, requestKey) =>
-  api.post('/trips', booking, { headers: { 'Idempotency-Key': requestKey } });
+export const bookTrip = (booking) => write.post(i18n.t('action.bookTrip'), '/trips', booking);
 
-export const changeTrip = (id, changes) => api.patch(`/trips/${id}`, changes);
-export const changeTripCard = (id, cardId) => api.post(`/trips/${id}/card`, { cardId });
+export const changeTrip = (id, changes) =>
+  write.patch(i18n.t('action.changeTrip'), `/trips/${id}`, changes);
+export const changeTripCard = (id, cardId) =>
+  write.post(i18n.t('action.changeTripCard'), `/trips/${id}/card`, { cardId });
 
 export const fetchCards = async () => (await api.get('/cards')).cards;
-export const addCard = (card) => api.post('/cards', card);
-export const removeCard = (id) => api.delete(`/cards/${id}`);
+export const addCard = (card) => write.post(i18n.t('action.addCard'), '/cards', card);
+export const removeCard = (id) => write.delete(i18n.t('action.removeCard'), `/cards/${id}`);

@@ -1,4 +1,6 @@
+import { i18n } from '../i18n';
 import { api } from '../lib/api';
+import { write } from '../lib/write';
 
 /** The driver is about to pull away, and a route saved on the phone will do. */
 const NAVIGATION_TIMEOUT_MS = 3000;
@@ -14,8 +16,9 @@ export const postStatus = ({ tripId, status, at }) =>
   api.post(`/trips/${tripId}/status`, { status, at });
 
 export const fetchOffers = async () => (await api.get('/offers')).offers;
-export const acceptOffer = (id) => api.post(`/offers/${id}/accept`);
-export const declineOffer = (id) => api.post(`/offers/${id}/decline`);
+export const acceptOffer = (id) => write.post(i18n.t('action.acceptOffer'), `/offers/${id}/accept`);
+export const declineOffer = (id) =>
+  write.post(i18n.t('action.declineOffer'), `/offers/${id}/decline`);
 
 export const fetchNavigation = (tripId) =>
   api.get(`/trips/${tripId}/navigation`, { timeout: NAVIGATION_TIMEOUT_MS });

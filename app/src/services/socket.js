@@ -2,12 +2,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { io } from 'socket.io-client';
 import { create } from 'zustand';
 import { apiUrl } from '../config/env';
-import { keys, refetch, refetchWhere } from '../lib/queryClient';
+import { rereadAfter, rereadAll } from '../lib/staleness';
 import { readToken } from '../lib/token';
 
 const POLL_MS = 5000;
-/** Many trips change at once on a busy board, and one refetch serves them all. */
-const GATHER_MS = 400;
 
 /** It only makes things faster: all that it says can also be read over HTTP. */
 export const socket = io(apiUrl, {
@@ -27,39 +25,11 @@ export function usePollInterval(whileUp = false) {
   return ({ state }) => (connected && !missedChange(state) ? whileUp : POLL_MS);
 }
 
-let gathering = null;
-function refetchTripLists() {
-  gathering ??= setTimeout(() => {
-    gathering = null;
-    refetch(keys.allTrips);
-  }, GATHER_MS);
-}
-
-const STALE_AFTER_EVENT = {
-  trip: ({ tripId }) => [keys.trip(tripId), keys.tripDriver(tripId)],
-  offers: () => [keys.offers],
-  message: ({ tripId }) => [keys.tripMessages(tripId), keys.trip(tripId)],
-  thread: () => [keys.threads],
-  account: () => [keys.me, keys.applications],
-  roads: () => [keys.closures, keys.allTrips],
-};
-
-const FED_BY_SOCKET = new Set(
-  [
-    keys.notifications,
-    ...Object.values(STALE_AFTER_EVENT).flatMap((staleKeys) => staleKeys({})),
-  ].map(([root]) => root),
-);
-
-for (const [event, staleKeys] of Object.entries(STALE_AFTER_EVENT)) {
-  socket.on(event, (payload) => staleKeys(payload).forEach(refetch));
-}
-socket.on('trip', refetchTripLists);
+socket.onAny(rereadAfter);
 socket.on('disconnect', () => useSocketConnected.setState(false, true));
 socket.on('connect', () => {
   useSocketConnected.setState(true, true);
-  // Events may have been missed while it was down.
-  refetchWhere({ predicate: ({ queryKey }) => FED_BY_SOCKET.has(queryKey[0]) });
+  rereadAll();
 });
 
 /** Socket.IO reconnects after a lost link, but not after the server has turned it away. */

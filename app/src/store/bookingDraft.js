@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { newRequestKey } from '../lib/requestKey';
 import { samePoint } from '../utils/draft';
 import { onSignOut } from './session';
 
@@ -22,8 +21,6 @@ const emptyDraft = () => ({
   copied: false,
   /** Half-filled forms, by name, so that a step back loses nothing. Never written to disk. */
   typed: {},
-  /** However often Book is tapped, one draft makes one trip. */
-  requestKey: newRequestKey(),
 });
 
 export const useDraft = create(emptyDraft);

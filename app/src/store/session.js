@@ -40,7 +40,7 @@ export async function startSession({ token, user, isNew }) {
 }
 
 /** An answer that arrives after sign-out must not sign the user back in. */
-export async function setUser(user) {
+export async function updateSessionUser(user) {
   if (useSession.getState().user?.id === user.id) await keepUser(user);
 }
 

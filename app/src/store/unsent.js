@@ -7,4 +7,10 @@ export const useUnsent = create(() => ({}));
 export const editUnsent = (conversationId, edit) =>
   useUnsent.setState((texts) => ({ [conversationId]: edit(texts[conversationId] ?? '') }));
 
+/** Whatever was typed while the message travelled is the start of the next one. */
+export const dropSent = (conversationId, sent) =>
+  editUnsent(conversationId, (text) =>
+    text.trimStart().startsWith(sent) ? text.trimStart().slice(sent.length).trimStart() : text,
+  );
+
 onSignOut(() => useUnsent.setState({}, true));

@@ -93,14 +93,3 @@ export function draftFromTrip(trip, { reverse = false, now }) {
   };
   return reverse ? { ...draft, ...swapped(draft) } : draft;
 }
-
-/** Whether a trip is the one that a quote and a class describe. */
-export function matchesQuote(trip, quote, vehicleClass) {
-  const { pickup, drop } = endsOf(trip);
-  return (
-    samePoint(pickup, quote.pickup) &&
-    samePoint(drop, quote.drop) &&
-    trip.scheduledFor === quote.scheduledFor &&
-    trip.vehicleClass === vehicleClass
-  );
-}

@@ -19,9 +19,9 @@ export function formatMoney(cents, { exact = false } = {}) {
 
 export const formatNumber = (value) => value.toLocaleString(locale(), { maximumFractionDigits: 1 });
 
-export const formatDistance = (km) => `${formatNumber(km)}${NO_BREAK}km`;
+export const formatKm = (km) => `${formatNumber(km)}${NO_BREAK}km`;
 
-export function formatDuration(minutes) {
+export function formatMinutes(minutes) {
   const whole = Math.round(minutes);
   if (whole < 60) return `${whole}${NO_BREAK}min`;
   const rest = whole % 60 === 0 ? [] : [String(whole % 60).padStart(2, '0')];
@@ -33,22 +33,22 @@ export function formatCountdown(seconds) {
   return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
 }
 
-export const formatTime = (instant) => alpine(instant).toFormat('HH:mm');
+export const formatClock = (instant) => alpine(instant).toFormat('HH:mm');
 
-export const formatDate = (instant) => alpine(instant).toLocaleString(DateTime.DATE_MED);
+export const formatCalendarDate = (instant) => alpine(instant).toLocaleString(DateTime.DATE_MED);
 
 export function formatDay(instant) {
   const day = alpine(instant).startOf('day');
   const today = alpine(serverNow()).startOf('day');
   const daysAhead = day.diff(today, 'days').days;
-  if (daysAhead === 0) return i18n.t('common.today');
-  if (daysAhead === 1) return i18n.t('common.tomorrow');
-  if (daysAhead === -1) return i18n.t('common.yesterday');
+  if (daysAhead === 0) return i18n.t('controls.today');
+  if (daysAhead === 1) return i18n.t('controls.tomorrow');
+  if (daysAhead === -1) return i18n.t('controls.yesterday');
   const year = day.year === today.year ? undefined : 'numeric';
   return day.toLocaleString({ weekday: 'short', day: 'numeric', month: 'short', year });
 }
 
-export const formatDateTime = (instant) => `${formatDay(instant)}, ${formatTime(instant)}`;
+export const formatDateTime = (instant) => `${formatDay(instant)}, ${formatClock(instant)}`;
 
 export const phoneIsOnAlpineTime = (instant = serverNow()) =>
   alpine(instant).offset === -new Date(instant).getTimezoneOffset();

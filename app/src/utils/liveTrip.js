@@ -1,6 +1,6 @@
 import { i18n } from '../i18n';
 
-export const firstName = (name) => name?.trim().split(/\s+/)[0] || i18n.t('live.yourDriver');
+export const givenName = (name) => name?.trim().split(/\s+/)[0] || i18n.t('live.yourDriver');
 
 export const vehicleName = ({ make, model }) => `${make} ${model}`;
 

@@ -1,4 +1,4 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
-export const formatPhone = (phone) =>
+export const spacedPhone = (phone) =>
   parsePhoneNumberFromString(phone ?? '')?.formatInternational() ?? phone;

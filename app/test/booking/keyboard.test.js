@@ -2,8 +2,10 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView } from 'react-native';
+import { cardsKey } from '../../src/hooks/payment/useCards';
+import { tripListsKey } from '../../src/hooks/trip/useTrips';
 import { i18n } from '../../src/i18n';
-import { keys, queryClient } from '../../src/lib/queryClient';
+import { queryClient } from '../../src/lib/queryClient';
 import { TripOptionsScreen } from '../../src/screens/booking/TripOptionsScreen';
 
 jest.mock('../../src/services/booking');
@@ -11,8 +13,8 @@ jest.mock('../../src/services/booking');
 test('the keyboard lifts Continue with it, and the sheet takes the room that is left', async () => {
   jest.useFakeTimers();
   await i18n.changeLanguage('en');
-  queryClient.setQueryData(keys.cards, []);
-  queryClient.setQueryData([...keys.allTrips, 'suggestions', 'en'], {});
+  queryClient.setQueryData(cardsKey, []);
+  queryClient.setQueryData([...tripListsKey, 'suggestions', 'en'], {});
   render(
     <QueryClientProvider client={queryClient}>
       <TripOptionsScreen navigation={{}} />

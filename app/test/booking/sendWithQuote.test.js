@@ -1,4 +1,4 @@
-import { sendWithQuote } from '../../src/hooks/useQuote';
+import { sendWithQuote } from '../../src/hooks/booking/useQuote';
 
 const quote = (id, total, scheduledFor = null) => ({ id, scheduledFor, fares: { van: { total } } });
 

@@ -15,10 +15,12 @@ jest.mock('../../src/lib/duty/signals', () => ({
   raise: async () => {},
   withdraw: async () => {},
 }));
-jest.mock('../../src/lib/duty/courier', () => ({
-  createCourier: () => () => Promise.reject(new Error('no signal')),
+jest.mock('../../src/lib/duty/sender', () => ({
+  createSender: () => () => Promise.reject(new Error('no signal')),
 }));
-jest.mock('../../src/hooks/useAccount', () => ({ useService: () => ({ data: { local: false } }) }));
+jest.mock('../../src/hooks/account/useAccount', () => ({
+  useService: () => ({ data: { local: false } }),
+}));
 
 /** The system's two questions, with what the driver will answer to the second. */
 function answerAlways(granted) {

@@ -31,7 +31,7 @@ test('with nothing to avoid, the phone’s own maps open', async () => {
   expect((await linkFor()).href).toBe('https://maps.apple.com/?daddr=46,7&dirflg=d');
 });
 
-test('without signal, the line ahead of the car steers the other app', async () => {
+test('without signal, the line ahead of the car gives the other app its waypoints', async () => {
   fetchNavigation.mockRejectedValue(new Error('unreachable'));
   expect((await linkFor()).searchParams.get('waypoints')).toBe('45.7,7|45.8,7|45.9,7');
 });

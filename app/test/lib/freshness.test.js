@@ -2,10 +2,10 @@ import { QueryClientProvider, QueryObserver } from '@tanstack/react-query';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { FlatList, Text } from 'react-native';
 import { PagedList } from '../../src/components/ui/PagedList';
-import { useFreshUser, useUpdateProfile } from '../../src/hooks/useAccount';
-import { useTrip, useTrips } from '../../src/hooks/useTrips';
+import { useFreshUser, useUpdateProfile } from '../../src/hooks/account/useAccount';
+import { tripKey, tripListsKey, useTrip, useTrips } from '../../src/hooks/trip/useTrips';
 import { api } from '../../src/lib/api';
-import { keys, queryClient, refetch } from '../../src/lib/queryClient';
+import { queryClient, refetch } from '../../src/lib/queryClient';
 import { useSocketConnected } from '../../src/services/socket';
 import { startSession, useSession } from '../../src/store/session';
 
@@ -50,7 +50,7 @@ test('a change announced during a first read is not lost', async () => {
 test('a change whose read failed is read again, though the socket is up', async () => {
   const { result } = renderHook(() => useTrip('t').data?.status, { wrapper });
   await (await nextCall()).answer({ status: 'searching' });
-  refetch(keys.trip('t'));
+  refetch(tripKey('t'));
   await (await nextCall()).timeOut();
   await act(() => jest.advanceTimersByTimeAsync(5000));
   await (await nextCall()).answer({ status: 'cancelled' });
@@ -80,7 +80,7 @@ test('the end of a list reached during a refetch still loads the next page', asy
   render(<List />, { wrapper });
   await (await nextCall()).answer(firstPage);
   await screen.findByText('newer');
-  refetch(keys.allTrips);
+  refetch(tripListsKey);
   const reread = await nextCall();
   fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
   await reread.answer(firstPage);

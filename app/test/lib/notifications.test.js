@@ -1,19 +1,19 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { useNotifications } from '../../src/hooks/useNotifications';
-import { keys, queryClient } from '../../src/lib/queryClient';
-import { navigationRef } from '../../src/navigation/ScreenStack';
+import { notificationsKey, useNotifications } from '../../src/hooks/account/useNotifications';
+import { queryClient } from '../../src/lib/queryClient';
+import { rootNavigation } from '../../src/navigation/ScreenStack';
 import { changeProfile, fetchNotifications } from '../../src/services/account';
-import { fetchTrip } from '../../src/services/history';
+import { fetchTrip } from '../../src/services/trips';
 import { socket } from '../../src/services/socket';
 import { hideBanner, useBanner } from '../../src/store/banner';
 import { useSession } from '../../src/store/session';
 
 jest.mock('../../src/services/account');
-jest.mock('../../src/services/history');
+jest.mock('../../src/services/trips');
 jest.mock('../../src/navigation/ScreenStack', () => ({
-  navigationRef: {
+  rootNavigation: {
     isReady: () => true,
     getRootState: () => ({ routeNames: ['Thread', 'Receipt', 'LiveTrip'] }),
     navigate: jest.fn(),
@@ -47,7 +47,7 @@ const nextTick = () => new Promise((resolve) => setTimeout(resolve));
 
 async function openApp() {
   renderHook(useNotifications, { wrapper });
-  await waitFor(() => expect(queryClient.getQueryData(keys.notifications)).toBeDefined());
+  await waitFor(() => expect(queryClient.getQueryData(notificationsKey)).toBeDefined());
   await act(nextTick);
 }
 
@@ -74,7 +74,7 @@ test('a new notification shows once, though socket and list both bring it, and a
 
   socket.listeners('notification').forEach((listener) => listener(ARRIVED));
   fetchNotifications.mockResolvedValue([ARRIVED, OLD]);
-  await act(() => queryClient.refetchQueries({ queryKey: keys.notifications }).then(nextTick));
+  await act(() => queryClient.refetchQueries({ queryKey: notificationsKey }).then(nextTick));
 
   expect(useBanner.getState()).toMatchObject({ title: 'Arrived', body: 'Outside' });
   expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
@@ -88,12 +88,12 @@ test('a tap opens the trip as it stands by now', async () => {
   const [[onTap]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
   onTap(tapOn({ type: 'driver_arrived', tripId: 't1' }));
   await waitFor(() =>
-    expect(navigationRef.navigate).toHaveBeenCalledWith('Receipt', { tripId: 't1' }),
+    expect(rootNavigation.navigate).toHaveBeenCalledWith('Receipt', { tripId: 't1' }),
   );
 });
 
 test('the tap that launched the app opens its thread', async () => {
   Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn({ threadId: 'h1' }));
   await openApp();
-  expect(navigationRef.navigate).toHaveBeenCalledWith('Thread', { threadId: 'h1' });
+  expect(rootNavigation.navigate).toHaveBeenCalledWith('Thread', { threadId: 'h1' });
 });

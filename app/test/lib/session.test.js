@@ -5,7 +5,13 @@ import { api } from '../../src/lib/api';
 import { isOnline, setOnline } from '../../src/lib/connection';
 import { serverNow } from '../../src/lib/serverClock';
 import { readToken } from '../../src/lib/token';
-import { endSession, onSignOut, setUser, startSession, useSession } from '../../src/store/session';
+import {
+  endSession,
+  onSignOut,
+  updateSessionUser,
+  startSession,
+  useSession,
+} from '../../src/store/session';
 
 const USER = { id: 'u1', role: 'rider', language: 'fr' };
 
@@ -82,7 +88,7 @@ test('signing out with no signal still forgets the account, after the clean-ups 
   expect(tokenAtCleanUp).toBe('secret');
   expect(await readToken()).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual(['language']);
-  await setUser(USER);
+  await updateSessionUser(USER);
   expect(useSession.getState().user).toBeNull();
 });
 

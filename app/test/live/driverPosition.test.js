@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
-import { useDriverPosition } from '../../src/hooks/useDriverPosition';
-import { useSteadyArrival } from '../../src/hooks/useSteadyArrival';
+import { useDriverPosition } from '../../src/hooks/live/useDriverPosition';
+import { useSteadyArrival } from '../../src/hooks/live/useSteadyArrival';
 import { queryClient } from '../../src/lib/queryClient';
 import { socket, useSocketConnected } from '../../src/services/socket';
 import { fetchDriverPosition } from '../../src/services/tracking';

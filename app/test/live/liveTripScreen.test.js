@@ -6,11 +6,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { i18n } from '../../src/i18n';
 import { queryClient } from '../../src/lib/queryClient';
 import { LiveTripScreen } from '../../src/screens/live/LiveTripScreen';
-import { fetchTrip } from '../../src/services/history';
+import { fetchTrip } from '../../src/services/trips';
 import { fetchDriverPosition } from '../../src/services/tracking';
 import { shownMap } from '../support/mapStub';
 
-jest.mock('../../src/services/history');
+jest.mock('../../src/services/trips');
 jest.mock('../../src/services/tracking');
 
 const Stack = createStackNavigator();

@@ -11,7 +11,7 @@ import { projector } from '../../src/components/map/projection';
 import { i18n } from '../../src/i18n';
 
 jest.mock('../../src/config/mapbox', () => ({ MAPBOX_TOKEN: 'pk.test' }));
-jest.mock('../../src/hooks/useBaseStyle', () => ({
+jest.mock('../../src/hooks/map/useBaseStyle', () => ({
   useBaseStyle: () => ({ name: 'Our base map' }),
 }));
 

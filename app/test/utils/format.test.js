@@ -3,9 +3,9 @@ import { noteServerTime } from '../../src/lib/serverClock';
 import {
   formatCountdown,
   formatDay,
-  formatDuration,
+  formatMinutes,
   formatMoney,
-  formatTime,
+  formatClock,
 } from '../../src/utils/format';
 import { parseAmount } from '../../src/utils/typedAmount';
 
@@ -21,8 +21,8 @@ test('money follows the language, and drops its cents only when there are none',
 });
 
 test('times are Alpine in winter and in summer', () => {
-  expect(formatTime('2027-01-15T21:30:00Z')).toBe('22:30');
-  expect(formatTime('2027-07-15T21:30:00Z')).toBe('23:30');
+  expect(formatClock('2027-01-15T21:30:00Z')).toBe('22:30');
+  expect(formatClock('2027-07-15T21:30:00Z')).toBe('23:30');
 });
 
 test("days are counted on the server's clock, in the Alps, also over a clock change", () => {
@@ -34,7 +34,7 @@ test("days are counted on the server's clock, in the Alps, also over a clock cha
 });
 
 test('durations and countdowns', () => {
-  expect([59, 59.6, 65].map(formatDuration).map(plain)).toEqual(['59 min', '1 h', '1 h 05']);
+  expect([59, 59.6, 65].map(formatMinutes).map(plain)).toEqual(['59 min', '1 h', '1 h 05']);
   expect([-3, 0.2, 65].map(formatCountdown)).toEqual(['0:00', '0:01', '1:05']);
 });
 

@@ -4,7 +4,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeleteAccount, useSignOut, useWithdrawApplication } from '../../hooks/useAccount';
+import {
+  useDeleteAccount,
+  useSignOut,
+  useWithdrawApplication,
+} from '../../hooks/account/useAccount';
 import { useUser } from '../../store/session';
 import { ConfirmDialog, ListRow, Stack } from '../common';
 
@@ -44,7 +48,7 @@ export function AccountActions({ onApply }) {
   const { role, driverStatus } = useUser();
   const withdraw = useWithdrawApplication();
   const signOut = useSignOut();
-  const deleteAccount = useDeleteAccount();
+  const eraseAccount = useDeleteAccount();
   return (
     <Stack gap="xs">
       {role !== 'operator' && (
@@ -59,7 +63,7 @@ export function AccountActions({ onApply }) {
         <ConfirmedRow texts="profile.withdraw" icon={Undo2} mutation={withdraw} />
       )}
       <ConfirmedRow texts="profile.signOut" icon={LogOut} mutation={signOut} />
-      <ConfirmedRow danger texts="profile.delete" icon={Trash} mutation={deleteAccount} />
+      <ConfirmedRow danger texts="profile.delete" icon={Trash} mutation={eraseAccount} />
     </Stack>
   );
 }

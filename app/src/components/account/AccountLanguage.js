@@ -1,4 +1,4 @@
-import { useUpdateProfile } from '../../hooks/useAccount';
+import { useUpdateProfile } from '../../hooks/account/useAccount';
 import { ErrorNotice, LanguageSwitch, Stack } from '../common';
 
 /** The language belongs to the account, since notifications are written in it too. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useService } from '../../hooks/useAccount';
+import { useService } from '../../hooks/account/useAccount';
 import { Text } from '../common';
 
 export function CompanyDetails() {

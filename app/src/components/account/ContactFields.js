@@ -10,7 +10,7 @@ export function ContactFields({ control }) {
       <Field
         control={control}
         name="name"
-        label={t('profile.name')}
+        label={t('profile.nameLabel')}
         icon={User}
         autoComplete="name"
         autoCapitalize="words"
@@ -18,7 +18,7 @@ export function ContactFields({ control }) {
       <Field
         control={control}
         name="phone"
-        label={t('profile.phone')}
+        label={t('profile.phoneLabel')}
         hint={t('profile.phoneHint')}
         icon={Phone}
         autoComplete="tel"

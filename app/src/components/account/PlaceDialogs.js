@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { placeLabel } from '#rules/schemas/account.js';
 import { radius } from '../../constants';
-import { MAX_QUERY_LENGTH, useAddressSearch } from '../../hooks/useAddressSearch';
-import { usePin } from '../../hooks/usePin';
-import { useAddPlace, useRemovePlace, useRenamePlace } from '../../hooks/usePlaces';
-import { useZodForm } from '../../hooks/useZodForm';
+import { MAX_QUERY_LENGTH, useAddressSearch } from '../../hooks/booking/useAddressSearch';
+import { usePin } from '../../hooks/booking/usePin';
+import { useAddPlace, useRemovePlace, useRenamePlace } from '../../hooks/account/usePlaces';
+import { useZodForm } from '../../hooks/common/useZodForm';
 import { SearchResults } from '../booking/SearchResults';
 import { UnderPin } from '../booking/UnderPin';
 import { Chip, ChipRow, ConfirmDialog, Dialog, Field, Input } from '../common';
@@ -26,7 +26,7 @@ function NameDialog({ place: { id, label = '', address, lat, lng }, mutation, ti
       visible
       title={title}
       body={address}
-      confirmLabel={t('common.save')}
+      confirmLabel={t('controls.save')}
       loading={mutation.isPending}
       error={mutation.error}
       unsaved={form.formState.isDirty}
@@ -61,7 +61,7 @@ function PinDialog({ start, onConfirm, onClose }) {
       title={t('savedPlaces.add')}
       body={t('pin.unsure')}
       confirmLabel={t('pin.confirm')}
-      cancelLabel={t('common.back')}
+      cancelLabel={t('controls.back')}
       disabled={!pin.place}
       onConfirm={() => onConfirm(pin.place)}
       onClose={onClose}
@@ -118,7 +118,7 @@ export function RemovePlaceDialog({ place, onClose }) {
       danger
       title={t('savedPlaces.removeTitle', { label: place.label })}
       body={place.address}
-      confirmLabel={t('common.delete')}
+      confirmLabel={t('controls.delete')}
       loading={remove.isPending}
       error={remove.error}
       onConfirm={() => remove.mutate(place.id, { onSuccess: onClose })}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
-import { useTrip, useTrips } from '../../hooks/useTrips';
+import { useTrip, useTrips } from '../../hooks/trip/useTrips';
 import { formatDateTime } from '../../utils/format';
 import { Card, Dialog, ListRow, Stack } from '../common';
 import { ShowMore } from '../ui/ShowMore';
@@ -30,7 +30,7 @@ export function TripChoice({ value, onChange }) {
           icon={Route}
           {...(chosen
             ? rowOf(chosen)
-            : { title: t('support.chooseTrip'), subtitle: t('common.optional') })}
+            : { title: t('support.chooseTrip'), subtitle: t('controls.optional') })}
         />
       </Card>
       <Dialog visible={choosing} title={t('support.chooseTrip')} onClose={() => setChoosing(false)}>

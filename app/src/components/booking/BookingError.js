@@ -13,7 +13,7 @@ export function BookingError({ error, payment, onRetry, onMended }) {
       <Notice
         tone="danger"
         title={error.message}
-        action={{ label: t('common.retry'), onPress: onRetry }}
+        action={{ label: t('controls.retry'), onPress: onRetry }}
       >
         {t('confirm.safeToRetry')}
       </Notice>

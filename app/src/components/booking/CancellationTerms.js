@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { EN_ROUTE_FEE, LATE_WINDOW, lateFeeOn, riderCancellationFee } from '#rules/cancellation.js';
 import { after, SECOND } from '#rules/time.js';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { formatDateTime, formatMoney } from '../../utils/format';
 import { Notice } from '../common';
 

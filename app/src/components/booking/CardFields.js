@@ -1,7 +1,7 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useService } from '../../hooks/useAccount';
+import { useService } from '../../hooks/account/useAccount';
 import { groupCardNumber, groupExpiry } from '../../utils/cardInput';
 import { Field, Row, Stack } from '../common';
 

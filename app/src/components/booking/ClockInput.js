@@ -50,7 +50,7 @@ export function ClockInput({ mode, label, text, value, min, max, invalid, onChan
           accentColor={colors.brand}
           style={styles.picker}
         />
-        <Button label={t('common.done')} onPress={() => setOpen(false)} />
+        <Button label={t('controls.done')} onPress={() => setOpen(false)} />
       </Dialog>
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { fromAlpineClock, inAlps } from '#rules/time.js';
 import { spacing } from '../../constants';
-import { wordProblem } from '../../hooks/useZodForm';
+import { wordProblem } from '../../hooks/common/useZodForm';
 import { serverNow } from '../../lib/serverClock';
 import { formatDay, phoneIsOnAlpineTime } from '../../utils/format';
 import { Row, Stack, Text } from '../common';

@@ -3,7 +3,7 @@ import PlaneTakeoff from 'lucide-react-native/icons/plane-takeoff';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH } from '#rules/limits.js';
-import { wordProblem } from '../../hooks/useZodForm';
+import { wordProblem } from '../../hooks/common/useZodForm';
 import { flightProblem, noteProblem } from '../../utils/tripDetails';
 import { Input } from '../common';
 

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants';
-import { MAX_QUERY_LENGTH } from '../../hooks/useAddressSearch';
+import { MAX_QUERY_LENGTH } from '../../hooks/booking/useAddressSearch';
 import { IconButton, Input, Row, Stack } from '../common';
 import { EndDot } from './EndDot';
 

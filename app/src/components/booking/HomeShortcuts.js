@@ -2,8 +2,8 @@ import Plane from 'lucide-react-native/icons/plane';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes, spacing } from '../../constants';
-import { usePlaces } from '../../hooks/usePlaces';
-import { useSuggestions } from '../../hooks/useSuggestions';
+import { usePlaces } from '../../hooks/account/usePlaces';
+import { useSuggestions } from '../../hooks/booking/useSuggestions';
 import { shortName } from '../../utils/draft';
 import { Chip, ChipRow, QueryState, Row, Skeleton, Stack, Text, Touchable } from '../common';
 import { PLACE_ICONS } from './PlaceRow';
@@ -32,7 +32,7 @@ function AirportTile({ airport, onPick }) {
 function Pending() {
   const { t } = useTranslation();
   return (
-    <Stack role="progressbar" aria-label={t('common.loading')}>
+    <Stack role="progressbar" aria-label={t('controls.loading')}>
       <Skeleton height={TILE_HEIGHT} />
       <Skeleton round width="75%" height={sizes.touch} />
     </Stack>

@@ -1,6 +1,6 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
-import { useBooking, useHere } from '../../hooks/useBooking';
+import { useBooking, useHere } from '../../hooks/booking/useBooking';
 import { useDraft } from '../../store/bookingDraft';
 import { Notice } from '../common';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCardChoice } from '../../hooks/useCards';
-import { useChangeTripCard } from '../../hooks/useTripChange';
+import { useCardChoice } from '../../hooks/payment/useCards';
+import { useChangeTripCard } from '../../hooks/booking/useTripChange';
 import { formatMoney } from '../../utils/format';
 import { ConfirmDialog } from '../common';
 import { PaymentCards } from './PaymentCards';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { cardExpired } from '#rules/schemas/card.js';
 import { sizes, spacing } from '../../constants';
-import { useRemoveCard } from '../../hooks/useCards';
+import { useRemoveCard } from '../../hooks/payment/useCards';
 import { serverNow } from '../../lib/serverClock';
 import { cardExpiry } from '../../utils/cardInput';
 import {
@@ -65,7 +65,7 @@ function RemoveCardDialog({ card, onClose }) {
       visible
       danger
       title={t('card.remove', { card: cardName(card, t) })}
-      confirmLabel={t('common.delete')}
+      confirmLabel={t('controls.delete')}
       loading={remove.isPending}
       error={remove.error}
       onConfirm={() => remove.mutate(card.id, { onSuccess: onClose })}

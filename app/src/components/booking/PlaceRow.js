@@ -56,7 +56,7 @@ export const PlaceRowSkeleton = ({ width = '55%' }) => (
 export function PlaceRowSkeletons() {
   const { t } = useTranslation();
   return (
-    <Stack gap="xs" role="progressbar" aria-label={t('common.loading')}>
+    <Stack gap="xs" role="progressbar" aria-label={t('controls.loading')}>
       {['55%', '70%', '45%'].map((width) => (
         <PlaceRowSkeleton key={width} width={width} />
       ))}

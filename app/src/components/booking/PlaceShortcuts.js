@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { usePlaces } from '../../hooks/usePlaces';
-import { useSuggestions } from '../../hooks/useSuggestions';
+import { usePlaces } from '../../hooks/account/usePlaces';
+import { useSuggestions } from '../../hooks/booking/useSuggestions';
 import { QueryState, Stack, Text } from '../common';
 import { PlaceRow, PlaceRowSkeletons } from './PlaceRow';
 
@@ -34,7 +34,7 @@ export function PlaceShortcuts({ end, onPick }) {
         {(suggestions) => (
           <>
             <PlaceSection
-              title={t('search.recent')}
+              title={t('search.lastPlaces')}
               places={recentsFor(end, suggestions)}
               kind="recent"
               onPick={onPick}

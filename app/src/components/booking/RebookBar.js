@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBookAgain } from '../../hooks/useBookAgain';
-import { useBook } from '../../hooks/useCheckout';
-import { useDraftQuote } from '../../hooks/useDraftQuote';
+import { useBookAgain } from '../../hooks/booking/useBookAgain';
+import { useBook } from '../../hooks/booking/useCheckout';
+import { useDraftQuote } from '../../hooks/booking/useDraftQuote';
 import { useOnline } from '../../lib/connection';
-import { newRequestKey } from '../../lib/requestKey';
 import { serverNow } from '../../lib/serverClock';
 import { draftFromTrip } from '../../utils/draft';
 import { formatMoney } from '../../utils/format';
@@ -18,14 +17,11 @@ export function RebookBar({ trip }) {
   const { t } = useTranslation();
   const online = useOnline();
   const bookAgain = useBookAgain();
-  const [booking] = useState(() => ({
-    ...draftFromTrip(trip, { now: serverNow() }),
-    requestKey: newRequestKey(),
-  }));
+  const [booking] = useState(() => draftFromTrip(trip, { now: serverNow() }));
   const { query, quote, loading, error, timeError } = useDraftQuote(booking);
   const book = useBook(query, () => booking);
   const fare = quote?.fares[trip.vehicleClass].total;
-  const review = () => bookAgain(trip, { confirm: true, requestKey: booking.requestKey });
+  const review = () => bookAgain(trip, { confirm: true });
 
   const above = (
     <>

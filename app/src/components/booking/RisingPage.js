@@ -16,7 +16,7 @@ export function RisingPage({ title, footer, onClose, children }) {
           <Text role="heading" variant="screenTitle">
             {title}
           </Text>
-          <IconButton icon={X} variant="quiet" label={t('common.close')} onPress={onClose} />
+          <IconButton icon={X} variant="quiet" label={t('controls.close')} onPress={onClose} />
         </Row>
         {children}
         {footer}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { after, MINUTE } from '#rules/time.js';
 import { colors, radius, shadows, spacing } from '../../constants';
-import { useNow } from '../../hooks/useNow';
-import { formatDistance, formatDuration, formatTime } from '../../utils/format';
+import { useNow } from '../../hooks/common/useNow';
+import { formatKm, formatMinutes, formatClock } from '../../utils/format';
 import { Row, Skeleton, Text } from '../common';
 
 /** Distance, duration and arrival. For a trip now, the arrival counts the wait for the car. */
@@ -12,8 +12,8 @@ export function RouteFigures({ quote, vehicleClass, floating }) {
   const now = useNow(MINUTE / 4);
   if (!quote) return <Skeleton width="70%" height={22} style={styles.centred} />;
   const minutes = (quote.fares[vehicleClass].waitMin ?? 0) + quote.durationMin;
-  const arrival = formatTime(after(quote.scheduledFor ?? now, minutes * MINUTE));
-  const figures = [formatDistance(quote.distanceKm), formatDuration(quote.durationMin)];
+  const arrival = formatClock(after(quote.scheduledFor ?? now, minutes * MINUTE));
+  const figures = [formatKm(quote.distanceKm), formatMinutes(quote.durationMin)];
   return (
     <Row style={[styles.centred, floating && styles.floating]}>
       <Text variant={floating ? 'smallStrong' : 'strong'} center>

@@ -1,6 +1,6 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { wordProblem } from '../../hooks/useZodForm';
+import { wordProblem } from '../../hooks/common/useZodForm';
 import { Notice, QueryState, Stack } from '../common';
 import { PlaceRow, PlaceRowSkeletons } from './PlaceRow';
 

@@ -1,4 +1,4 @@
-import { useTrip } from '../../hooks/useTrips';
+import { useTrip } from '../../hooks/trip/useTrips';
 import { useFollowTrip } from '../../navigation/tripRoute';
 import { QueryState, Screen, SkeletonCards } from '../common';
 

@@ -15,7 +15,7 @@ export function TripTable({ trip, children }) {
     <Stack gap="sm">
       <ValueRow
         label={t('when.label')}
-        value={trip.scheduledFor ? pickupTimeText(trip.scheduledFor, t) : t('common.now')}
+        value={trip.scheduledFor ? pickupTimeText(trip.scheduledFor, t) : t('controls.now')}
       />
       <ValueRow label={t('options.vehicle')} value={t(`vehicleClass.${trip.vehicleClass}`)} />
       <ValueRow label={t('confirm.party')} value={partyText(trip)} />

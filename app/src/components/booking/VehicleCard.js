@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_PASSENGERS } from '#rules/limits.js';
 import { colors, radius, sizes, spacing } from '../../constants';
-import { formatDuration, formatMoney } from '../../utils/format';
+import { formatMinutes, formatMoney } from '../../utils/format';
 import { Card, IconButton, Row, Skeleton, Stack, Text } from '../common';
 import { VehicleArt } from './VehicleArt';
 
@@ -13,7 +13,7 @@ function availability({ fare, scheduled, tooSmall }, t) {
   if (!fare) return null;
   if (scheduled) return { text: t('options.priceAgreed'), color: 'textMuted' };
   if (fare.waitMin === null) return { text: t('options.nobodyNear'), color: 'warningText' };
-  const wait = formatDuration(Math.max(1, fare.waitMin));
+  const wait = formatMinutes(Math.max(1, fare.waitMin));
   return { text: t('options.wait', { wait }), color: 'successText' };
 }
 

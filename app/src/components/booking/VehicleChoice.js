@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_PASSENGERS, VEHICLE_CLASSES } from '#rules/limits.js';
 import { updateDraft } from '../../store/bookingDraft';
 import { Dialog, Stack, Text } from '../common';
-import { FareLines } from '../ride/FareLines';
+import { FareLines } from '../trip/FareLines';
 import { VehicleCard } from './VehicleCard';
 
 export function VehicleChoice({ booking, quote, loading }) {

@@ -5,7 +5,7 @@ import { after, HOUR, MINUTE } from '#rules/time.js';
 import { serverNow } from '../../lib/serverClock';
 import { updateDraft } from '../../store/bookingDraft';
 import { roundUpTime, scheduledSoon } from '../../utils/draft';
-import { formatDateTime, formatDuration } from '../../utils/format';
+import { formatDateTime, formatMinutes } from '../../utils/format';
 import { Notice, Segmented, Stack, SwitchRow } from '../common';
 import { DateTimeField } from './DateTimeField';
 
@@ -18,9 +18,9 @@ export function ScheduleField(props) {
 function ProposedPickup({ quote }) {
   const { t } = useTranslation();
   const margins = quote.margins.map(({ kind, minutes }) =>
-    t(`when.margin.${kind}`, { time: formatDuration(minutes) }),
+    t(`when.margin.${kind}`, { time: formatMinutes(minutes) }),
   );
-  const drive = t('when.drive', { time: formatDuration(quote.durationMin) });
+  const drive = t('when.drive', { time: formatMinutes(quote.durationMin) });
   return (
     <Notice tone="success" title={t('when.proposed', { time: formatDateTime(quote.pickupAt) })}>
       {[drive, ...margins].join(' + ')}
@@ -52,7 +52,7 @@ export function WhenChoice({ booking, quote, lastQuote, error }) {
         label={t('when.label')}
         value={scheduled}
         options={[
-          { value: false, label: t('common.now') },
+          { value: false, label: t('controls.now') },
           { value: true, label: t('when.schedule') },
         ]}
         onChange={choose}

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, Animated, StyleSheet } from 'react-native';
 import { colors, gradients, radius, sizes, spacing } from '../../constants';
-import { useLoop } from '../../hooks/useLoop';
+import { useLoop } from '../../hooks/common/useLoop';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, spacing } from '../../constants';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { useReduceMotion } from '../../hooks/useReduceMotion';
-import { useWide } from '../../hooks/useWide';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
+import { useReduceMotion } from '../../hooks/common/useReduceMotion';
+import { useWide } from '../../hooks/common/useWide';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { column, Row, Stack } from './Layout';
@@ -36,7 +36,7 @@ export function Dialog({ visible, covered, title, onClose, footer, children }) {
             <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
               {title}
             </Text>
-            <IconButton icon={X} variant="quiet" label={t('common.close')} onPress={onClose} />
+            <IconButton icon={X} variant="quiet" label={t('controls.close')} onPress={onClose} />
           </Row>
           <ScrollView
             tabIndex={0}
@@ -83,7 +83,7 @@ export function ConfirmDialog({
           disabled={disabled}
           onPress={onConfirm}
         />
-        <Button label={cancelLabel ?? t('common.cancel')} variant="ghost" onPress={close} />
+        <Button label={cancelLabel ?? t('controls.cancel')} variant="ghost" onPress={close} />
       </Stack>
       {asking && <DiscardDialog onConfirm={onClose} onClose={() => setAsking(false)} />}
     </Dialog>

@@ -7,5 +7,7 @@ export function MenuButton({ variant }) {
   const { t } = useTranslation();
   const pinned = useDrawer((drawer) => drawer.pinned);
   if (pinned) return null;
-  return <IconButton icon={Menu} variant={variant} label={t('common.menu')} onPress={openDrawer} />;
+  return (
+    <IconButton icon={Menu} variant={variant} label={t('controls.menu')} onPress={openDrawer} />
+  );
 }

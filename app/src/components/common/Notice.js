@@ -63,7 +63,7 @@ export function ErrorNotice({ error, onRetry, style }) {
     <Notice
       tone="danger"
       style={style}
-      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+      action={onRetry && { label: t('controls.retry'), onPress: onRetry }}
     >
       {describeError(error, t)}
     </Notice>

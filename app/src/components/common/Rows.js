@@ -46,7 +46,7 @@ export function Stepper({ label, hint, icon, value, min, max, onChange }) {
         <IconButton
           icon={Minus}
           variant="quiet"
-          label={t('common.fewer', { label })}
+          label={t('controls.fewer', { label })}
           disabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
@@ -56,7 +56,7 @@ export function Stepper({ label, hint, icon, value, min, max, onChange }) {
         <IconButton
           icon={Plus}
           variant="quiet"
-          label={t('common.more', { label })}
+          label={t('controls.more', { label })}
           disabled={value >= max}
           onPress={() => onChange(value + 1)}
         />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../constants';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
 import { IconButton } from './IconButton';
 import { KeyboardFrame } from './KeyboardFrame';
 import { column, Row, Stack } from './Layout';
@@ -21,7 +21,7 @@ function LeadingButton({ kind, onBack }) {
     <IconButton
       variant="quiet"
       icon={kind === 'close' ? X : ArrowLeft}
-      label={kind === 'close' ? t('common.close') : t('common.back')}
+      label={kind === 'close' ? t('controls.close') : t('controls.back')}
       onPress={onBack ?? navigation.goBack}
     />
   );
@@ -91,7 +91,7 @@ export function BottomBar({ onBack, above, children }) {
             <IconButton
               icon={ArrowLeft}
               variant="quiet"
-              label={t('common.back')}
+              label={t('controls.back')}
               onPress={onBack}
               style={styles.barBack}
             />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
 import { colors, radius } from '../../constants';
-import { useLoop } from '../../hooks/useLoop';
+import { useLoop } from '../../hooks/common/useLoop';
 import { Card } from './Card';
 import { Stack } from './Layout';
 
@@ -18,7 +18,7 @@ export function Skeleton({ width = '100%', height = 16, round, style }) {
 export function SkeletonCards({ count = 3 }) {
   const { t } = useTranslation();
   return (
-    <Stack role="progressbar" aria-label={t('common.loading')}>
+    <Stack role="progressbar" aria-label={t('controls.loading')}>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <Skeleton width="40%" />

@@ -37,7 +37,7 @@ export function ErrorState({ error, onRetry }) {
       tone="neutral"
       title={t('errors.notLoaded')}
       body={describeError(error, t)}
-      action={onRetry && { label: t('common.retry'), variant: 'outline', onPress: onRetry }}
+      action={onRetry && { label: t('controls.retry'), variant: 'outline', onPress: onRetry }}
     />
   );
 }
@@ -53,7 +53,7 @@ export function LoadingState({ onRetry, skeleton }) {
   return (
     <Stack style={!skeleton && styles.centre}>
       {skeleton ?? (
-        <ActivityIndicator size="large" color={colors.brand} aria-label={t('common.loading')} />
+        <ActivityIndicator size="large" color={colors.brand} aria-label={t('controls.loading')} />
       )}
       {slow && onRetry && (
         <ErrorNotice error={new ApiError({ message: t('errors.timeout') })} onRetry={onRetry} />

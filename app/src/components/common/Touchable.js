@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Animated, Pressable } from 'react-native';
-import { NATIVE_DRIVER } from '../../hooks/useLoop';
-import { useReduceMotion } from '../../hooks/useReduceMotion';
+import { NATIVE_DRIVER } from '../../hooks/common/useLoop';
+import { useReduceMotion } from '../../hooks/common/useReduceMotion';
 import { haptics } from '../../lib/haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);

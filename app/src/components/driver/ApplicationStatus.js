@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
-import { useService, useWithdrawApplication } from '../../hooks/useAccount';
+import { useService, useWithdrawApplication } from '../../hooks/account/useAccount';
 import { BottomBar, Button, EmptyState, ErrorNotice, Screen, Stack } from '../common';
 import { DutySwitch } from './DutySwitch';
 import { VehicleCard } from './VehicleCard';

@@ -3,9 +3,9 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 import { hasEnded } from '#rules/tripStates.js';
 import { sameDay } from '../../utils/driving';
-import { formatTime } from '../../utils/format';
+import { formatClock } from '../../utils/format';
 import { ListRow, QueryState, SkeletonCards, Stack, Text } from '../common';
-import { TripCard } from '../ride/TripCard';
+import { TripCard } from '../trip/TripCard';
 import { Section } from '../ui/Section';
 import { ShowMore } from '../ui/ShowMore';
 import { EarnedRow } from './EarnedRow';
@@ -56,7 +56,7 @@ export function DayPlan({ query, done, now }) {
           {done.length > 0 && (
             <Section title={t('driverHome.done')}>
               {done.map((trip) => (
-                <EarnedRow key={trip.id} trip={trip} when={formatTime(trip.completedAt)} />
+                <EarnedRow key={trip.id} trip={trip} when={formatClock(trip.completedAt)} />
               ))}
             </Section>
           )}

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { canMove } from '#rules/tripStates.js';
 import { openLink } from '../../lib/openLink';
 import { Row } from '../common';
-import { ChatButton } from '../trip/ChatButton';
-import { Action } from '../trip/TripActions';
+import { ChatButton } from '../live/ChatButton';
+import { Action } from '../live/TripActions';
 import { GiveUpDialog } from './GiveUpDialog';
 import { ProofDialog } from './ProofDialog';
 
@@ -35,8 +35,8 @@ export function DriverActions({ trip }) {
         <Action
           icon={X}
           tone="danger"
-          caption={t('common.cancel')}
-          label={t('live.cancelTrip')}
+          caption={t('controls.cancel')}
+          label={t('live.cancel')}
           onPress={() => setDialog('cancel')}
         />
       )}

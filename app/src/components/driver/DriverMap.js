@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants';
-import { useLocationStep } from '../../hooks/useDutyControls';
-import { useHeight } from '../../hooks/useHeight';
+import { useLocationStep } from '../../hooks/driver/useDutyControls';
+import { useHeight } from '../../hooks/common/useHeight';
 import { BottomBar, Stack } from '../common';
 import { MapView } from '../map';
 import { MapSheet, SHEET_HANDLE } from '../ui/MapSheet';
 import { MapTopBar } from '../ui/MapTopBar';
 import { StatusPill } from '../ui/StatusPill';
-import { usePlacing } from './DutyNotices';
+import { useManualPosition } from './DutyNotices';
 
 const MOST_AT_REST = 0.48;
 const USUAL_SUMMARY = 200;
@@ -21,7 +21,7 @@ const USUAL_SUMMARY = 200;
  */
 export function DriverMap({ map, leading, status, action, summary, peek = 0, children }) {
   const { t } = useTranslation();
-  const placing = useLocationStep() === 'place';
+  const awaitsManualPosition = useLocationStep() === 'place';
   const top = useSafeAreaInsets().top + spacing.md + sizes.touch;
   const { height } = useWindowDimensions();
   const [footer, measureFooter] = useHeight();
@@ -30,10 +30,12 @@ export function DriverMap({ map, leading, status, action, summary, peek = 0, chi
   const atRest = Math.round(Math.min(wanted, height * MOST_AT_REST));
   return (
     <View style={styles.screen}>
-      <MapView insets={{ top, bottom: atRest + footer }} onPress={usePlacing()} {...map} />
+      <MapView insets={{ top, bottom: atRest + footer }} onPress={useManualPosition()} {...map} />
       <MapTopBar>
         {leading}
-        <StatusPill {...(placing ? { icon: MapPinned, label: t('duty.place.asked') } : status)} />
+        <StatusPill
+          {...(awaitsManualPosition ? { icon: MapPinned, label: t('duty.place.asked') } : status)}
+        />
       </MapTopBar>
       <MapSheet
         snapPoints={[atRest, '88%']}

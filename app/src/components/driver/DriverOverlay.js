@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useService } from '../../hooks/useAccount';
-import { useAssignedTrips, useOffer } from '../../hooks/useDriving';
-import { useDutyKeeper } from '../../hooks/useDutyControls';
-import { navigationRef } from '../../navigation/ScreenStack';
+import { useService } from '../../hooks/account/useAccount';
+import { useAssignedTrips, useOffer } from '../../hooks/driver/useDriving';
+import { useDutyKeeper } from '../../hooks/driver/useDutyControls';
+import { rootNavigation } from '../../navigation/ScreenStack';
 import { closeDrawer } from '../../store/drawer';
 import { LocationDialog } from './LocationDialog';
 import { OfferCard } from './OfferCard';
@@ -10,10 +10,10 @@ import { RefusalDialog } from './RefusalDialog';
 
 /** Lays a trip over the home screen, unless its screen or its chat is already on show. */
 function showTrip(tripId) {
-  if (navigationRef.getCurrentRoute()?.params?.tripId === tripId) return;
+  if (rootNavigation.getCurrentRoute()?.params?.tripId === tripId) return;
   closeDrawer();
-  const [home] = navigationRef.getRootState().routes;
-  navigationRef.reset({ index: 1, routes: [home, { name: 'DriverTrip', params: { tripId } }] });
+  const [home] = rootNavigation.getRootState().routes;
+  rootNavigation.reset({ index: 1, routes: [home, { name: 'DriverTrip', params: { tripId } }] });
 }
 
 /** What reaches a driver on any screen: an offer, a trip to resume, a question or a refusal. */
@@ -26,8 +26,8 @@ export function DriverOverlay() {
 
   useEffect(() => {
     if (!underWayId) return undefined;
-    if (navigationRef.isReady()) return void showTrip(underWayId);
-    return navigationRef.addListener('ready', () => showTrip(underWayId));
+    if (rootNavigation.isReady()) return void showTrip(underWayId);
+    return rootNavigation.addListener('ready', () => showTrip(underWayId));
   }, [underWayId]);
 
   return (

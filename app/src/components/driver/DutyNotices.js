@@ -4,9 +4,9 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { STALE_AFTER } from '#rules/limits.js';
-import { useService } from '../../hooks/useAccount';
-import { goOnline, placeCar, resumeDuty } from '../../hooks/useDutyControls';
-import { useNow } from '../../hooks/useNow';
+import { useService } from '../../hooks/account/useAccount';
+import { goOnline, placeCar, resumeDuty } from '../../hooks/driver/useDutyControls';
+import { useNow } from '../../hooks/common/useNow';
 import { useOnline } from '../../lib/connection';
 import { useDuty } from '../../store/duty';
 import { Notice } from '../common';
@@ -58,12 +58,12 @@ export function BrowserNotice() {
 }
 
 /** The map's `onPress`: only a local service lets a driver say where the car is. */
-export const usePlacing = () => (useService().data?.local ? placeCar : undefined);
+export const useManualPosition = () => (useService().data?.local ? placeCar : undefined);
 
-export function PlacingNotice() {
+export function ManualPositionNotice() {
   const { t } = useTranslation();
   const byHand = useDuty((duty) => Boolean(duty.online && duty.placed));
-  if (!usePlacing()) return null;
+  if (!useManualPosition()) return null;
   return (
     <Notice
       tone="neutral"

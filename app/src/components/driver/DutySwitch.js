@@ -3,7 +3,7 @@ import Power from 'lucide-react-native/icons/power';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, sizes, spacing } from '../../constants';
-import { goOffline, goOnline } from '../../hooks/useDutyControls';
+import { goOffline, goOnline } from '../../hooks/driver/useDutyControls';
 import { useDuty } from '../../store/duty';
 import { Stack, Text, Touchable } from '../common';
 

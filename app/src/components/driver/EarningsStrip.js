@@ -20,7 +20,7 @@ export function EarningsStrip({ earned }) {
   const navigation = useNavigation();
   return (
     <Touchable style={styles.strip} onPress={() => navigation.navigate('Earnings')}>
-      <Sum label={t('common.today')} cents={earned?.today} />
+      <Sum label={t('controls.today')} cents={earned?.today} />
       <Sum label={t('earnings.thisWeek')} cents={earned?.week} />
       <ChevronRight size={sizes.icon} color={colors.brand} />
     </Touchable>

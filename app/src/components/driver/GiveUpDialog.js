@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH } from '#rules/limits.js';
-import { useCancelTrip } from '../../hooks/useTrips';
+import { useCancellation } from '../../hooks/trip/useTrips';
 import { Chip, ChipRow, ConfirmDialog, Input } from '../common';
 
 const REASONS = ['absent', 'road', 'vehicle', 'load', 'other'];
@@ -11,15 +11,15 @@ export function GiveUpDialog({ trip, onClose }) {
   const { t } = useTranslation();
   const [choice, setChoice] = useState(null);
   const [typed, setTyped] = useState('');
-  const cancel = useCancelTrip(trip.id);
+  const cancel = useCancellation(trip.id);
   const reason = choice === 'other' ? typed.trim() : choice && t(`driverTrip.cancel.${choice}`);
   return (
     <ConfirmDialog
       visible
       danger
-      title={t('cancelTrip.title')}
+      title={t('cancellation.title')}
       body={t('driverTrip.cancel.body')}
-      confirmLabel={t('live.cancelTrip')}
+      confirmLabel={t('live.cancel')}
       cancelLabel={t('driverTrip.cancel.keep')}
       disabled={!reason}
       loading={cancel.isPending}

@@ -1,8 +1,8 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useTranslation } from 'react-i18next';
 import { MINUTE, msBetween } from '#rules/time.js';
-import { useNow } from '../../hooks/useNow';
-import { formatTime } from '../../utils/format';
+import { useNow } from '../../hooks/common/useNow';
+import { formatClock } from '../../utils/format';
 import { Badge } from '../common';
 
 const SOON_MS = 15 * MINUTE;
@@ -18,7 +18,7 @@ export function LeaveBadge({ trip: { status, leaveAt } }) {
     <Badge
       tone={left < SOON_MS ? 'warning' : 'brand'}
       icon={AlarmClock}
-      label={t('driverTrip.leaveAt', { time: formatTime(leaveAt) })}
+      label={t('driverTrip.leaveAt', { time: formatClock(leaveAt) })}
     />
   );
 }

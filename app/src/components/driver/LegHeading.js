@@ -2,7 +2,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../constants';
-import { formatDateTime, formatDuration } from '../../utils/format';
+import { formatDateTime, formatMinutes } from '../../utils/format';
 import { legOf } from '../../utils/liveTrip';
 import { IconButton, Row, Stack, Text } from '../common';
 
@@ -11,7 +11,7 @@ function headline({ status, pickupAt }, etaMin, t) {
   if (status === 'arrived') return t('driverTrip.waiting');
   const leg = legOf(status);
   if (!Number.isFinite(etaMin)) return t(leg === 'drop' ? 'trip.dropOff' : 'trip.pickup');
-  return t(`driverTrip.eta.${leg}`, { duration: formatDuration(Math.max(1, etaMin)) });
+  return t(`driverTrip.eta.${leg}`, { duration: formatMinutes(Math.max(1, etaMin)) });
 }
 
 /** Where the driver is heading and how long it will take, readable at a glance. */

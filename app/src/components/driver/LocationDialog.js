@@ -4,10 +4,10 @@ import Route from 'lucide-react-native/icons/route';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { goOnline, setLocationStep, useLocationStep } from '../../hooks/useDutyControls';
+import { goOnline, setLocationStep, useLocationStep } from '../../hooks/driver/useDutyControls';
 import { askToLocate, openLocationSettings } from '../../lib/duty/locator';
 import { Button, Dialog, ListRow, Notice, Stack, Text } from '../common';
-import { usePlacing } from './DutyNotices';
+import { useManualPosition } from './DutyNotices';
 
 const REASONS = { offers: BellRing, rider: Route, privacy: EyeOff };
 const DEVICE = Platform.OS === 'web' ? 'browser' : 'phone';
@@ -16,7 +16,7 @@ const DEVICE = Platform.OS === 'web' ? 'browser' : 'phone';
 export function LocationDialog() {
   const { t } = useTranslation();
   const step = useLocationStep();
-  const mayPlace = Boolean(usePlacing());
+  const maySetByHand = Boolean(useManualPosition());
   const ask = useMutation({ mutationFn: askToLocate, onSettled: () => goOnline(null) });
   const refused = step === 'refused';
   return (
@@ -49,12 +49,12 @@ export function LocationDialog() {
           <Button label={t('duty.location.settings')} onPress={openLocationSettings} />
         )}
         <Button
-          label={t(refused ? 'common.retry' : 'common.continue')}
+          label={t(refused ? 'controls.retry' : 'controls.continue')}
           variant={refused ? 'outline' : 'filled'}
           loading={ask.isPending}
           onPress={ask.mutate}
         />
-        {mayPlace && (
+        {maySetByHand && (
           <Button
             small
             variant="ghost"

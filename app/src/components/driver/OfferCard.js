@@ -5,13 +5,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { msBetween } from '#rules/time.js';
 import { colors, radius, shadows, sizes, spacing } from '../../constants';
-import { useAcceptOffer, useDeclineOffer } from '../../hooks/useDriving';
-import { useHeight } from '../../hooks/useHeight';
-import { useNow } from '../../hooks/useNow';
+import { useAcceptOffer, useDeclineOffer } from '../../hooks/driver/useDriving';
+import { useHeight } from '../../hooks/common/useHeight';
+import { useNow } from '../../hooks/common/useNow';
 import { showBanner } from '../../store/banner';
 import { useDuty } from '../../store/duty';
 import { endsOf } from '../../utils/draft';
-import { formatDateTime, formatDistance, formatDuration, formatMoney } from '../../utils/format';
+import { formatDateTime, formatKm, formatMinutes, formatMoney } from '../../utils/format';
 import {
   Badge,
   BottomBar,
@@ -25,7 +25,7 @@ import {
   Text,
 } from '../common';
 import { MapView } from '../map';
-import { RouteEnds } from '../ride/RouteEnds';
+import { RouteEnds } from '../trip/RouteEnds';
 import { MapTopBar } from '../ui/MapTopBar';
 import { StatusPill } from '../ui/StatusPill';
 import { CountdownRing } from './CountdownRing';
@@ -53,10 +53,10 @@ function Terms({ offer }) {
         <Countdown offer={offer} />
       </Row>
       <Row top gap="xl">
-        <Stat label={t('offer.away')} value={formatDuration(Math.max(1, offer.etaMin))} />
+        <Stat label={t('offer.away')} value={formatMinutes(Math.max(1, offer.etaMin))} />
         <Stat
           label={t('offer.trip')}
-          value={`${formatDistance(offer.distanceKm)} · ${formatDuration(offer.durationMin)}`}
+          value={`${formatKm(offer.distanceKm)} · ${formatMinutes(offer.durationMin)}`}
         />
       </Row>
       {offer.scheduledFor && (

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useService } from '../../hooks/useAccount';
-import { formatDate, formatTime } from '../../utils/format';
-import { formatPhone } from '../../utils/phone';
+import { useService } from '../../hooks/account/useAccount';
+import { formatCalendarDate, formatClock } from '../../utils/format';
+import { spacedPhone } from '../../utils/phone';
 import { Button, Dialog, Stack, Text } from '../common';
 import { Section } from '../ui/Section';
 
-const inFull = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`;
+const inFull = (instant) => `${formatCalendarDate(instant)}, ${formatClock(instant)}`;
 
 /** What French law has a private-hire driver show at a check. All of it is saved on the phone. */
 export function ProofDialog({ trip, onClose }) {
@@ -18,7 +18,7 @@ export function ProofDialog({ trip, onClose }) {
       register: company?.registerNumber,
       siren: company?.siren,
     },
-    rider: { name: trip.rider?.name, phone: formatPhone(trip.rider?.phone) },
+    rider: { name: trip.rider?.name, phone: spacedPhone(trip.rider?.phone) },
     booking: {
       bookedAt: inFull(trip.createdAt),
       pickupAt: inFull(trip.pickupAt),
@@ -42,7 +42,7 @@ export function ProofDialog({ trip, onClose }) {
           ))}
         </Section>
       ))}
-      <Button variant="outline" label={t('common.done')} onPress={onClose} />
+      <Button variant="outline" label={t('controls.done')} onPress={onClose} />
     </Dialog>
   );
 }

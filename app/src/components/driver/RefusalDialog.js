@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { dismissRefusal } from '../../hooks/useDutyControls';
+import { dismissRefusal } from '../../hooks/driver/useDutyControls';
 import { describeRefusal } from '../../lib/duty/alerts';
 import { useDuty } from '../../store/duty';
 import { Button, Dialog, Text } from '../common';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { sizes } from '../../constants';
-import { formatPhone } from '../../utils/phone';
+import { spacedPhone } from '../../utils/phone';
 import { Avatar, Row, Stack, Text } from '../common';
 
 export function RiderRow({ rider }) {
@@ -15,7 +15,7 @@ export function RiderRow({ rider }) {
         </Text>
         {rider?.phone ? (
           <Text selectable variant="small" color="textMuted">
-            {formatPhone(rider.phone)}
+            {spacedPhone(rider.phone)}
           </Text>
         ) : null}
       </Stack>

@@ -9,11 +9,11 @@ import { metresBetween } from '#rules/geo.js';
 import { HOUR, msBetween, SECOND } from '#rules/time.js';
 import { nextDriverStep } from '#rules/tripStates.js';
 import { radius } from '../../constants';
-import { goOnline, tapStatus } from '../../hooks/useDutyControls';
+import { goOnline, tapStatus } from '../../hooks/driver/useDutyControls';
 import { serverNow } from '../../lib/serverClock';
 import { useDuty } from '../../store/duty';
 import { endsOf } from '../../utils/draft';
-import { formatDateTime, formatDistance } from '../../utils/format';
+import { formatDateTime, formatKm } from '../../utils/format';
 import { Button, ConfirmDialog } from '../common';
 
 const ICONS = {
@@ -31,7 +31,7 @@ function doubtAbout(step, trip) {
   const { car } = useDuty.getState();
   const fromDropM = car ? metresBetween(car, endsOf(trip).drop) : 0;
   if (step === 'completed' && fromDropM > NEAR_DROP_M) {
-    return { kind: 'far', distance: formatDistance(fromDropM / 1000) };
+    return { kind: 'far', distance: formatKm(fromDropM / 1000) };
   }
   if (trip.status === 'scheduled' && msBetween(serverNow(), trip.leaveAt ?? trip.pickupAt) > HOUR) {
     return { kind: 'early', time: formatDateTime(trip.pickupAt) };

@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
-import { formatDistance, formatMoney } from '../../utils/format';
+import { formatKm, formatMoney } from '../../utils/format';
 import { BottomBar, Button, Card, Divider, EmptyState, Notice, Screen, ValueRow } from '../common';
-import { RouteEnds } from '../ride/RouteEnds';
+import { RouteEnds } from '../trip/RouteEnds';
 import { UnsentNotice } from './DutyNotices';
 
 function wordsFor(trip, t) {
@@ -59,7 +59,7 @@ export function TripOutcome({ trip }) {
               <Divider />
               <ValueRow
                 label={t('trip.distance')}
-                value={formatDistance((trip.driven ?? trip).distanceKm)}
+                value={formatKm((trip.driven ?? trip).distanceKm)}
               />
               <ValueRow
                 strong

@@ -2,7 +2,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useTranslation } from 'react-i18next';
 import { vehicleName } from '../../utils/liveTrip';
 import { Badge, Row, Stack, Text } from '../common';
-import { PlateBadge } from '../ride/PlateBadge';
+import { PlateBadge } from '../trip/PlateBadge';
 import { Section } from '../ui/Section';
 
 export function VehicleCard({ vehicle }) {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CAMERA_MS, zooms } from '../../constants/map';
-import { useBaseStyle } from '../../hooks/useBaseStyle';
+import { useBaseStyle } from '../../hooks/map/useBaseStyle';
 import { Credit } from './Credit';
 import { Drawing } from './Drawing';
 import { PlainBody } from './PlainBody';

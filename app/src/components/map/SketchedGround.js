@@ -3,7 +3,7 @@ import axios from 'axios';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, G, Path, Rect, Text } from 'react-native-svg';
-import { useBaseStyle } from '../../hooks/useBaseStyle';
+import { useBaseStyle } from '../../hooks/map/useBaseStyle';
 import { Credit } from './Credit';
 import { tilesIn } from './projection';
 

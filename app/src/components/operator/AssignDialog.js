@@ -1,8 +1,8 @@
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAssignDriver, useCandidates } from '../../hooks/useOperations';
-import { formatDuration } from '../../utils/format';
+import { useAssignDriver, useCandidates } from '../../hooks/operator/useOperations';
+import { formatMinutes } from '../../utils/format';
 import {
   Badge,
   Button,
@@ -77,7 +77,7 @@ export function AssignDialog({ trip, onClose }) {
                     <Text variant="strong">
                       {driver.etaMin === null
                         ? t('operate.noRoadTime')
-                        : t('operate.away', { time: formatDuration(driver.etaMin) })}
+                        : t('operate.away', { time: formatMinutes(driver.etaMin) })}
                     </Text>
                   </Row>
                 </Card>

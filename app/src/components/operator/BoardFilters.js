@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { VEHICLE_CLASSES } from '#rules/limits.js';
 import { ENDED, NOT_ENDED } from '#rules/tripStates.js';
-import { useWide } from '../../hooks/useWide';
+import { useWide } from '../../hooks/common/useWide';
 import { Chip, ChipRow, Input, Segmented, Stack } from '../common';
 
 const GROUPS = { live: NOT_ENDED, ended: ENDED };

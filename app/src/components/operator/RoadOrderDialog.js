@@ -2,8 +2,8 @@ import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { roadOrder } from '#rules/schemas/closure.js';
 import { after, DAY } from '#rules/time.js';
-import { useGiveRoadOrder } from '../../hooks/useOperations';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useGiveRoadOrder } from '../../hooks/operator/useOperations';
+import { useZodForm } from '../../hooks/common/useZodForm';
 import { serverNow } from '../../lib/serverClock';
 import { DateTimeField } from '../booking/DateTimeField';
 import { ConfirmDialog, Field, Segmented } from '../common';
@@ -63,7 +63,7 @@ export function RoadOrderDialog({ stretch, onClose }) {
         control={control}
         name="reason"
         label={t('operate.reason')}
-        placeholder={t('common.optional')}
+        placeholder={t('controls.optional')}
       />
     </ConfirmDialog>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants';
-import { useWide } from '../../hooks/useWide';
+import { useWide } from '../../hooks/common/useWide';
 
 /** Opens a list's item beside it in a wide window, and as the screen `route(id)` on a phone. */
 export function useSelection(route) {

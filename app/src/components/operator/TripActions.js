@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { note } from '#rules/schemas/trip.js';
 import { canMove } from '#rules/tripStates.js';
-import { useCancelAsOperator, useCompleteTrip } from '../../hooks/useOperations';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useCancelAsOperator, useCompleteTrip } from '../../hooks/operator/useOperations';
+import { useZodForm } from '../../hooks/common/useZodForm';
 import { BottomBar, Button, ConfirmDialog, Field, Row } from '../common';
 import { AssignDialog } from './AssignDialog';
 import { refundableOn, RefundDialog } from './RefundDialog';
@@ -19,10 +19,10 @@ function CancelDialog({ trip, onClose }) {
     <ConfirmDialog
       visible
       danger
-      title={t('cancelTrip.title')}
+      title={t('cancellation.title')}
       body={t('operate.cancelBody')}
       confirmLabel={t('trips.cancel')}
-      cancelLabel={t('common.back')}
+      cancelLabel={t('controls.back')}
       loading={cancel.isPending}
       error={cancel.error}
       unsaved={form.formState.isDirty}
@@ -35,7 +35,7 @@ function CancelDialog({ trip, onClose }) {
         control={form.control}
         name="reason"
         label={t('operate.reason')}
-        placeholder={t('common.optional')}
+        placeholder={t('controls.optional')}
         hint={t('operate.reasonHint')}
       />
     </ConfirmDialog>

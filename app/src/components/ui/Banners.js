@@ -58,7 +58,7 @@ export function InAppBanner() {
             ) : null}
           </Stack>
         </Touchable>
-        <IconButton icon={X} variant="plain" label={t('common.dismiss')} onPress={hideBanner} />
+        <IconButton icon={X} variant="plain" label={t('controls.dismiss')} onPress={hideBanner} />
       </Row>
     </View>
   );

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,16 +48,10 @@ export function MessageList({ messages, empty }) {
   );
 }
 
-/** The text stays in the field until `onSend` has succeeded, even if the screen is left. */
-export function Composer({ conversationId, onSend, above }) {
+/** `send` is the write of a `{ body }`. The text stays, even if the screen is left, until `dropSent`. */
+export function Composer({ conversationId, send, above }) {
   const { t, i18n } = useTranslation();
   const text = useUnsent((texts) => texts[conversationId] ?? '');
-  const send = useMutation({
-    mutationFn: (typed) => onSend(typed.trim()),
-    // Whatever was typed while the message travelled is the start of the next one.
-    onSuccess: (_, sent) =>
-      editUnsent(conversationId, (now) => (now.startsWith(sent) ? now.slice(sent.length) : now)),
-  });
   const tooLong = text.trim().length > MAX_MESSAGE_LENGTH;
   const lines = Math.max(text.split('\n').length, Math.ceil(text.length / LINE_CHARACTERS));
 
@@ -70,8 +63,8 @@ export function Composer({ conversationId, onSend, above }) {
           hideLabel
           multiline
           rows={Math.min(lines, MAX_LINES)}
-          label={t('common.message')}
-          placeholder={t('common.writeMessage')}
+          label={t('controls.message')}
+          placeholder={t('controls.writeMessage')}
           value={text}
           onChangeText={(typed) => editUnsent(conversationId, () => typed)}
           error={tooLong ? refusalText('message_too_long', i18n.language) : undefined}
@@ -81,9 +74,9 @@ export function Composer({ conversationId, onSend, above }) {
         <IconButton
           icon={SendHorizontal}
           variant="brand"
-          label={t('common.send')}
+          label={t('controls.send')}
           disabled={tooLong || send.isPending || !text.trim()}
-          onPress={() => send.mutate(text)}
+          onPress={() => send.mutate({ body: text.trim() })}
           style={styles.send}
         />
       </Row>

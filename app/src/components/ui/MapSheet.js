@@ -5,7 +5,7 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radius, shadows, spacing } from '../../constants';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
 import { column } from '../common';
 
 const MAX_SHARE = 0.7;

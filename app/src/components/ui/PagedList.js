@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
 import { useOnline } from '../../lib/connection';
 import { ErrorNotice, QueryState, SkeletonCards } from '../common';
 import { ShowMore } from './ShowMore';

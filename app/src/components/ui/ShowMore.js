@@ -9,7 +9,7 @@ export function ShowMore({ query, onPress = query.fetchNextPage }) {
     <Button
       small
       variant="ghost"
-      label={t('common.showMore')}
+      label={t('controls.showMore')}
       loading={query.isFetchingNextPage}
       onPress={onPress}
     />

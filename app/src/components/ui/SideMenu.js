@@ -5,8 +5,8 @@ import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-nativ
 import { Drawer } from 'react-native-drawer-layout';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, gradients, radius, sizes, spacing } from '../../constants';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { useWide } from '../../hooks/useWide';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
+import { useWide } from '../../hooks/common/useWide';
 import { closeDrawer, openDrawer, useDrawer } from '../../store/drawer';
 import { useUser } from '../../store/session';
 import { AccountLanguage } from '../account/AccountLanguage';

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { MINUTE, SECOND } from '#rules/time.js';
 import { i18n } from '../../i18n';
-import { formatDuration, formatMoney } from '../../utils/format';
+import { formatMinutes, formatMoney } from '../../utils/format';
 import * as signals from './signals';
 
 const SILENCE_ALARM = 'position-silence';
@@ -27,7 +27,7 @@ export function announceOffers(offers) {
       id: offer.id,
       title: i18n.t('offer.notification.title', { fare: formatMoney(offer.fare) }),
       body: i18n.t('offer.notification.body', {
-        away: formatDuration(Math.max(1, offer.etaMin)),
+        away: formatMinutes(Math.max(1, offer.etaMin)),
         from: offer.pickupAddress,
         to: offer.dropAddress,
       }),

@@ -1,10 +1,10 @@
 import { hasEnded } from '#rules/tripStates.js';
-import { rememberTrip } from '../../hooks/useTrips';
-import { keys, queryClient } from '../queryClient';
+import { rememberTrip, tripListKey } from '../../hooks/trip/useTrips';
+import { queryClient } from '../queryClient';
 
 /** Puts the server's answer in the driver's list too: the signal may go before it is read again. */
 export function rememberAssigned(trip) {
-  queryClient.setQueryData(keys.trips('upcoming'), (list) => {
+  queryClient.setQueryData(tripListKey('upcoming'), (list) => {
     const pages = list?.pages.map((page, index) => {
       const others = page.trips.filter(({ id }) => id !== trip.id);
       return { ...page, trips: index === 0 && !hasEnded(trip.status) ? [trip, ...others] : others };

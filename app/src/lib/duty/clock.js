@@ -15,7 +15,7 @@ export function restoreClockGap(gapMs) {
  * A slow answer makes that clock seem to step back, and the server drops what comes out of order.
  * So only a long step back, which is a real correction, is followed.
  */
-export function createDater() {
+export function createTimestamper() {
   let last = -Infinity;
   return (deviceTime) => {
     const time = deviceTime + clockGap();

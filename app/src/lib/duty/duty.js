@@ -3,8 +3,8 @@ import { bearingBetween } from '#rules/geo.js';
 import { FIX_INTERVAL } from '#rules/limits.js';
 import { NO_DUTY, SAVED_DUTY, useDuty } from '../../store/duty';
 import { announceOffers, armSilenceAlarm, disarmSilenceAlarm, prepareAlerts } from './alerts';
-import { createDater, restoreClockGap } from './clock';
-import { createCourier } from './courier';
+import { createTimestamper, restoreClockGap } from './clock';
+import { createSender } from './sender';
 import { mayLocate, REST_LIFE_MS, startLocating, stopLocating } from './locator';
 import { openOutbox } from './outbox';
 import { createSampler } from './sampler';
@@ -22,7 +22,7 @@ function showTaps(entries) {
 export async function openDuty(accountId) {
   const savedKey = `duty:${accountId}`;
   const sampler = createSampler(REST_LIFE_MS);
-  const [dateFix, dateTap] = [createDater(), createDater()];
+  const [stampFix, stampTap] = [createTimestamper(), createTimestamper()];
   let heartbeat = null;
   let closed = false;
 
@@ -40,14 +40,14 @@ export async function openDuty(accountId) {
   const outbox = await openOutbox({
     accountId,
     storage: AsyncStorage,
-    deliver: createCourier({ save, onBarred: stop }),
+    deliver: createSender({ save, onBarred: stop }),
     onChange: showTaps,
   });
   setState({ accountId, car: getState().placed });
 
   async function send(readings) {
     for (const { time, speed, ...fix } of readings) {
-      await outbox.add({ kind: 'fix', fix: { ...fix, at: dateFix(time) } });
+      await outbox.add({ kind: 'fix', fix: { ...fix, at: stampFix(time) } });
     }
     await outbox.flush();
   }
@@ -129,7 +129,7 @@ export async function openDuty(accountId) {
 
     /** Resolves once the tap is saved, without waiting for the server. */
     async tap(tripId, status) {
-      await outbox.add({ kind: 'tap', tripId, status, at: dateTap(Date.now()) });
+      await outbox.add({ kind: 'tap', tripId, status, at: stampTap(Date.now()) });
       outbox.flush();
     },
 

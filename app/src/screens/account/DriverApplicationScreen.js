@@ -23,8 +23,8 @@ import {
   Text,
 } from '../../components/common';
 import { LeaveGuard } from '../../components/ui/LeaveGuard';
-import { useApplyToDrive } from '../../hooks/useAccount';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useApplyToDrive } from '../../hooks/account/useAccount';
+import { useZodForm } from '../../hooks/common/useZodForm';
 import { useUser } from '../../store/session';
 
 const schema = driverApplication.extend(contactDetails.shape);

@@ -5,8 +5,8 @@ import { newThread } from '#rules/schemas/messages.js';
 import { TripChoice } from '../../components/account/TripChoice';
 import { BottomBar, Button, ErrorNotice, Field, Screen } from '../../components/common';
 import { LeaveGuard } from '../../components/ui/LeaveGuard';
-import { useStartThread } from '../../hooks/useSupport';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useStartThread } from '../../hooks/support/useSupport';
+import { useZodForm } from '../../hooks/common/useZodForm';
 
 export function NewThreadScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -29,13 +29,13 @@ export function NewThreadScreen({ navigation, route }) {
       title={t('support.write')}
       footer={
         <BottomBar above={<ErrorNotice error={start.error} />}>
-          <Button label={t('common.send')} loading={start.isPending} onPress={send} />
+          <Button label={t('controls.send')} loading={start.isPending} onPress={send} />
         </BottomBar>
       }
     >
       <Field control={form.control} name="subject" label={t('support.subject')} />
       <TripChoice value={trip.value} onChange={trip.onChange} />
-      <Field multiline rows={6} control={form.control} name="body" label={t('common.message')} />
+      <Field multiline rows={6} control={form.control} name="body" label={t('controls.message')} />
       <LeaveGuard when={form.formState.isDirty && !threadId} />
     </Screen>
   );

@@ -22,16 +22,16 @@ import {
   Stack,
   Text,
 } from '../../components/common';
-import { RatingCard } from '../../components/ride/RatingCard';
-import { priceOf } from '../../components/ride/TripCard';
-import { TripCharges } from '../../components/ride/TripCharges';
-import { TripRouteCard } from '../../components/ride/TripRouteCard';
+import { RatingCard } from '../../components/trip/RatingCard';
+import { priceOf } from '../../components/trip/TripCard';
+import { TripCharges } from '../../components/trip/TripCharges';
+import { TripRouteCard } from '../../components/trip/TripRouteCard';
 import { Section } from '../../components/ui/Section';
-import { useBookAgain } from '../../hooks/useBookAgain';
-import { useTrip } from '../../hooks/useTrips';
+import { useBookAgain } from '../../hooks/booking/useBookAgain';
+import { useTrip } from '../../hooks/trip/useTrips';
 import { serverNow } from '../../lib/serverClock';
 import { useFollowTrip } from '../../navigation/tripRoute';
-import { formatDate, formatMoney, formatTime } from '../../utils/format';
+import { formatCalendarDate, formatMoney, formatClock } from '../../utils/format';
 
 function Outcome({ trip }) {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ function Outcome({ trip }) {
         {price ? formatMoney(price, { exact: true }) : t('trip.noCharge')}
       </Text>
       <Text variant="small" color="textMuted" center>
-        {formatDate(trip.pickupAt)}, {formatTime(trip.startedAt ?? trip.pickupAt)}
+        {formatCalendarDate(trip.pickupAt)}, {formatClock(trip.startedAt ?? trip.pickupAt)}
       </Text>
     </Stack>
   );
@@ -65,7 +65,7 @@ function Onward({ trip }) {
   return (
     <BottomBar>
       {trip.status === 'completed' ? (
-        <Button label={t('common.done')} onPress={navigation.goBack} />
+        <Button label={t('controls.done')} onPress={navigation.goBack} />
       ) : (
         <Button label={t('receipt.bookAgain')} onPress={() => bookAgain(trip)} />
       )}

@@ -21,7 +21,7 @@ import {
 } from '../../components/common';
 import { PagedList } from '../../components/ui/PagedList';
 import { spacing } from '../../constants';
-import { usePlaces } from '../../hooks/usePlaces';
+import { usePlaces } from '../../hooks/account/usePlaces';
 
 export function SavedPlacesScreen() {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import {
   Screen,
 } from '../../components/common';
 import { Composer, MessageList } from '../../components/ui/Conversation';
-import { useCloseThread, useReply, useThread } from '../../hooks/useSupport';
-import { useTrip } from '../../hooks/useTrips';
+import { useCloseThread, useReply, useThread } from '../../hooks/support/useSupport';
+import { useTrip } from '../../hooks/trip/useTrips';
 import { tripRoute } from '../../navigation/tripRoute';
 import { useUser } from '../../store/session';
 
@@ -54,13 +54,13 @@ export function ThreadView({ threadId, leading }) {
 
   function shown({ fromSupport, ...message }) {
     const mine = fromSupport === asSupport;
-    return { ...message, mine, author: !mine && (fromSupport ? t('common.support') : rider) };
+    return { ...message, mine, author: !mine && (fromSupport ? t('controls.support') : rider) };
   }
   return (
     <Screen
       scroll={false}
       leading={leading}
-      title={thread?.subject ?? t('common.support')}
+      title={thread?.subject ?? t('controls.support')}
       subtitle={asSupport && thread && rider}
       right={
         trip && (
@@ -76,7 +76,7 @@ export function ThreadView({ threadId, leading }) {
         thread && (
           <Composer
             conversationId={threadId}
-            onSend={reply.mutateAsync}
+            send={reply}
             above={<Closing thread={thread} asSupport={asSupport} />}
           />
         )

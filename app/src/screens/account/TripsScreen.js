@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canMove } from '#rules/tripStates.js';
 import { Button, EmptyState, Notice, Screen } from '../../components/common';
-import { CancelTripDialog } from '../../components/ride/CancelTripDialog';
-import { TripCard } from '../../components/ride/TripCard';
+import { CancelTripDialog } from '../../components/trip/CancelTripDialog';
+import { TripCard } from '../../components/trip/TripCard';
 import { ListTabs } from '../../components/ui/ListTabs';
 import { PagedList } from '../../components/ui/PagedList';
-import { useTrips } from '../../hooks/useTrips';
+import { useTrips } from '../../hooks/trip/useTrips';
 import { tripRoute } from '../../navigation/tripRoute';
 
 const TABS = ['upcoming', 'past'];

@@ -4,7 +4,7 @@ import { CODE_LENGTH, CODE_LIFE } from '#rules/limits.js';
 import { MINUTE } from '#rules/time.js';
 import { CodeBoxes } from '../../components/account/CodeBoxes';
 import { Button, ErrorNotice, Notice, Screen, Stack, Text } from '../../components/common';
-import { useRequestCode, useVerifyCode } from '../../hooks/useAccount';
+import { useRequestCode, useVerifyCode } from '../../hooks/account/useAccount';
 import { formatCountdown } from '../../utils/format';
 
 const RESEND_AFTER_S = 30;

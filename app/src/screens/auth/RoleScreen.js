@@ -17,7 +17,7 @@ export function RoleScreen({ navigation }) {
       leading={null}
       footer={
         <BottomBar>
-          <Button sheen label={t('common.continue')} onPress={proceed} />
+          <Button sheen label={t('controls.continue')} onPress={proceed} />
         </BottomBar>
       }
     >

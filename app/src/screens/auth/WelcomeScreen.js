@@ -19,8 +19,8 @@ import {
 } from '../../components/common';
 import { RidgeArt } from '../../components/ui/RidgeArt';
 import { colors, gradients, radius, shadows, sizes, spacing } from '../../constants';
-import { useRequestCode } from '../../hooks/useAccount';
-import { useZodForm } from '../../hooks/useZodForm';
+import { useRequestCode } from '../../hooks/account/useAccount';
+import { useZodForm } from '../../hooks/common/useZodForm';
 import { setLanguage } from '../../i18n';
 
 function LanguagePill() {
@@ -88,7 +88,7 @@ export function WelcomeScreen({ navigation }) {
               <ErrorNotice error={request.error} />
               <Button
                 sheen
-                label={t('common.continue')}
+                label={t('controls.continue')}
                 loading={request.isPending}
                 onPress={submit}
               />

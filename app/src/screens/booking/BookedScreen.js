@@ -28,11 +28,11 @@ import {
   Text,
   ValueRow,
 } from '../../components/common';
-import { CancelTripDialog } from '../../components/ride/CancelTripDialog';
-import { PlateBadge } from '../../components/ride/PlateBadge';
-import { RouteEnds } from '../../components/ride/RouteEnds';
+import { CancelTripDialog } from '../../components/trip/CancelTripDialog';
+import { PlateBadge } from '../../components/trip/PlateBadge';
+import { RouteEnds } from '../../components/trip/RouteEnds';
 import { sizes } from '../../constants';
-import { useBookAgain } from '../../hooks/useBookAgain';
+import { useBookAgain } from '../../hooks/booking/useBookAgain';
 import { formatDateTime, formatMoney } from '../../utils/format';
 import { vehicleName } from '../../utils/liveTrip';
 
@@ -100,10 +100,12 @@ function Booked({ trip, navigation }) {
   return (
     <MapPage
       map={mapOfTrip(trip)}
-      overMap={<IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigation.goBack} />}
+      overMap={
+        <IconButton icon={ArrowLeft} label={t('controls.back')} onPress={navigation.goBack} />
+      }
       footer={
         <BottomBar>
-          <Button label={t('common.done')} onPress={navigation.goBack} />
+          <Button label={t('controls.done')} onPress={navigation.goBack} />
         </BottomBar>
       }
     >
@@ -129,7 +131,7 @@ function Booked({ trip, navigation }) {
         <ListRow
           chevron
           icon={LifeBuoy}
-          title={t('common.support')}
+          title={t('controls.support')}
           onPress={() => navigation.navigate('NewThread', { tripId })}
         />
       </Stack>

@@ -21,16 +21,16 @@ import {
   ValueRow,
 } from '../../components/common';
 import { LeaveGuard } from '../../components/ui/LeaveGuard';
-import { useDetailFields } from '../../hooks/useDetailFields';
-import { useDraftQuote } from '../../hooks/useDraftQuote';
-import { useChangeTrip } from '../../hooks/useTripChange';
-import { useTrip } from '../../hooks/useTrips';
-import { wordProblem } from '../../hooks/useZodForm';
+import { useDetailFields } from '../../hooks/booking/useDetailFields';
+import { useDraftQuote } from '../../hooks/booking/useDraftQuote';
+import { useChangeTrip } from '../../hooks/booking/useTripChange';
+import { useTrip } from '../../hooks/trip/useTrips';
+import { wordProblem } from '../../hooks/common/useZodForm';
 import { useOnline } from '../../lib/connection';
 import { serverNow } from '../../lib/serverClock';
 import { showBanner } from '../../store/banner';
 import { endsOf } from '../../utils/draft';
-import { formatDuration, formatMoney } from '../../utils/format';
+import { formatMinutes, formatMoney } from '../../utils/format';
 import { detailsToSend } from '../../utils/tripDetails';
 
 const DELAYS_MIN = [30, 60, 120];
@@ -103,7 +103,9 @@ function ChangeForm({ trip, navigation }) {
     </>
   );
   const label =
-    fare === trip.quotedFare ? t('common.save') : t('change.saveFor', { fare: formatMoney(fare) });
+    fare === trip.quotedFare
+      ? t('controls.save')
+      : t('change.saveFor', { fare: formatMoney(fare) });
 
   return (
     <Screen
@@ -130,7 +132,7 @@ function ChangeForm({ trip, navigation }) {
         {DELAYS_MIN.map((minutes) => (
           <Chip
             key={minutes}
-            label={`+ ${formatDuration(minutes)}`}
+            label={`+ ${formatMinutes(minutes)}`}
             onPress={() =>
               edit({ time: after(values.time ?? booked.time, minutes * MINUTE).toISOString() })
             }

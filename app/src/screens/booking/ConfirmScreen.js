@@ -24,10 +24,10 @@ import {
   Text,
   ValueRow,
 } from '../../components/common';
-import { RouteEnds } from '../../components/ride/RouteEnds';
-import { useBooking } from '../../hooks/useBooking';
-import { useCheckout } from '../../hooks/useCheckout';
-import { useDraftQuote } from '../../hooks/useDraftQuote';
+import { RouteEnds } from '../../components/trip/RouteEnds';
+import { useBooking } from '../../hooks/booking/useBooking';
+import { useCheckout } from '../../hooks/booking/useCheckout';
+import { useDraftQuote } from '../../hooks/booking/useDraftQuote';
 import { useOnline } from '../../lib/connection';
 import { serverNow } from '../../lib/serverClock';
 import { updateDraft } from '../../store/bookingDraft';

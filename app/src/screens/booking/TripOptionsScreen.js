@@ -25,12 +25,12 @@ import {
 import { MapView } from '../../components/map';
 import { MapSheet } from '../../components/ui/MapSheet';
 import { MapTopBar } from '../../components/ui/MapTopBar';
-import { useBooking, useHere } from '../../hooks/useBooking';
-import { useCards } from '../../hooks/useCards';
-import { useDetailFields } from '../../hooks/useDetailFields';
-import { useDraftQuote } from '../../hooks/useDraftQuote';
-import { useKeyboardShown } from '../../hooks/useKeyboardShown';
-import { useMapInsets } from '../../hooks/useMapInsets';
+import { useBooking, useHere } from '../../hooks/booking/useBooking';
+import { useCards } from '../../hooks/payment/useCards';
+import { useDetailFields } from '../../hooks/booking/useDetailFields';
+import { useDraftQuote } from '../../hooks/booking/useDraftQuote';
+import { useKeyboardShown } from '../../hooks/common/useKeyboardShown';
+import { useMapInsets } from '../../hooks/map/useMapInsets';
 import { useOnline } from '../../lib/connection';
 import { serverNow } from '../../lib/serverClock';
 import { updateDraft } from '../../store/bookingDraft';
@@ -81,7 +81,7 @@ export function TripOptionsScreen({ navigation }) {
     <BottomBar onBack={navigation.goBack} above={online ? fare : <OfflineNotice />}>
       <Button
         sheen
-        label={t('common.continue')}
+        label={t('controls.continue')}
         loading={loading}
         disabled={!loading && (!quote || !online)}
         onPress={proceed}

@@ -21,14 +21,14 @@ import {
   Text,
 } from '../../components/common';
 import { MapView } from '../../components/map';
-import { CancelTripDialog } from '../../components/ride/CancelTripDialog';
-import { RouteEnds } from '../../components/ride/RouteEnds';
+import { CancelTripDialog } from '../../components/trip/CancelTripDialog';
+import { RouteEnds } from '../../components/trip/RouteEnds';
 import { MapSheet } from '../../components/ui/MapSheet';
 import { MapTopBar } from '../../components/ui/MapTopBar';
 import { sizes } from '../../constants';
 import { searchWash } from '../../constants/booking';
-import { useBookAgain } from '../../hooks/useBookAgain';
-import { useMapInsets } from '../../hooks/useMapInsets';
+import { useBookAgain } from '../../hooks/booking/useBookAgain';
+import { useMapInsets } from '../../hooks/map/useMapInsets';
 import { formatMoney } from '../../utils/format';
 
 function HeldFare({ trip }) {
@@ -85,7 +85,7 @@ function Waiting({ trip, navigation }) {
     </BottomBar>
   ) : (
     <BottomBar>
-      <Button label={t('common.retry')} onPress={() => bookAgain(trip, { confirm: true })} />
+      <Button label={t('controls.retry')} onPress={() => bookAgain(trip, { confirm: true })} />
       <Button
         variant="outline"
         icon={CalendarClock}
@@ -100,7 +100,7 @@ function Waiting({ trip, navigation }) {
       <MapView {...mapOfTrip(trip)} insets={insets} />
       {search && <LinearGradient colors={searchWash} pointerEvents="none" style={styles.wash} />}
       <MapTopBar onLayout={onTopLayout}>
-        <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigation.goBack} />
+        <IconButton icon={ArrowLeft} label={t('controls.back')} onPress={navigation.goBack} />
         <Row pointerEvents="box-none" style={styles.clock}>
           {search && <SearchClock search={search} />}
         </Row>

@@ -8,15 +8,15 @@ import { DayPlan } from '../../components/driver/DayPlan';
 import { DriverMap } from '../../components/driver/DriverMap';
 import {
   BrowserNotice,
-  PlacingNotice,
+  ManualPositionNotice,
   SilenceNotice,
   UnsentNotice,
 } from '../../components/driver/DutyNotices';
 import { DutySwitch } from '../../components/driver/DutySwitch';
 import { EarningsStrip } from '../../components/driver/EarningsStrip';
 import { VehicleCard } from '../../components/driver/VehicleCard';
-import { useAssignedTrips, useEarnings } from '../../hooks/useDriving';
-import { useNow } from '../../hooks/useNow';
+import { useAssignedTrips, useEarnings } from '../../hooks/driver/useDriving';
+import { useNow } from '../../hooks/common/useNow';
 import { useDuty } from '../../store/duty';
 import { useUser } from '../../store/session';
 import { earningsAt, isFarFromRegion } from '../../utils/driving';
@@ -47,7 +47,7 @@ function Working({ user }) {
           <UnsentNotice />
           {far && online && <Notice tone="warning">{t('duty.far')}</Notice>}
           <EarningsStrip earned={earned} />
-          <PlacingNotice />
+          <ManualPositionNotice />
         </>
       }
     >

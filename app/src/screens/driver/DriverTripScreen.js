@@ -10,7 +10,7 @@ import { DriverMap } from '../../components/driver/DriverMap';
 import {
   BrowserNotice,
   NotSharingNotice,
-  PlacingNotice,
+  ManualPositionNotice,
   SilenceNotice,
   UnsentNotice,
 } from '../../components/driver/DutyNotices';
@@ -20,10 +20,10 @@ import { Party } from '../../components/driver/Party';
 import { RiderRow } from '../../components/driver/RiderRow';
 import { StepButton } from '../../components/driver/StepButton';
 import { TripOutcome } from '../../components/driver/TripOutcome';
-import { RouteEnds } from '../../components/ride/RouteEnds';
-import { UnreadMessage } from '../../components/trip/UnreadMessage';
-import { useDriverTrip } from '../../hooks/useDriving';
-import { useLeg } from '../../hooks/useLeg';
+import { RouteEnds } from '../../components/trip/RouteEnds';
+import { UnreadMessage } from '../../components/live/UnreadMessage';
+import { useDriverTrip } from '../../hooks/driver/useDriving';
+import { useLeg } from '../../hooks/driver/useLeg';
 import { formatMoney } from '../../utils/format';
 
 function Briefing({ trip }) {
@@ -77,7 +77,7 @@ function Driving({ trip }) {
       <Divider />
       <Briefing trip={trip} />
       <BrowserNotice />
-      <PlacingNotice />
+      <ManualPositionNotice />
     </DriverMap>
   );
 }

@@ -4,8 +4,8 @@ import { MINUTE } from '#rules/time.js';
 import { EmptyState, Screen } from '../../components/common';
 import { WeekCard } from '../../components/driver/WeekCard';
 import { PagedList } from '../../components/ui/PagedList';
-import { useEarnings } from '../../hooks/useDriving';
-import { useNow } from '../../hooks/useNow';
+import { useEarnings } from '../../hooks/driver/useDriving';
+import { useNow } from '../../hooks/common/useNow';
 import { startOfWeek } from '../../utils/driving';
 
 export function EarningsScreen() {

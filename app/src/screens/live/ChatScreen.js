@@ -13,8 +13,8 @@ import {
   Screen,
 } from '../../components/common';
 import { Composer, MessageList } from '../../components/ui/Conversation';
-import { useChat, useMarkChatRead, useSendChat } from '../../hooks/useChat';
-import { useTrip } from '../../hooks/useTrips';
+import { useChat, useMarkChatRead, useSendChat } from '../../hooks/live/useChat';
+import { useTrip } from '../../hooks/trip/useTrips';
 import { useUser } from '../../store/session';
 import { chatText, vehicleName } from '../../utils/liveTrip';
 
@@ -36,13 +36,7 @@ function Reply({ tripId, role }) {
       </ChipRow>
     </>
   );
-  return (
-    <Composer
-      conversationId={tripId}
-      above={quickReplies}
-      onSend={(body) => typed.mutateAsync({ body })}
-    />
-  );
+  return <Composer conversationId={tripId} above={quickReplies} send={typed} />;
 }
 
 function Chat({ trip }) {

@@ -6,23 +6,23 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { canMove, WITH_DRIVER } from '#rules/tripStates.js';
 import { IconButton, Notice, QueryState, Screen, Stack } from '../../components/common';
-import { CancelTripDialog } from '../../components/ride/CancelTripDialog';
-import { Arrival } from '../../components/trip/Arrival';
-import { CancelledForRider } from '../../components/trip/CancelledForRider';
-import { DriverCard } from '../../components/trip/DriverCard';
-import { ShareTripDialog } from '../../components/trip/ShareTripDialog';
-import { TripActions } from '../../components/trip/TripActions';
-import { TripDetails } from '../../components/trip/TripDetails';
-import { TripFrame } from '../../components/trip/TripFrame';
-import { UnreadMessage } from '../../components/trip/UnreadMessage';
+import { CancelTripDialog } from '../../components/trip/CancelTripDialog';
+import { Arrival } from '../../components/live/Arrival';
+import { CancelledForRider } from '../../components/live/CancelledForRider';
+import { DriverCard } from '../../components/live/DriverCard';
+import { ShareTripDialog } from '../../components/live/ShareTripDialog';
+import { TripActions } from '../../components/live/TripActions';
+import { TripDetails } from '../../components/live/TripDetails';
+import { TripFrame } from '../../components/live/TripFrame';
+import { UnreadMessage } from '../../components/live/UnreadMessage';
 import { SHEET_HANDLE } from '../../components/ui/MapSheet';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { useDriverPosition } from '../../hooks/useDriverPosition';
-import { useHeight } from '../../hooks/useHeight';
-import { useTrip } from '../../hooks/useTrips';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
+import { useDriverPosition } from '../../hooks/live/useDriverPosition';
+import { useHeight } from '../../hooks/common/useHeight';
+import { useTrip } from '../../hooks/trip/useTrips';
 import { useFollowTrip } from '../../navigation/tripRoute';
 import { endsOf, shortName } from '../../utils/draft';
-import { firstName, legOf } from '../../utils/liveTrip';
+import { givenName, legOf } from '../../utils/liveTrip';
 
 const USUAL_SUMMARY = 290;
 /** At rest the sheet shows the whole summary, unless that would leave too little of the map. */
@@ -46,7 +46,7 @@ function Following({ trip }) {
   return (
     <TripFrame
       status={trip.status}
-      label={t(`live.status.${trip.status}`, { name: firstName(trip.driver.name) })}
+      label={t(`live.status.${trip.status}`, { name: givenName(trip.driver.name) })}
       position={position}
       goal={{ ...goal, label: shortName(goal) }}
       snapPoints={[Math.round(atRest), '88%']}

@@ -2,11 +2,11 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { EmptyState, Logo, QueryState, Screen } from '../../components/common';
-import { Arrival } from '../../components/trip/Arrival';
-import { DriverCard } from '../../components/trip/DriverCard';
-import { TripFrame } from '../../components/trip/TripFrame';
+import { Arrival } from '../../components/live/Arrival';
+import { DriverCard } from '../../components/live/DriverCard';
+import { TripFrame } from '../../components/live/TripFrame';
 import { sizes } from '../../constants';
-import { useSharedTrip } from '../../hooks/useDriverPosition';
+import { useSharedTrip } from '../../hooks/live/useDriverPosition';
 
 function Watching({ trip }) {
   const { t } = useTranslation();

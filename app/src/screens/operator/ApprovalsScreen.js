@@ -18,8 +18,8 @@ import {
 import { DriverLine } from '../../components/operator/DriverLine';
 import { ListTabs } from '../../components/ui/ListTabs';
 import { PagedList } from '../../components/ui/PagedList';
-import { useDecideApplication, useDrivers } from '../../hooks/useOperations';
-import { formatPhone } from '../../utils/phone';
+import { useDecideApplication, useDrivers } from '../../hooks/operator/useOperations';
+import { spacedPhone } from '../../utils/phone';
 
 const STATUSES = ['pending', 'approved', 'rejected'];
 
@@ -39,7 +39,7 @@ function Application({ driver }) {
           value={t(`vehicleClass.${driver.vehicle.class}`)}
         />
         {driver.phone ? (
-          <ValueRow label={t('profile.phone')} value={formatPhone(driver.phone)} />
+          <ValueRow label={t('profile.phoneLabel')} value={spacedPhone(driver.phone)} />
         ) : null}
         <Text selectable color="textMuted">
           {driver.email}

@@ -3,13 +3,13 @@ import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import { Badge, EmptyState, Notice, Row, Screen } from '../../components/common';
 import { BoardFilters } from '../../components/operator/BoardFilters';
 import { SplitView, useSelection } from '../../components/operator/SplitView';
-import { TripCard } from '../../components/ride/TripCard';
+import { TripCard } from '../../components/trip/TripCard';
 import { PagedList } from '../../components/ui/PagedList';
-import { useBoard } from '../../hooks/useOperations';
-import { useSettled } from '../../hooks/useSettled';
+import { useBoard } from '../../hooks/operator/useOperations';
 import { TripFile } from './BoardTripScreen';
 
 const TYPING_PAUSE_MS = 250;
@@ -50,7 +50,7 @@ export function BoardScreen() {
   const [filters, setFilters] = useState({ group: 'live', q: '' });
   const [tripId, select] = useSelection((id) => ['BoardTrip', { tripId: id }]);
   const { group, status = group, vehicleClass, flagged } = filters;
-  const q = useSettled(filters.q.trim(), TYPING_PAUSE_MS) || undefined;
+  const [q] = useDebounce(filters.q.trim(), TYPING_PAUSE_MS) || undefined;
   const board = useBoard({ status, vehicleClass, flagged, q });
 
   return (

@@ -15,14 +15,14 @@ import { DriverLine } from '../../components/operator/DriverLine';
 import { TripActions } from '../../components/operator/TripActions';
 import { TripLog } from '../../components/operator/TripLog';
 import { TripMap } from '../../components/operator/TripMap';
-import { GivenRating } from '../../components/ride/RatingCard';
-import { StatusBadge } from '../../components/ride/StatusBadge';
-import { TripCharges } from '../../components/ride/TripCharges';
-import { TripRouteCard } from '../../components/ride/TripRouteCard';
+import { GivenRating } from '../../components/trip/RatingCard';
+import { StatusBadge } from '../../components/trip/StatusBadge';
+import { TripCharges } from '../../components/trip/TripCharges';
+import { TripRouteCard } from '../../components/trip/TripRouteCard';
 import { Section } from '../../components/ui/Section';
-import { useAcknowledgeFlag, useTripFile } from '../../hooks/useOperations';
+import { useAcknowledgeFlag, useTripFile } from '../../hooks/operator/useOperations';
 import { formatDateTime } from '../../utils/format';
-import { formatPhone } from '../../utils/phone';
+import { spacedPhone } from '../../utils/phone';
 import { partyText } from '../../utils/tripDetails';
 
 function Flags({ trip }) {
@@ -52,7 +52,7 @@ function Booking({ trip }) {
   const { t } = useTranslation();
   const rows = [
     [t('role.rider'), trip.rider?.name],
-    [t('profile.phone'), formatPhone(trip.rider?.phone)],
+    [t('profile.phoneLabel'), spacedPhone(trip.rider?.phone)],
     [t('tripFile.party'), partyText(trip)],
     [t('tripFile.purpose'), t(`purpose.${trip.purpose}`)],
     [t('trip.flight'), trip.flightNumber],

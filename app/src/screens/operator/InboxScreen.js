@@ -7,7 +7,7 @@ import { EmptyState, Screen } from '../../components/common';
 import { SplitView, useSelection } from '../../components/operator/SplitView';
 import { ListTabs } from '../../components/ui/ListTabs';
 import { PagedList } from '../../components/ui/PagedList';
-import { useThreads } from '../../hooks/useSupport';
+import { useThreads } from '../../hooks/support/useSupport';
 import { ThreadView } from '../account/ThreadScreen';
 
 export function InboxScreen() {

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants';
+import { formatDateTime, formatKm, formatMoney } from '../../utils/format';
+import { Card, Row, Text, Touchable } from '../common';
+import { RouteEnds } from './RouteEnds';
+import { StatusBadge } from './StatusBadge';
+
+/** What the trip costs or has cost: one that never ran costs its cancellation fee alone. */
+export const priceOf = ({ status, cancelFee, finalFare, quotedFare }) =>
+  status === 'cancelled' || status === 'no_driver' ? cancelFee : (finalFare ?? quotedFare);
+
+/** `children` sit under the part that is tapped, so they may hold buttons of their own. */
+export function TripCard({ trip, onPress, selected, caption, children }) {
+  const { t } = useTranslation();
+  const price = priceOf(trip);
+  return (
+    <Card selected={selected}>
+      <Touchable onPress={onPress} style={styles.summary}>
+        <Row spread wrap gap="sm">
+          <Text variant="strong">{formatDateTime(trip.pickupAt)}</Text>
+          <StatusBadge status={trip.status} />
+        </Row>
+        {caption && (
+          <Text variant="smallStrong" color="textMuted">
+            {caption}
+          </Text>
+        )}
+        <RouteEnds compact from={trip.pickupAddress} to={trip.dropAddress} />
+        <Row spread wrap gap="sm">
+          <Text variant="small" color="textMuted">
+            {t(`vehicleClass.${trip.vehicleClass}`)} · {formatKm(trip.distanceKm)}
+          </Text>
+          <Text variant={price ? 'heading' : 'small'} color={price ? 'text' : 'textMuted'}>
+            {price ? formatMoney(price) : t('trip.noCharge')}
+          </Text>
+        </Row>
+      </Touchable>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: spacing.md } });

@@ -1,6 +1,0 @@
-/** Browsers have no keychain, so the origin's own storage stands in for it. */
-export const secureStorage = {
-  get: async (key) => localStorage.getItem(key),
-  set: async (key, value) => localStorage.setItem(key, value),
-  remove: async (key) => localStorage.removeItem(key),
-};

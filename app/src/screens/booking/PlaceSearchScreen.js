@@ -1,0 +1,111 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { EndField, EndFields } from '../../components/booking/EndFields';
+import { LocationNotice } from '../../components/booking/LocationNotice';
+import { PlaceShortcuts } from '../../components/booking/PlaceShortcuts';
+import { RisingPage } from '../../components/booking/RisingPage';
+import { SearchResults } from '../../components/booking/SearchResults';
+import { BottomBar, Button, Chip, ChipRow, Divider } from '../../components/common';
+import { spacing } from '../../constants';
+import { useAddressSearch } from '../../hooks/booking/useAddressSearch';
+import { useBooking, useHere } from '../../hooks/booking/useBooking';
+import { useBottomInset } from '../../hooks/common/useBottomInset';
+import { afterChoosing, showFares } from '../../navigation/afterChoosing';
+import { chooseEnd, updateDraft } from '../../store/bookingDraft';
+import { otherEnd, swapped } from '../../utils/draft';
+
+const ENDS = ['pickup', 'drop'];
+
+export function PlaceSearchScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { end, only } = route.params;
+  const booking = useBooking();
+  const here = useHere().place;
+  const focused = useIsFocused();
+  const paddingBottom = useBottomInset();
+  const inputs = useRef({});
+  const [typed, setTyped] = useState({});
+  const text = typed[end]?.trim() ?? '';
+  const search = useAddressSearch(text, booking[otherEnd(end)] ?? here);
+  const outside = text !== '' && search.data?.outsideArea;
+  const complete = ENDS.every((one) => booking[one] && typed[one] === undefined);
+
+  useEffect(() => {
+    if (focused) inputs.current[end].focus();
+  }, [end, focused]);
+
+  function openPin() {
+    Keyboard.dismiss();
+    setTyped({});
+    navigation.navigate('Pin', route.params);
+  }
+
+  function pick(place) {
+    chooseEnd(end, place);
+    if (place?.confirmPin) return openPin();
+    setTyped({});
+    return afterChoosing(navigation, { end, only }, booking);
+  }
+
+  function pickFirst() {
+    const [first] = search.current && !outside ? search.data.results : [];
+    if (first) pick(first);
+  }
+
+  function swap() {
+    setTyped({});
+    updateDraft(swapped(booking));
+  }
+
+  const footer = (outside || (complete && !only)) && (
+    <BottomBar>
+      <Button
+        label={t('search.seeFares')}
+        disabled={!complete}
+        onPress={() => showFares(navigation)}
+      />
+    </BottomBar>
+  );
+
+  return (
+    <RisingPage title={t('search.title')} footer={footer} onClose={navigation.goBack}>
+      <EndFields onSwap={booking.pickup && booking.drop ? swap : undefined}>
+        {ENDS.map((one) => (
+          <EndField
+            key={one}
+            ref={(input) => void (inputs.current[one] = input)}
+            end={one}
+            place={booking[one]}
+            typed={typed[one]}
+            active={one === end}
+            onType={(value) => setTyped({ ...typed, [one]: value })}
+            onFocus={() => one !== end && navigation.setParams({ end: one, only: undefined })}
+            onSubmitEditing={pickFirst}
+          />
+        ))}
+      </EndFields>
+      <Divider />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      >
+        {end === 'pickup' && text === '' && <LocationNotice />}
+        {text !== '' && <SearchResults search={search} onPick={pick} />}
+        <ChipRow wrap>
+          {end === 'pickup' && here && (
+            // With no pickup chosen, the booking follows the rider's position.
+            <Chip icon={LocateFixed} label={t('search.here')} onPress={() => pick(null)} />
+          )}
+          <Chip icon={MapPinned} label={t('search.onMap')} onPress={openPin} />
+        </ChipRow>
+        {text === '' && <PlaceShortcuts end={end} onPick={pick} />}
+      </ScrollView>
+    </RisingPage>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: spacing.lg, padding: spacing.lg } });
