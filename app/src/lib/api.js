@@ -78,3 +78,20 @@ api.interceptors.response.use(
     throw failure;
   },
 );
+
+const FILE_TIMEOUT_MS = 120_000;
+
+/** A refusal is JSON, whatever was asked for. */
+function readFileAnswer(bytes, headers, status) {
+  const [type] = (headers['content-type'] ?? '').split(';');
+  if (status < 300) return { bytes, type };
+  return type === 'application/json' ? JSON.parse(new TextDecoder().decode(bytes)) : null;
+}
+
+/** Resolves to a file's `bytes` and media `type`. */
+export const fetchFile = (path) =>
+  api.get(path, {
+    responseType: 'arraybuffer',
+    timeout: FILE_TIMEOUT_MS,
+    transformResponse: readFileAnswer,
+  });

@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { notificationsKey, useNotifications } from '../../src/hooks/account/useNotifications';
 import { queryClient } from '../../src/lib/queryClient';
 import { rootNavigation } from '../../src/navigation/ScreenStack';
-import { changeProfile, fetchNotifications } from '../../src/services/account';
+import { registerDevice, fetchNotifications } from '../../src/services/account';
 import { fetchTrip } from '../../src/services/trips';
 import { socket } from '../../src/services/socket';
 import { hideBanner, useBanner } from '../../src/store/banner';
@@ -63,9 +63,9 @@ afterEach(() => queryClient.clear());
 test("the phone's own token is saved, unless permission is refused", async () => {
   Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await openApp();
-  expect(changeProfile).not.toHaveBeenCalled();
+  expect(registerDevice).not.toHaveBeenCalled();
   await openApp();
-  expect(changeProfile).toHaveBeenCalledWith({ pushToken: 'apns-token' });
+  expect(registerDevice).toHaveBeenCalledWith({ pushToken: 'apns-token' });
 });
 
 test('a new notification shows once, though socket and list both bring it, and an old one never', async () => {

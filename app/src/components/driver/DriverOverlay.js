@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useService } from '../../hooks/account/useAccount';
-import { useAssignedTrips, useOffer } from '../../hooks/driver/useDriving';
+import { useAssignedTrips } from '../../hooks/driver/useDriving';
 import { useDutyKeeper } from '../../hooks/driver/useDutyControls';
+import { useOffer } from '../../hooks/driver/useOffers';
 import { rootNavigation } from '../../navigation/ScreenStack';
 import { closeDrawer } from '../../store/drawer';
 import { LocationDialog } from './LocationDialog';

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { msBetween } from '#rules/time.js';
 import { colors, radius, shadows, sizes, spacing } from '../../constants';
-import { useAcceptOffer, useDeclineOffer } from '../../hooks/driver/useDriving';
+import { useAcceptOffer, useDeclineOffer } from '../../hooks/driver/useOffers';
 import { useHeight } from '../../hooks/common/useHeight';
 import { useNow } from '../../hooks/common/useNow';
 import { showBanner } from '../../store/banner';

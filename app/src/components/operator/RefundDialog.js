@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { refund as refundSchema } from '#rules/schemas/trip.js';
-import { useRefund } from '../../hooks/operator/useOperations';
+import { useRefund } from '../../hooks/payment/useRefund';
 import { useZodForm } from '../../hooks/common/useZodForm';
 import { formatMoney } from '../../utils/format';
 import { parseAmount } from '../../utils/typedAmount';

@@ -2,7 +2,7 @@ import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { roadOrder } from '#rules/schemas/closure.js';
 import { after, DAY } from '#rules/time.js';
-import { useGiveRoadOrder } from '../../hooks/operator/useOperations';
+import { useGiveRoadOrder } from '../../hooks/operator/useClosures';
 import { useZodForm } from '../../hooks/common/useZodForm';
 import { serverNow } from '../../lib/serverClock';
 import { DateTimeField } from '../booking/DateTimeField';

@@ -20,7 +20,7 @@ import {
 import { RoadOrderDialog } from '../../components/operator/RoadOrderDialog';
 import { PagedList } from '../../components/ui/PagedList';
 import { sizes } from '../../constants';
-import { useStretches, useWithdrawRoadOrder } from '../../hooks/operator/useOperations';
+import { useStretches, useWithdrawRoadOrder } from '../../hooks/operator/useClosures';
 import { formatDateTime, formatDayOfYear } from '../../utils/format';
 
 const FILTERS = {
