@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { io } from 'socket.io-client';
-import { createClock } from '#server/clock.js';
+import { createClock } from '#server/base/clock.js';
 import { openDatabase } from '#server/db/open.js';
 import { eventually } from '../test/support/eventually.js';
 import { startInstance } from '../test/support/instance.js';

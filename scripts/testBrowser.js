@@ -8,7 +8,7 @@ buildWebIfNeeded();
 
 // Built here, so that no test has to wait for it.
 const { loadRegion } = await import('#server/commands/listen.js');
-const { readSettings } = await import('#server/settings.js');
+const { readSettings } = await import('#server/base/settings.js');
 const { kind } = await loadRegion(readSettings('stand-in'));
 console.log(
   `The browser tests run on the ${kind === 'streets' ? 'street-level' : 'starter'} region.`,

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { RegionError } from '#region/index.js';
-import { SetupError } from './setupError.js';
+import { SetupError } from './base/setupError.js';
 
 const USAGE = `Usage: mountain-ride <command>
 

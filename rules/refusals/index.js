@@ -1,14 +1,30 @@
-import en from './en.js';
-import fr from './fr.js';
+import accounts from './accounts.js';
+import booking from './booking.js';
+import dispatch from './dispatch.js';
+import fields from './fields.js';
+import payments from './payments.js';
+import requests from './requests.js';
+import trips from './trips.js';
 
-const TEXTS = { en, fr };
+/** Each has its text in both languages, and its HTTP `status` where that is not 422. */
+const REFUSALS = {
+  ...accounts,
+  ...booking,
+  ...dispatch,
+  ...fields,
+  ...payments,
+  ...requests,
+  ...trips,
+};
 
 /** A key is a refusal's code, or `code.variant` for another wording of the same code. */
-export const isRefusalKey = (key) => Object.hasOwn(en, key);
+export const isRefusalKey = (key) => Object.hasOwn(REFUSALS, key);
 
 export const refusalCode = (key) => key.split('.')[0];
 
+export const refusalStatus = (key) => REFUSALS[refusalCode(key)]?.status ?? 422;
+
 export function refusalText(key, language, details = {}) {
-  const text = TEXTS[language][key];
+  const text = REFUSALS[key][language];
   return typeof text === 'function' ? text(details) : text;
 }

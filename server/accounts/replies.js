@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES, VEHICLE_CLASSES } from '#rules/limits.js';
-import { driverStatus, role } from './tables.js';
+import { DRIVER_STATUSES, ROLES } from './tables.js';
 
 export const vehicleReply = z.object({
   make: z.string(),
@@ -16,8 +16,8 @@ export const userReply = z.object({
   email: z.string().nullable(),
   name: z.string(),
   phone: z.string(),
-  role: z.enum(role.enumValues),
-  driverStatus: z.enum(driverStatus.enumValues).nullable(),
+  role: z.enum(ROLES),
+  driverStatus: z.enum(DRIVER_STATUSES).nullable(),
   language: z.enum(LANGUAGES),
   pushToken: z.string().nullable(),
   licenceNumber: z.string().nullable(),
@@ -28,3 +28,11 @@ export const userReply = z.object({
 
 /** A user as an operator sees them. */
 export const applicantReply = userReply.omit({ pushToken: true });
+
+/** What a rider is shown of their driver. */
+export const driverCardReply = z.object({
+  id: z.string(),
+  name: z.string(),
+  rating: z.number().nullable(),
+  vehicle: vehicleReply,
+});

@@ -3,7 +3,8 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { CODE_LENGTH, CODE_LIFE, CODE_TRIES } from '#rules/limits.js';
 import { after, HOUR } from '#rules/time.js';
 import { inTransaction } from '../db/transaction.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../base/refusal.js';
+import { codeLetter } from './codeLetter.js';
 import { hashSecret, openSession } from './sessions.js';
 import { signInCodes } from './tables.js';
 import { ensureUser, lockUser, readUser } from './users.js';
@@ -35,7 +36,7 @@ export async function sendCode({ db, clock, mailer, log }, { email, language }) 
   if (stored.length === 0) throw new Refusal('rate_limited');
 
   try {
-    await mailer.sendCode({ email, code, language });
+    await mailer.send(codeLetter(email, code, language));
   } catch (error) {
     // An SMTP server's own words may quote the address.
     log.error({ reason: error.code, smtpStatus: error.responseCode }, 'a code could not be mailed');

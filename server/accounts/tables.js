@@ -1,12 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { LANGUAGES, VEHICLE_CLASSES } from '#rules/limits.js';
-import { instant, primaryId } from '../db/columns.js';
+import { instant, isOneOf, primaryId } from '../db/columns.js';
 
-export const role = pgEnum('role', ['rider', 'driver', 'operator']);
-export const driverStatus = pgEnum('driver_status', ['pending', 'approved', 'rejected']);
-export const language = pgEnum('language', LANGUAGES);
-export const vehicleClass = pgEnum('vehicle_class', VEHICLE_CLASSES);
+export const ROLES = ['rider', 'driver', 'operator'];
+export const DRIVER_STATUSES = ['pending', 'approved', 'rejected'];
 
 export const users = pgTable(
   'users',
@@ -15,10 +13,10 @@ export const users = pgTable(
     email: text().unique(),
     name: text().notNull().default(''),
     phone: text().notNull().default(''),
-    role: role().notNull().default('rider'),
-    driverStatus: driverStatus(),
+    role: text().notNull().default('rider'),
+    driverStatus: text(),
     licenceNumber: text(),
-    language: language().notNull(),
+    language: text().notNull(),
     pushToken: text().unique(),
     paymentCustomerId: text(),
     simulated: boolean().notNull().default(false),
@@ -32,21 +30,28 @@ export const users = pgTable(
     index('users_drivers')
       .on(t.driverStatus, t.createdAt, t.id)
       .where(sql`${t.driverStatus} is not null`),
+    check('users_role', isOneOf(t.role, ROLES)),
+    check('users_driver_status', isOneOf(t.driverStatus, DRIVER_STATUSES)),
+    check('users_language', isOneOf(t.language, LANGUAGES)),
   ],
 );
 
 export const userId = () => uuid().references(() => users.id);
 
-export const vehicles = pgTable('vehicles', {
-  id: primaryId(),
-  driverId: userId().notNull().unique(),
-  make: text().notNull(),
-  model: text().notNull(),
-  plate: text().notNull(),
-  class: vehicleClass().notNull(),
-  seats: integer().notNull(),
-  winterEquipped: boolean().notNull(),
-});
+export const vehicles = pgTable(
+  'vehicles',
+  {
+    id: primaryId(),
+    driverId: userId().notNull().unique(),
+    make: text().notNull(),
+    model: text().notNull(),
+    plate: text().notNull(),
+    class: text().notNull(),
+    seats: integer().notNull(),
+    winterEquipped: boolean().notNull(),
+  },
+  (t) => [check('vehicles_class', isOneOf(t.class, VEHICLE_CLASSES))],
+);
 
 export const sessions = pgTable(
   'sessions',

@@ -1,6 +1,6 @@
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import { inTransaction } from '../db/transaction.js';
-import { found } from '../refusal.js';
+import { found } from '../base/refusal.js';
 import { users, vehicles } from './tables.js';
 
 const isAccount = (id) => and(eq(users.id, id), isNull(users.deletedAt));

@@ -2,9 +2,9 @@ import { parseArgs } from 'node:util';
 import { pushContract } from '../notifications/contract.js';
 import { gatewayContract } from '../payments/contract.js';
 import { DECLINING_CARD } from '../payments/localGateway.js';
-import { loadGateway, loadPushSender } from '../plugIns.js';
-import { readSettings } from '../settings.js';
-import { SetupError } from '../setupError.js';
+import { loadGateway, loadPushSender } from '../wiring/plugIns.js';
+import { readSettings } from '../base/settings.js';
+import { SetupError } from '../base/setupError.js';
 
 const OPTIONS = {
   card: { type: 'string', default: '4242424242424242' },

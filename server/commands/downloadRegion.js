@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { downloadRegion } from '#region/download/index.js';
-import { readSettings } from '../settings.js';
-import { SetupError } from '../setupError.js';
+import { readSettings } from '../base/settings.js';
+import { SetupError } from '../base/setupError.js';
 import { progressDisplay } from './progress.js';
 
 export async function run([folder = process.env.REGION_DIR]) {

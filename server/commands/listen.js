@@ -1,7 +1,7 @@
 import { openRegion } from '#region/index.js';
-import { buildApp } from '../app.js';
-import { createService } from '../service.js';
-import { SetupError } from '../setupError.js';
+import { buildApp } from '../wiring/app.js';
+import { createService } from '../wiring/service.js';
+import { SetupError } from '../base/setupError.js';
 import { progressDisplay } from './progress.js';
 
 export async function loadRegion({ regionDir, regionCacheDir }) {

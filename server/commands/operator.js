@@ -1,8 +1,8 @@
 import { email as emailSchema } from '#rules/schemas/signIn.js';
 import { FolderInUse } from '../db/folderLock.js';
-import { createService } from '../service.js';
-import { readSettings } from '../settings.js';
-import { SetupError } from '../setupError.js';
+import { createService } from '../wiring/service.js';
+import { readSettings } from '../base/settings.js';
+import { SetupError } from '../base/setupError.js';
 import { askRunningService, grantOperator } from './operatorRequests.js';
 
 async function grant(settings, email) {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { makeOperator } from '../accounts/roles.js';
-import { Refusal } from '../refusal.js';
-import { SetupError } from '../setupError.js';
+import { makeOperator } from '../people/roles.js';
+import { Refusal } from '../base/refusal.js';
+import { SetupError } from '../base/setupError.js';
 
 // The embedded database admits one process. While the service has it, the `operator` command leaves
 // its request in the data folder, which only the service's own user can write to.

@@ -1,8 +1,8 @@
 import { findSources } from '#region/sources.js';
-import { createMailer } from '../accounts/mailer.js';
+import { createMailer } from '../mail/mailer.js';
 import { openDatabase } from '../db/open.js';
-import { loadGateway, loadPushSender } from '../plugIns.js';
-import { readSettings, settingsError } from '../settings.js';
+import { loadGateway, loadPushSender } from '../wiring/plugIns.js';
+import { readSettings, settingsError } from '../base/settings.js';
 import { listen } from './listen.js';
 
 /** Tries all that the settings point at before the slow start, so that one run names every fault. */

@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import { readSettings } from '../settings.js';
+import { readSettings } from '../base/settings.js';
 import { listen } from './listen.js';
 import { answerOperatorRequests } from './operatorRequests.js';
 

@@ -1,7 +1,7 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import lockfile from 'proper-lockfile';
-import { SetupError } from '../setupError.js';
+import { SetupError } from '../base/setupError.js';
 
 export class FolderInUse extends SetupError {}
 

@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { SetupError } from '../setupError.js';
+import { SetupError } from '../base/setupError.js';
 
 const MIGRATION_LOCK = 7473;
 

@@ -1,10 +1,11 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { lockUser } from '../accounts/users.js';
 import { inTransaction } from '../db/transaction.js';
-import { found, Refusal } from '../refusal.js';
+import { found, Refusal } from '../base/refusal.js';
 import { lockTrip } from '../trips/access.js';
+import { recordEvent } from '../trips/events.js';
 import { moveTrip } from '../trips/move.js';
-import { closeOffer, resumeSearch } from './offers.js';
+import { closeOffer } from './offers.js';
 import { offers } from './tables.js';
 import { wakeSearchesNear } from './wake.js';
 
@@ -16,8 +17,9 @@ const findOffer = async ({ db }, driverId, id) =>
       .where(and(eq(offers.id, id), eq(offers.driverId, driverId))),
   );
 
-export const acceptOffer = (service, driverId, id) =>
+export const acceptOffer = (service, driver, id) =>
   inTransaction(service, async (tx) => {
+    const driverId = driver.id;
     const { tripId } = await findOffer(tx, driverId, id);
     const trip = await lockTrip(tx, tripId);
     // The answer to an earlier tap was lost.
@@ -25,16 +27,17 @@ export const acceptOffer = (service, driverId, id) =>
     await lockUser(tx, driverId);
     const inTime = and(eq(offers.id, id), gt(offers.expiresAt, tx.clock.now()));
     if (!(await closeOffer(tx, inTime, 'accepted'))) throw new Refusal('offer_gone');
-    return moveTrip(tx, trip, 'accepted', { by: 'driver', driverId });
+    return moveTrip(tx, trip, 'accepted', { by: driver, driverId });
   });
 
 /** Declining an offer that has just lapsed is harmless. */
-export const declineOffer = (service, driverId, id) =>
+export const declineOffer = (service, driver, id) =>
   inTransaction(service, async (tx) => {
+    const driverId = driver.id;
     const { tripId } = await findOffer(tx, driverId, id);
-    await lockTrip(tx, tripId);
+    const trip = await lockTrip(tx, tripId);
     if (await closeOffer(tx, eq(offers.id, id), 'declined')) {
-      await resumeSearch(tx, tripId);
+      await recordEvent(tx, trip, 'offer_declined', { by: driver, data: { driverId } });
       tx.afterCommit(() => wakeSearchesNear(service, driverId));
     } else if ((await findOffer(tx, driverId, id)).response === 'accepted') {
       throw new Refusal('offer_gone');

@@ -4,11 +4,10 @@ import { canMove } from '#rules/tripStates.js';
 import { users, vehicles } from '../accounts/tables.js';
 import { lockUser, selectUsers } from '../accounts/users.js';
 import { inTransaction } from '../db/transaction.js';
-import { notify } from '../notifications/notify.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../base/refusal.js';
 import { closedStretchesAt } from '../roads/closures.js';
 import { presence } from '../tracking/tables.js';
-import { findVisibleTrip, lockTrip } from '../trips/access.js';
+import { findTrip, lockTrip } from '../trips/access.js';
 import { pickupOf } from '../trips/journey.js';
 import { moveTrip, refusalFor, updateTrip } from '../trips/move.js';
 import { fitsInDiary, staysPunctual } from './diary.js';
@@ -42,15 +41,15 @@ export async function takeDriver(tx, driverId) {
 }
 
 /** Makes a taken driver the trip's own. A scheduled trip passes through `searching` on the way. */
-export async function giveTrip(tx, trip, driverId, { by, at }) {
+export async function giveTrip(tx, trip, driverId, { by, at } = {}) {
   const released =
     trip.status === 'scheduled' ? await moveTrip(tx, trip, 'searching', { by, at }) : trip;
   return moveTrip(tx, released, 'accepted', { by, at, driverId });
 }
 
-async function assignAhead(tx, trip, driverId) {
+async function assignAhead(tx, trip, driverId, by) {
   if (!(await fitsInDiary(tx, driverId, trip))) throw new Refusal('driver_busy');
-  const assigned = await updateTrip(tx, trip, { driverId });
+  const assigned = await updateTrip(tx, trip, 'reserved', { by, driverId });
   const [offer] = await pendingOffersOf(tx, [driverId]);
   if (offer) {
     const car = { driverId, seconds: offer.etaMin * 60 };
@@ -60,13 +59,13 @@ async function assignAhead(tx, trip, driverId) {
   return assigned;
 }
 
-async function assignNow(tx, trip, driverId) {
+async function assignNow(tx, trip, driverId, by) {
   if (!(await takeDriver(tx, driverId))) throw new Refusal('driver_busy');
-  return giveTrip(tx, trip, driverId, { by: 'operator' });
+  return giveTrip(tx, trip, driverId, { by });
 }
 
 /** The operator assigns a trip, or reassigns one that has not started. */
-export const assignDriver = (service, tripId, { driverId, currentDriverId }) =>
+export const assignDriver = (service, operator, tripId, { driverId, currentDriverId }) =>
   inTransaction(service, async (tx) => {
     const trip = await lockTrip(tx, tripId);
     const ahead = trip.status === 'scheduled';
@@ -76,15 +75,13 @@ export const assignDriver = (service, tripId, { driverId, currentDriverId }) =>
       throw new Refusal('already_assigned');
     await lockUser(tx, driverId);
     if (!(await driverMeets(tx, driverId, suitsTrip(trip)))) throw new Refusal('driver_unsuitable');
-    const assigned = await (ahead ? assignAhead : assignNow)(tx, trip, driverId);
-    await notify(tx, driverId, 'assignment', { trip: assigned });
-    return assigned;
+    return (ahead ? assignAhead : assignNow)(tx, trip, driverId, operator);
   });
 
 /** Drivers who could take the trip: those online first, each group by road time to the pickup. */
 export async function listCandidates(service, operator, tripId) {
   const { db, clock, region } = service;
-  const trip = await findVisibleTrip(service, operator, tripId);
+  const trip = await findTrip(service, tripId, operator);
   const drivers = await db
     .select({
       id: users.id,

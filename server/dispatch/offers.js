@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
-import { schedule } from '../jobs/queue.js';
-import { announceTrip } from '../trips/announce.js';
+import { findTrip } from '../trips/access.js';
+import { recordEvent } from '../trips/events.js';
 import { trips } from '../trips/tables.js';
 import { offerIsOpen, offers } from './tables.js';
 import { wakeSearchesNear } from './wake.js';
@@ -35,15 +35,11 @@ export async function withdrawOfferFor(tx, tripId) {
   return offer;
 }
 
-/** Has the search go on at once, now that its offer has ended. */
-export async function resumeSearch(tx, tripId) {
-  const [trip] = await tx.db.select().from(trips).where(eq(trips.id, tripId));
-  announceTrip(tx, trip);
-  await schedule(tx, 'dispatch', tripId);
-}
-
 /** Takes back the open offer of a driver who can no longer take it. */
 export async function withdrawOffersOf(tx, driverId) {
   const offer = await closeOffer(tx, eq(offers.driverId, driverId), 'expired');
-  if (offer) await resumeSearch(tx, offer.tripId);
+  if (!offer) return;
+  await recordEvent(tx, await findTrip(tx, offer.tripId), 'offer_withdrawn', {
+    data: { driverId },
+  });
 }

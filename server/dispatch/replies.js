@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { driverCardReply, tripReply } from '../trips/replies.js';
+import { driverCardReply } from '../accounts/replies.js';
+import { tripRecordReply } from '../trips/replies.js';
 
-export const offerReply = tripReply
+export const offerReply = tripRecordReply
   .pick({
     id: true,
     pickupAddress: true,

@@ -3,9 +3,8 @@ import { MAX_OFFERS, OFFER_LIFE } from '#rules/limits.js';
 import { after, SECOND } from '#rules/time.js';
 import { users } from '../accounts/tables.js';
 import { inTransaction } from '../db/transaction.js';
-import { notify } from '../notifications/notify.js';
 import { lockTrip } from '../trips/access.js';
-import { announceTrip } from '../trips/announce.js';
+import { recordEvent } from '../trips/events.js';
 import { moveTrip } from '../trips/move.js';
 import { staysPunctual } from './diary.js';
 import { isFree, isListening, mayBeOffered, selectCars, suitsTrip } from './fleet.js';
@@ -26,7 +25,7 @@ async function review(tx, tripId) {
   const now = tx.clock.now();
   if (trip.status !== 'searching') return {};
   if (now >= trip.searchEndsAt) {
-    await moveTrip(tx, trip, 'no_driver', { by: 'system' });
+    await moveTrip(tx, trip, 'no_driver');
     return {};
   }
 
@@ -35,7 +34,7 @@ async function review(tx, tripId) {
   if (open?.expiresAt > now) return { againAt: open.expiresAt };
   if (open) {
     await withdrawOfferFor(tx, tripId);
-    announceTrip(tx, trip);
+    await recordEvent(tx, trip, 'offer_lapsed', { data: { driverId: open.driverId } });
   }
   // After the last offer the trip stays open to the operator, until its time ends.
   return made.length < MAX_OFFERS ? { trip } : { againAt: trip.searchEndsAt };
@@ -64,8 +63,7 @@ async function makeOffer(tx, tripId, { driverId, seconds }) {
     .insert(offers)
     .values({ tripId, driverId, etaMin: minutesOf(seconds), sentAt: now, expiresAt });
   tx.afterCommit(({ live }) => live.toUser(driverId, 'offers'));
-  announceTrip(tx, trip);
-  await notify(tx, driverId, 'offer', { trip });
+  await recordEvent(tx, trip, 'offered', { data: { driverId } });
   return { againAt: expiresAt };
 }
 

@@ -1,15 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { integer, pgEnum, pgTable, uniqueIndex } from 'drizzle-orm/pg-core';
+import { check, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.js';
-import { instant, primaryId } from '../db/columns.js';
+import { instant, isOneOf, primaryId } from '../db/columns.js';
 import { tripId } from '../trips/tables.js';
 
-export const offerResponse = pgEnum('offer_response', [
-  'pending',
-  'accepted',
-  'declined',
-  'expired',
-]);
+export const OFFER_RESPONSES = ['pending', 'accepted', 'declined', 'expired'];
 
 export const offers = pgTable(
   'trip_offers',
@@ -20,9 +15,10 @@ export const offers = pgTable(
     etaMin: integer().notNull(),
     sentAt: instant().notNull(),
     expiresAt: instant().notNull(),
-    response: offerResponse().notNull().default('pending'),
+    response: text().notNull().default('pending'),
   },
   (t) => [
+    check('offers_response', isOneOf(t.response, OFFER_RESPONSES)),
     uniqueIndex('offers_once_per_driver').on(t.tripId, t.driverId),
     uniqueIndex('offers_one_open_per_trip')
       .on(t.tripId)

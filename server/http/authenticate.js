@@ -1,7 +1,7 @@
 import Negotiator from 'negotiator';
 import { findSessionUsers } from '../accounts/sessions.js';
 import { batched } from '../db/batched.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../base/refusal.js';
 
 /** Visitors who ask for neither language are likelier to read English. */
 export const askedLanguage = (request) => new Negotiator(request).language(['en', 'fr']) ?? 'en';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isRefusalKey } from '#rules/refusals/index.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../base/refusal.js';
 import { askedLanguage } from './authenticate.js';
 
 const MAX_NAMED_FIELDS = 10;

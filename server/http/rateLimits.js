@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE } from '#rules/time.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../base/refusal.js';
 
 const PER_ACCOUNT = 600;
 // Without an account we count by address, and a whole hotel may share one, map tiles included.
@@ -8,6 +8,7 @@ const PER_ADDRESS = 12_000;
 
 export const SIGN_IN_LIMIT = { max: 300, timeWindow: 10 * MINUTE };
 export const CARD_LIMIT = { max: 20, timeWindow: 10 * MINUTE };
+export const EXPORT_LIMIT = { max: 20, timeWindow: 10 * MINUTE };
 export const MESSAGE_LIMIT = { max: 60, timeWindow: MINUTE };
 
 export const limitRates = (app) =>

@@ -4,19 +4,26 @@ export const ANYONE = ['rider', 'driver', 'operator'];
 
 const refusalReply = z.looseObject({ code: z.string(), message: z.string() });
 
-export const idempotencyHeader = z.looseObject({
-  'idempotency-key': z.string().min(1).max(200).optional(),
-});
-
 /**
  * A route's options. `access` is 'public' or a list of roles. The answer is cut down to `reply`, so
  * that no field leaks by accident; without one it is 204, unless the route sends `raw` bytes.
- * `rateLimit` replaces the usual limit.
+ * `rateLimit` replaces the usual limit. `fingerprint(body)` picks what makes a call the same as an
+ * earlier one, where that is not the whole body.
  */
-export function route({ access, summary, query, reply, raw, rateLimit, bodyLimit, ...inputs }) {
+export function route({
+  access,
+  summary,
+  query,
+  reply,
+  raw,
+  rateLimit,
+  bodyLimit,
+  fingerprint,
+  ...inputs
+}) {
   const success = reply ? { 200: reply } : { 204: z.undefined() };
   return {
-    config: { access, rateLimit },
+    config: { access, rateLimit, fingerprint },
     bodyLimit,
     schema: {
       summary,

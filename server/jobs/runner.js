@@ -1,6 +1,5 @@
 import { setImmediate as yieldToRequests, setTimeout as sleep } from 'node:timers/promises';
 import { after, HOUR, MINUTE, SECOND } from '#rules/time.js';
-import { CHORES, HANDLERS } from './handlers.js';
 import { claimDue, finish } from './queue.js';
 
 const SWEEP_EVERY = 250;
@@ -12,7 +11,7 @@ const REQUEST_PATIENCE = 3 * SECOND;
 const retryDelay = (failures) => Math.min(2 ** failures * SECOND, HOUR);
 
 /** Runs the deadlines in the jobs table. Any number of instances may run one each. */
-export function createJobRunner(service) {
+export function createJobRunner(service, { handlers, chores }) {
   const running = new Set();
   const timers = [];
 
@@ -25,7 +24,7 @@ export function createJobRunner(service) {
   }
 
   async function run(job) {
-    const outcome = await HANDLERS[job.kind].run(service, job.subject, job).then(
+    const outcome = await handlers[job.kind].run(service, job.subject, job).then(
       (againAt) => ({ againAt, failures: 0 }),
       (err) => {
         service.log.warn({ err, job: job.kind, subject: job.subject }, 'job will be retried');
@@ -49,7 +48,7 @@ export function createJobRunner(service) {
   }
 
   async function runChores() {
-    for (const chore of CHORES) await track(Promise.resolve(chore(service)));
+    for (const chore of chores) await track(Promise.resolve(chore(service)));
   }
 
   return {
@@ -57,7 +56,7 @@ export function createJobRunner(service) {
 
     async runNow(job) {
       const done = track(run(job));
-      if (HANDLERS[job.kind].unhurried) return;
+      if (handlers[job.kind].background) return;
       const patience = new AbortController();
       await Promise.race([done, sleep(REQUEST_PATIENCE, null, patience).catch(() => {})]);
       patience.abort();

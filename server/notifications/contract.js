@@ -1,23 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { withTimeout } from '../withTimeout.js';
 
 /** What the server relies on in a PushSender, as named checks: each call must settle well, in time. */
 export function pushContract(sender, { deviceToken }) {
   const send = (token, id = randomUUID()) =>
-    withTimeout(
-      sender.send(
-        randomUUID(),
-        'Mountain Ride',
-        'Test: « Megève » <b> & ⛷',
-        { id, type: 'reminder', tripId: null, threadId: null },
-        token,
-      ),
+    sender.send(
+      randomUUID(),
+      'Mountain Ride',
+      'Test: « Megève » <b> & ⛷',
+      { id, type: 'reminder', tripId: null, threadId: null },
+      token,
     );
 
   return {
     async 'a token can be registered more than once'() {
-      await withTimeout(sender.register(deviceToken));
-      await withTimeout(sender.register(deviceToken));
+      await sender.register(deviceToken);
+      await sender.register(deviceToken);
     },
     'a notification is sent, whatever its characters': () => send(deviceToken),
     'a user without a token is no error': () => send(null),

@@ -2,11 +2,10 @@ import { desc, eq, lt } from 'drizzle-orm';
 import { after, DAY } from '#rules/time.js';
 import { users } from '../accounts/tables.js';
 import { schedule } from '../jobs/queue.js';
-import { withTimeout } from '../withTimeout.js';
-import { timeText } from '../wording.js';
+import { timeText } from '../base/wording.js';
 import { notificationReply } from './replies.js';
 import { notifications } from './tables.js';
-import { NOTIFICATION_TEXTS } from './texts.js';
+import { NOTIFICATION_TEXTS } from './texts/index.js';
 
 const RETRIES = 3;
 const LISTED = 100;
@@ -45,7 +44,7 @@ export async function deliverNotification({ db, pushSender, log }, id, { failure
   const { userId, title, body, type, tripId, threadId } = row.notifications;
   const data = { id, type, tripId, threadId };
   try {
-    await withTimeout(pushSender.send(userId, title, body, data, row.users.pushToken));
+    await pushSender.send(userId, title, body, data, row.users.pushToken);
   } catch (err) {
     if (failures < RETRIES) throw err;
     log.error({ err, notificationId: id }, 'a push was given up');

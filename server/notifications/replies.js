@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { NOTIFICATION_TEXTS } from './texts.js';
+import { NOTIFICATION_TEXTS } from './texts/index.js';
 
 export const notificationReply = z.object({
   id: z.string(),

@@ -1,19 +1,20 @@
 import { and, count, eq, exists, gt, inArray, or, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { PAGE_SIZE } from '#rules/limits.js';
-import { hasEnded, NOT_ENDED } from '#rules/tripStates.js';
+import { hasEnded, NOT_ENDED, TRIP_STATUSES } from '#rules/tripStates.js';
 import { users } from '../accounts/tables.js';
 import { inTransaction } from '../db/transaction.js';
 import { offers } from '../dispatch/tables.js';
 import { readEntries } from '../payments/ledger.js';
 import { payments } from '../payments/tables.js';
 import { lockTrip } from '../trips/access.js';
-import { readTrip } from '../trips/answering.js';
-import { pageOfTrips } from '../trips/lists.js';
+import { readTrip } from '../views/answering.js';
+import { pageOfTrips } from '../views/lists.js';
+import { readEvents } from '../trips/events.js';
 import { updateTrip } from '../trips/move.js';
 import { tripIsOpen } from '../trips/open.js';
-import { tripHistory, trips } from '../trips/tables.js';
-import { viewTrips } from '../trips/view.js';
+import { trips } from '../trips/tables.js';
+import { viewTrips } from '../views/trips.js';
 import { addFlags } from './flags.js';
 
 /** Free text is matched against this many ended trips. An e-mail address finds all of a rider's. */
@@ -92,13 +93,13 @@ export async function readBoard(service, operator, { status, vehicleClass, q, fl
 export async function readTripFile(service, operator, id) {
   const { db } = service;
   const [trip] = await addFlags(service, [await readTrip(service, operator, id)]);
+  const events = await readEvents(service, id);
   return {
     ...trip,
-    history: await db
-      .select()
-      .from(tripHistory)
-      .where(eq(tripHistory.tripId, id))
-      .orderBy(tripHistory.id),
+    events,
+    history: events
+      .filter(({ type }) => TRIP_STATUSES.includes(type))
+      .map((move) => ({ ...move, status: move.type })),
     offers: await db
       .select({ driverName: users.name, sentAt: offers.sentAt, response: offers.response })
       .from(offers)
@@ -109,8 +110,9 @@ export async function readTripFile(service, operator, id) {
   };
 }
 
-export const acknowledgeReview = (service, id) =>
+export const acknowledgeReview = (service, by, id) =>
   inTransaction(
     service,
-    async (tx) => void (await updateTrip(tx, await lockTrip(tx, id), { needsReview: false })),
+    async (tx) =>
+      void (await updateTrip(tx, await lockTrip(tx, id), 'reviewed', { by, needsReview: false })),
   );

@@ -2,9 +2,9 @@ import { and, desc, eq, isNull } from 'drizzle-orm';
 import { MAX_CARDS } from '#rules/limits.js';
 import { cardExpired } from '#rules/schemas/card.js';
 import { lockUser } from '../accounts/users.js';
+import { insertOnce } from '../db/insertOnce.js';
 import { inTransaction } from '../db/transaction.js';
-import { found, Refusal } from '../refusal.js';
-import { withTimeout } from '../withTimeout.js';
+import { found, Refusal } from '../base/refusal.js';
 import { cards, payments } from './tables.js';
 
 const isCardOf = (userId, id) => and(eq(cards.id, id), eq(cards.userId, userId));
@@ -16,9 +16,9 @@ export const findCard = async ({ db }, userId, id) =>
   found(await db.select().from(cards).where(isCardOf(userId, id)).for('key share'));
 
 /** The number and the security code go to the gateway, and nowhere else. */
-export async function saveCard(service, userId, card) {
+export async function saveCard(service, userId, { id, ...card }) {
   if (cardExpired(card, service.clock.now())) throw new Refusal('card_expired');
-  const answer = await withTimeout(service.gateway.saveCard(card)).catch(() => {
+  const answer = await service.gateway.saveCard(card).catch(() => {
     // Not logged: a gateway's error may quote the card.
     throw new Refusal('payment_unavailable');
   });
@@ -30,12 +30,15 @@ export async function saveCard(service, userId, card) {
       throw new Refusal('limit_reached', { max: MAX_CARDS });
     const { expMonth, expYear, number } = card;
     const { brand, token } = answer;
-    return found(
-      await tx.db
-        .insert(cards)
-        .values({ userId, brand, token, expMonth, expYear, last4: number.slice(-4) })
-        .returning(),
-    );
+    return insertOnce(tx.db, cards, {
+      id,
+      userId,
+      brand,
+      token,
+      expMonth,
+      expYear,
+      last4: number.slice(-4),
+    });
   });
 }
 

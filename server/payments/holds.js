@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { after, DAY, MINUTE } from '#rules/time.js';
 import { inTransaction } from '../db/transaction.js';
 import { schedule } from '../jobs/queue.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../base/refusal.js';
 import { openHolds, tripHold } from './books.js';
 import { findCard } from './cards.js';
 import { addEntry, holdOn, lockBooks, performEntry, updatePayment } from './ledger.js';
@@ -13,15 +13,9 @@ const RESERVATION = 2 * MINUTE;
 /** A hold must outlast the pickup by the longest trip. */
 const HOLD_MARGIN = DAY;
 
-/** The payment row for a booking, whose `tripId` the trip will take. A repeated key finds the same. */
-export async function openPayment({ db }, riderId, requestKey) {
-  const [payment] = await db
-    .insert(payments)
-    .values({ riderId, requestKey })
-    .onConflictDoUpdate({ target: [payments.riderId, payments.requestKey], set: { riderId } })
-    .returning();
-  return payment;
-}
+/** A booking's payment row comes before its hold, and so before the trip itself. */
+export const openPayment = ({ db }, riderId, tripId) =>
+  db.insert(payments).values({ tripId, riderId }).onConflictDoNothing();
 
 const setReservation = ({ db }, holdId, reservedUntil) =>
   db.update(ledger).set({ reservedUntil }).where(eq(ledger.id, holdId));

@@ -1,8 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { inTransaction } from '../db/transaction.js';
-import { announceTrip } from '../trips/announce.js';
+import { recordEvent } from '../trips/events.js';
 import { trips } from '../trips/tables.js';
-import { withTimeout } from '../withTimeout.js';
 import { totalsOf } from './books.js';
 import { ledger, payments } from './tables.js';
 
@@ -46,7 +45,7 @@ function callGateway(gateway, { id: key, kind, amount, cardToken }, parentId) {
 
 async function recordAnswer(tx, entry, answer) {
   await lockBooks(tx, entry.tripId);
-  await tx.db
+  const [answered] = await tx.db
     .update(ledger)
     .set({
       status: answer.ok ? 'succeeded' : 'failed',
@@ -55,11 +54,12 @@ async function recordAnswer(tx, entry, answer) {
       lapsesAt: answer.lapsesAt && new Date(answer.lapsesAt),
       cardToken: null,
     })
-    .where(and(eq(ledger.id, entry.id), eq(ledger.status, 'pending')));
+    .where(and(eq(ledger.id, entry.id), eq(ledger.status, 'pending')))
+    .returning({ kind: ledger.kind, status: ledger.status, amount: ledger.amount });
   const books = await lockBooks(tx, entry.tripId);
   await updatePayment(tx, entry.tripId, totalsOf(books));
   const [trip] = await tx.db.select().from(trips).where(eq(trips.id, entry.tripId));
-  if (trip) announceTrip(tx, trip);
+  if (trip && answered) await recordEvent(tx, trip, 'bank_answered', { data: answered });
   return books.entries.find(({ id }) => id === entry.id);
 }
 
@@ -69,6 +69,6 @@ async function recordAnswer(tx, entry, answer) {
  */
 export async function performEntry(service, entry, entries = []) {
   const parent = entries.find(({ id }) => id === entry.parentId);
-  const answer = await withTimeout(callGateway(service.gateway, entry, parent?.gatewayId));
+  const answer = await callGateway(service.gateway, entry, parent?.gatewayId);
   return inTransaction(service, (tx) => recordAnswer(tx, entry, answer));
 }

@@ -1,9 +1,9 @@
 import { and, eq, inArray, ne, sum } from 'drizzle-orm';
 import { inTransaction } from '../db/transaction.js';
 import { schedule } from '../jobs/queue.js';
-import { found, Refusal } from '../refusal.js';
-import { findVisibleTrip } from '../trips/access.js';
-import { moneyText } from '../wording.js';
+import { found, Refusal } from '../base/refusal.js';
+import { findTrip } from '../trips/access.js';
+import { moneyText } from '../base/wording.js';
 import { refundable, refundableCaptures } from './books.js';
 import { addEntry, lockBooks, readEntries } from './ledger.js';
 import { ledger, refunds } from './tables.js';
@@ -33,15 +33,10 @@ export const listRefunds = ({ db }, tripIds) =>
     .orderBy(refunds.createdAt);
 
 async function orderRefund(tx, order) {
-  const { tripId, amount, requestKey } = order;
+  const { id, tripId, amount } = order;
   const books = await lockBooks(tx, tripId);
-  if (requestKey) {
-    const [repeated] = await tx.db
-      .select()
-      .from(refunds)
-      .where(and(eq(refunds.tripId, tripId), eq(refunds.requestKey, requestKey)));
-    if (repeated) return repeated;
-  }
+  const [repeated] = await tx.db.select().from(refunds).where(eq(refunds.id, id));
+  if (repeated) return repeated;
   if (amount > refundable(books)) {
     throw new Refusal('refund_too_large', (language) => ({
       left: moneyText(refundable(books), language),
@@ -71,10 +66,10 @@ async function orderRefund(tx, order) {
   return refund;
 }
 
-export async function refundTrip(service, operator, tripId, { amount, reason, requestKey }) {
-  await findVisibleTrip(service, operator, tripId);
-  const { id } = await inTransaction(service, (tx) =>
-    orderRefund(tx, { tripId, amount, reason, requestKey, operatorId: operator.id }),
+export async function refundTrip(service, operator, tripId, { id, amount, reason }) {
+  await findTrip(service, tripId, operator);
+  await inTransaction(service, (tx) =>
+    orderRefund(tx, { id, tripId, amount, reason, operatorId: operator.id }),
   );
   const refund = (await listRefunds(service, [tripId])).find((listed) => listed.id === id);
   if (refund) return refund;

@@ -31,7 +31,8 @@ export async function settle(service, tripId) {
 }
 
 /** Says what an ended trip costs. Zero gives the hold back. */
-export async function setAmountDue(tx, tripId, due) {
+export async function settleUp(tx, { id: tripId, finalFare, cancelFee }) {
+  const due = finalFare ?? cancelFee;
   const { payment, entries } = await lockBooks(tx, tripId);
   const totals = totalsOf({ payment: { ...payment, due }, entries });
   await updatePayment(tx, tripId, { due, mayCharge: true, ...totals });

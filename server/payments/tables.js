@@ -6,14 +6,13 @@ import {
   index,
   integer,
   jsonb,
-  pgEnum,
   pgTable,
   text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.js';
-import { instant, primaryId } from '../db/columns.js';
+import { instant, isOneOf, primaryId } from '../db/columns.js';
 import { tripId } from '../trips/tables.js';
 
 export const cards = pgTable(
@@ -42,7 +41,7 @@ export const payments = pgTable(
   {
     tripId: primaryId(),
     riderId: userId().notNull(),
-    requestKey: text(),
+    requestKey: text(), // DROP
     cardId: uuid().references(() => cards.id, { onDelete: 'set null' }),
     // The ledger's hold that stands behind the trip. Any other hold is given back.
     holdId: uuid(),
@@ -56,7 +55,7 @@ export const payments = pgTable(
     owed: total(),
   },
   (t) => [
-    uniqueIndex('payments_request').on(t.riderId, t.requestKey),
+    index('payments_rider').on(t.riderId),
     index('payments_card').on(t.cardId),
     index('payments_owed')
       .on(t.riderId)
@@ -74,14 +73,14 @@ export const refunds = pgTable(
     amount: integer().notNull(),
     reason: text().notNull(),
     operatorId: userId().notNull(),
-    requestKey: text(),
+    requestKey: text(), // DROP
     createdAt: instant().notNull(),
   },
-  (t) => [uniqueIndex('refunds_request').on(t.tripId, t.requestKey)],
+  (t) => [index('refunds_trip').on(t.tripId)],
 );
 
-export const entryKind = pgEnum('ledger_kind', ['hold', 'capture', 'release', 'refund']);
-export const entryStatus = pgEnum('ledger_status', ['pending', 'succeeded', 'failed']);
+export const ENTRY_KINDS = ['hold', 'capture', 'release', 'refund'];
+export const ENTRY_STATUSES = ['pending', 'succeeded', 'failed'];
 
 /** One row a call to the gateway. It is written first, and its id is the call's idempotency key. */
 export const ledger = pgTable(
@@ -92,8 +91,8 @@ export const ledger = pgTable(
     tripId: uuid()
       .notNull()
       .references(() => payments.tripId),
-    kind: entryKind().notNull(),
-    status: entryStatus().notNull().default('pending'),
+    kind: text().notNull(),
+    status: text().notNull().default('pending'),
     amount: integer().notNull(),
     // The hold that a capture or release ends, or the capture that a refund gives back.
     parentId: uuid(),
@@ -113,6 +112,8 @@ export const ledger = pgTable(
     uniqueIndex('ledger_hold_ends_once')
       .on(t.parentId)
       .where(sql`${t.kind} in ('capture', 'release') and ${t.status} <> 'failed'`),
+    check('ledger_kind', isOneOf(t.kind, ENTRY_KINDS)),
+    check('ledger_status', isOneOf(t.status, ENTRY_STATUSES)),
     check('ledger_amount', sql`${t.amount} > 0`),
   ],
 );

@@ -1,8 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 import { MAX_SAVED_PLACES } from '#rules/limits.js';
 import { lockUser } from '../accounts/users.js';
+import { insertOnce } from '../db/insertOnce.js';
 import { inTransaction } from '../db/transaction.js';
-import { found, Refusal } from '../refusal.js';
+import { found, Refusal } from '../base/refusal.js';
 import { isServed } from '../trips/journey.js';
 import { places } from './tables.js';
 
@@ -17,12 +18,7 @@ export const savePlace = (service, userId, place) =>
     await lockUser(tx, userId);
     if ((await listPlaces(tx, userId)).length >= MAX_SAVED_PLACES)
       throw new Refusal('limit_reached', { max: MAX_SAVED_PLACES });
-    return found(
-      await tx.db
-        .insert(places)
-        .values({ userId, ...place })
-        .returning(),
-    );
+    return insertOnce(tx.db, places, { userId, ...place });
   });
 
 export const renamePlace = async ({ db }, userId, id, label) =>

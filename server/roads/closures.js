@@ -1,7 +1,8 @@
 import { eq, gt } from 'drizzle-orm';
 import { closedInSeason, STRETCHES } from '#region/stretches/index.js';
 import { inAlps } from '#rules/time.js';
-import { found } from '../refusal.js';
+import { found } from '../base/refusal.js';
+import { insertOnce } from '../db/insertOnce.js';
 import { roadOrders } from './tables.js';
 
 export const stretchName = (id) => STRETCHES.find((stretch) => stretch.id === id).name;
@@ -42,12 +43,7 @@ export async function listStretches(service) {
 
 export async function giveRoadOrder({ db, live }, operatorId, order) {
   found(STRETCHES.filter(({ id }) => id === order.stretchId));
-  const given = found(
-    await db
-      .insert(roadOrders)
-      .values({ ...order, operatorId })
-      .returning(),
-  );
+  const given = await insertOnce(db, roadOrders, { ...order, operatorId });
   live.toOperators('roads');
   return given;
 }

@@ -1,9 +1,10 @@
 import { and, desc, eq, or } from 'drizzle-orm';
 import { WITH_DRIVER } from '#rules/tripStates.js';
+import { insertOnce } from '../db/insertOnce.js';
 import { inTransaction } from '../db/transaction.js';
 import { userRoom } from '../realtime/live.js';
-import { found, Refusal } from '../refusal.js';
-import { findVisibleTrip, lockTrip } from '../trips/access.js';
+import { Refusal } from '../base/refusal.js';
+import { findTrip, lockTrip } from '../trips/access.js';
 import { announceTrip } from '../trips/announce.js';
 import { messages } from './tables.js';
 
@@ -22,7 +23,7 @@ export const readMessages = async ({ db }, ...conditions) =>
 
 /** After a reassignment, the new driver does not read what the rider told the former one. */
 export async function readChat(service, user, tripId) {
-  await findVisibleTrip(service, user, tripId);
+  await findTrip(service, tripId, user);
   const tookPart = or(eq(messages.senderId, user.id), eq(messages.recipientId, user.id));
   return readMessages(
     service,
@@ -31,7 +32,7 @@ export async function readChat(service, user, tripId) {
   );
 }
 
-export const sendChat = (service, user, tripId, { body = '', quickReply }) =>
+export const sendChat = (service, user, tripId, { id, body = '', quickReply }) =>
   inTransaction(service, async (tx) => {
     const trip = await lockTrip(tx, tripId, user);
     if (!WITH_DRIVER.includes(trip.status)) throw new Refusal('chat_closed');
@@ -41,6 +42,7 @@ export const sendChat = (service, user, tripId, { body = '', quickReply }) =>
     );
     announceTrip(tx, trip);
     const message = {
+      id,
       tripId,
       senderId: user.id,
       recipientId,
@@ -48,11 +50,11 @@ export const sendChat = (service, user, tripId, { body = '', quickReply }) =>
       quickReply,
       sentAt: tx.clock.now(),
     };
-    return found(await tx.db.insert(messages).values(message).returning());
+    return insertOnce(tx.db, messages, message);
   });
 
 export async function markChatRead(service, user, tripId) {
-  await findVisibleTrip(service, user, tripId);
+  await findTrip(service, tripId, user);
   await service.db
     .update(messages)
     .set({ read: true })

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { bigserial, boolean, check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.js';
-import { instant, primaryId } from '../db/columns.js';
+import { instant, isOneOf, primaryId } from '../db/columns.js';
 import { tripId } from '../trips/tables.js';
 
-export const threadStatus = pgEnum('thread_status', ['open', 'closed']);
+export const THREAD_STATUSES = ['open', 'closed'];
 
 export const threads = pgTable(
   'support_threads',
@@ -13,11 +13,12 @@ export const threads = pgTable(
     riderId: userId().notNull(),
     tripId: tripId(),
     subject: text().notNull(),
-    status: threadStatus().notNull().default('open'),
+    status: text().notNull().default('open'),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
   (t) => [
+    check('threads_status', isOneOf(t.status, THREAD_STATUSES)),
     index('threads_rider').on(t.riderId, t.updatedAt, t.id),
     index('threads_oldest').on(t.status, t.createdAt, t.id),
     index('threads_latest').on(t.status, t.updatedAt, t.id),

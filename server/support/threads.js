@@ -2,11 +2,12 @@ import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables.js';
 import { lockUser } from '../accounts/users.js';
 import { pageBy } from '../db/paging.js';
+import { insertOnce } from '../db/insertOnce.js';
 import { inTransaction } from '../db/transaction.js';
 import { notify } from '../notifications/notify.js';
 import { OPERATORS, userRoom } from '../realtime/live.js';
-import { found } from '../refusal.js';
-import { findVisibleTrip } from '../trips/access.js';
+import { found } from '../base/refusal.js';
+import { findTrip } from '../trips/access.js';
 import { readMessages } from './chat.js';
 import { messages, threads } from './tables.js';
 
@@ -81,32 +82,36 @@ async function touchThread(tx, user, id, changes) {
 }
 
 /** A rider's message reopens a closed thread. */
-export const writeInThread = (service, user, id, body) =>
+export const writeInThread = (service, user, id, message) =>
   inTransaction(service, async (tx) => {
     const isReply = user.role === 'operator';
     const { riderId } = await touchThread(tx, user, id, isReply ? {} : { status: 'open' });
     // Nothing new is stored about a rider who has deleted their account.
     await lockUser(tx, riderId);
-    await tx.db.insert(messages).values({
+    await insertOnce(tx.db, messages, {
+      ...message,
       threadId: id,
       senderId: user.id,
       recipientId: isReply ? riderId : null,
-      body,
       sentAt: tx.clock.now(),
     });
     if (isReply) await notify(tx, riderId, 'support_reply', { threadId: id });
     return readThread(tx, user, id);
   });
 
-export const openThread = (service, user, { subject, tripId, body }) =>
+export const openThread = (service, user, { id, subject, tripId, body }) =>
   inTransaction(service, async (tx) => {
-    if (tripId) await findVisibleTrip(tx, user, tripId);
+    if (tripId) await findTrip(tx, tripId, user);
     const now = tx.clock.now();
-    const [{ id }] = await tx.db
-      .insert(threads)
-      .values({ riderId: user.id, tripId, subject, createdAt: now, updatedAt: now })
-      .returning();
-    return writeInThread(tx, user, id, body);
+    await insertOnce(tx.db, threads, {
+      id,
+      riderId: user.id,
+      tripId,
+      subject,
+      createdAt: now,
+      updatedAt: now,
+    });
+    return writeInThread(tx, user, id, { id, body });
   });
 
 export const closeThread = (service, operator, id) =>

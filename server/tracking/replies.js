@@ -1,14 +1,11 @@
 import { z } from 'zod';
 import { TRIP_STATUSES } from '#rules/tripStates.js';
-import { offerReply } from '../dispatch/replies.js';
-import { driverCardReply } from '../trips/replies.js';
+import { driverCardReply } from '../accounts/replies.js';
 
 const measure = z.number().nullable();
 const spot = z.object({ lat: z.number(), lng: z.number() });
 const point = spot.extend({ address: z.string() });
 const lastSeen = z.object({ lat: measure, lng: measure, updatedAt: z.date().nullable() });
-
-export const offersReply = z.object({ offers: z.array(offerReply) });
 
 export const presenceReply = lastSeen.extend({ online: z.boolean() });
 

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { hasEnded } from '#rules/tripStates.js';
 import { hashSecret } from '../accounts/sessions.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../base/refusal.js';
 import { tripIsOpen } from '../trips/open.js';
 import { trips } from '../trips/tables.js';
 import { shareLinks } from './tables.js';

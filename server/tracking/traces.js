@@ -1,16 +1,4 @@
-import {
-  and,
-  between,
-  desc,
-  eq,
-  exists,
-  gt,
-  inArray,
-  isNotNull,
-  isNull,
-  lt,
-  sql,
-} from 'drizzle-orm';
+import { and, between, desc, eq, exists, gt, inArray, isNotNull, isNull, lt } from 'drizzle-orm';
 import { TRACE_LIFE } from '#rules/limits.js';
 import { after, DAY, HOUR } from '#rules/time.js';
 import { trips } from '../trips/tables.js';
@@ -91,22 +79,4 @@ export async function forgetOldTraces({ db, clock }) {
         ),
       ),
     );
-}
-
-/** Deletes every position of a person: as a driver, and on the trips that they rode. */
-export async function eraseTracking({ db }, userId) {
-  const ridden = db.select({ id: trips.id }).from(trips).where(eq(trips.riderId, userId));
-  await db.delete(presence).where(eq(presence.driverId, userId));
-  // A driver who has not posted since a trip still holds its route.
-  await db
-    .update(presence)
-    .set({
-      routePolyline: null,
-      memory: sql`(${presence.memory}::jsonb - 'course')::json`,
-      version: sql`${presence.version} + 1`,
-    })
-    .where(inArray(sql`(${presence.memory} -> 'course' ->> 'tripId')::uuid`, ridden));
-  await db.delete(tripFixes).where(eq(tripFixes.driverId, userId));
-  await db.delete(tripFixes).where(inArray(tripFixes.tripId, ridden));
-  await db.delete(shareLinks).where(inArray(shareLinks.tripId, ridden));
 }

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { WITH_DRIVER } from '#rules/tripStates.js';
-import { driverCard } from '../trips/view.js';
+import { driverCard } from '../accounts/driverCard.js';
 import { isCourseOf, positionOf } from './course.js';
 import { presence } from './tables.js';
 

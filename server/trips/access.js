@@ -1,6 +1,5 @@
-import { and, eq, exists, or } from 'drizzle-orm';
-import { offerIsOpen, offers } from '../dispatch/tables.js';
-import { found } from '../refusal.js';
+import { and, eq } from 'drizzle-orm';
+import { found } from '../base/refusal.js';
 import { trips } from './tables.js';
 
 /** The trips that a user may act on: all of them for an operator. */
@@ -9,27 +8,19 @@ export function tripsOf({ id, role }) {
   return eq(role === 'driver' ? trips.driverId : trips.riderId, id);
 }
 
-/** A driver may also look at the trip that is on offer to them. */
-export async function findVisibleTrip({ db }, user, id) {
-  const onOffer = db
+const selectTrip = (db, id, user) =>
+  db
     .select()
-    .from(offers)
-    .where(and(eq(offers.tripId, id), eq(offers.driverId, user.id), offerIsOpen));
-  const visible = user.role === 'driver' ? or(tripsOf(user), exists(onOffer)) : tripsOf(user);
-  return found(
-    await db
-      .select()
-      .from(trips)
-      .where(and(eq(trips.id, id), visible)),
-  );
-}
+    .from(trips)
+    .where(and(eq(trips.id, id), user && tripsOf(user)));
 
-/** Every change to a trip starts here. With `user`, the trip must be theirs. */
+/** With `user`, the trip must be theirs. */
+export const findTrip = async ({ db }, id, user) => found(await selectTrip(db, id, user));
+
+/** Every change to a trip starts here. */
 export const lockTrip = async ({ db }, id, user) =>
-  found(
-    await db
-      .select()
-      .from(trips)
-      .where(and(eq(trips.id, id), user && tripsOf(user)))
-      .for('no key update'),
-  );
+  found(await selectTrip(db, id, user).for('no key update'));
+
+/** A subquery of ids. */
+export const tripsRiddenBy = ({ db }, riderId) =>
+  db.select({ id: trips.id }).from(trips).where(eq(trips.riderId, riderId));

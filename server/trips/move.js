@@ -1,22 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { SEARCH_LIFE } from '#rules/limits.js';
 import { after } from '#rules/time.js';
-import { canMove, hasEnded, WITH_DRIVER } from '#rules/tripStates.js';
-import { withdrawOfferFor } from '../dispatch/offers.js';
-import { wakeSearchesNear } from '../dispatch/wake.js';
-import { schedule } from '../jobs/queue.js';
-import { notify } from '../notifications/notify.js';
-import { setAmountDue } from '../payments/settle.js';
-import { Refusal } from '../refusal.js';
-import { announceTrip } from './announce.js';
-import { tripHistory, trips } from './tables.js';
-
-const RIDER_NOTIFICATIONS = {
-  accepted: 'driver_assigned',
-  arrived: 'driver_arrived',
-  completed: 'trip_completed',
-  no_driver: 'no_driver',
-};
+import { canMove, hasEnded } from '#rules/tripStates.js';
+import { Refusal } from '../base/refusal.js';
+import { recordEvent } from './events.js';
+import { trips } from './tables.js';
 
 /** The dates that a status sets. `at` is when it happened, which for a queued tap is before `now`. */
 function stampsFor(status, at, now) {
@@ -40,47 +28,27 @@ export function refusalFor({ status }) {
   return new Refusal(status === 'in_progress' ? 'trip_started' : 'wrong_step');
 }
 
-async function tellPeople(tx, trip, by) {
-  const type = RIDER_NOTIFICATIONS[trip.status];
-  if (type) await notify(tx, trip.riderId, type, { trip });
-  if (trip.status !== 'cancelled') return;
-  if (by !== 'rider') await notify(tx, trip.riderId, 'trip_cancelled', { trip });
-  if (by !== 'driver' && trip.driverId) await notify(tx, trip.driverId, 'trip_cancelled', { trip });
-}
-
-/** The history row and all the work that a new status causes, in the same transaction. */
-async function recordStatus(tx, trip, by, before = {}) {
-  const { id, status } = trip;
-  await tx.db.insert(tripHistory).values({ tripId: id, status, by, at: trip.statusAt });
-  if (before.status === 'searching') await withdrawOfferFor(tx, id);
-  if (status === 'scheduled') await schedule(tx, 'scheduled', id);
-  if (status === 'searching') await schedule(tx, 'dispatch', id);
-  if (hasEnded(status)) await setAmountDue(tx, id, trip.finalFare ?? trip.cancelFee);
-  await tellPeople(tx, trip, by);
-  if (
-    WITH_DRIVER.includes(before.status) &&
-    (hasEnded(status) || trip.driverId !== before.driverId)
-  ) {
-    tx.afterCommit((service) => wakeSearchesNear(service, before.driverId));
+/**
+ * Makes `changes` to a locked trip, as the event `type`, whose `by`, `at` and `data` come with them.
+ * A change of driver adds events of its own. The status changes through `moveTrip` alone.
+ */
+export async function updateTrip(tx, before, type, { by, at, data, ...changes }) {
+  const [trip] = await tx.db.update(trips).set(changes).where(eq(trips.id, before.id)).returning();
+  const record = (type, data) => recordEvent(tx, trip, type, { by, at, data, before });
+  if (trip.driverId !== before.driverId) {
+    if (before.driverId) await record('driver_removed', { driverId: before.driverId });
+    if (trip.driverId) await record('driver_given', { driverId: trip.driverId });
   }
+  await record(type, data);
+  return trip;
 }
 
-/** Changes a locked trip's details. Its status changes through `moveTrip` alone. */
-export async function updateTrip(tx, trip, changes) {
-  const [updated] = await tx.db.update(trips).set(changes).where(eq(trips.id, trip.id)).returning();
-  announceTrip(tx, updated, trip.driverId);
-  if (trip.driverId && trip.driverId !== updated.driverId)
-    await notify(tx, trip.driverId, 'unassigned', { trip });
-  return updated;
-}
-
-/** Moves a locked trip to `status`, with any other `changes`, or refuses. */
-export async function moveTrip(tx, trip, status, { by, at, ...changes }) {
+/** Moves a locked trip to `status`, or refuses. The rest is as for `updateTrip`. */
+export async function moveTrip(tx, trip, status, { at, ...rest } = {}) {
   if (!canMove(trip.status, status)) throw refusalFor(trip);
   const now = tx.clock.now();
-  const moved = await updateTrip(tx, trip, { ...stampsFor(status, at ?? now, now), ...changes });
-  await recordStatus(tx, moved, by, trip);
-  return moved;
+  const stamps = stampsFor(status, at ?? now, now);
+  return updateTrip(tx, trip, status, { at: stamps.statusAt, ...stamps, ...rest });
 }
 
 export async function createTrip(tx, values) {
@@ -90,7 +58,6 @@ export async function createTrip(tx, values) {
     .insert(trips)
     .values({ ...values, ...stamps, pickupAt: values.scheduledFor ?? now, createdAt: now })
     .returning();
-  announceTrip(tx, trip);
-  await recordStatus(tx, trip, 'rider');
+  await recordEvent(tx, trip, trip.status, { by: { role: 'rider', id: trip.riderId }, at: now });
   return trip;
 }

@@ -1,8 +1,8 @@
 import { and, eq, or } from 'drizzle-orm';
 import { NOT_ENDED, WITH_DRIVER } from '#rules/tripStates.js';
 import { isOneOf } from '../db/columns.js';
-import { Refusal } from '../refusal.js';
-import { timeText } from '../wording.js';
+import { Refusal } from '../base/refusal.js';
+import { timeText } from '../base/wording.js';
 import { trips } from './tables.js';
 
 export const tripIsOpen = isOneOf(trips.status, NOT_ENDED);

@@ -2,8 +2,9 @@ import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables.js';
 import { lockUser } from '../accounts/users.js';
 import { inTransaction } from '../db/transaction.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../base/refusal.js';
 import { lockTrip } from './access.js';
+import { recordEvent } from './events.js';
 import { ratings } from './tables.js';
 
 export const rateTrip = (service, user, id, { stars, comment }) =>
@@ -25,5 +26,6 @@ export const rateTrip = (service, user, id, { stars, comment }) =>
         ratingCount: sql`${users.ratingCount} + 1`,
       })
       .where(eq(users.id, trip.driverId));
+    await recordEvent(tx, trip, 'rated', { by: user, data: { stars } });
     return trip;
   });

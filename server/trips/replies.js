@@ -2,19 +2,17 @@ import { z } from 'zod';
 import { FARE_LINE_KINDS } from '#rules/fares.js';
 import { PURPOSES, VEHICLE_CLASSES } from '#rules/limits.js';
 import { TRIP_STATUSES } from '#rules/tripStates.js';
-import { vehicleReply } from '../accounts/replies.js';
-import { cardReply, paymentReply, refundReply } from '../payments/replies.js';
-import { pointReply } from '../places/replies.js';
-import { actor } from './tables.js';
+import { driverCardReply } from '../accounts/replies.js';
+import { ACTORS } from './tables.js';
 
 const [string, number, boolean, date] = [z.string(), z.number(), z.boolean(), z.date()];
 
-const fare = z.object({
+export const fareReply = z.object({
   total: number,
   lines: z.array(z.object({ kind: z.enum(FARE_LINE_KINDS), amount: number })),
 });
 
-const journey = z.object({
+export const journeyReply = z.object({
   id: string,
   scheduledFor: date.nullable(),
   pickupAt: date,
@@ -28,28 +26,8 @@ const journey = z.object({
     .nullable(),
 });
 
-const offeredFare = fare.extend({ waitMin: number.nullable() });
-
-export const quoteReply = journey.extend({
-  pickup: pointReply,
-  drop: pointReply,
-  expiresAt: date,
-  arrivalAt: date,
-  fares: z.object({ sedan: offeredFare, van: offeredFare }),
-  margins: z.array(z.object({ kind: z.enum(['snow', 'border', 'saturday']), minutes: number })),
-  notices: z.array(z.object({ kind: z.enum(['closure', 'car_free']), message: string })),
-  approximate: boolean,
-  owed: number,
-});
-
-export const driverCardReply = z.object({
-  id: string,
-  name: string,
-  rating: number.nullable(),
-  vehicle: vehicleReply,
-});
-
-export const tripReply = journey.extend({
+/** What the trip's own tables hold. Other subjects add their fields in views/trips.js. */
+export const tripRecordReply = journeyReply.extend({
   riderId: string,
   driverId: string.nullable(),
   status: z.enum(TRIP_STATUSES),
@@ -67,28 +45,17 @@ export const tripReply = journey.extend({
   note: string,
   quotedFare: number,
   finalFare: number.nullable(),
-  fare,
+  fare: fareReply,
   driven: z.object({ distanceKm: number, durationMin: number }).nullable(),
-  cancelledBy: z.enum(actor.enumValues).nullable(),
+  cancelledBy: z.enum(ACTORS).nullable(),
   cancelFee: number,
   cancelFeeReason: z.enum(['late', 'en_route']).nullable(),
   cancelReason: string.nullable(),
   movedLate: boolean,
-  payment: paymentReply,
-  paymentIntentId: string.nullable(),
-  card: cardReply.nullable(),
-  needsCard: boolean,
-  refunds: z.array(refundReply.omit({ operatorId: true })),
-  vat: number,
-  search: z
-    .object({ startedAt: date, endsAt: date, offersMade: number, offerOpen: boolean })
-    .nullable(),
   driver: driverCardReply.nullable(),
   rider: z.object({ name: string, phone: string }).nullable(),
   rating: z.object({ stars: number, comment: string }).nullable(),
-  unreadMessages: number,
   createdAt: date,
-  leaveAt: date.nullable(),
   acceptedAt: date.nullable(),
   enRouteAt: date.nullable(),
   arrivedAt: date.nullable(),
@@ -101,7 +68,7 @@ export const earningsWeekReply = z.object({
   startsOn: string,
   total: number,
   trips: z.array(
-    tripReply.pick({
+    tripRecordReply.pick({
       id: true,
       completedAt: true,
       pickupAddress: true,
@@ -109,4 +76,14 @@ export const earningsWeekReply = z.object({
       finalFare: true,
     }),
   ),
+});
+
+export const eventReply = z.object({
+  type: string,
+  at: date,
+  by: z.enum(ACTORS),
+  actorId: string.nullable(),
+  actorName: string.nullable(),
+  driverName: string.nullable(),
+  data: z.record(string, z.unknown()),
 });

@@ -8,20 +8,17 @@ import {
   integer,
   jsonb,
   numeric,
-  pgEnum,
   pgTable,
   text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { PURPOSES } from '#rules/limits.js';
+import { PURPOSES, VEHICLE_CLASSES } from '#rules/limits.js';
 import { ENDED, NOT_ENDED, TRIP_STATUSES, UNDER_WAY, WITH_DRIVER } from '#rules/tripStates.js';
-import { userId, vehicleClass } from '../accounts/tables.js';
+import { ROLES, userId } from '../accounts/tables.js';
 import { instant, isOneOf, primaryId } from '../db/columns.js';
 
-export const tripStatus = pgEnum('trip_status', TRIP_STATUSES);
-export const purpose = pgEnum('purpose', PURPOSES);
-export const actor = pgEnum('actor', ['rider', 'driver', 'operator', 'system']);
+export const ACTORS = [...ROLES, 'system'];
 
 const kilometres = () => numeric({ precision: 6, scale: 1, mode: 'number' });
 
@@ -48,7 +45,7 @@ export const quotes = pgTable(
     riderId: userId().notNull(),
     ...journeyColumns(),
     fares: jsonb().notNull(),
-    purpose: purpose().notNull(),
+    purpose: text().notNull(),
     expiresAt: instant().notNull(),
   },
   (t) => [index('quotes_expiry').on(t.expiresAt), index('quotes_rider').on(t.riderId)],
@@ -62,9 +59,9 @@ export const trips = pgTable(
     number: bigserial({ mode: 'number' }),
     riderId: userId().notNull(),
     driverId: userId(),
-    status: tripStatus().notNull(),
-    vehicleClass: vehicleClass().notNull(),
-    purpose: purpose().notNull(),
+    status: text().notNull(),
+    vehicleClass: text().notNull(),
+    purpose: text().notNull(),
     ...journeyColumns(),
     pickupAt: instant().notNull(),
     passengers: integer().notNull(),
@@ -77,7 +74,7 @@ export const trips = pgTable(
     fareLines: jsonb().notNull(),
     drivenKm: kilometres(),
     drivenMin: integer(),
-    cancelledBy: actor(),
+    cancelledBy: text(),
     cancelFee: integer().notNull().default(0),
     cancelFeeReason: text(),
     cancelReason: text(),
@@ -105,6 +102,10 @@ export const trips = pgTable(
       'trips_driver_known',
       sql`${t.driverId} is not null or not ${isOneOf(t.status, [...WITH_DRIVER, 'completed'])}`,
     ),
+    check('trips_status', isOneOf(t.status, TRIP_STATUSES)),
+    check('trips_class', isOneOf(t.vehicleClass, VEHICLE_CLASSES)),
+    check('trips_purpose', isOneOf(t.purpose, PURPOSES)),
+    check('trips_cancelled_by', isOneOf(t.cancelledBy, ACTORS)),
     check('trips_end_dated', sql`(${t.endedAt} is not null) = (${isOneOf(t.status, ENDED)})`),
     // Open and ended trips are indexed apart, so that no list slows down as history grows.
     index('trips_open').on(t.pickupAt, t.id).where(isOneOf(t.status, NOT_ENDED)),
@@ -124,16 +125,20 @@ export const trips = pgTable(
 
 export const tripId = () => uuid().references(() => trips.id);
 
-export const tripHistory = pgTable(
-  'trip_history',
+/** All that has happened to a trip, in order. A move's `type` is the status that it led to. */
+export const tripEvents = pgTable(
+  'trip_events',
   {
     id: bigserial({ mode: 'number' }).primaryKey(),
     tripId: tripId().notNull(),
-    status: tripStatus().notNull(),
-    by: actor().notNull(),
+    type: text().notNull(),
+    by: text().notNull(),
+    actorId: uuid(),
+    // Ids, times and amounts only: an event outlives the accounts of those that it concerns.
+    data: jsonb().notNull().default({}),
     at: instant().notNull(),
   },
-  (t) => [index('trip_history_trip').on(t.tripId)],
+  (t) => [index('trip_events_trip').on(t.tripId), check('trip_events_by', isOneOf(t.by, ACTORS))],
 );
 
 export const ratings = pgTable(

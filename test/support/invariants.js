@@ -12,20 +12,23 @@ export async function gatewayTotals({ db, clock }) {
 
 const WITH_DRIVER = `('accepted', 'driver_en_route', 'arrived', 'in_progress')`;
 
+const MOVES = `(select id, trip_id, type as status from trip_events where type in ${WITH_DRIVER}
+  or type in ('scheduled', 'searching', 'completed', 'cancelled', 'no_driver')) moves`;
+
 const ledgerSum = (kind) =>
   `(select coalesce(sum(amount), 0) from ledger l where l.trip_id = p.trip_id and kind = '${kind}' and status = 'succeeded')`;
 
 /** Each query finds what must never exist. They restate the rules, and share no code with the server. */
 const ALWAYS = {
   'an illegal move': `
-    select * from (select trip_id, status::text, lag(status::text) over (partition by trip_id order by id) as before from trip_history) h
+    select * from (select trip_id, status, lag(status) over (partition by trip_id order by id) as before from ${MOVES}) h
     where coalesce(before, 'new') || '>' || status not in (
       'new>scheduled', 'new>searching', 'scheduled>searching', 'searching>accepted', 'searching>no_driver',
       'accepted>driver_en_route', 'driver_en_route>arrived', 'arrived>in_progress', 'in_progress>completed',
       'accepted>accepted', 'driver_en_route>accepted', 'arrived>accepted',
       'scheduled>cancelled', 'searching>cancelled', 'accepted>cancelled', 'driver_en_route>cancelled', 'arrived>cancelled')`,
   'a status without its history': `
-    select id from trips t where status is distinct from (select status from trip_history where trip_id = t.id order by id desc limit 1)`,
+    select id from trips t where status is distinct from (select status from ${MOVES} where trip_id = t.id order by id desc limit 1)`,
   'a driver who is doubly booked': `
     select driver_id from (
       select driver_id from trips where status in ${WITH_DRIVER}

@@ -90,7 +90,7 @@ export async function createActions(world, { pick, chance, between }) {
     ({ id, quotedFare }) =>
       inTransaction(world.service, async (tx) =>
         moveTrip(tx, await lockTrip(tx, id), 'completed', {
-          by: 'driver',
+          by: { role: 'driver' },
           finalFare: quotedFare + pick([-500, 700]),
         }),
       ).catch((error) => tolerate(Object.assign(error, { status: error.statusCode }))),

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach } from 'node:test';
-import { getTableName, is, sql, Table } from 'drizzle-orm';
-import * as schema from '#server/db/schema.js';
+import { sql } from 'drizzle-orm';
 import { createPeople } from './people.js';
 import { createWorld, START } from './world.js';
 
-const TABLE_NAMES = Object.values(schema)
-  .filter((item) => is(item, Table))
-  .map(getTableName);
+export async function tableNames({ db }) {
+  const { rows } = await db.execute(
+    sql`select tablename from pg_tables where schemaname = 'public'`,
+  );
+  return rows.map(({ tablename }) => tablename);
+}
 
 /** One world for a test file, since a database is slow to start. Each test finds it empty. */
 export function useWorld(options) {
@@ -17,7 +19,8 @@ export function useWorld(options) {
     const { service } = world;
     service.gateway.injectFaults();
     await service.jobs.drain();
-    await service.db.execute(sql.raw(`truncate ${TABLE_NAMES.join(', ')}`));
+    await service.db.execute(sql.raw(`truncate ${await tableNames(service)}`));
+    service.mailer.sent.length = 0;
     service.clock.stopAt(START);
     Object.assign(world, createPeople(world.send));
   });
@@ -43,7 +46,7 @@ export const reread = (client, trip) => client.get(`/trips/${trip.id}`);
 /** Every row of every table as text, for tests of what must not be stored. */
 export async function dumpDatabase({ service }) {
   const dumps = [];
-  for (const name of TABLE_NAMES) {
+  for (const name of await tableNames(service)) {
     const { rows } = await service.db.execute(sql.raw(`select t::text as row from ${name} t`));
     dumps.push(...rows.map(({ row }) => `${name} ${row}`));
   }

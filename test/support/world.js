@@ -1,8 +1,8 @@
 import { after, SECOND } from '#rules/time.js';
-import { buildApp } from '#server/app.js';
-import { travelTo } from '#server/jobs/travel.js';
-import { createService } from '#server/service.js';
-import { readSettings } from '#server/settings.js';
+import { buildApp } from '#server/wiring/app.js';
+import { travelTo } from '#server/standIn/travel.js';
+import { createService } from '#server/wiring/service.js';
+import { readSettings } from '#server/base/settings.js';
 import { createTestDatabase } from './database.js';
 import { createPeople } from './people.js';
 import { openStarter } from './region.js';

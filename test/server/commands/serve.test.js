@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
-import { createMailer } from '#server/accounts/mailer.js';
+import { codeLetter } from '#server/accounts/codeLetter.js';
+import { createMailer } from '#server/mail/mailer.js';
 import { createTestDatabase, skipWithoutPostgres } from '../../support/database.js';
 import { eventually } from '../../support/eventually.js';
 import { plugIn, runCommand, startInstance } from '../../support/instance.js';
@@ -73,7 +74,7 @@ test('production names everything that it cannot reach at once', async () => {
 test('local mode mails the code when it has an SMTP server', async (t) => {
   const mail = await startMailServer(t);
   const mailer = await createMailer({ smtpUrl: mail.url, mailFrom: COMPANY.MAIL_FROM });
-  await mailer.sendCode({ email: 'ana@example.com', code: '012345', language: 'fr' });
+  await mailer.send(codeLetter('ana@example.com', '012345', 'fr'));
   assert.match(mail.letters[0].content, /Subject: 012345 est votre code/);
 });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, before, describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import { createClock } from '#server/clock.js';
+import { createClock } from '#server/base/clock.js';
 import { openDatabase } from '#server/db/open.js';
 import { createTestDatabase, skipWithoutPostgres } from '../../support/database.js';
 import { eventually } from '../../support/eventually.js';

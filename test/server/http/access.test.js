@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { io } from 'socket.io-client';
-import { recordRoutes, ROUTE_TABLE, sampleCall, stageScene } from '../../support/routeTable.js';
+import { recordRoutes, ROUTE_TABLE, sampleCall } from '../../support/routeTable.js';
+import { stageScene } from '../../support/scene.js';
 import { useWorld } from '../../support/sharedWorld.js';
 import { COMBLOUX } from '../../support/spots.js';
 
@@ -20,7 +21,7 @@ test('every route is in the table', () => {
 for (const name of Object.keys(ROUTE_TABLE)) {
   test(`${name} admits only those that it should`, async () => {
     const scene = await stageScene(world);
-    const { allowed, send } = sampleCall(name, scene);
+    const { allowed, send } = await sampleCall(name, scene);
     for (const who of Object.keys(scene.people).filter((person) => !allowed.includes(person))) {
       // Somebody else's record answers as one that does not exist.
       const expected = who === 'guest' ? 401 : allowed.includes(ROLE_MATES[who]) ? 404 : 403;

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { z } from 'zod';
 import { seededRandom } from '../../support/random.js';
-import { recordRoutes, ROUTE_TABLE, sampleCall, stageScene } from '../../support/routeTable.js';
+import { recordRoutes, ROUTE_TABLE, sampleCall } from '../../support/routeTable.js';
+import { stageScene } from '../../support/scene.js';
 import { useWorld } from '../../support/sharedWorld.js';
 
 const { routes, options } = recordRoutes();
@@ -94,7 +95,7 @@ for (const name of Object.keys(ROUTE_TABLE)) {
     const { body, querystring, params } = routes.get(name).schema;
     if (!body && !querystring && !params) return t.skip('it takes no input');
     const scene = await stageScene(world);
-    const { method, path, allowed, input, send } = sampleCall(name, scene);
+    const { method, path, allowed, input, send } = await sampleCall(name, scene);
     const person = scene.people[allowed[0]];
     const { pick } = seededRandom(name.length);
 

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readSettings } from '#server/settings.js';
+import { readSettings } from '#server/base/settings.js';
 import { createWorld } from '../../support/world.js';
 
 async function limitedWorld(t, TRUST_PROXY) {
   const world = await createWorld({
     settings: { mode: 'local', trustProxy: readSettings('local', { TRUST_PROXY }).trustProxy },
   });
-  world.service.mailer.sendCode = async () => {};
+  world.service.mailer.send = async () => {};
   t.after(world.close);
   let guests = 0;
   const askCode = async (forwardedFor) =>

@@ -30,7 +30,7 @@ async function startedTrip() {
     complete: (extra = 0) =>
       inTransaction(world.service, async (tx) =>
         moveTrip(tx, await lockTrip(tx, trip.id), 'completed', {
-          by: 'driver',
+          by: { role: 'driver' },
           finalFare: trip.quotedFare + extra,
         }),
       ),

@@ -1,4 +1,4 @@
-import { createClock } from '#server/clock.js';
+import { createClock } from '#server/base/clock.js';
 import { openDatabase } from '#server/db/open.js';
 import { createLocalGateway } from '#server/payments/localGateway.js';
 

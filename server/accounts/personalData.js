@@ -1,0 +1,30 @@
+import { eq } from 'drizzle-orm';
+import { deleteRowsWith, rowsWith } from '../db/rows.js';
+import { userRoom } from '../realtime/live.js';
+import { sessions, signInCodes, users, vehicles } from './tables.js';
+import { readUser } from './users.js';
+
+export const collect = async (service, { id }) => ({
+  user: await readUser(service, id),
+  sessions: (await rowsWith(service, sessions.userId, id)).map(({ tokenHash, ...rest }) => rest),
+});
+
+export async function erase(tx, { id, email }) {
+  await deleteRowsWith(tx, sessions.userId, id);
+  await deleteRowsWith(tx, vehicles.driverId, id);
+  await deleteRowsWith(tx, signInCodes.email, email);
+  tx.afterCommit(({ live }) => live.disconnect(userRoom(id)));
+  await tx.db
+    .update(users)
+    .set({
+      email: null,
+      name: '',
+      phone: '',
+      driverStatus: null,
+      licenceNumber: null,
+      pushToken: null,
+      paymentCustomerId: null,
+      deletedAt: tx.clock.now(),
+    })
+    .where(eq(users.id, id));
+}

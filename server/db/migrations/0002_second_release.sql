@@ -1,0 +1,33 @@
+CREATE TABLE "requests" (
+	"user_id" uuid NOT NULL,
+	"key_hash" text NOT NULL,
+	"fingerprint" text,
+	"record_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"running_until" timestamp (3) with time zone,
+	"sealed_answer" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "requests_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
+);
+--> statement-breakpoint
+DROP INDEX "payments_request";--> statement-breakpoint
+DROP INDEX "refunds_request";--> statement-breakpoint
+ALTER TABLE "trip_events" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
+ALTER TABLE "trip_events" ADD COLUMN "data" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "requests_age" ON "requests" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "payments_rider" ON "payments" USING btree ("rider_id");--> statement-breakpoint
+CREATE INDEX "refunds_trip" ON "refunds" USING btree ("trip_id");--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_role" CHECK ("users"."role" in ('rider', 'driver', 'operator'));--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_driver_status" CHECK ("users"."driver_status" in ('pending', 'approved', 'rejected'));--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_language" CHECK ("users"."language" in ('fr', 'en'));--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_class" CHECK ("vehicles"."class" in ('sedan', 'van'));--> statement-breakpoint
+ALTER TABLE "trip_offers" ADD CONSTRAINT "offers_response" CHECK ("trip_offers"."response" in ('pending', 'accepted', 'declined', 'expired'));--> statement-breakpoint
+ALTER TABLE "ledger" ADD CONSTRAINT "ledger_kind" CHECK ("ledger"."kind" in ('hold', 'capture', 'release', 'refund'));--> statement-breakpoint
+ALTER TABLE "ledger" ADD CONSTRAINT "ledger_status" CHECK ("ledger"."status" in ('pending', 'succeeded', 'failed'));--> statement-breakpoint
+ALTER TABLE "road_orders" ADD CONSTRAINT "road_orders_state" CHECK ("road_orders"."state" in ('closed', 'open'));--> statement-breakpoint
+ALTER TABLE "support_threads" ADD CONSTRAINT "threads_status" CHECK ("support_threads"."status" in ('open', 'closed'));--> statement-breakpoint
+ALTER TABLE "trip_events" ADD CONSTRAINT "trip_events_by" CHECK ("trip_events"."by" in ('rider', 'driver', 'operator', 'system'));--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_status" CHECK ("trips"."status" in ('scheduled', 'searching', 'accepted', 'driver_en_route', 'arrived', 'in_progress', 'completed', 'cancelled', 'no_driver'));--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_class" CHECK ("trips"."vehicle_class" in ('sedan', 'van'));--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_purpose" CHECK ("trips"."purpose" in ('airport', 'resort', 'short', 'business', 'sightseeing', 'event'));--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_cancelled_by" CHECK ("trips"."cancelled_by" in ('rider', 'driver', 'operator', 'system'));

@@ -1,0 +1,12 @@
+import { notify } from './notify.js';
+
+/** Makes a reaction that notifies one person, unless the event is their own doing. */
+const tell = (whom) => (type) => async (tx, trip, event) => {
+  const userId = whom(trip, event);
+  if (userId && userId !== event.by.id) await notify(tx, userId, type, { trip });
+};
+
+export const tellRider = tell((trip) => trip.riderId);
+export const tellDriver = tell((trip) => trip.driverId);
+export const tellFormerDriver = tell((trip, { before }) => before.driverId);
+export const tellOfferedDriver = tell((trip, { data }) => data.driverId);

@@ -1,0 +1,15 @@
+import dispatch from './dispatch.js';
+import payments from './payments.js';
+import support from './support.js';
+import trips from './trips.js';
+
+/**
+ * The title and body of each type. They show on a locked screen and outlive other people's accounts,
+ * so they name nobody and no address.
+ */
+export const NOTIFICATION_TEXTS = {
+  ...dispatch,
+  ...payments,
+  ...support,
+  ...trips,
+};

@@ -1,0 +1,22 @@
+export default {
+  driver_arrived: {
+    en: ['Your driver has arrived', 'The car is waiting at the pickup.'],
+    fr: ['Votre chauffeur est arrivé', 'La voiture vous attend au point de départ.'],
+  },
+  trip_completed: {
+    en: ['Trip completed', 'Your receipt is ready. Thank you for riding with us.'],
+    fr: ['Course terminée', 'Votre reçu est prêt. Merci d’avoir voyagé avec nous.'],
+  },
+  reminder: {
+    en: ['Your trip is in an hour', 'Pickup: {when}.'],
+    fr: ['Votre course est dans une heure', 'Départ : {when}.'],
+  },
+  trip_changed: {
+    en: ['Your rider changed a trip', 'Pickup: {when}.'],
+    fr: ['Votre client a modifié une course', 'Départ : {when}.'],
+  },
+  trip_cancelled: {
+    en: ['Trip cancelled', 'The trip of {when} has been cancelled.'],
+    fr: ['Course annulée', 'La course du {when} a été annulée.'],
+  },
+};

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { byId, cursor } from '#rules/schemas/fields.js';
+import * as schemas from '#rules/schemas/trip.js';
+import { ANYONE, pageOf, route } from '../http/route.js';
+import { tripActions } from '../http/tripAction.js';
+import { answeringTrip, readTrip } from '../views/answering.js';
+import { bookTrip } from '../booking/book.js';
+import { cancelTrip } from '../booking/cancel.js';
+import { changeCard, changeTrip } from '../booking/change.js';
+import { listTrips } from '../views/lists.js';
+import { createQuote } from '../booking/quotes.js';
+import { rateTrip } from '../trips/rating.js';
+import { quoteReply } from '../booking/replies.js';
+import { tripReply } from '../views/trips.js';
+
+export default async function tripRoutes(app, { service }) {
+  const rider = ['rider'];
+  const action = tripActions(service);
+
+  app.post(
+    '/quotes',
+    route({
+      access: rider,
+      summary: 'Price a trip',
+      body: schemas.quoteRequest,
+      reply: quoteReply,
+    }),
+    ({ user, body }) => createQuote(service, user, body),
+  );
+
+  app.post(
+    '/trips',
+    route({
+      access: rider,
+      summary: 'Book a quote',
+      body: schemas.booking,
+      reply: tripReply,
+    }),
+    answeringTrip(service, ({ user, body, recordId }) =>
+      bookTrip(service, user.id, { id: recordId, ...body }),
+    ),
+  );
+
+  app.get(
+    '/trips',
+    route({
+      access: ANYONE,
+      summary: 'Trips that have not ended, or that have',
+      query: z.object({ when: z.enum(['upcoming', 'past']).default('upcoming'), cursor }),
+      reply: pageOf('trips', tripReply),
+    }),
+    ({ user, query }) => listTrips(service, user, query),
+  );
+
+  app.get(
+    '/trips/:id',
+    route({ access: ANYONE, summary: 'One trip', params: byId, reply: tripReply }),
+    ({ user, params }) => readTrip(service, user, params.id),
+  );
+
+  app.patch('/trips/:id', action(rider, 'Change a scheduled trip', schemas.tripChange, changeTrip));
+  app.post(
+    '/trips/:id/card',
+    action(rider, 'Hold the fare on another card', schemas.cardChoice, changeCard),
+  );
+  app.post('/trips/:id/rating', action(rider, 'Rate the trip', schemas.rating, rateTrip));
+  app.post('/trips/:id/cancel', action(ANYONE, 'Cancel', schemas.cancellation, cancelTrip));
+}

@@ -1,0 +1,30 @@
+import { forgetOldRequests } from '../idempotency/requests.js';
+import { forgetOldSessions } from '../accounts/sessions.js';
+import { forgetOldCodes } from '../accounts/signIn.js';
+import { dispatchStep } from '../dispatch/search.js';
+import { deliverNotification, forgetOldNotifications } from '../notifications/notify.js';
+import { settle } from '../payments/settle.js';
+import { forgetOldTraces } from '../tracking/traces.js';
+import { forgetOldQuotes } from '../booking/quotes.js';
+import { scheduledStep } from '../booking/scheduled.js';
+
+/**
+ * Each takes the service and the job's subject, and answers when to run again, or nothing once it
+ * is done. One that throws is retried. No request waits for a `background` one.
+ */
+export const HANDLERS = {
+  dispatch: { run: dispatchStep },
+  scheduled: { run: scheduledStep },
+  settle: { run: settle },
+  push: { run: deliverNotification, background: true },
+};
+
+/** Clean-ups that any instance may repeat. */
+export const CHORES = [
+  forgetOldTraces,
+  forgetOldCodes,
+  forgetOldSessions,
+  forgetOldQuotes,
+  forgetOldRequests,
+  forgetOldNotifications,
+];

@@ -1,0 +1,43 @@
+import { createMailer } from '../mail/mailer.js';
+import { createClock } from '../base/clock.js';
+import { openDatabase } from '../db/open.js';
+import { createJobRunner } from '../jobs/runner.js';
+import { createLog } from '../base/log.js';
+import { CHORES, HANDLERS } from './jobs.js';
+import { loadGateway, loadPushSender } from './plugIns.js';
+import { REACTIONS } from './reactions.js';
+import { createLive } from '../realtime/live.js';
+
+/** Everything that the server's functions work with. They take it as their first argument. */
+export async function createService(settings, { region, log = createLog(settings.logLevel) }) {
+  const { db, pool, close } = await openDatabase({
+    url: settings.databaseUrl,
+    folder: settings.dataDir,
+    log,
+  });
+  const closers = [close];
+  const service = {
+    settings,
+    region,
+    log,
+    db,
+    pool,
+    clock: createClock(),
+    reactions: REACTIONS,
+    live: createLive(settings),
+    mailer: await createMailer(settings),
+    /** What is registered last closes first. */
+    onClose: (closer) => closers.unshift(closer),
+    async close() {
+      for (const closer of closers.splice(0)) await closer();
+    },
+  };
+  service.gateway = await loadGateway(settings.paymentGateway, service);
+  service.pushSender = await loadPushSender(settings.pushSender, service);
+  // Jobs need roads. A one-off command, which loads none, leaves them to the running instances.
+  if (region) {
+    service.jobs = createJobRunner(service, { handlers: HANDLERS, chores: CHORES });
+    service.onClose(service.jobs.stop);
+  }
+  return service;
+}

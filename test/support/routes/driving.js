@@ -1,0 +1,6 @@
+import { DRIVERS } from '../scene.js';
+
+export default {
+  'POST /trips/:id/status': [['driver', 'operator'], { status: 'completed' }],
+  'GET /earnings': [DRIVERS],
+};

@@ -1,0 +1,13 @@
+import { PARTIES, RIDER, RIDERS, SIGNED_IN } from '../scene.js';
+import { CHAMONIX, MEGEVE } from '../spots.js';
+
+export default {
+  'POST /quotes': [RIDERS, { pickup: MEGEVE, drop: CHAMONIX }],
+  'POST /trips': [RIDER, ({ booking }) => booking],
+  'GET /trips': [SIGNED_IN],
+  'GET /trips/:id': [PARTIES],
+  'PATCH /trips/:id': [RIDER, { note: 'Gate B' }],
+  'POST /trips/:id/card': [RIDER, ({ ids }) => ({ cardId: ids.cards })],
+  'POST /trips/:id/rating': [RIDER, { stars: 5 }],
+  'POST /trips/:id/cancel': [PARTIES, {}],
+};
