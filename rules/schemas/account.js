@@ -1,6 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { LANGUAGES, MAX_PASSENGERS, VEHICLE_CLASSES } from '../limits.js';
+import { PAPERS } from '../papers.js';
 import { latitude, longitude, requiredText, text } from './fields.js';
 
 const personName = requiredText(100);
@@ -32,7 +33,16 @@ export const vehicle = z.object({
   winterEquipped: z.boolean(),
 });
 
-export const driverApplication = z.object({ licenceNumber: requiredText(40), vehicle });
+const expiry = z.iso.date('invalid_time').refine((date) => /^2[01]/.test(date), 'invalid_time');
+
+export const papers = z.object(Object.fromEntries(PAPERS.map((paper) => [paper, expiry])));
+
+/** Clients from before papers were recorded send none, and their drivers are asked afterwards. */
+export const driverApplication = z.object({
+  licenceNumber: requiredText(40),
+  vehicle,
+  papers: papers.partial().optional(),
+});
 
 export const approval = z.object({ approved: z.boolean() });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES, VEHICLE_CLASSES } from '#rules/limits.js';
+import { PAPERS } from '#rules/papers.js';
 import { DRIVER_STATUSES, ROLES } from './tables.js';
 
 export const vehicleReply = z.object({
@@ -21,6 +22,7 @@ export const userReply = z.object({
   language: z.enum(LANGUAGES),
   pushToken: z.string().nullable(),
   licenceNumber: z.string().nullable(),
+  papers: z.partialRecord(z.enum(PAPERS), z.string()),
   vehicle: vehicleReply.nullable(),
   createdAt: z.date(),
   deletedAt: z.date().nullable(),

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { LANGUAGES, VEHICLE_CLASSES } from '#rules/limits.js';
 import { instant, isOneOf, primaryId } from '../db/columns.js';
 
 export const ROLES = ['rider', 'driver', 'operator'];
-export const DRIVER_STATUSES = ['pending', 'approved', 'rejected'];
+export const DRIVER_STATUSES = ['pending', 'approved', 'rejected', 'suspended'];
 
 export const users = pgTable(
   'users',
@@ -16,6 +16,8 @@ export const users = pgTable(
     role: text().notNull().default('rider'),
     driverStatus: text(),
     licenceNumber: text(),
+    // See rules/papers.js.
+    papers: jsonb().notNull().default({}),
     language: text().notNull(),
     pushToken: text().unique(),
     paymentCustomerId: text(),
@@ -30,6 +32,9 @@ export const users = pgTable(
     index('users_drivers')
       .on(t.driverStatus, t.createdAt, t.id)
       .where(sql`${t.driverStatus} is not null`),
+    index('users_operators')
+      .on(t.id)
+      .where(sql`${t.role} = 'operator'`),
     check('users_role', isOneOf(t.role, ROLES)),
     check('users_driver_status', isOneOf(t.driverStatus, DRIVER_STATUSES)),
     check('users_language', isOneOf(t.language, LANGUAGES)),

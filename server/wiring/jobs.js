@@ -1,6 +1,7 @@
 import { forgetOldRequests } from '../idempotency/requests.js';
 import { forgetOldSessions } from '../accounts/sessions.js';
 import { forgetOldCodes } from '../accounts/signIn.js';
+import { escalateAlert } from '../alerts/alerts.js';
 import { dispatchStep } from '../dispatch/search.js';
 import { deliverNotification, forgetOldNotifications } from '../notifications/notify.js';
 import { settle } from '../payments/settle.js';
@@ -16,6 +17,7 @@ export const HANDLERS = {
   dispatch: { run: dispatchStep },
   scheduled: { run: scheduledStep },
   settle: { run: settle },
+  alert: { run: escalateAlert },
   push: { run: deliverNotification, background: true },
 };
 

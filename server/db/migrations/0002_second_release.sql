@@ -1,3 +1,22 @@
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"subject" text NOT NULL,
+	"trip_id" uuid,
+	"driver_id" uuid,
+	"thread_id" uuid,
+	"key" text,
+	"data" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"rank" smallint NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"raised_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"closed_by" uuid,
+	"note" text,
+	"cause_gone_at" timestamp (3) with time zone,
+	CONSTRAINT "alerts_closed_once_gone" CHECK ("alerts"."cause_gone_at" is null or "alerts"."closed_at" is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "requests" (
 	"user_id" uuid NOT NULL,
 	"key_hash" text NOT NULL,
@@ -11,14 +30,23 @@ CREATE TABLE "requests" (
 --> statement-breakpoint
 DROP INDEX "payments_request";--> statement-breakpoint
 DROP INDEX "refunds_request";--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "papers" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "trip_events" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
 ALTER TABLE "trip_events" ADD COLUMN "data" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_one_per_cause" ON "alerts" USING btree ("kind","subject") WHERE "alerts"."cause_gone_at" is null;--> statement-breakpoint
+CREATE INDEX "alerts_open" ON "alerts" USING btree ("rank","due_at","id") WHERE "alerts"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "alerts_closed" ON "alerts" USING btree ("closed_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_trip" ON "alerts" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "alerts_driver" ON "alerts" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "requests_age" ON "requests" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "users_operators" ON "users" USING btree ("id") WHERE "users"."role" = 'operator';--> statement-breakpoint
 CREATE INDEX "payments_rider" ON "payments" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "refunds_trip" ON "refunds" USING btree ("trip_id");--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_role" CHECK ("users"."role" in ('rider', 'driver', 'operator'));--> statement-breakpoint
-ALTER TABLE "users" ADD CONSTRAINT "users_driver_status" CHECK ("users"."driver_status" in ('pending', 'approved', 'rejected'));--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_driver_status" CHECK ("users"."driver_status" in ('pending', 'approved', 'rejected', 'suspended'));--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_language" CHECK ("users"."language" in ('fr', 'en'));--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_class" CHECK ("vehicles"."class" in ('sedan', 'van'));--> statement-breakpoint
 ALTER TABLE "trip_offers" ADD CONSTRAINT "offers_response" CHECK ("trip_offers"."response" in ('pending', 'accepted', 'declined', 'expired'));--> statement-breakpoint

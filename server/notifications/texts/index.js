@@ -1,3 +1,4 @@
+import alerts from './alerts.js';
 import dispatch from './dispatch.js';
 import payments from './payments.js';
 import support from './support.js';
@@ -8,6 +9,7 @@ import trips from './trips.js';
  * so they name nobody and no address.
  */
 export const NOTIFICATION_TEXTS = {
+  ...alerts,
   ...dispatch,
   ...payments,
   ...support,
