@@ -11,20 +11,33 @@ const RETRIES = 3;
 const LISTED = 100;
 const KEPT_FOR = 120 * DAY;
 
-/** Records a notification about a `trip` or a `threadId`, to be sent once the transaction commits. */
-export async function notify(tx, userId, type, { trip, threadId }) {
+/**
+ * Records a notification about a `trip` or a `threadId`, to be sent once the transaction commits.
+ * `key` is its type, or `type.variant` for another wording. `details` fills in the text, and may be a
+ * function of the reader's language.
+ */
+export async function notify(tx, userId, key, { trip, threadId, details }) {
   const [{ language, deletedAt }] = await tx.db.select().from(users).where(eq(users.id, userId));
   if (deletedAt) return;
-  const [title, body] = NOTIFICATION_TEXTS[type][language];
+  const { urgent, fleeting, ...texts } = NOTIFICATION_TEXTS[key];
+  const words = {
+    when: trip && timeText(trip.pickupAt, language),
+    ...(typeof details === 'function' ? details(language) : details),
+  };
+  const [title, body] = texts[language].map((text) =>
+    text.replace(/\{(\w+)\}/g, (mark, name) => words[name]),
+  );
   const [notification] = await tx.db
     .insert(notifications)
     .values({
       userId,
-      type,
+      type: key.split('.')[0],
       tripId: trip?.id,
       threadId,
       title,
-      body: body.replace('{when}', () => timeText(trip.pickupAt, language)),
+      body,
+      seen: Boolean(fleeting),
+      urgent: Boolean(urgent),
       createdAt: tx.clock.now(),
     })
     .returning();

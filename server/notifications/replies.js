@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { NOTIFICATION_TEXTS } from './texts/index.js';
 
 export const notificationReply = z.object({
   id: z.string(),
-  type: z.enum(Object.keys(NOTIFICATION_TEXTS)),
+  type: z.string(),
   tripId: z.string().nullable(),
   threadId: z.string().nullable(),
   title: z.string(),
   body: z.string(),
+  seen: z.boolean(),
   createdAt: z.date(),
 });

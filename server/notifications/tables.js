@@ -1,4 +1,5 @@
-import { bigserial, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigserial, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userId } from '../accounts/tables.js';
 import { instant, primaryId } from '../db/columns.js';
 
@@ -14,10 +15,18 @@ export const notifications = pgTable(
     title: text().notNull(),
     body: text().notNull(),
     createdAt: instant().notNull(),
+    // The default is for those that are older than the column.
+    seen: boolean().notNull().default(true),
+    // It cannot wait: unless it is seen soon, it is e-mailed too.
+    urgent: boolean().notNull().default(false),
+    mailedAt: instant(),
   },
   (t) => [
     index('notifications_user').on(t.userId, t.number),
     index('notifications_age').on(t.createdAt),
+    index('notifications_unseen')
+      .on(t.tripId)
+      .where(sql`not ${t.seen}`),
   ],
 );
 
