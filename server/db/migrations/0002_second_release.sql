@@ -31,6 +31,9 @@ CREATE TABLE "requests" (
 DROP INDEX "payments_request";--> statement-breakpoint
 DROP INDEX "refunds_request";--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "papers" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "notifications" ADD COLUMN "seen" boolean DEFAULT true NOT NULL;--> statement-breakpoint
+ALTER TABLE "notifications" ADD COLUMN "urgent" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "notifications" ADD COLUMN "mailed_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "trip_events" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
 ALTER TABLE "trip_events" ADD COLUMN "data" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -43,6 +46,7 @@ CREATE INDEX "alerts_trip" ON "alerts" USING btree ("trip_id");--> statement-bre
 CREATE INDEX "alerts_driver" ON "alerts" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "requests_age" ON "requests" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "users_operators" ON "users" USING btree ("id") WHERE "users"."role" = 'operator';--> statement-breakpoint
+CREATE INDEX "notifications_unseen" ON "notifications" USING btree ("trip_id") WHERE not "notifications"."seen";--> statement-breakpoint
 CREATE INDEX "payments_rider" ON "payments" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "refunds_trip" ON "refunds" USING btree ("trip_id");--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_role" CHECK ("users"."role" in ('rider', 'driver', 'operator'));--> statement-breakpoint
