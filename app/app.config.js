@@ -27,11 +27,14 @@ module.exports = {
   locales: LOCALES,
   ios: {
     bundleIdentifier: APP_ID,
+    appStoreUrl: process.env.APP_STORE_URL ?? 'https://apps.apple.com/',
     infoPlist: texts,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_ID}`,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would carry unsent taps and riders' details to another phone.
     allowBackup: false,
@@ -66,7 +69,6 @@ module.exports = {
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: GLYPH,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['expo-notifications', { icon: GLYPH, color: BRAND_BLUE }],

@@ -60,13 +60,14 @@ test('iOS runs in the background for location, and for nothing else', () => {
   assert.deepEqual(infoPlist().UIBackgroundModes, ['location']);
 });
 
-test('iOS asks only for location and the local network, in English and in French', () => {
+test('iOS explains location, motion and the local network, in English and in French', () => {
   const info = infoPlist();
   const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(asked.sort(), [
     'NSLocalNetworkUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
   ]);
   assert.deepEqual(info.CFBundleLocalizations, ['en', 'fr']);
   for (const key of asked) {
@@ -82,7 +83,9 @@ test('iOS asks only for location and the local network, in English and in French
 });
 
 test('iOS may receive notifications, and speaks plain HTTP on the local network alone', () => {
-  assert.ok(plist.parse(read(`${IOS}/MountainRide.entitlements`))['aps-environment']);
+  const entitlements = plist.parse(read(`${IOS}/MountainRide.entitlements`));
+  assert.ok(entitlements['aps-environment']);
+  assert.ok(entitlements['com.apple.developer.usernotifications.time-sensitive']);
   assert.deepEqual(infoPlist().NSAppTransportSecurity, {
     NSAllowsArbitraryLoads: false,
     NSAllowsLocalNetworking: true,

@@ -1,4 +1,7 @@
 import { Platform } from 'react-native';
+import { version } from '../../package.json';
+
+export const appVersion = version;
 
 const LOCAL_SERVER = 'http://localhost:3000';
 

@@ -1,12 +1,13 @@
 import { create } from 'axios';
-import { apiUrl } from '../config/env';
+import { apiUrl, appVersion } from '../config/env';
 import { i18n } from '../i18n';
-import { setOnline } from './connection';
+import { setOnline, useOutdated } from './connection';
 import { noteServerTime } from './serverClock';
 import { readToken } from './token';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 const UNAUTHORIZED = 401;
+const UPGRADE_REQUIRED = 426;
 /** What a proxy answers when our server is not behind it. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
@@ -19,7 +20,7 @@ export class ApiError extends Error {
     this.body = body;
     this.fields = body?.fields;
     /** The server understood and said no, so repeating the call would not help. */
-    this.refused = status >= 400 && status < 500;
+    this.refused = status >= 400 && status < 500 && status !== UPGRADE_REQUIRED;
   }
 }
 
@@ -42,12 +43,14 @@ function toApiError({ response, code }) {
 
 function noteAnswer({ status, headers, data }) {
   setOnline(Boolean(data?.code) || !GATEWAY_STATUSES.includes(status));
+  if (data?.code === 'update_required') useOutdated.setState(true, true);
   if (headers['x-server-time']) noteServerTime(Number(headers['x-server-time']));
 }
 
 /** Calls resolve to the answer's body and fail with an `ApiError`. */
 export const api = create({
   baseURL: apiUrl,
+  headers: { 'X-App-Version': appVersion },
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 });

@@ -7,4 +7,5 @@ export const haptics = {
   light: () => {},
   strong: () => vibrate(40),
   success: () => vibrate([30, 60, 30]),
+  urgent: () => vibrate([500, 250, 500]),
 };

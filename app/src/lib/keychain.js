@@ -4,7 +4,8 @@ import * as SecureStore from 'expo-secure-store';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 
 export const keychain = {
-  get: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  // It throws when Android has lost its key, or an iPhone has not been unlocked since it started.
+  get: (key) => SecureStore.getItemAsync(key, OPTIONS).catch(() => null),
   set: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
   remove: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };

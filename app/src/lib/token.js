@@ -10,7 +10,8 @@ export async function readToken() {
 }
 
 export async function saveToken(value) {
-  await keychain.set(KEY, value);
+  // Where the keychain refuses, the session lasts until the app is closed.
+  await keychain.set(KEY, value).catch(() => {});
   token = value;
 }
 

@@ -2,11 +2,13 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Route from 'lucide-react-native/icons/route';
 import Star from 'lucide-react-native/icons/star';
+import { useTripReminders } from '../hooks/trip/useTripReminders';
 import { NewThreadScreen } from '../screens/account/NewThreadScreen';
 import { ReceiptScreen } from '../screens/account/ReceiptScreen';
 import { SavedPlacesScreen } from '../screens/account/SavedPlacesScreen';
 import { ThreadsScreen } from '../screens/account/ThreadsScreen';
 import { ThreadScreen } from '../screens/account/ThreadScreen';
+import { TripOutlineScreen } from '../screens/account/TripOutlineScreen';
 import { TripsScreen } from '../screens/account/TripsScreen';
 import { accountMenu, accountScreens } from './accountScreens';
 import { bookingScreens } from './bookingScreens';
@@ -18,6 +20,7 @@ const SCREENS = [
   ...liveScreens,
   { name: 'Trips', component: TripsScreen, path: 'trips' },
   { name: 'Receipt', component: ReceiptScreen, path: 'receipt/:tripId' },
+  { name: 'TripOutline', component: TripOutlineScreen },
   { name: 'SavedPlaces', component: SavedPlacesScreen, path: 'places' },
   { name: 'Support', component: ThreadsScreen, path: 'support' },
   { name: 'NewThread', component: NewThreadScreen, path: 'write' },
@@ -33,4 +36,9 @@ const MENU = [
   ...accountMenu,
 ];
 
-export const RiderStack = () => <SignedInStack screens={SCREENS} menu={MENU} />;
+function Reminders() {
+  useTripReminders();
+  return null;
+}
+
+export const RiderStack = () => <SignedInStack screens={SCREENS} menu={MENU} Overlay={Reminders} />;

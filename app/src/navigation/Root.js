@@ -4,8 +4,11 @@ import { Platform } from 'react-native';
 import { LoadingState } from '../components/common';
 import { Recovery } from '../components/ui/Recovery';
 import { useLateSignOut } from '../hooks/account/useAccount';
+import { useOutdated } from '../lib/connection';
 import { distrustSavedCopy, persistOptionsFor, queryClient } from '../lib/queryClient';
+import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { CodeScreen } from '../screens/auth/CodeScreen';
+import { OutdatedScreen } from '../screens/auth/OutdatedScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { useSession } from '../store/session';
 import { ScreenStack } from './ScreenStack';
@@ -13,6 +16,7 @@ import { ScreenStack } from './ScreenStack';
 const SIGN_IN_SCREENS = [
   { name: 'Welcome', component: WelcomeScreen },
   { name: 'Code', component: CodeScreen },
+  { name: 'Privacy', component: PrivacyScreen, path: 'privacy' },
 ];
 
 const later = (name) => lazy(async () => ({ default: (await import('./areas'))[name] }));
@@ -49,6 +53,8 @@ function Account({ id, role }) {
 
 function Area() {
   const { user, choosingRole } = useSession();
+  const outdated = useOutdated();
+  if (outdated || (user && !STACKS[user.role])) return <OutdatedScreen />;
   if (shareToken) return <SharedTrip token={shareToken} />;
   if (!user) return <SignedOut />;
   if (choosingRole) return <NewAccountStack />;

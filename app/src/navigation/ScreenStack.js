@@ -8,13 +8,17 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { ScreenRecovery } from '../components/ui/Recovery';
 import { colors } from '../constants';
 import { useReduceMotion } from '../hooks/common/useReduceMotion';
+import { setCurrentRoute } from '../store/currentRoute';
 
 const Stack = createStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
 
 export const rootNavigation = createNavigationContainerRef();
+
+const noteRoute = () => setCurrentRoute(rootNavigation.getCurrentRoute());
 
 /**
  * On the web, screens live under /app/, clear of the API's paths. One without a `path` depends on
@@ -49,16 +53,26 @@ export function ScreenStack({ screens, layout, children }) {
     () => (Platform.OS === 'web' ? webLinking(screens) : undefined),
     [screens],
   );
+  const homeButton = layout ? 'menu' : null;
   return (
     <NavigationContainer
       ref={rootNavigation}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        noteRoute();
+        setReady(true);
+      }}
+      onStateChange={noteRoute}
       theme={THEME}
       linking={linking}
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator
         layout={layout}
+        screenLayout={({ route, children: screen }) => (
+          <ScreenRecovery leading={route.name === screens[0].name ? homeButton : 'back'}>
+            {screen}
+          </ScreenRecovery>
+        )}
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SideMenu } from '../components/ui/SideMenu';
 import { useFreshUser } from '../hooks/account/useAccount';
+import { useUnreadCount } from '../hooks/account/useNews';
 import { useNotifications } from '../hooks/account/useNotifications';
 import { watchUnansweredCalls } from '../lib/unansweredCalls';
 import { keepSocketOpen, usePollInterval } from '../services/socket';
@@ -23,7 +24,8 @@ function showOverHome(name) {
 }
 
 /** What every role has round its screens: the socket, notifications and the drawer. */
-export function SignedInStack({ screens, menu, pinMenu, Overlay }) {
+export function SignedInStack({ screens, menu: [home, ...others], pinMenu, Overlay }) {
+  const menu = [{ useCount: useUnreadCount, ...home }, ...others];
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <ScreenStack

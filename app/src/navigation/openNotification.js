@@ -9,6 +9,19 @@ import { tripRoute } from './tripRoute';
 /** These are about a trip that the driver cannot open: the home screen tells the rest. */
 const WITHOUT_TRIP = ['offer', 'unassigned'];
 
+/** The types that open a screen of their own, and not their trip's. */
+const SCREEN_OF_TYPE = {
+  message: 'Chat',
+};
+
+/** Whether this screen tells what the notification says. */
+export function isToldBy({ name, params }, { type, tripId, threadId }) {
+  if (threadId) return params?.threadId === threadId;
+  const sameTrip = Boolean(tripId) && params?.tripId === tripId;
+  const ownScreen = SCREEN_OF_TYPE[type];
+  return ownScreen ? name === ownScreen && (sameTrip || !params?.tripId) : sameTrip;
+}
+
 function show(name, params) {
   const offered =
     rootNavigation.isReady() && rootNavigation.getRootState().routeNames.includes(name);
@@ -20,6 +33,7 @@ function show(name, params) {
 /** Opens the thread or the trip that a notification is about, as the trip stands by now. */
 export async function openNotification({ type, tripId, threadId }) {
   if (threadId) return show('Thread', { threadId });
+  if (SCREEN_OF_TYPE[type]) return show(SCREEN_OF_TYPE[type], tripId ? { tripId } : undefined);
   if (!tripId || WITHOUT_TRIP.includes(type)) return;
   const queryKey = tripKey(tripId);
   const trip = await queryClient

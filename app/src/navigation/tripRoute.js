@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { WITH_DRIVER } from '#rules/tripStates.js';
 
 const RIDER_SCREENS = {
   scheduled: 'Booked',
@@ -12,7 +13,7 @@ const RIDER_SCREENS = {
 function screenFor(status, role) {
   if (role === 'operator') return 'BoardTrip';
   if (role === 'driver') return 'DriverTrip';
-  return RIDER_SCREENS[status] ?? 'LiveTrip';
+  return RIDER_SCREENS[status] ?? (WITH_DRIVER.includes(status) ? 'LiveTrip' : 'TripOutline');
 }
 
 /** The arguments of `navigate` that show this trip, as it now stands, to this role. */

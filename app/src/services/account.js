@@ -14,5 +14,6 @@ export const withdrawApplication = () =>
 export const registerDevice = (device) => api.patch('/me', device);
 export const fetchService = () => api.get('/service');
 export const fetchNotifications = async () => (await api.get('/notifications')).notifications;
+export const postSeen = (ids) => api.post('/notifications/seen', { ids });
 export const applyToDrive = (application) =>
   write.post(i18n.t('action.applyToDrive'), '/me/driver-application', application);

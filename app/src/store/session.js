@@ -17,13 +17,18 @@ const signOutHandlers = new Set();
 /** Registers a clean-up that runs at sign-out, before the token is forgotten. */
 export const onSignOut = (handler) => void signOutHandlers.add(handler);
 
-export async function restoreSession() {
+async function savedUser() {
   const [token, saved] = await Promise.all([
     readToken(),
     AsyncStorage.getItem(USER_KEY),
     restoreLanguage(),
   ]);
-  useSession.setState({ restored: true, user: token && saved ? JSON.parse(saved) : null });
+  return token && saved ? JSON.parse(saved) : null;
+}
+
+/** What cannot be read leads to sign-in, never to a splash with no end. */
+export async function restoreSession() {
+  useSession.setState({ restored: true, user: await savedUser().catch(() => null) });
 }
 
 async function keepUser(user, extra) {

@@ -1,6 +1,6 @@
 import { scheduleRefusal } from '#rules/booking.js';
 import { metresBetween } from '#rules/geo.js';
-import { MAX_PASSENGERS } from '#rules/limits.js';
+import { MAX_PASSENGERS, VEHICLE_CLASSES } from '#rules/limits.js';
 import { after, HOUR, inAlps, MINUTE } from '#rules/time.js';
 import { hasEnded } from '#rules/tripStates.js';
 
@@ -46,7 +46,8 @@ export const swapped = ({ pickup, drop, timing }) => ({
 /** The draft with its gaps filled from the last booking and the guessed pickup. */
 export function withGuesses(draft, { last, pickup }) {
   const passengers = draft.passengers ?? last?.passengers ?? 1;
-  const preferred = draft.vehicleClass ?? last?.vehicleClass ?? 'sedan';
+  const preferred =
+    draft.vehicleClass ?? VEHICLE_CLASSES.find((known) => known === last?.vehicleClass) ?? 'sedan';
   return {
     ...draft,
     pickup: draft.pickup ?? pickup ?? null,

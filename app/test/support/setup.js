@@ -40,4 +40,5 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void values.delete(key)),
   };
 });
+jest.mock('expo-notifications', () => require('./notificationCentre'));
 jest.mock('../../src/components/map', () => require('./mapStub'));

@@ -1,16 +1,20 @@
 import CarFront from 'lucide-react-native/icons/car-front';
+import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { colors } from '../../constants';
 import {
   useDeleteAccount,
   useSignOut,
   useWithdrawApplication,
 } from '../../hooks/account/useAccount';
+import { useDataExport } from '../../hooks/account/useDataExport';
 import { useUser } from '../../store/session';
-import { ConfirmDialog, ListRow, Stack } from '../common';
+import { ConfirmDialog, ErrorNotice, ListRow, Stack } from '../common';
 
 /** A row that asks before it acts. `texts` names its title, question, explanation and button. */
 function ConfirmedRow({ texts, mutation, icon, danger }) {
@@ -49,6 +53,7 @@ export function AccountActions({ onApply }) {
   const withdraw = useWithdrawApplication();
   const signOut = useSignOut();
   const eraseAccount = useDeleteAccount();
+  const dataExport = useDataExport();
   return (
     <Stack gap="xs">
       {role !== 'operator' && (
@@ -62,6 +67,15 @@ export function AccountActions({ onApply }) {
       {role === 'driver' && driverStatus !== 'approved' && (
         <ConfirmedRow texts="profile.withdraw" icon={Undo2} mutation={withdraw} />
       )}
+      <ListRow
+        icon={Download}
+        tone="neutral"
+        title={t('profile.download')}
+        disabled={dataExport.isPending}
+        right={dataExport.isPending && <ActivityIndicator aria-hidden color={colors.brand} />}
+        onPress={dataExport.mutate}
+      />
+      <ErrorNotice error={dataExport.error} />
       <ConfirmedRow texts="profile.signOut" icon={LogOut} mutation={signOut} />
       <ConfirmedRow danger texts="profile.delete" icon={Trash} mutation={eraseAccount} />
     </Stack>

@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
@@ -6,13 +7,16 @@ import { colors } from '../../constants';
 import { Button, Dialog, Text } from '../common';
 import { ClockPill } from './ClockPill';
 
-// The system's pickers deal in instants. Set to UTC, they show plain digits, which no zone shifts.
+// The system's pickers deal in instants, whereas we want the plain digits that they show.
 const DIGITS = {
+  // Android reads the calendar's bounds in the phone's zone, whichever zone the picker is given.
   date: {
-    toDate: (date, time = '12:00') => new Date(`${date}T${time}:00Z`),
-    fromDate: (picked) => picked.toISOString().slice(0, 10),
+    toDate: (date, time = '12:00') => DateTime.fromISO(`${date}T${time}`).toJSDate(),
+    fromDate: (picked) => DateTime.fromJSDate(picked).toISODate(),
   },
+  // UTC skips no hour in spring.
   time: {
+    timeZoneName: 'UTC',
     toDate: (time) => new Date(`2000-01-01T${time}:00Z`),
     fromDate: (picked) => picked.toISOString().slice(11, 16),
   },
@@ -22,13 +26,13 @@ const DIGITS = {
 export function ClockInput({ mode, label, text, value, min, max, invalid, onChange }) {
   const { t, i18n } = useTranslation();
   const [open, setOpen] = useState(false);
-  const { toDate, fromDate } = DIGITS[mode];
+  const { toDate, fromDate, timeZoneName } = DIGITS[mode];
   const picker = {
     mode,
     value: toDate(value),
     minimumDate: min ? toDate(min, '00:00') : undefined,
     maximumDate: max ? toDate(max, '23:59') : undefined,
-    timeZoneName: 'UTC',
+    timeZoneName,
     onValueChange: (_, picked) => onChange(fromDate(picked)),
   };
   const show = () =>

@@ -3,7 +3,7 @@ import { colors, radius, spacing, tones } from '../../constants';
 import { Text } from './Text';
 
 export function Badge({ label, tone = 'neutral', icon: Icon, style }) {
-  const { ground, text } = tones[tone];
+  const { ground, text } = tones[tone] ?? tones.neutral;
   return (
     <View style={[styles.frame, style]}>
       <View style={[styles.badge, { backgroundColor: ground }]}>

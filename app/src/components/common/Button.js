@@ -49,6 +49,7 @@ export function Button({
   const ink = colors[look.text];
   return (
     <Touchable
+      meaning={label}
       disabled={Boolean(disabled || loading)}
       aria-busy={Boolean(loading)}
       style={[

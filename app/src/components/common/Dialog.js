@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, spacing } from '../../constants';
 import { useBottomInset } from '../../hooks/common/useBottomInset';
+import { useGuardedPress } from '../../hooks/common/useGuardedPress';
 import { useReduceMotion } from '../../hooks/common/useReduceMotion';
 import { useWide } from '../../hooks/common/useWide';
 import { Button } from './Button';
@@ -11,6 +12,11 @@ import { IconButton } from './IconButton';
 import { column, Row, Stack } from './Layout';
 import { ErrorNotice } from './Notice';
 import { Text } from './Text';
+
+function Scrim({ onPress }) {
+  const press = useGuardedPress(() => onPress?.());
+  return <Pressable aria-hidden tabIndex={-1} onPress={press} style={StyleSheet.absoluteFill} />;
+}
 
 /** `covered` hides it from screen readers while another dialog lies over it. */
 export function Dialog({ visible, covered, title, onClose, footer, children }) {
@@ -30,7 +36,7 @@ export function Dialog({ visible, covered, title, onClose, footer, children }) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Scrim onPress={onClose} />
         <View style={[styles.panel, wide && styles.floating]}>
           <Row style={styles.head}>
             <Text role="heading" aria-level={2} variant="heading" style={styles.title}>

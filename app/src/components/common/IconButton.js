@@ -17,13 +17,13 @@ export function IconButton({ icon: Icon, variant = 'floating', dot, style, ...pr
       {...props}
     >
       <Icon size={sizes.icon} color={look.ink} />
-      {dot ? <View style={styles.dot} /> : null}
+      {dot ? <View testID="dot" style={styles.dot} /> : null}
     </Touchable>
   );
 }
 
 export function IconDisc({ icon: Icon, tone = 'brand', size = 40, dot }) {
-  const { ground, text } = tones[tone];
+  const { ground, text } = tones[tone] ?? tones.neutral;
   return (
     <View style={[styles.round, { width: size, height: size, backgroundColor: ground }]}>
       <Icon size={size / 2} color={colors[text]} />

@@ -6,8 +6,16 @@ import { IconButton } from './IconButton';
 export function MenuButton({ variant }) {
   const { t } = useTranslation();
   const pinned = useDrawer((drawer) => drawer.pinned);
+  const marked = useDrawer(({ counts }) => Object.values(counts).some(Boolean));
   if (pinned) return null;
   return (
-    <IconButton icon={Menu} variant={variant} label={t('controls.menu')} onPress={openDrawer} />
+    <IconButton
+      icon={Menu}
+      variant={variant}
+      label={t('controls.menu')}
+      dot={marked}
+      accessibilityHint={marked ? t('news.title') : undefined}
+      onPress={openDrawer}
+    />
   );
 }

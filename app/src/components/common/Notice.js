@@ -19,8 +19,8 @@ export const TONE_ICONS = {
 };
 
 export function Notice({ tone = 'brand', title, icon, action, children, style }) {
-  const Icon = icon ?? TONE_ICONS[tone];
-  const { ground, text } = tones[tone];
+  const Icon = icon ?? TONE_ICONS[tone] ?? Info;
+  const { ground, text } = tones[tone] ?? tones.neutral;
   return (
     <Row
       top

@@ -1,16 +1,35 @@
 import { useState } from 'react';
 import { Animated, Pressable } from 'react-native';
+import { useGuardedPress } from '../../hooks/common/useGuardedPress';
 import { NATIVE_DRIVER } from '../../hooks/common/useLoop';
 import { useReduceMotion } from '../../hooks/common/useReduceMotion';
 import { haptics } from '../../lib/haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-/** The base of everything that can be tapped: it dims, springs and gives a haptic tick. */
-export function Touchable({ label, role = 'button', haptic = 'light', onPress, style, ...props }) {
+/**
+ * The base of everything that can be tapped: it dims, springs, gives a haptic tick, and ignores a
+ * second tap meant for what stood here before. A new `meaning` makes it a new control.
+ */
+export function Touchable({
+  label,
+  role = 'button',
+  meaning = label,
+  haptic = 'light',
+  onPress,
+  style,
+  ...props
+}) {
   const [scale] = useState(() => new Animated.Value(1));
   const [pressed, setPressed] = useState(false);
   const still = useReduceMotion();
+  const press = useGuardedPress(
+    () => {
+      if (haptic) haptics[haptic]();
+      onPress?.();
+    },
+    { meaning: role === 'switch' ? props['aria-checked'] : meaning, weighty: haptic === 'strong' },
+  );
 
   function showPressed(down) {
     setPressed(down);
@@ -23,10 +42,7 @@ export function Touchable({ label, role = 'button', haptic = 'light', onPress, s
     <AnimatedPressable
       role={role}
       aria-label={label}
-      onPress={() => {
-        if (haptic) haptics[haptic]();
-        onPress?.();
-      }}
+      onPress={press}
       onPressIn={() => showPressed(true)}
       onPressOut={() => showPressed(false)}
       style={[style, { transform: [{ scale }] }, pressed && { opacity: 0.8 }]}

@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useService } from '../../hooks/account/useAccount';
 import { useAssignedTrips } from '../../hooks/driver/useDriving';
 import { useDutyKeeper } from '../../hooks/driver/useDutyControls';
 import { useOffer } from '../../hooks/driver/useOffers';
+import { guardWholeScreen } from '../../lib/secondTap';
 import { rootNavigation } from '../../navigation/ScreenStack';
 import { closeDrawer } from '../../store/drawer';
 import { LocationDialog } from './LocationDialog';
@@ -24,6 +25,11 @@ export function DriverOverlay() {
   useService();
   const offer = useOffer();
   const underWayId = useAssignedTrips().underWay?.id;
+
+  const offerId = offer?.id;
+  useLayoutEffect(() => {
+    if (offerId) guardWholeScreen();
+  }, [offerId]);
 
   useEffect(() => {
     if (!underWayId) return undefined;

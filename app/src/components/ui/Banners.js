@@ -1,5 +1,4 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -7,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, shadows, sizes, spacing, tones } from '../../constants';
 import { useOnline } from '../../lib/connection';
 import { hideBanner, useBanner } from '../../store/banner';
-import { column, IconButton, IconDisc, Row, Stack, Text, Touchable } from '../common';
+import { column, Row, Text } from '../common';
 import { TONE_ICONS } from '../common/Notice';
+import { NewsRow } from './NewsRow';
 
 const SHOWN_MS = 6000;
 
@@ -39,27 +39,25 @@ export function InAppBanner() {
   }, [banner]);
 
   if (!banner) return null;
-  const { title, body, tone = 'brand', icon = TONE_ICONS[tone], onPress } = banner;
-  function open() {
+  const { title, body, tone = 'brand', icon = TONE_ICONS[tone], onPress, onDismiss } = banner;
+  const hideAnd = (action) => () => {
     hideBanner();
-    onPress?.();
-  }
+    action?.();
+  };
   return (
     <View pointerEvents="box-none" style={[styles.layer, { top: top + spacing.sm }]}>
-      <Row gap="none" role="status" testID="banner" style={styles.banner}>
-        <Touchable onPress={open} style={styles.content}>
-          <IconDisc icon={icon} tone={tone} />
-          <Stack gap="none" grow>
-            <Text variant="buttonSmall">{title}</Text>
-            {body ? (
-              <Text variant="small" color="textMuted" numberOfLines={3}>
-                {body}
-              </Text>
-            ) : null}
-          </Stack>
-        </Touchable>
-        <IconButton icon={X} variant="plain" label={t('controls.dismiss')} onPress={hideBanner} />
-      </Row>
+      <NewsRow
+        role="status"
+        testID="banner"
+        icon={icon}
+        tone={tone}
+        title={title}
+        body={body}
+        dismissLabel={t('controls.dismiss')}
+        onPress={hideAnd(onPress)}
+        onDismiss={hideAnd(onDismiss)}
+        style={styles.banner}
+      />
     </View>
   );
 }
@@ -74,16 +72,8 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', left: spacing.md, right: spacing.md },
   banner: {
     ...column,
-    paddingRight: spacing.xs,
     borderRadius: radius.xl,
     backgroundColor: colors.ground,
     ...shadows.lg,
-  },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
   },
 });

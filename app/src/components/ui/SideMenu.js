@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
@@ -7,11 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, gradients, radius, sizes, spacing } from '../../constants';
 import { useBottomInset } from '../../hooks/common/useBottomInset';
 import { useWide } from '../../hooks/common/useWide';
-import { closeDrawer, openDrawer, useDrawer } from '../../store/drawer';
+import { closeDrawer, openDrawer, setMenuCount, useDrawer } from '../../store/drawer';
 import { useUser } from '../../store/session';
 import { AccountLanguage } from '../account/AccountLanguage';
 import { Avatar, Text, Touchable } from '../common';
 import { RidgeArt } from './RidgeArt';
+
+const MOST_COUNTED = 99;
 
 function Head() {
   const { t } = useTranslation();
@@ -33,23 +35,50 @@ function Head() {
   );
 }
 
-function Item({ item: { name, icon: Icon }, current, onPress }) {
+/** Stands outside the drawer, so that the menu button has its mark while the drawer is shut. */
+function Counter({ name, useCount }) {
+  const count = useCount();
+  useEffect(() => {
+    setMenuCount(name, count);
+    return () => setMenuCount(name, 0);
+  }, [count, name]);
+  return null;
+}
+
+function Item({ item: { name, title = `menu.${name}`, icon: Icon }, current, onPress }) {
   const { t } = useTranslation();
+  const count = useDrawer(({ counts }) => counts[name]);
+  const countId = useId();
   return (
     <Touchable
+      label={t(title)}
+      {...(count > 0 && {
+        'aria-describedby': countId,
+        accessibilityHint: t('menu.waiting', { number: count }),
+      })}
       aria-current={current ? 'page' : undefined}
       onPress={onPress}
       style={[styles.item, current && styles.current]}
     >
       <Icon size={sizes.icon} color={current ? colors.brandDark : colors.textMuted} />
-      <Text variant="strong" color={current ? 'brandDark' : 'text'}>
-        {t(`menu.${name}`)}
+      <Text variant="strong" color={current ? 'brandDark' : 'text'} style={styles.title}>
+        {t(title)}
       </Text>
+      {count > 0 && (
+        <View id={countId} style={styles.count}>
+          <Text variant="captionStrong" color="onBrand" center>
+            {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
 
-/** The drawer round a role's stack. `items` are `{ name, icon }`, named after their screens. */
+/**
+ * The drawer round a role's stack. `items` are `{ name, icon }`, named after their screens. One may
+ * have the key of its own `title`, and a `useCount` hook for how many things wait there.
+ */
 export function SideMenu({ items, routes, onChoose, pinnable, children }) {
   const { t } = useTranslation();
   const open = useDrawer((drawer) => drawer.open);
@@ -105,6 +134,9 @@ export function SideMenu({ items, routes, onChoose, pinnable, children }) {
       overlayAccessibilityLabel={t('menu.close')}
       renderDrawerContent={content}
     >
+      {items.map(
+        ({ name, useCount }) => useCount && <Counter key={name} name={name} useCount={useCount} />,
+      )}
       {children}
     </Drawer>
   );
@@ -129,6 +161,14 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.md,
     borderRadius: radius.lg,
+  },
+  title: { flex: 1 },
+  count: {
+    minWidth: spacing.xxl,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.dangerText,
   },
   current: { backgroundColor: colors.brandSoft },
   language: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },

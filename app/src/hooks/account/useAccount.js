@@ -73,11 +73,12 @@ export function useFreshUser(refetchInterval) {
 }
 
 /** The region in use and the company's details, which a driver also needs offline. */
-export const useService = () =>
+export const useService = (options) =>
   useQuery({
     queryKey: ['service'],
     queryFn: account.fetchService,
     staleTime: 60_000,
     gcTime: Infinity,
     meta: { persist: true },
+    ...options,
   });

@@ -1,69 +1,72 @@
-import { useQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import {
-  stopNotifications,
-  getDeviceToken,
-  onNotificationTap,
-  showNotification,
-} from '../../lib/notifications';
-import { staleOn } from '../../lib/staleness';
+import { AppState } from 'react-native';
+import { onNotificationTap, showNotification, stopNotifications } from '../../lib/notifications';
+import { refetch } from '../../lib/queryClient';
 import { openNotification } from '../../navigation/openNotification';
-import { fetchNotifications, registerDevice } from '../../services/account';
 import { usePollInterval, useSocketEvent } from '../../services/socket';
 import { showBanner } from '../../store/banner';
 import { onSignOut } from '../../store/session';
+import { toneOfNews } from '../../utils/news';
+import {
+  addToList,
+  markSeen,
+  notificationsKey,
+  useNotificationList,
+  useSeenMarks,
+} from './useNews';
+import { usePushesArrive, usePushRegistration } from './usePushToken';
 
-export const notificationsKey = ['notifications'];
-staleOn([], notificationsKey);
+onSignOut(() => void stopNotifications());
 
-const BAD_NEWS = ['no_driver', 'trip_cancelled', 'renewal_declined', 'unassigned'];
+function open(data) {
+  if (data.id) markSeen([data.id]);
+  openNotification(data);
+}
 
-// Nothing waits on these, and the app works without them.
-const ignore = () => {};
-
-onSignOut(() => void stopNotifications().catch(ignore));
-
-function present({ id, type, title, body, tripId, threadId }) {
+function present({ id, type, title, body, tripId, threadId }, pushesArrive) {
   // An offer has its own card, with a countdown.
   if (type === 'offer') return;
-  const data = { type, tripId, threadId };
-  const tone = BAD_NEWS.includes(type) ? 'warning' : 'brand';
-  showBanner({ title, body, tone, icon: Bell, onPress: () => openNotification(data) });
-  showNotification({ id, title, body, data }).catch(ignore);
+  const data = { id, type, tripId, threadId };
+  const [onPress, onDismiss] = [() => open(data), () => markSeen([id])];
+  showBanner({ title, body, tone: toneOfNews(type), icon: Bell, onPress, onDismiss });
+  // The phone has scheduled the reminder, and shows a push by itself unless the app is in front.
+  const shownAnyway =
+    type === 'reminder' || (pushesArrive && AppState.currentState === 'background');
+  if (!shownAnyway) showNotification({ id, title, body, data });
 }
 
 /** Registers the phone, and shows each new notification once, however it arrived. */
 export function useNotifications() {
-  const seen = useRef(new Set());
+  const received = useRef(new Set());
   const historyRead = useRef(false);
+  const pushesArrive = usePushesArrive();
+  const list = useNotificationList({ refetchInterval: usePollInterval() });
+  usePushRegistration();
+  useSeenMarks();
+  useEffect(() => onNotificationTap(open), []);
 
   function receive(notification, silently) {
-    if (seen.current.has(notification.id)) return;
-    seen.current.add(notification.id);
-    if (!silently) present(notification);
+    if (received.current.has(notification.id)) return;
+    received.current.add(notification.id);
+    if (!silently && !notification.seen) present(notification, pushesArrive);
   }
-  useSocketEvent('notification', receive);
-
-  const { data: listed } = useQuery({
-    queryKey: notificationsKey,
-    queryFn: fetchNotifications,
-    refetchInterval: usePollInterval(),
+  const { data, isFetching } = list;
+  useSocketEvent('notification', (notification) => {
+    receive(notification);
+    // The answer that is on its way may predate it.
+    if (isFetching) refetch(notificationsKey);
+    else addToList(notification);
   });
+
   const catchUp = useEffectEvent((newestFirst) => {
-    // What was sent before the app opened is not news.
+    // What came before the app opened waits on the home screen instead.
     for (const notification of [...newestFirst].reverse())
       receive(notification, !historyRead.current);
     historyRead.current = true;
   });
+  const fromServer = list.isFetchedAfterMount && list.isSuccess;
   useEffect(() => {
-    if (listed) catchUp(listed);
-  }, [listed]);
-
-  useEffect(() => {
-    getDeviceToken()
-      .then((pushToken) => pushToken && registerDevice({ pushToken }))
-      .catch(ignore);
-    return onNotificationTap(openNotification);
-  }, []);
+    if (fromServer) catchUp(data);
+  }, [data, fromServer]);
 }

@@ -21,18 +21,27 @@ function accept({ coords: { latitude: lat, longitude: lng, accuracy } }) {
   useRiderPosition.setState({ status: 'found', position });
 }
 
-/** Reads the position once. The system's question is put at most once. */
+let permissionQuestion = null;
+
+/**
+ * Reads the position once. Only the first reading may open the system's dialogs. On Android the end
+ * of each makes the app active again, which reads again, and a second refusal would be for good.
+ */
 async function locateRider() {
   try {
-    const ask = useRiderPosition.getState().status === 'locating';
-    const { granted } = await (ask
-      ? Location.requestForegroundPermissionsAsync()
-      : Location.getForegroundPermissionsAsync());
+    const first = !permissionQuestion;
+    permissionQuestion ??= Location.requestForegroundPermissionsAsync();
+    const answer = await permissionQuestion;
+    const { granted } = first ? answer : await Location.getForegroundPermissionsAsync();
     if (!granted) return useRiderPosition.setState({ status: 'denied', position: null });
     const recent = await Location.getLastKnownPositionAsync({ maxAge: MINUTE });
     if (recent) accept(recent);
     // Without `maximumAge`, a browser answers with any position that it remembers.
-    const options = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+    const options = {
+      accuracy: Location.Accuracy.High,
+      maximumAge: 0,
+      mayShowUserSettingsDialog: first,
+    };
     accept(await Location.getCurrentPositionAsync(options));
   } catch {
     useRiderPosition.setState(({ position }) => (position ? {} : { status: 'unavailable' }));
@@ -52,4 +61,7 @@ export function useLocateOnFocus() {
   );
 }
 
-onSignOut(() => useRiderPosition.setState(UNKNOWN));
+onSignOut(() => {
+  permissionQuestion = null;
+  useRiderPosition.setState(UNKNOWN);
+});

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { isRefusalKey, refusalText } from '#rules/refusals/index.js';
 import { i18n } from '../../i18n';
@@ -13,6 +14,13 @@ function worded(errors) {
   return Object.fromEntries(Object.entries(errors).map(([name, inner]) => [name, worded(inner)]));
 }
 
+const namesIn = (errors) =>
+  Object.entries(errors).flatMap(([name, inner]) =>
+    typeof inner?.message === 'string'
+      ? [name]
+      : namesIn(inner ?? {}).map((rest) => `${name}.${rest}`),
+  );
+
 /** A form checked by one of the server's own schemas. */
 export function useZodForm(schema, defaultValues, options) {
   const form = useForm({
@@ -24,6 +32,14 @@ export function useZodForm(schema, defaultValues, options) {
     },
     ...options,
   });
+
+  const { errors } = form.formState;
+  const wordAgain = useEffectEvent(() => namesIn(errors).forEach((name) => form.trigger(name)));
+  useEffect(() => {
+    const listener = () => wordAgain();
+    i18n.on('languageChanged', listener);
+    return () => i18n.off('languageChanged', listener);
+  }, []);
 
   /** Puts the server's complaints beside the fields that they are about. */
   function showRefusal(error) {

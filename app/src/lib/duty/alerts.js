@@ -2,27 +2,26 @@ import { AppState } from 'react-native';
 import { MINUTE, SECOND } from '#rules/time.js';
 import { i18n } from '../../i18n';
 import { formatMinutes, formatMoney } from '../../utils/format';
-import * as signals from './signals';
+import { haptics } from '../haptics';
+import { showNotification, withdrawNotification, withdrawPushes } from '../notifications';
 
 const SILENCE_ALARM = 'position-silence';
 const SILENCE_MS = 3 * MINUTE;
 const REARM_MS = 30 * SECOND;
 
-// A driver who has refused notifications still has the screens.
-const ignore = () => {};
-const notify = (notification) => signals.raise(notification).catch(ignore);
-const withdraw = (id) => signals.withdraw(id).catch(ignore);
+const notify = (notification) => showNotification({ ...notification, timeSensitive: true });
 
-export const prepareAlerts = () => signals.prepareSignals().catch(ignore);
-
-let announced = new Set();
+/** Null until the offers are first known. */
+let announced = null;
 
 /** Rings once for each new offer, however it was learnt of, and withdraws those that have gone. */
 export function announceOffers(offers) {
   const open = new Set(offers.map(({ id }) => id));
-  for (const id of announced) if (!open.has(id)) withdraw(id);
-  for (const offer of offers.filter(({ id }) => !announced.has(id))) {
-    signals.vibrate();
+  // The app's own notification says more than the server's push, which would also outlive the offer.
+  if (open.size > 0 || announced?.size !== 0) withdrawPushes('offer');
+  for (const id of announced ?? []) if (!open.has(id)) withdrawNotification(id);
+  for (const offer of offers.filter(({ id }) => !announced?.has(id))) {
+    haptics.urgent();
     notify({
       id: offer.id,
       title: i18n.t('offer.notification.title', { fare: formatMoney(offer.fare) }),
@@ -71,5 +70,5 @@ export function armSilenceAlarm() {
 
 export function disarmSilenceAlarm() {
   armedAt = -Infinity;
-  withdraw(SILENCE_ALARM);
+  withdrawNotification(SILENCE_ALARM);
 }

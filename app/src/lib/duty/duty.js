@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { bearingBetween } from '#rules/geo.js';
 import { FIX_INTERVAL } from '#rules/limits.js';
 import { NO_DUTY, SAVED_DUTY, useDuty } from '../../store/duty';
-import { announceOffers, armSilenceAlarm, disarmSilenceAlarm, prepareAlerts } from './alerts';
+import { prepareUrgentNotifications } from '../notifications';
+import { announceOffers, armSilenceAlarm, disarmSilenceAlarm } from './alerts';
 import { createTimestamper, restoreClockGap } from './clock';
 import { createSender } from './sender';
 import { mayLocate, REST_LIFE_MS, startLocating, stopLocating } from './locator';
@@ -68,7 +69,7 @@ export async function openDuty(accountId) {
   }
 
   async function start() {
-    prepareAlerts();
+    prepareUrgentNotifications();
     if (getState().placed) await stopLocating();
     else await startLocating({ onReadings: report, onLost: sampler.forget });
     setState(({ heardAt }) => ({ heardAt: heardAt ?? Date.now() }));

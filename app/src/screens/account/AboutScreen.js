@@ -1,12 +1,13 @@
-import Constants from 'expo-constants';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { CompanyDetails } from '../../components/account/CompanyDetails';
-import { Logo, Row, Screen, Stack, Text } from '../../components/common';
+import { ListRow, Logo, Row, Screen, Stack, Text } from '../../components/common';
 import { Section } from '../../components/ui/Section';
+import { appVersion } from '../../config/env';
 
-const TOPICS = ['area', 'data', 'credits'];
+const TOPICS = ['area', 'credits'];
 
-export function AboutScreen() {
+export function AboutScreen({ navigation }) {
   const { t } = useTranslation();
   return (
     <Screen quiet title={t('menu.About')} leading="close">
@@ -15,7 +16,7 @@ export function AboutScreen() {
         <Stack gap="none" grow>
           <Text variant="heading">{t('appName')}</Text>
           <Text variant="small" color="textMuted">
-            {t('about.version', { version: Constants.expoConfig.version })}
+            {t('about.version', { version: appVersion })}
           </Text>
         </Stack>
       </Row>
@@ -24,6 +25,12 @@ export function AboutScreen() {
           <Text>{t(`about.${topic}.body`)}</Text>
         </Section>
       ))}
+      <ListRow
+        chevron
+        icon={ShieldCheck}
+        title={t('privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
       <CompanyDetails />
     </Screen>
   );

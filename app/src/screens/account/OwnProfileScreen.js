@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { contactDetails } from '#rules/schemas/account.js';
 import { AccountActions } from '../../components/account/AccountActions';
 import { AccountLanguage } from '../../components/account/AccountLanguage';
@@ -22,10 +23,20 @@ import { spacedPhone } from '../../utils/phone';
 
 const formValues = ({ name, phone }) => ({ name, phone: spacedPhone(phone) });
 
+const orBlank = (field) => z.preprocess((typed) => typed?.trim() || undefined, field.optional());
+
+/** What has not been given yet may stay blank. What has been given cannot be blanked. */
+function schemaFor(user) {
+  const fields = Object.entries(contactDetails.shape);
+  return z.object(
+    Object.fromEntries(fields.map(([name, field]) => [name, user[name] ? field : orBlank(field)])),
+  );
+}
+
 export function OwnProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
-  const form = useZodForm(contactDetails, formValues(user));
+  const form = useZodForm(schemaFor(user), formValues(user));
   const update = useUpdateProfile();
   const { isDirty } = form.formState;
   const save = form.handleSubmit((contact) =>

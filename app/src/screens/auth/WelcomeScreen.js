@@ -23,11 +23,11 @@ import { useRequestCode } from '../../hooks/account/useAccount';
 import { useZodForm } from '../../hooks/common/useZodForm';
 import { setLanguage } from '../../i18n';
 
-function LanguagePill() {
+function LanguagePill({ onChange }) {
   const { t, i18n } = useTranslation();
   const other = i18n.language === 'fr' ? 'en' : 'fr';
   return (
-    <Touchable onPress={() => setLanguage(other)} style={styles.language}>
+    <Touchable onPress={() => onChange(other)} style={styles.language}>
       <Globe size={sizes.iconSmall} color={colors.onBrand} />
       <Text variant="buttonSmall" color="onBrand" lang={other}>
         {t('language.name', { lng: other })}
@@ -48,6 +48,12 @@ export function WelcomeScreen({ navigation }) {
     request.mutate(email, { onSuccess: () => navigation.navigate('Code', { email }) }),
   );
 
+  function changeLanguage(language) {
+    // The server's refusal is in the old language.
+    if (request.isError) request.reset();
+    setLanguage(language);
+  }
+
   return (
     <LinearGradient colors={gradients.brand} style={styles.ground}>
       {focused && <StatusBar style="light" />}
@@ -60,7 +66,7 @@ export function WelcomeScreen({ navigation }) {
             { paddingTop: top + spacing.md, paddingBottom: bottom + spacing.xxl },
           ]}
         >
-          <LanguagePill />
+          <LanguagePill onChange={changeLanguage} />
           <Stack gap="xxl" style={styles.centre}>
             <Stack gap="sm" style={styles.brand}>
               <Logo />
@@ -95,6 +101,13 @@ export function WelcomeScreen({ navigation }) {
               <Text variant="small" color="textMuted" center>
                 {t('welcome.how')}
               </Text>
+              <Button
+                small
+                variant="ghost"
+                label={t('privacy.title')}
+                onPress={() => navigation.navigate('Privacy')}
+                style={styles.privacy}
+              />
             </Stack>
           </Stack>
           <View style={styles.ridgeRoom} />
@@ -131,5 +144,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ground,
     ...shadows.lg,
   },
+  privacy: { marginVertical: -spacing.md },
   ridgeRoom: { flexGrow: 0.9 },
 });

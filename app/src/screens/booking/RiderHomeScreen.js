@@ -12,6 +12,7 @@ import { MapView } from '../../components/map';
 import { MapSheet } from '../../components/ui/MapSheet';
 import { MapTopBar } from '../../components/ui/MapTopBar';
 import { StatusPill } from '../../components/ui/StatusPill';
+import { UnreadNews } from '../../components/ui/UnreadNews';
 import { shadows } from '../../constants';
 import { useBooking, useHere } from '../../hooks/booking/useBooking';
 import { useBottomInset } from '../../hooks/common/useBottomInset';
@@ -107,6 +108,7 @@ export function RiderHomeScreen({ navigation }) {
             onPress={() => search({})}
             onSchedule={() => search(scheduledSoon(serverNow()))}
           />
+          <UnreadNews />
           {next && (
             <NextTrip
               trip={next}

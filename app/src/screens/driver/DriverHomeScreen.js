@@ -15,6 +15,7 @@ import {
 import { DutySwitch } from '../../components/driver/DutySwitch';
 import { EarningsStrip } from '../../components/driver/EarningsStrip';
 import { VehicleCard } from '../../components/driver/VehicleCard';
+import { UnreadNews } from '../../components/ui/UnreadNews';
 import { useAssignedTrips, useEarnings } from '../../hooks/driver/useDriving';
 import { useNow } from '../../hooks/common/useNow';
 import { useDuty } from '../../store/duty';
@@ -45,6 +46,7 @@ function Working({ user }) {
         <>
           <SilenceNotice />
           <UnsentNotice />
+          <UnreadNews />
           {far && online && <Notice tone="warning">{t('duty.far')}</Notice>}
           <EarningsStrip earned={earned} />
           <ManualPositionNotice />

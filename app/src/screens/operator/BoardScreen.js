@@ -9,6 +9,7 @@ import { BoardFilters } from '../../components/operator/BoardFilters';
 import { SplitView, useSelection } from '../../components/operator/SplitView';
 import { TripCard } from '../../components/trip/TripCard';
 import { PagedList } from '../../components/ui/PagedList';
+import { UnreadNews } from '../../components/ui/UnreadNews';
 import { useBoard } from '../../hooks/operator/useOperations';
 import { TripFile } from './BoardTripScreen';
 
@@ -50,8 +51,8 @@ export function BoardScreen() {
   const [filters, setFilters] = useState({ group: 'live', q: '' });
   const [tripId, select] = useSelection((id) => ['BoardTrip', { tripId: id }]);
   const { group, status = group, vehicleClass, flagged } = filters;
-  const [q] = useDebounce(filters.q.trim(), TYPING_PAUSE_MS) || undefined;
-  const board = useBoard({ status, vehicleClass, flagged, q });
+  const [q] = useDebounce(filters.q.trim(), TYPING_PAUSE_MS);
+  const board = useBoard({ status, vehicleClass, flagged, q: q || undefined });
 
   return (
     <SplitView
@@ -74,6 +75,7 @@ export function BoardScreen() {
           items={board.data?.trips}
           header={
             <>
+              <UnreadNews />
               <BoardFilters
                 filters={filters}
                 counts={board.data?.counts}
