@@ -1,20 +1,24 @@
 import { metresBetween } from '#rules/geo.js';
+import {
+  entrancesOf,
+  exitsOf,
+  OFF_ROAD,
+  offRoadM,
+  offRoadSeconds,
+  wayAlongOneMove,
+  withOffRoad,
+} from './ends.js';
 import { LineWriter } from './line.js';
-import { HierarchySearch, UNREACHED } from './search.js';
+import { HierarchySearch, NO_LIMIT, UNREACHED } from './search.js';
 import { Snapper } from './snapping.js';
-import { U_TURN } from './turnGraph.js';
+import { TravelTimes } from './travelTimes.js';
 
-/** The starter's allowance for the small roads that it lacks. */
-const OFF_ROAD = { winding: 1.5, metresPerSecond: 35 / 3.6 };
 /** Two positions of a slow car may come in the wrong order by this much, through noise alone. */
 const JITTER_M = 30;
 
-const NO_LIMIT = UNREACHED - 1;
 /** Most routes cost less than this for a straight line, so a search within it is tried first. */
 const usualCostMs = (straightM) => Math.round(60_000 + 260 * straightM);
 
-const offRoadSeconds = (straightM) => (straightM * OFF_ROAD.winding) / OFF_ROAD.metresPerSecond;
-const offRoadM = (end) => (end.offRoad ? end.placings[0].spot.offsetM : 0);
 const pointOf = ({ lat, lng }) => ({ lat, lng });
 
 /** Routes on a compiled network. */
@@ -23,6 +27,7 @@ export class Router {
   #snapper;
   #search;
   #line;
+  #travelTimes;
   #labelsOfStretch = new Map();
 
   constructor(sections) {
@@ -45,82 +50,41 @@ export class Router {
     return closed;
   }
 
-  /** A placing's handicap plus the cost and time of a share of its move. */
-  #drive(placing, share) {
-    const { costMs, timeMs } = this.#sections;
-    const edge = placing.move >> 1;
-    return {
-      cost: placing.cost + Math.round(share * costMs[edge]),
-      time: placing.time + Math.round(share * timeMs[edge]),
-    };
-  }
-
   /** Points the search at an end, and returns the vertices from which its last move starts. */
   #aimAt(end, closed, limit = NO_LIMIT) {
-    const { endVertices, junctions } = this.#sections;
-    const targets = [];
-    for (const placing of end.placings) {
-      const { cost, time } = this.#drive(placing, placing.along);
-      const vertex = endVertices[placing.move];
-      if (vertex >= 0) {
-        targets.push({ vertex, cost, time, placing });
-        continue;
-      }
-      const first = ~vertex + 2;
-      for (const entrance of junctions.subarray(first, first + junctions[first - 1])) {
-        targets.push({
-          vertex: entrance >> 1,
-          cost: cost + (entrance & 1) * U_TURN.costMs,
-          time: time + (entrance & 1) * U_TURN.timeMs,
-          placing,
-        });
-      }
-    }
+    const targets = entrancesOf(this.#sections, end);
     this.#search.aimAt(targets, closed, limit);
     return targets;
   }
 
   /** The best way from an end to the one aimed at: through `vertex`, or along one move to `last`. */
   #bestWay(from, to, jitterM) {
-    const { endVertices, junctions, lengthM } = this.#sections;
     let best = { cost: UNREACHED };
-    for (const first of from.placings) {
-      const reached = endVertices[first.move ^ 1];
-      const vertex = reached >= 0 ? reached : junctions[~reached];
-      const start = this.#drive(first, 1 - first.along);
-      const cost = start.cost + this.#search.costFrom(vertex);
+    for (const { vertex, cost: exitCost, time, placing } of exitsOf(this.#sections, from)) {
+      const cost = exitCost + this.#search.costFrom(vertex);
       if (cost < best.cost) {
-        best = { cost, time: start.time + this.#search.timeFrom(vertex), first, vertex };
-      }
-      for (const last of to.placings) {
-        if (last.move !== first.move) continue;
-        const share = last.along - first.along;
-        if (share * lengthM[first.move >> 1] < -jitterM) continue;
-        const { cost, time } = this.#drive(first, Math.abs(share));
-        if (cost + last.cost < best.cost) {
-          best = { cost: cost + last.cost, time: time + last.time, first, last };
-        }
+        best = { cost, time: time + this.#search.timeFrom(vertex), first: placing, vertex };
       }
     }
-    if (best.cost >= UNREACHED) return null;
-
-    // Two places off the same piece of the starter's roads are joined directly.
-    const joinsM = offRoadM(from) + offRoadM(to);
-    const directM = joinsM > 0 ? metresBetween(from.point, to.point) : Infinity;
-    best.direct = directM <= 1.01 * joinsM && best.time / 1000 <= offRoadSeconds(directM);
-    best.offRoadM = best.direct ? directM : joinsM;
-    best.seconds = (best.direct ? 0 : best.time / 1000) + offRoadSeconds(best.offRoadM);
-    return best;
+    best = wayAlongOneMove(this.#sections, from, to, best.cost, jitterM) ?? best;
+    return best.cost < UNREACHED ? best : null;
   }
 
-  /** Draws the roads of a way, and returns their length, their stretches and the last spot. */
-  #follow({ first, last, vertex }, targets) {
-    const { lengthM, edgeLabels, labels } = this.#sections;
-    const used = new Set();
-    let metres = 0;
+  /** Draws the roads of a way, and returns their length, their passages and the last spot. */
+  #follow({ first, last, vertex }, targets, startS) {
+    const { lengthM, timeMs, edgeLabels, labels } = this.#sections;
+    const passages = new Map();
+    const driven = { metres: 0, seconds: startS + first.time / 1000 };
     function count(move, share) {
-      metres += share * lengthM[move >> 1];
-      if (edgeLabels[move >> 1] !== 0 && share > 0) used.add(edgeLabels[move >> 1]);
+      const edge = move >> 1;
+      const enterS = driven.seconds;
+      driven.metres += share * lengthM[edge];
+      driven.seconds += (share * timeMs[edge]) / 1000;
+      if (edgeLabels[edge] === 0 || share === 0) return;
+      for (const stretch of labels[edgeLabels[edge]]) {
+        if (!passages.has(stretch)) passages.set(stretch, { stretch, enterS, leaveS: enterS });
+        passages.get(stretch).leaveS = driven.seconds;
+      }
     }
     if (last) {
       count(first.move, Math.abs(last.along - first.along));
@@ -135,39 +99,39 @@ export class Router {
       this.#line.addMoves(moves);
       this.#line.addPart(last.move, null, last.spot);
     }
-    const stretches = [...new Set([...used].flatMap((label) => labels[label]))];
-    return { metres, stretches, lastSpot: last.spot };
+    return { metres: driven.metres, passages: [...passages.values()], lastSpot: last.spot };
   }
 
-  #describe(way, from, to, targets) {
+  #describe({ way, from, to, targets }) {
+    const { direct, straightM, seconds } = withOffRoad(from, to, way.time);
     const start = from.offRoad ? from.point : way.first.spot;
     this.#line.addPoint(start);
-    const { metres = 0, stretches = [], lastSpot } = way.direct ? {} : this.#follow(way, targets);
-    const finish = to.offRoad ? to.point : (lastSpot ?? to.placings[0].spot);
+    const roads = direct
+      ? { metres: 0, passages: [], lastSpot: to.placings[0].spot }
+      : this.#follow(way, targets, offRoadSeconds(offRoadM(from)));
+    const finish = to.offRoad ? to.point : roads.lastSpot;
     this.#line.addPoint(finish);
     return {
-      distanceM: metres + way.offRoadM * OFF_ROAD.winding,
-      durationS: way.seconds,
+      distanceM: roads.metres + straightM * OFF_ROAD.winding,
+      durationS: seconds,
       polyline: this.#line.finish(),
-      stretches,
+      stretches: roads.passages.map(({ stretch }) => stretch),
+      passages: roads.passages,
       from: pointOf(start),
       to: pointOf(finish),
     };
   }
 
-  /**
-   * The way that a chauffeur would drive, avoiding the `closed` stretches, or a refusal. With
-   * `moving`, `from` is a car's position and not a place to stop; with 'both', so is `to`.
-   */
-  route(fromPoint, toPoint, { closed: closedIds = [], moving = false } = {}) {
+  /** A way with its ends, or a refusal. */
+  #find(fromPoint, toPoint, closedIds, moving) {
     const closed = this.#closedLabels(closedIds);
-    const firstClosed = (ids = []) => ids.find((id) => [...closedIds].includes(id));
     const place = (point, isCar) =>
       isCar ? this.#snapper.carAt(point, closed) : this.#snapper.stopAt(point, closed);
     const ends = { from: place(fromPoint, moving), to: place(toPoint, moving === 'both') };
     for (const end of ['from', 'to']) {
       const { refusal, label } = ends[end];
-      if (label) return { refusal, end, stretch: firstClosed(this.#sections.labels[label]) };
+      const holdsEnd = (id) => this.#sections.labels[label].includes(id);
+      if (label) return { refusal, end, stretch: [...closedIds].find(holdsEnd) };
       if (refusal) return { refusal, end };
     }
 
@@ -184,11 +148,39 @@ export class Router {
       targets = this.#aimAt(ends.to, closed);
       way = this.#bestWay(ends.from, ends.to, jitterM);
     }
-    if (way) return this.#describe(way, ends.from, ends.to, targets);
-    const stretch = closed.includes(1)
-      ? firstClosed(this.route(fromPoint, toPoint, { moving }).stretches)
-      : undefined;
-    return stretch ? { refusal: 'no_route', stretch } : { refusal: 'no_route' };
+    return way ? { way, from: ends.from, to: ends.to, targets } : { refusal: 'no_route' };
+  }
+
+  /**
+   * The closed stretches that must open for there to be a way, none of which could be spared. From
+   * open roads, each is shut in turn and stays shut if a way remains: so the first are spared first.
+   */
+  #stretchesToOpen(fromPoint, toPoint, closedIds, moving) {
+    const usedWith = (shut) => {
+      const found = this.#find(fromPoint, toPoint, shut, moving);
+      return found.way && this.#describe(found).stretches;
+    };
+    let used = usedWith([]);
+    const [shut, needed] = [[], []];
+    for (const id of used ? closedIds : []) {
+      const without = used.includes(id) ? usedWith([...shut, id]) : used;
+      (without ? shut : needed).push(id);
+      used = without ?? used;
+    }
+    return needed;
+  }
+
+  /**
+   * The way that a chauffeur would drive, avoiding the `closed` stretches, or a refusal. With
+   * `moving`, `from` is a car's position and not a place to stop; with 'both', so is `to`.
+   * List first the stretches that stay closed longest: a refusal then names one that opens soon.
+   */
+  route(fromPoint, toPoint, { closed = [], moving = false } = {}) {
+    const found = this.#find(fromPoint, toPoint, closed, moving);
+    if (found.way) return this.#describe(found);
+    if (found.refusal !== 'no_route') return found;
+    const stretches = this.#stretchesToOpen(fromPoint, toPoint, closed, moving);
+    return stretches.length > 0 ? { ...found, stretch: stretches[0], stretches } : found;
   }
 
   /** Seconds from each car's position to a stop, or Infinity where `route` would refuse. */
@@ -199,8 +191,18 @@ export class Router {
     this.#aimAt(to, closed);
     return origins.map((origin) => {
       const from = this.#snapper.carAt(origin, closed);
-      return from.refusal ? Infinity : (this.#bestWay(from, to, 0)?.seconds ?? Infinity);
+      const way = !from.refusal && this.#bestWay(from, to, 0);
+      return way ? withOffRoad(from, to, way.time).seconds : Infinity;
     });
+  }
+
+  /**
+   * The answers of `timesTo` for places that come up again and again: `between(from, to)`, and
+   * `table(from, to = from)`, in which `[i * to.length + j]` is from `from[i]` to `to[j]`.
+   */
+  travelTimes({ closed = [] } = {}) {
+    this.#travelTimes ??= new TravelTimes(this.#sections, this.#snapper, this.#search);
+    return this.#travelTimes.avoiding(this.#closedLabels(closed));
   }
 
   /** The point of a road at which a car most likely is, or null. */

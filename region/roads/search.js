@@ -2,6 +2,10 @@ import { MinHeap } from './heap.js';
 import { AWAY, TOWARD } from './layout.js';
 
 export const UNREACHED = 0x3fffffff;
+export const NO_LIMIT = UNREACHED - 1;
+
+/** An entry of a hub label: a vertex, then its cost and time from or to the label's place. */
+export const HUB = Object.freeze({ size: 3, cost: 1, time: 2 });
 
 // What is known of a vertex in this query. `step` is (arc << 1 | driven away from its owner), or
 // ~i at the i-th target; `next` is the slot that the step leads to.
@@ -23,6 +27,7 @@ export class HierarchySearch {
   #used = 0;
   #sweepLength = 0;
   #limit = UNREACHED;
+  #direction = TOWARD;
 
   constructor({ coreCount, firstArc, arcs, halves, arcLabels }) {
     Object.assign(this, { coreCount, firstArc, arcs, halves, arcLabels });
@@ -53,28 +58,29 @@ export class HierarchySearch {
     for (let vertex = 0; vertex < this.coreCount; vertex++) this.#open(vertex);
   }
 
-  /** Lists the vertices below the core that lead down to `vertex`, highest first. */
+  /** Lists the vertices below the core that the sweep reaches from `vertex`, highest first. */
   #collect(vertex) {
     const { arcs, firstArc, slotOf } = this;
     const slot = this.#open(vertex);
     for (let at = 3 * firstArc[vertex], end = 3 * firstArc[vertex + 1]; at < end; at += 3) {
-      if ((arcs[at] & TOWARD) === 0 || arcs[at + 1] > this.#limit) continue;
+      if ((arcs[at] & this.#direction) === 0 || arcs[at + 1] > this.#limit) continue;
       if (slotOf[arcs[at] >> 2] === 0) this.#collect(arcs[at] >> 2);
     }
     this.sweep[this.#sweepLength++] = slot;
   }
 
-  /** Passes a vertex's cost back along the open arcs that lead to it. */
+  /** Passes a vertex's cost along its open arcs: backwards, when sweeping from a destination. */
   #relax(slot, heap) {
     const { arcs, arcLabels, closed, firstArc, slotOf, slots } = this;
     const vertex = slots[slot + VERTEX];
     const cost = slots[slot + COST];
     const limit = this.#limit;
+    const direction = this.#direction;
     if (cost > limit) return;
     for (let arc = firstArc[vertex], end = firstArc[vertex + 1]; arc < end; arc++) {
       const word = arcs[3 * arc];
       const otherCost = cost + arcs[3 * arc + 1];
-      if ((word & TOWARD) === 0 || otherCost > limit) continue;
+      if ((word & direction) === 0 || otherCost > limit) continue;
       const other = slotOf[word >> 2];
       if (otherCost >= slots[other + COST] || closed[arcLabels[arc]]) continue;
       slots[other + COST] = otherCost;
@@ -85,17 +91,13 @@ export class HierarchySearch {
     }
   }
 
-  /**
-   * `targets` are `{ vertex, cost, time }`; `closed[label]` is 1 for arcs that may not be used.
-   * Costs up to `limit` come out exact. Dearer ways may be missed, which makes a search near by quick.
-   */
-  aimAt(targets, closed, limit) {
+  #sweepUp(seeds, closed, limit, direction) {
     const { slots, slotOf } = this;
-    const heap = this.#heap;
     this.closed = closed;
     this.#limit = limit;
+    this.#direction = direction;
     this.#reset();
-    targets.forEach(({ vertex, cost, time }, i) => {
+    seeds.forEach(({ vertex, cost, time }, i) => {
       if (slotOf[vertex] === 0) this.#collect(vertex);
       const slot = slotOf[vertex];
       if (cost >= slots[slot + COST]) return;
@@ -104,7 +106,16 @@ export class HierarchySearch {
       slots[slot + STEP] = ~i;
     });
     for (let i = this.#sweepLength - 1; i >= 0; i--) this.#relax(this.sweep[i], null);
+  }
 
+  /**
+   * `targets` are `{ vertex, cost, time }`; `closed[label]` is 1 for arcs that may not be used.
+   * Costs up to `limit` come out exact. Dearer ways may be missed, which makes a search near by quick.
+   */
+  aimAt(targets, closed, limit) {
+    const { slots, slotOf } = this;
+    const heap = this.#heap;
+    this.#sweepUp(targets, closed, limit, TOWARD);
     for (let vertex = 0; vertex < this.coreCount; vertex++) {
       const cost = slots[slotOf[vertex] + COST];
       if (cost < UNREACHED) heap.push(cost, slotOf[vertex]);
@@ -114,6 +125,40 @@ export class HierarchySearch {
       const slot = heap.pop();
       if (cost === slots[slot + COST]) this.#relax(slot, heap);
     }
+  }
+
+  /** Whether a higher vertex leads down to this one more cheaply than the sweep from an origin came. */
+  #isStalled(slot) {
+    const { arcs, arcLabels, closed, firstArc, slotOf, slots } = this;
+    const vertex = slots[slot + VERTEX];
+    for (let arc = firstArc[vertex], end = firstArc[vertex + 1]; arc < end; arc++) {
+      const other = slotOf[arcs[3 * arc] >> 2];
+      if (other === 0 || slots[other + COST] + arcs[3 * arc + 1] >= slots[slot + COST]) continue;
+      if (arcs[3 * arc] & TOWARD && !closed[arcLabels[arc]]) return true;
+    }
+    return false;
+  }
+
+  /**
+   * The hub label of an origin (AWAY) or a destination (TOWARD). An origin's is read once for each
+   * pair, so it is pruned and stops at the core. A destination's covers the whole core.
+   */
+  hubsOf(seeds, closed, direction) {
+    const { slots, sweep } = this;
+    if (direction === TOWARD) this.aimAt(seeds, closed, NO_LIMIT);
+    else this.#sweepUp(seeds, closed, NO_LIMIT, AWAY);
+    let count = 0;
+    for (let slot = SLOT_SIZE; slot <= this.#used; slot += SLOT_SIZE) {
+      if (slots[slot + COST] === UNREACHED) continue;
+      if (direction === TOWARD || !this.#isStalled(slot)) sweep[count++] = slot;
+    }
+    const hubs = new Int32Array(count * HUB.size);
+    for (let i = 0; i < count; i++) {
+      hubs[i * HUB.size] = slots[sweep[i] + VERTEX];
+      hubs[i * HUB.size + HUB.cost] = slots[sweep[i] + COST];
+      hubs[i * HUB.size + HUB.time] = slots[sweep[i] + TIME];
+    }
+    return hubs;
   }
 
   #climb(vertex) {

@@ -4,6 +4,14 @@ const TABLE = new URL('stretches.csv', import.meta.url);
 
 export const STRETCH_TABLES = [TABLE];
 
+/** Apart from the table, so that a new name does not rebuild the region. */
+const SERVED = new Map(
+  readTable(new URL('served.csv', import.meta.url)).map(({ id, places }) => [
+    id,
+    places.split('|'),
+  ]),
+);
+
 function readSeason({ closed_from: from, closed_to: to }) {
   if (from === 'always') return 'always';
   return from ? { from, to } : null;
@@ -17,7 +25,7 @@ const readGates = (text) =>
 
 /**
  * The passes, tunnels and resort roads that can be closed. A closure covers the road from the first
- * of its `gates` to the last.
+ * of its `gates` to the last, and `serves` names the places that it leads to.
  */
 export const STRETCHES = readTable(TABLE).map((row) => {
   const { id, name, kind, lat, lng, between } = row;
@@ -28,6 +36,7 @@ export const STRETCHES = readTable(TABLE).map((row) => {
     lat,
     lng,
     between,
+    serves: SERVED.get(id) ?? [],
     season: readSeason(row),
     gates: readGates(row.gates),
   };

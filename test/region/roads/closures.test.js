@@ -93,8 +93,54 @@ test('a closed access road is named as the cause, and the resort keeps its own s
     { stretches: [{ id: 'climb', kind: 'access', gates: 'gh' }] },
   );
   const closed = ['climb'];
-  assert.deepEqual(route('a', 's', { closed }), { refusal: 'no_route', stretch: 'climb' });
+  assert.deepEqual(route('a', 's', { closed }), {
+    refusal: 'no_route',
+    stretch: 'climb',
+    stretches: ['climb'],
+  });
   assert.equal(drive('r', 's', { closed }), 'rs');
+});
+
+describe('a resort beyond a gorge, which two roads reach', async () => {
+  const { route } = await asciiMap(
+    `
+    a---b---c---d---e---f---r
+    |           |
+    v---w---x---y`,
+    { abcdefr: {}, avwxyd: {} },
+    {
+      cellM: 100,
+      stretches: [
+        { id: 'high', kind: 'access', gates: 'bc' },
+        { id: 'low', kind: 'access', gates: 'wx' },
+        { id: 'gorge', kind: 'access', gates: 'ef' },
+      ],
+    },
+  );
+  const blamed = (to, closed) => route('a', to, { closed }).stretches;
+
+  test('a route says when it enters and leaves each stretch', () => {
+    for (const [from, to, gates] of ['ar', 'ra'].map((ends, i) => [...ends, ['bcef', 'fecb'][i]])) {
+      const times = route(from, to).passages.flatMap(({ enterS, leaveS }) => [enterS, leaveS]);
+      assert.equal(times.length, 4);
+      times.forEach((time, i) => assert.ok(Math.abs(time - route(from, gates[i]).durationS) < 0.1));
+    }
+    assert.deepEqual(route('r', 'a').stretches, ['gorge', 'high']);
+  });
+
+  test('a refusal spares a closed stretch that has a way round', () => {
+    assert.deepEqual(blamed('r', ['high', 'gorge']), ['gorge']);
+    assert.deepEqual(blamed('r', ['gorge', 'high']), ['gorge']);
+  });
+
+  test('of two that would each do, it names the one listed later', () => {
+    assert.deepEqual(blamed('d', ['high', 'low']), ['low']);
+    assert.deepEqual(blamed('d', ['low', 'high']), ['high']);
+  });
+
+  test('it names all that must open together', () => {
+    assert.deepEqual(blamed('r', ['high', 'gorge', 'low']), ['gorge', 'low']);
+  });
 });
 
 test('a pass that the map lacks closes nothing', async () => {

@@ -55,6 +55,12 @@ function randomNetwork(random) {
   return network;
 }
 
+function assertBlamesJustEnough(roads, from, to, closed, blamed) {
+  const others = closed.filter((id) => !blamed.includes(id));
+  assert.equal(roads.route(from, to, { closed: others }).refusal, undefined);
+  for (const id of blamed) assert.ok(roads.route(from, to, { closed: [...others, id] }).refusal);
+}
+
 test('the hierarchy finds what plain Dijkstra finds, with and without closures', () => {
   const seen = { routes: 0, refusals: 0 };
   for (let seed = 1; seed <= 25; seed++) {
@@ -77,9 +83,11 @@ test('the hierarchy finds what plain Dijkstra finds, with and without closures',
         const [seconds] = roads.timesTo([from], to, { closed });
         const expected = reached.get(network.ends[target]);
         const context = `seed ${seed}, moves ${source} to ${target}, closed ${closed}`;
+        assert.equal(roads.travelTimes({ closed }).between(from, to), seconds, context);
         seen[expected ? 'routes' : 'refusals']++;
         if (!expected) {
           assert.ok(route.refusal && seconds === Infinity, context);
+          if (route.stretches) assertBlamesJustEnough(roads, from, to, closed, route.stretches);
           continue;
         }
         assert.equal(route.durationS, expected.timeMs / 1000, context);

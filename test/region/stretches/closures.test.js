@@ -92,6 +92,59 @@ function closuresHold(open) {
     }
   });
 
+  test('a refusal names the road whose opening would help, not a pass that is shut all winter', () => {
+    for (const [to, id] of [
+      ['Flaine', 'flaine-road'],
+      ['Bonneval-sur-Arc', 'val-d-isere-road'],
+    ]) {
+      const { stretch, stretches } = route(stop("Val-d'Isère"), stop(to), [
+        ...CLOSED_IN.January,
+        id,
+      ]);
+      assert.deepEqual([stretch, stretches], [id, [id]]);
+    }
+  });
+
+  test('every resort road that an airport transfer takes to a main resort is found by its name', () => {
+    for (const name of [
+      'Chamonix',
+      'Morzine',
+      'Megève',
+      'Avoriaz',
+      'La Clusaz',
+      'Samoëns',
+      'Flaine',
+    ]) {
+      const { stretches } = route(stop('Geneva airport'), stop(name), CLOSED_IN.January);
+      const accesses = STRETCHES.filter(
+        ({ id, kind }) => kind === 'access' && stretches.includes(id),
+      );
+      assert.ok(accesses.length > 0, name);
+      for (const { id, serves } of accesses) assert.ok(serves.includes(name), `${id}: ${name}`);
+    }
+  });
+
+  test('a table of times equals timesTo, whichever closures were asked for before', () => {
+    const nextDoor = RESORTS.slice(0, 15).map(({ lat, lng }) => ({ lat: lat + 2e-4, lng }));
+    const points = [
+      ...RESORTS.slice(0, 30),
+      ...nextDoor,
+      ...STRETCHES.slice(0, 4),
+      { lat: 48, lng: 2 },
+    ];
+    const cars = points.map((point, i) => (i % 3 ? point : { ...point, heading: 7 * i }));
+    for (const closed of [[], [...CLOSED_IN.January, 'flaine-road'], []]) {
+      const times = roads.travelTimes({ closed });
+      for (const origins of [points, cars]) {
+        const table = times.table(origins, points);
+        points.forEach((to, j) => {
+          const column = origins.map((_, i) => table[i * points.length + j]);
+          assert.deepEqual(column, roads.timesTo(origins, to, { closed }));
+        });
+      }
+    }
+  });
+
   for (const [month, closed] of Object.entries(CLOSED_IN)) {
     const cutOff = (places, airports) =>
       places

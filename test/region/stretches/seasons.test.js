@@ -35,7 +35,8 @@ test('in January 30 passes are closed, and no tunnel, resort road or cleared pas
 
 test('every row of the table is well formed', () => {
   assert.equal(new Set(STRETCHES.map(({ id }) => id)).size, STRETCHES.length);
-  for (const { id, kind, season, gates } of STRETCHES) {
+  for (const { id, kind, season, gates, serves } of STRETCHES) {
+    assert.ok(serves.length > 0, id);
     assert.match(kind, /^(pass|tunnel|access)$/, id);
     assert.ok(gates.length >= 2, id);
     assert.ok(
