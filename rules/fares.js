@@ -1,13 +1,25 @@
+import { bookedMinutes, minutesStayed, totalStayMin } from './stops.js';
+
 /** All money is in integer cents. */
 export const TARIFFS = {
   sedan: { base: 800, perKm: 220, perMin: 40, minimum: 3000 },
   van: { base: 1200, perKm: 300, perMin: 50, minimum: 4500 },
 };
 
-export const FARE_LINE_KINDS = ['base', 'distance', 'time', 'minimum', 'night', 'rounding', 'cap'];
+export const FARE_LINE_KINDS = [
+  'base',
+  'distance',
+  'time',
+  'stay',
+  'minimum',
+  'night',
+  'rounding',
+  'cap',
+  'waived',
+];
 
-const NIGHT_PERCENT = 20;
-const ROUTE_CHANGE_PERCENT = 15;
+export const NIGHT_PERCENT = 20;
+const CHANGE_PERCENT = 15;
 const CAP_PERCENT = 130;
 
 const tenthsOf = (km) => Math.round(km * 10);
@@ -18,44 +30,92 @@ export const measureForPricing = ({ distanceM, durationS }) => ({
   durationMin: Math.round(durationS / 60),
 });
 
-/** The fare, with the lines that add up to it. `cap` is the most that may be charged. */
-export function priceFare({ vehicleClass, distanceKm, durationMin, night, cap = Infinity }) {
-  const { base, perKm, perMin, minimum } = TARIFFS[vehicleClass];
+/**
+ * The fare, with the lines that add up to it. `waived` is what an operator has let the rider off,
+ * and `cap` the most that may be charged. A trip is repriced at the `tariff` of its booking.
+ */
+export function priceFare({
+  vehicleClass,
+  tariff,
+  distanceKm,
+  durationMin,
+  stayMin = 0,
+  night,
+  waived = 0,
+  cap = Infinity,
+}) {
+  const { base, perKm, perMin, minimum } = tariff ?? TARIFFS[vehicleClass];
   const distance = (perKm * tenthsOf(distanceKm)) / 10;
   const time = perMin * durationMin;
-  const metered = base + distance + time;
+  const stay = perMin * stayMin;
+  const metered = base + distance + time + stay;
   const byDay = Math.max(minimum, metered);
   const surcharge = night ? (byDay * NIGHT_PERCENT) / 100 : 0;
   const rounded = Math.round((byDay + surcharge) / 100) * 100;
-  const total = Math.min(rounded, cap);
+  const due = Math.max(0, rounded - waived);
+  const total = Math.min(due, cap);
   const amounts = {
     base,
     distance,
     time,
+    stay,
     minimum: byDay - metered,
     night: Math.round(surcharge),
     rounding: rounded - byDay - Math.round(surcharge),
-    cap: total - rounded,
+    cap: total - due,
+    waived: due - rounded,
   };
-  const lines = FARE_LINE_KINDS.map((kind) => ({ kind, amount: amounts[kind] }));
+  const lines = FARE_LINE_KINDS.map((kind) => ({
+    kind,
+    amount: amounts[kind],
+    ...(kind === 'stay' && { minutes: stayMin }),
+  }));
   return { total, lines: lines.filter((line) => line.amount !== 0) };
 }
 
+export const amountOfLine = (lines, kind) => lines.find((line) => line.kind === kind)?.amount ?? 0;
+
 /** Whether the distance driven differs from the quote by more than 15 %, either way. */
 export const routeChanged = (quotedKm, drivenKm) =>
-  Math.abs(tenthsOf(drivenKm) - tenthsOf(quotedKm)) * 100 >
-  tenthsOf(quotedKm) * ROUTE_CHANGE_PERCENT;
+  Math.abs(tenthsOf(drivenKm) - tenthsOf(quotedKm)) * 100 > tenthsOf(quotedKm) * CHANGE_PERCENT;
+
+/** The minutes stayed in all, if they lengthen the booked minutes by more than 15 %, or else null. */
+function overrunStayMin(trip, traced) {
+  const { stops = [], stayMin = 0 } = trip;
+  const stayed = stops.reduce((sum, stop, index) => sum + minutesStayed(stop, traced[index]), 0);
+  return (stayed - stayMin) * 100 > bookedMinutes(trip) * CHANGE_PERCENT ? stayed : null;
+}
 
 /**
- * A completed trip's new fare, or null when its `quotedFare` stands. `driven` is
- * `{ distanceKm, durationMin }`, or null when the trace cannot tell.
+ * @typedef {object} Driven What a trip's trace says.
+ * @property {number} distanceKm
+ * @property {number} durationMin The router's, along the path driven.
+ * @property {(number | null)[]} [stays] The minutes at each stop: 0 if never there, null if unknown.
+ */
+
+/**
+ * A completed trip's new fare, or null when its `quotedFare` stands.
+ * @param {Driven | null} driven Null when the trace cannot tell.
  */
 export function repriceFare(trip, driven) {
-  if (!driven || !routeChanged(trip.distanceKm, driven.distanceKm)) return null;
-  const cap = Math.floor((trip.quotedFare * CAP_PERCENT) / 100 / 100) * 100;
-  return priceFare({ ...trip, ...driven, cap });
+  const { stops = [], fareLines = [] } = trip;
+  const traced = driven?.stays ?? [];
+  const rerouted = driven && routeChanged(trip.distanceKm, driven.distanceKm);
+  const overrunMin = overrunStayMin(trip, traced);
+  if (!rerouted && overrunMin === null) return null;
+  return priceFare({
+    ...trip,
+    ...(rerouted && driven),
+    stayMin: overrunMin ?? totalStayMin(stops.filter((stop, index) => traced[index] !== 0)),
+    waived: Math.abs(amountOfLine(fareLines, 'waived')),
+    cap: Math.floor((trip.quotedFare * CAP_PERCENT) / 100 / 100) * 100,
+  });
 }
 
 export const VAT_PERCENT = 10;
 
-export const vatIncludedIn = (amount) => Math.round((amount * VAT_PERCENT) / (100 + VAT_PERCENT));
+/** An ended trip has the `vatPercent` of its day. */
+export function vatIncludedIn(amount, vatPercent) {
+  const percent = vatPercent ?? VAT_PERCENT;
+  return Math.round((amount * percent) / (100 + percent));
+}

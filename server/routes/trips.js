@@ -46,7 +46,11 @@ export default async function tripRoutes(app, { service }) {
     route({
       access: ANYONE,
       summary: 'Trips that have not ended, or that have',
-      query: z.object({ when: z.enum(['upcoming', 'past']).default('upcoming'), cursor }),
+      query: z.object({
+        when: z.enum(['upcoming', 'past']).default('upcoming'),
+        as: z.enum(['rider', 'driver']).optional(),
+        cursor,
+      }),
       reply: pageOf('trips', tripReply),
     }),
     ({ user, query }) => listTrips(service, user, query),

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { found } from '../base/refusal.js';
 import { trips } from './tables.js';
 
@@ -7,6 +7,13 @@ export function tripsOf({ id, role }) {
   if (role === 'operator') return undefined;
   return eq(role === 'driver' ? trips.driverId : trips.riderId, id);
 }
+
+/** A driver who once rode with us is still the rider of those trips. */
+export const asCustomer = (user) => (user.role === 'driver' ? { ...user, role: 'rider' } : user);
+
+/** The trips that a user may read: those above, and those that a driver took as a rider. */
+export const tripsSeenBy = (user) =>
+  user.role === 'driver' ? or(tripsOf(user), tripsOf(asCustomer(user))) : tripsOf(user);
 
 const selectTrip = (db, id, user) =>
   db

@@ -1,23 +1,14 @@
+import { dropOf, pickupOf } from '#rules/stops.js';
 import { journeyColumns } from './tables.js';
 
-// A journey is the part that quotes and trips have in common: two ends, a time and a route.
+export { dropOf, pickupOf };
+
+// A journey is the part that quotes and trips have in common: two ends, stops, a time and a route.
 
 const JOURNEY_FIELDS = Object.keys(journeyColumns());
 
 export const journeyOf = (quote) =>
   Object.fromEntries(JOURNEY_FIELDS.map((field) => [field, quote[field]]));
-
-export const pickupOf = (journey) => ({
-  address: journey.pickupAddress,
-  lat: journey.pickupLat,
-  lng: journey.pickupLng,
-});
-
-export const dropOf = (journey) => ({
-  address: journey.dropAddress,
-  lat: journey.dropLat,
-  lng: journey.dropLng,
-});
 
 export const journeyEnds = ({ pickup, drop }) => ({
   pickupAddress: pickup.address,

@@ -4,6 +4,7 @@ import { after } from '#rules/time.js';
 import { canMove, hasEnded } from '#rules/tripStates.js';
 import { Refusal } from '../base/refusal.js';
 import { recordEvent } from './events.js';
+import { snapshotOf } from './snapshot.js';
 import { trips } from './tables.js';
 
 /** The dates that a status sets. `at` is when it happened, which for a queued tap is before `now`. */
@@ -33,6 +34,9 @@ export function refusalFor({ status }) {
  * A change of driver adds events of its own. The status changes through `moveTrip` alone.
  */
 export async function updateTrip(tx, before, type, { by, at, data, ...changes }) {
+  const { driverId = before.driverId } = changes;
+  if (changes.endedAt || (before.endedAt && driverId !== before.driverId))
+    Object.assign(changes, await snapshotOf(tx, driverId));
   const [trip] = await tx.db.update(trips).set(changes).where(eq(trips.id, before.id)).returning();
   const record = (type, data) => recordEvent(tx, trip, type, { by, at, data, before });
   if (trip.driverId !== before.driverId) {

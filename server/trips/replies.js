@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { FARE_LINE_KINDS } from '#rules/fares.js';
 import { PURPOSES, VEHICLE_CLASSES } from '#rules/limits.js';
+import { CHILD_SEATS } from '#rules/party.js';
 import { TRIP_STATUSES } from '#rules/tripStates.js';
 import { driverCardReply } from '../accounts/replies.js';
 import { ACTORS } from './tables.js';
@@ -9,7 +10,19 @@ const [string, number, boolean, date] = [z.string(), z.number(), z.boolean(), z.
 
 export const fareReply = z.object({
   total: number,
-  lines: z.array(z.object({ kind: z.enum(FARE_LINE_KINDS), amount: number })),
+  lines: z.array(
+    z.object({ kind: z.enum(FARE_LINE_KINDS), amount: number, minutes: number.optional() }),
+  ),
+});
+
+export const stopReply = z.object({
+  address: string,
+  lat: number,
+  lng: number,
+  stayMin: number,
+  legMin: number,
+  arrivedAt: string.nullish(),
+  leftAt: string.nullish(),
 });
 
 export const journeyReply = z.object({
@@ -18,6 +31,8 @@ export const journeyReply = z.object({
   pickupAt: date,
   distanceKm: number,
   durationMin: number,
+  stops: z.array(stopReply),
+  stayMin: number,
   routePolyline: string,
   night: boolean,
   purpose: z.enum(PURPOSES),
@@ -41,17 +56,27 @@ export const tripRecordReply = journeyReply.extend({
   passengers: number,
   luggage: number,
   skis: boolean,
+  childSeats: z.partialRecord(z.enum(CHILD_SEATS), number),
+  passenger: z.object({ name: string, phone: string, email: string.optional() }).nullable(),
+  pairedTripId: string.nullable(),
   flightNumber: string.nullable(),
+  landsAt: date.nullable(),
   note: string,
   quotedFare: number,
   finalFare: number.nullable(),
   fare: fareReply,
+  vatPercent: number,
+  company: z.record(string, z.unknown()),
   driven: z.object({ distanceKm: number, durationMin: number }).nullable(),
   cancelledBy: z.enum(ACTORS).nullable(),
   cancelFee: number,
   cancelFeeReason: z.enum(['late', 'en_route']).nullable(),
   cancelReason: string.nullable(),
   movedLate: boolean,
+  keptFee: number,
+  cutOff: boolean,
+  expectedAt: date.nullable(),
+  promisedAt: date.nullable(),
   driver: driverCardReply.nullable(),
   rider: z.object({ name: string, phone: string }).nullable(),
   rating: z.object({ stars: number, comment: string }).nullable(),

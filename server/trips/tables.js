@@ -32,7 +32,10 @@ export const journeyColumns = () => ({
   dropLng: doublePrecision().notNull(),
   scheduledFor: instant(),
   distanceKm: kilometres().notNull(),
+  // The driving alone: `stayMin` is the sum of the stays booked at the stops (rules/stops.js).
   durationMin: integer().notNull(),
+  stops: jsonb().notNull().default([]),
+  stayMin: integer().notNull().default(0),
   night: boolean().notNull(),
   routePolyline: text().notNull(),
   stretches: text().array().notNull(),
@@ -67,11 +70,23 @@ export const trips = pgTable(
     passengers: integer().notNull(),
     luggage: integer().notNull(),
     skis: boolean().notNull(),
+    childSeats: jsonb().notNull().default({}),
+    // `{ name, phone, email? }`, when the rider has booked for somebody else.
+    passenger: jsonb(),
+    // The other car of a party that needs two.
+    pairedTripId: uuid(),
     flightNumber: text(),
+    landsAt: instant(),
     note: text().notNull().default(''),
     quotedFare: integer().notNull(),
     finalFare: integer(),
     fareLines: jsonb().notNull(),
+    tariff: jsonb(),
+    // These four are written when the trip ends, so that its record no longer follows the present.
+    driverName: text(),
+    vehicle: jsonb(),
+    vatPercent: doublePrecision(),
+    company: jsonb(),
     drivenKm: kilometres(),
     drivenMin: integer(),
     cancelledBy: text(),
@@ -79,6 +94,13 @@ export const trips = pgTable(
     cancelFeeReason: text(),
     cancelReason: text(),
     movedLate: boolean().notNull().default(false),
+    // The late-cancellation fee that the trip had when it was moved or made cheaper.
+    keptFee: integer().notNull().default(0),
+    // A closure leaves no way to drive it.
+    cutOff: boolean().notNull().default(false),
+    // When the car will be at the pickup and, for a trip for now, when it was first said to.
+    expectedAt: instant(),
+    promisedAt: instant(),
     needsCard: boolean().notNull().default(false),
     reminded: boolean().notNull().default(false),
     createdAt: instant().notNull(),
@@ -97,7 +119,9 @@ export const trips = pgTable(
     uniqueIndex('trips_one_per_driver').on(t.driverId).where(isOneOf(t.status, WITH_DRIVER)),
     uniqueIndex('trips_one_now_per_rider')
       .on(t.riderId)
-      .where(sql`${t.scheduledFor} is null and ${isOneOf(t.status, UNDER_WAY)}`),
+      .where(
+        sql`${t.scheduledFor} is null and ${t.passenger} is null and ${t.pairedTripId} is null and ${isOneOf(t.status, UNDER_WAY)}`,
+      ),
     check(
       'trips_driver_known',
       sql`${t.driverId} is not null or not ${isOneOf(t.status, [...WITH_DRIVER, 'completed'])}`,
@@ -117,6 +141,9 @@ export const trips = pgTable(
     index('trips_ended_rider').on(t.riderId, t.endedAt, t.id),
     index('trips_ended_driver').on(t.driverId, t.endedAt, t.id),
     index('trips_booked_rider').on(t.riderId, t.number),
+    index('trips_without_company')
+      .on(t.id)
+      .where(sql`${t.endedAt} is not null and ${t.company} is null`),
     index('trips_to_review')
       .on(t.id)
       .where(sql`${t.needsReview}`),

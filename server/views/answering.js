@@ -1,7 +1,7 @@
 import { and, eq, exists, or } from 'drizzle-orm';
 import { found } from '../base/refusal.js';
 import { offerIsOpen, offers } from '../dispatch/tables.js';
-import { tripsOf } from '../trips/access.js';
+import { tripsSeenBy } from '../trips/access.js';
 import { trips } from '../trips/tables.js';
 import { viewTrips } from './trips.js';
 
@@ -11,7 +11,8 @@ async function findVisibleTrip({ db }, user, id) {
     .select()
     .from(offers)
     .where(and(eq(offers.tripId, id), eq(offers.driverId, user.id), offerIsOpen));
-  const visible = user.role === 'driver' ? or(tripsOf(user), exists(onOffer)) : tripsOf(user);
+  const visible =
+    user.role === 'driver' ? or(tripsSeenBy(user), exists(onOffer)) : tripsSeenBy(user);
   return found(
     await db
       .select()

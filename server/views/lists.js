@@ -1,6 +1,6 @@
 import { and, isNotNull } from 'drizzle-orm';
 import { pageBy } from '../db/paging.js';
-import { tripsOf } from '../trips/access.js';
+import { tripsOf, tripsSeenBy } from '../trips/access.js';
 import { tripIsOpen } from '../trips/open.js';
 import { trips } from '../trips/tables.js';
 import { viewTrips } from './trips.js';
@@ -17,11 +17,12 @@ export async function pageOfTrips({ db }, { ended, cursor }, ...filters) {
   return page.cut(rows);
 }
 
-export async function listTrips(service, user, { when, cursor }) {
+/** With `as`, only the trips in which the user had that role. */
+export async function listTrips(service, user, { when, as, cursor }) {
   const { rows, next } = await pageOfTrips(
     service,
     { ended: when === 'past', cursor },
-    tripsOf(user),
+    as ? tripsOf({ ...user, role: as }) : tripsSeenBy(user),
   );
   return { trips: await viewTrips(service, user, rows), next };
 }

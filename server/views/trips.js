@@ -1,7 +1,9 @@
+import { group } from 'd3-array';
 import { z } from 'zod';
 import * as dispatch from '../dispatch/tripView.js';
 import * as payments from '../payments/tripView.js';
 import * as support from '../support/tripView.js';
+import { asCustomer } from '../trips/access.js';
 import * as record from '../trips/tripView.js';
 
 /**
@@ -12,9 +14,20 @@ const PARTS = [record, payments, dispatch, support];
 
 export const tripReply = z.object(Object.assign({}, ...PARTS.map(({ fields }) => fields)));
 
-/** Trips as this user may see them. The reply's schema then drops every field that it does not name. */
-export async function viewTrips(service, user, trips) {
-  if (trips.length === 0) return [];
+async function viewAs(service, user, trips) {
   const views = await Promise.all(PARTS.map(({ read }) => read(service, user, trips)));
   return trips.map((trip) => Object.assign({}, ...views.map((view) => view(trip))));
+}
+
+/**
+ * Trips as this user may see them, in the role that they had in each. The reply's schema then drops
+ * every field that it does not name.
+ */
+export async function viewTrips(service, user, trips) {
+  const viewed = new Map();
+  for (const [rode, some] of group(trips, ({ riderId }) => riderId === user.id)) {
+    for (const view of await viewAs(service, rode ? asCustomer(user) : user, some))
+      viewed.set(view.id, view);
+  }
+  return trips.map(({ id }) => viewed.get(id));
 }

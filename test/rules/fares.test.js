@@ -107,5 +107,9 @@ test('any final fare is whole euros within the cap, and its lines add up to it',
 });
 
 test('VAT is the 10 % that a price includes', () => {
-  assert.deepEqual([11000, 1000, 0].map(vatIncludedIn), [1000, 91, 0]);
+  assert.deepEqual(
+    [11000, 1000, 0].map((amount) => vatIncludedIn(amount)),
+    [1000, 91, 0],
+  );
+  assert.equal(vatIncludedIn(12000, 20), 2000);
 });

@@ -98,12 +98,15 @@ test('a deleted rider’s traces go even though the driver stays', async () => {
   );
 });
 
-test('no table keeps a deleted driver’s data, and the rider keeps the receipt', async () => {
+test('no table keeps a deleted driver’s data but the plate, and the rider keeps the receipt', async () => {
   const { rider, driver, trip } = await busyPast();
   await driver.delete('/me');
-  assert.deepEqual(await rowsWith(/hidden|VTC-0001/i), []);
+  assert.deepEqual(await rowsWith(/hidden(?!-1)|VTC-0001/i), []);
   const receipt = await reread(rider, trip);
-  assert.deepEqual([receipt.driver, receipt.pickupAddress], [null, CHALET.address]);
+  assert.deepEqual(
+    [receipt.driver.name, receipt.driver.vehicle.plate, receipt.pickupAddress],
+    ['', 'HIDDEN-1', CHALET.address],
+  );
 });
 
 test('signing in again starts an empty account', async () => {

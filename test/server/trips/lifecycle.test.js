@@ -59,11 +59,11 @@ test('earnings are in Alpine weeks, and a page holds whole weeks', async () => {
   assert.equal(second.next, null);
 });
 
-test('the driver sees the rider’s name, phone and note only while the trip is theirs and open', async () => {
+test('the driver sees the note from the offer, the rider from acceptance, and neither afterwards', async () => {
   const [rider, driver] = [await world.rider(), await world.driver({ at: COMBLOUX })];
   const trip = await world.book(rider, { note: 'Door code 1234' });
   const contactIn = (seen) => [seen.rider, seen.note];
-  assert.deepEqual(contactIn(await reread(driver, trip)), [null, '']);
+  assert.deepEqual(contactIn(await reread(driver, trip)), [null, 'Door code 1234']);
   const accepted = await driver.accept();
   assert.deepEqual(
     [...contactIn(accepted), accepted.card],
