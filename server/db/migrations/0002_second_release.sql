@@ -30,12 +30,30 @@ CREATE TABLE "requests" (
 --> statement-breakpoint
 DROP INDEX "payments_request";--> statement-breakpoint
 DROP INDEX "refunds_request";--> statement-breakpoint
+DROP INDEX "trips_one_now_per_rider";--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "papers" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "seen" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "urgent" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "mailed_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "quotes" ADD COLUMN "stops" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "quotes" ADD COLUMN "stay_min" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "trip_events" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
 ALTER TABLE "trip_events" ADD COLUMN "data" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "stops" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "stay_min" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "child_seats" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "passenger" jsonb;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "paired_trip_id" uuid;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "lands_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "tariff" jsonb;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "driver_name" text;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "vehicle" jsonb;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "vat_percent" double precision;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "company" jsonb;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "kept_fee" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "cut_off" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "expected_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "promised_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -49,6 +67,8 @@ CREATE INDEX "users_operators" ON "users" USING btree ("id") WHERE "users"."role
 CREATE INDEX "notifications_unseen" ON "notifications" USING btree ("trip_id") WHERE not "notifications"."seen";--> statement-breakpoint
 CREATE INDEX "payments_rider" ON "payments" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "refunds_trip" ON "refunds" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "trips_without_company" ON "trips" USING btree ("id") WHERE "trips"."ended_at" is not null and "trips"."company" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "trips_one_now_per_rider" ON "trips" USING btree ("rider_id") WHERE "trips"."scheduled_for" is null and "trips"."passenger" is null and "trips"."paired_trip_id" is null and "trips"."status" in ('searching', 'accepted', 'driver_en_route', 'arrived', 'in_progress');--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_role" CHECK ("users"."role" in ('rider', 'driver', 'operator'));--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_driver_status" CHECK ("users"."driver_status" in ('pending', 'approved', 'rejected', 'suspended'));--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_language" CHECK ("users"."language" in ('fr', 'en'));--> statement-breakpoint
