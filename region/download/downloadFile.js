@@ -1,54 +1,49 @@
-import { createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE, SECOND } from '#rules/time.js';
 import { RegionError } from '../pack/regionError.js';
+import { Draft, transfer } from './transfer.js';
 
-const TRIES = 3;
-const FIRST_PAUSE_MS = 500;
-const SILENCE_MS = 60_000;
+/** The pauses after each failure in a row: together, long enough for a server to restart. */
+const PAUSES = [2, 10, 30, 60, 120].map((seconds) => seconds * SECOND);
+const LONGEST_PAUSE = 15 * MINUTE;
+const PASSING_REFUSALS = [408, 425, 429];
 
-async function tryOnce(url, draft, onProgress) {
-  const aborter = new AbortController();
-  const watchdog = setTimeout(() => aborter.abort(new Error('the server went silent')), SILENCE_MS);
-  try {
-    // The files are compressed already, and their size tells the progress.
-    const headers = { 'accept-encoding': 'identity' };
-    const response = await fetch(url, { headers, signal: aborter.signal });
-    if (!response.ok) {
-      await response.body?.cancel();
-      const isFinal = response.status < 500 && response.status !== 429;
-      throw Object.assign(new Error(`the server answered ${response.status}`), { isFinal });
-    }
-    const size = Number(response.headers.get('content-length')) || Infinity;
-    let received = 0;
-    async function* counted(chunks) {
-      for await (const chunk of chunks) {
-        watchdog.refresh();
-        onProgress(Math.min(1, (received += chunk.length) / size));
-        yield chunk;
-      }
-    }
-    await pipeline(response.body, counted, createWriteStream(draft));
-  } finally {
-    clearTimeout(watchdog);
-  }
+/** `Retry-After` is a number of seconds or a date. */
+function pauseAskedBy(response) {
+  const value = response?.headers.get('retry-after') ?? '';
+  return /^\d+$/.test(value) ? value * SECOND : Date.parse(value) - Date.now() || 0;
 }
 
-/** Streams `url` to disk. `file` appears only once it is whole. */
-export async function downloadFile(url, file, onProgress) {
-  const draft = `${file}.part`;
-  for (let attempt = 1; ; attempt++) {
+/** Waiting mends neither a missing file nor our own disk. Fetch keeps its system errors in `cause`. */
+const isLasting = ({ response, syscall }) =>
+  response
+    ? response.status < 500 && !PASSING_REFUSALS.includes(response.status)
+    : Boolean(syscall);
+
+/**
+ * Streams `url` to disk, going on from where an earlier try or run stopped. `file` appears only
+ * once it is whole. `onProgress(fraction, aside)` is also told of each pause.
+ */
+export async function downloadFile(url, file, { onProgress, wait }) {
+  const draft = new Draft(file);
+  let [fraction, furthest, failures] = [0, 0, 0];
+  for (;;) {
     try {
-      await tryOnce(url, draft, onProgress);
-      return await rename(draft, file);
+      await transfer(url, draft, (done) => onProgress((fraction = done)));
+      return await draft.finish();
     } catch (cause) {
-      await rm(draft, { force: true });
-      if (cause.isFinal || cause.code === 'ENOSPC' || attempt === TRIES) {
-        const reason = cause.cause?.message || cause.message;
-        throw new RegionError(`${url} could not be downloaded: ${reason}.`, { cause });
+      // A line that keeps dropping still gets there, as long as each try gains ground.
+      if (fraction > furthest) [furthest, failures] = [fraction, 0];
+      const reason = cause.cause?.message || cause.message;
+      const failure = `${url} could not be downloaded: ${reason}.`;
+      if (isLasting(cause) || failures === PAUSES.length) throw new RegionError(failure, { cause });
+
+      const pause = Math.max(PAUSES[failures++], pauseAskedBy(cause.response));
+      if (pause > LONGEST_PAUSE) {
+        const advice = `It asks to try again in ${Math.ceil(pause / MINUTE)} minutes.`;
+        throw new RegionError(`${failure} ${advice}`, { cause });
       }
-      await sleep(FIRST_PAUSE_MS * attempt);
+      onProgress(fraction, `${reason}; again in ${Math.ceil(pause / SECOND)} s`);
+      await wait(pause);
     }
   }
 }

@@ -1,8 +1,10 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import lockfile from 'proper-lockfile';
 import { openRegion } from '../index.js';
+import { ensureWritable } from '../pack/cacheFolder.js';
 import { RegionError } from '../pack/regionError.js';
 import { downloadFile } from './downloadFile.js';
 import { PUBLISHED_URLS } from './publishers.js';
@@ -17,9 +19,16 @@ const remove = (folder) => rm(folder, { recursive: true, force: true });
 
 /**
  * Downloads the current map files beside `targetDir` and builds from them. Only a region that
- * opens replaces the one in `targetDir`, and its packs those in `cacheDir`.
+ * opens replaces the one in `targetDir`, and its packs those in `cacheDir`. `wait(ms)` makes the
+ * pauses between tries.
  */
-export async function downloadRegion({ targetDir, cacheDir, onProgress, urls = PUBLISHED_URLS }) {
+export async function downloadRegion({
+  targetDir,
+  cacheDir,
+  onProgress,
+  urls = PUBLISHED_URLS,
+  wait = sleep,
+}) {
   const target = path.resolve(targetDir);
   const [incoming, previous] = [`${target}.incoming`, `${target}.previous`];
   const incomingCache = path.join(cacheDir, 'incoming');
@@ -28,8 +37,10 @@ export async function downloadRegion({ targetDir, cacheDir, onProgress, urls = P
     // A crash between the two renames below leaves the old region under its other name.
     if (existsSync(previous) && !existsSync(target)) await rename(previous, target);
     await refuseForeignFiles(target);
-    await downloadAll(urls, incoming, (step, done) =>
-      onProgress?.({ step, fraction: DOWNLOAD_SHARE * done }),
+    await ensureWritable(incomingCache);
+    await ensureWritable(path.join(cacheDir, 'streets'));
+    await downloadAll(urls, incoming, wait, (step, done, aside) =>
+      onProgress?.({ step, aside, fraction: DOWNLOAD_SHARE * done }),
     );
     await openRegion({
       sourceDir: incoming,
@@ -45,7 +56,8 @@ export async function downloadRegion({ targetDir, cacheDir, onProgress, urls = P
     if (existsSync(target)) await rename(target, previous);
     await rename(incoming, target);
   } catch (error) {
-    await remove(incomingCache);
+    // In a cache that cannot be written this fails too, and must not hide the first error.
+    await remove(incomingCache).catch(() => {});
     await release();
     if (!(error instanceof RegionError)) throw error;
     throw new RegionError(`${error.message} The region in use is unchanged.`, { cause: error });
@@ -80,13 +92,13 @@ async function refuseForeignFiles(target) {
   }
 }
 
-async function downloadAll(urls, folder, onProgress) {
+async function downloadAll(urls, folder, wait, onProgress) {
   await mkdir(folder, { recursive: true });
   const names = urls.map((url) => path.posix.basename(new URL(url).pathname));
   for (const name of await readdir(folder)) {
     const file = path.join(folder, name);
     const isFresh = Date.now() - (await stat(file)).mtimeMs < FRESH_MS;
-    if (!isFresh || !names.includes(name)) await remove(file);
+    if (!isFresh || !names.some((wanted) => name.startsWith(wanted))) await remove(file);
   }
 
   // An OSM extract is some thirty times the size of the other files.
@@ -94,10 +106,11 @@ async function downloadAll(urls, folder, onProgress) {
   const total = shares.reduce((sum, share) => sum + share);
   let done = 0;
   for (const [i, name] of names.entries()) {
-    const report = (fraction) => onProgress(name, (done + shares[i] * fraction) / total);
+    const report = (fraction, aside) =>
+      onProgress(name, (done + shares[i] * fraction) / total, aside);
     const file = path.join(folder, name);
     report(0);
-    if (!existsSync(file)) await downloadFile(urls[i], file, report);
+    if (!existsSync(file)) await downloadFile(urls[i], file, { onProgress: report, wait });
     done += shares[i];
   }
 }

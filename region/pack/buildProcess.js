@@ -1,4 +1,6 @@
 /** Builds one part of the region. It has a process of its own, which takes its garbage with it. */
+import path from 'node:path';
+import { usingCache } from './cacheFolder.js';
 import { writePack } from './packFile.js';
 import { RegionError } from './regionError.js';
 
@@ -13,7 +15,8 @@ process.once('message', async ({ moduleUrl, sources, file, key }) => {
   };
   try {
     const part = await import(moduleUrl);
-    await writePack(file, key, await part.build(sources, { onProgress }));
+    const sections = await part.build(sources, { onProgress });
+    await usingCache(path.dirname(file), () => writePack(file, key, sections));
     process.disconnect();
   } catch (error) {
     const failure = { message: error.message, stack: error.stack };

@@ -1,9 +1,10 @@
 import { fork } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, readFile, stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import lockfile from 'proper-lockfile';
+import { ensureWritable, usingCache } from './cacheFolder.js';
 import { readPack } from './packFile.js';
 import { RegionError } from './regionError.js';
 
@@ -21,10 +22,11 @@ export async function openPart({ name, moduleUrl, sources, folder, onProgress })
   const file = path.join(folder, `${name}.pack`);
   const key = await cacheKey(part, sources);
 
-  let sections = await readPack(file, key);
+  let sections = await usingCache(folder, () => readPack(file, key));
   if (!sections) {
+    // The lock would take a folder that refuses it for one where somebody else is building.
+    await ensureWritable(folder);
     onProgress(0);
-    await ensureFolder(folder);
     const release = await lockfile.lock(file, LOCK);
     try {
       // Another process may have built it while we waited for the lock.
@@ -39,17 +41,6 @@ export async function openPart({ name, moduleUrl, sources, folder, onProgress })
     onProgress(1);
   }
   return part.load(sections);
-}
-
-async function ensureFolder(folder) {
-  try {
-    await mkdir(folder, { recursive: true });
-  } catch (cause) {
-    throw new RegionError(
-      `The compiled map cannot be kept in ${folder} (${cause.code}). Make that folder writable.`,
-      { cause },
-    );
-  }
 }
 
 /** Leaves folders out, so that a region keeps its packs when it is moved. */

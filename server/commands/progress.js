@@ -1,16 +1,19 @@
 const BAR_WIDTH = 24;
 
-/** Shows `{ step, fraction }` as a bar on a terminal, and as a line every tenth in a log. */
+/**
+ * Shows `{ step, fraction }` as a bar on a terminal, and as a line every tenth in a log. An
+ * `aside`, such as the reason for a pause, always shows.
+ */
 export function progressDisplay(title) {
   let shown = -1;
   const { isTTY } = process.stderr;
   return {
-    update({ step, fraction }) {
+    update({ step, fraction, aside }) {
       const notch = Math.floor(fraction * (isTTY ? 100 : 10));
-      if (notch === shown) return;
+      if (notch === shown && !aside) return;
       shown = notch;
       const bar = '#'.repeat(Math.round(fraction * BAR_WIDTH)).padEnd(BAR_WIDTH, '.');
-      const line = `${title} [${bar}] ${Math.floor(fraction * 100)} % ${step}`;
+      const line = `${title} [${bar}] ${Math.floor(fraction * 100)} % ${step}${aside ? `: ${aside}` : ''}`;
       process.stderr.write(isTTY ? `\r${line}\u001b[K` : `${line}\n`);
     },
     end() {

@@ -43,7 +43,7 @@ async function setUp(name, planned = []) {
     home,
     map,
     oldMap: await map(),
-    options: { targetDir, cacheDir: path.join(home, 'cache'), urls },
+    options: { targetDir, cacheDir: path.join(home, 'cache'), urls, wait: async () => {} },
   };
 }
 
