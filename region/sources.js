@@ -13,6 +13,17 @@ export const DEPARTMENTS = {
   74: 'Haute-Savoie',
 };
 
+export const DEPARTMENT_CODES = Object.keys(DEPARTMENTS).sort();
+
+/**
+ * @typedef {object} Sources
+ * @property {'starter' | 'streets'} kind
+ * @property {string[]} osmFiles
+ * @property {string[]} addressFiles One for each of `DEPARTMENT_CODES`, in that order.
+ * @property {string} departmentsFile
+ * @property {string | null} communesFile
+ */
+
 const STARTER = {
   kind: 'starter',
   osmFiles: [],
@@ -56,7 +67,7 @@ export async function findSources(sourceDir) {
   );
   const [communesFile] = await find(/^communes(-\d+m)?\.geojson(\.gz)?$/i, 'communes.geojson.gz');
   const addressFiles = [];
-  for (const code of Object.keys(DEPARTMENTS).sort()) {
+  for (const code of DEPARTMENT_CODES) {
     const pattern = new RegExp(`^adresses-${code}\\.csv(\\.gz)?$`, 'i');
     addressFiles.push((await find(pattern, `adresses-${code}.csv.gz`))[0]);
   }

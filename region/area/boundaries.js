@@ -1,6 +1,29 @@
 import { JSONParser } from '@streamparser/json-node';
+import { z } from 'zod';
 import { streamSource } from '../pack/sourceStream.js';
 import { DEPARTMENTS } from '../sources.js';
+
+/** The bounds of mainland France, which also catch swapped axes and projected metres. */
+const position = z.tuple([z.number().min(-6).max(10), z.number().min(41).max(52)], z.number());
+const outline = z.array(z.array(z.array(position).min(4)).min(1)).min(1);
+
+/** A feature as a boundary, or null when it lies in another department. */
+function boundaryOf(feature, number) {
+  const { code, nom: name } = feature?.properties ?? {};
+  if (typeof code !== 'string') throw new Error(`its feature ${number} has no "code" in quotes`);
+  if (!(code.slice(0, 2) in DEPARTMENTS)) return null;
+  if (typeof name !== 'string' || !name.trim()) throw new Error(`its outline ${code} has no "nom"`);
+
+  const { type, coordinates } = feature.geometry ?? {};
+  const polygons = type === 'Polygon' ? [coordinates] : coordinates;
+  if (!outline.safeParse(polygons).success) {
+    throw new Error(
+      `the outline of ${name} (${code}) is not a polygon whose coordinates are numbers, ` +
+        'each a longitude and a latitude in France',
+    );
+  }
+  return { code, name: name.normalize().trim(), polygons };
+}
 
 /**
  * The departments or communes of our area in a GeoJSON file, as `{ code, name, polygons }`, each
@@ -10,11 +33,9 @@ export async function readBoundaries(file) {
   const boundaries = [];
   const features = new JSONParser({ paths: ['$.features.*'], keepStack: false });
   await streamSource(file, features, async (stream) => {
-    for await (const { value } of stream) {
-      const { code, nom: name } = value.properties;
-      if (!(code.slice(0, 2) in DEPARTMENTS)) continue;
-      const { type, coordinates } = value.geometry;
-      boundaries.push({ code, name, polygons: type === 'Polygon' ? [coordinates] : coordinates });
+    for await (const { key, value } of stream) {
+      const boundary = boundaryOf(value, key + 1);
+      if (boundary) boundaries.push(boundary);
     }
     const covered = new Set(boundaries.map(({ code }) => code.slice(0, 2)));
     const missing = Object.keys(DEPARTMENTS).filter((code) => !covered.has(code));

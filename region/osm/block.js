@@ -42,6 +42,10 @@ export class Block {
     return this.#groups.some(({ kind }) => kind === GROUP.node || kind === GROUP.denseNodes);
   }
 
+  get hasWays() {
+    return this.#groups.some(({ kind }) => kind === GROUP.way);
+  }
+
   #string(index) {
     if (this.#strings[index] === undefined) {
       this.#stringPbf.pos = this.#stringPositions[index];

@@ -65,9 +65,17 @@ export async function readOsm(files, filters) {
     }
     await pass(0, Boolean, (block, blob) => {
       blob.hasNodes = block.hasNodes;
+      blob.hasWays = block.hasWays;
       if (ways !== NOTHING) block.ways(wayKeys, ways.ids, onWay);
       if (relations !== NOTHING) block.relations(relationKeys, onRelation);
     });
+    // The format has no end mark, but the ways follow the nodes, which fill over half of a file.
+    for (const [file, blobs] of blobsOf) {
+      await readingSource(file, () => {
+        if (!blobs.some(({ hasWays }) => hasWays))
+          throw new Error('it is cut short, before its roads');
+      });
+    }
     return new Ways({
       ids: ids.toArray(),
       values,

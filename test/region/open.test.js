@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
-import { rm, truncate, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { RegionError, openRegion } from '#region/index.js';
+import { listBlobs } from '#region/osm/blobs.js';
 import { scratchFolder, writeTinyRegion } from '../support/tinyRegion.js';
 
 const root = await scratchFolder();
@@ -38,7 +39,23 @@ test('a pack is built once, and again when it is damaged or its sources change',
   assert.equal((await open()).finds('bouquetins'), 'Hôtel des Bouquetins');
 });
 
+const rewritten = (change) => async (file) =>
+  writeFile(file, gzipSync(change(gunzipSync(await readFile(file)).toString())));
+const halved = rewritten((text) => text.slice(0, text.length / 2));
+const replacing = (from, to) => rewritten((text) => text.replace(from, to));
+
+async function cutAfterNodes(file) {
+  const [{ position, length }] = await listBlobs(file);
+  await truncate(file, position + length);
+}
+
 const DAMAGE = [
+  ['adresses-74.csv.gz', 'cut in half and zipped again', halved],
+  ['communes-5m.geojson.gz', 'cut before its end', rewritten((text) => text.slice(0, -2))],
+  ['communes-5m.geojson.gz', 'given words for coordinates', replacing('6.55', '"east"')],
+  ['departements-5m.geojson.gz', 'given null for a coordinate', replacing('45.8', 'null')],
+  ['departements-5m.geojson.gz', 'given metres for degrees', replacing('6.55', '975000')],
+  ['tiny.osm.pbf', 'cut between two blocks', cutAfterNodes],
   ['adresses-73.csv.gz', 'missing', (file) => rm(file)],
   ['adresses-74.csv.gz', 'cut short', (file) => truncate(file, 60)],
   ['tiny.osm.pbf', 'cut short', (file) => truncate(file, 150)],
@@ -63,3 +80,25 @@ test('a folder that does not exist is named', async () => {
   const opening = openRegion({ sourceDir: path.join(root, 'nowhere'), cacheDir: root });
   await assert.rejects(opening, { name: 'RegionError', message: /nowhere.*REGION_DIR/ });
 });
+
+const NOBODY = 65534;
+
+test(
+  'a cache folder that cannot be written stops the start at once',
+  { timeout: 20_000, skip: !process.geteuid },
+  async (t) => {
+    const { cacheDir, open } = await setUp('read-only');
+    await mkdir(path.join(cacheDir, 'streets'), { recursive: true });
+    await chmod(path.join(cacheDir, 'streets'), 0o555);
+    if (process.geteuid() === 0) {
+      // Permissions do not bind root.
+      await chmod(root, 0o755);
+      process.seteuid(NOBODY);
+      t.after(() => process.seteuid(0));
+    }
+    await assert.rejects(open, {
+      name: 'RegionError',
+      message: /read-only-cache.*EACCES.*writable.*CACHE_DIR/,
+    });
+  },
+);

@@ -1,8 +1,6 @@
-import Papa from 'papaparse';
-import { Readable } from 'node:stream';
 import { readingSource } from '../../pack/regionError.js';
-import { streamSource } from '../../pack/sourceStream.js';
 import { NUMBER_SUFFIXES } from '../words.js';
+import { forEachRow } from './csvRows.js';
 
 const COLUMNS = ['numero', 'rep', 'nom_voie', 'code_postal', 'code_insee', 'lon', 'lat'];
 const FORMER_COMMUNE = 'nom_ancienne_commune';
@@ -27,36 +25,6 @@ function columnsOf(header) {
   return [...COLUMNS, FORMER_COMMUNE].map((name) => names.indexOf(name));
 }
 
-async function* decode(chunks) {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  for await (const chunk of chunks) {
-    // Empty lines are skipped, so this suits every kind of line end.
-    yield decoder.decode(chunk, { stream: true }).replaceAll('\r', '\n');
-  }
-}
-
-function forEachRow(file, onRow) {
-  const parse = (text) =>
-    new Promise((complete, error) => {
-      Papa.parse(Readable.from(text), {
-        delimitersToGuess: [';', ',', '\t'],
-        skipEmptyLines: true,
-        chunk({ data }, parser) {
-          try {
-            data.forEach(onRow);
-          } catch (cause) {
-            // Papa would let it escape from the last chunk.
-            error(cause);
-            parser.abort();
-          }
-        },
-        complete,
-        error,
-      });
-    });
-  return streamSource(file, decode, parse);
-}
-
 /**
  * The streets of a file of the Base Adresse Nationale, as `{ name, insee, formerCommune, postcode,
  * lat, lng, houses }`. `houses` is flat, to stay small: number, suffix, latitude, longitude, ...
@@ -68,13 +36,12 @@ export async function readAddresses(file) {
   let rows = 0;
 
   await forEachRow(file, (row) => {
-    if (row.every((field) => !field.trim())) return;
     if (!columns) return void (columns = columnsOf(row));
     rows++;
     const [numero, rep, name, postcode, insee, lon, latitude, former] = columns.map(
       (column) => row[column]?.trim() ?? '',
     );
-    const [number, lat, lng] = [Number(numero), asDegrees(latitude), asDegrees(lon)];
+    const [number, lat, lng] = [Number(numero || NaN), asDegrees(latitude), asDegrees(lon)];
     const isInFrance = lat > 41 && lat < 52 && lng > -6 && lng < 10;
     if (!name || !/^\d{4,5}$/.test(insee) || !Number.isInteger(number) || !isInFrance) {
       return void badRows.push(rows);
@@ -112,3 +79,32 @@ export async function readAddresses(file) {
   });
   return [...streets.values()];
 }
+
+/** A file that lacks more than this share of its department's last communes may be cut short. */
+const MOST_MISSING_AT_END = 0.05;
+const LEAST_CHANCE = 1e-4;
+
+/**
+ * Refuses the file of another department, and one cut between two lines, which reads well. Rows
+ * come commune by commune, so a cut shows as a run of missing communes at the end of the list,
+ * too long to be chance even in a file that only samples them.
+ *
+ * @param {string[]} communeCodes All those of the department.
+ */
+export const checkCoverage = (file, streets, communeCodes) =>
+  readingSource(file, () => {
+    const listed = new Set(streets.map(({ insee }) => insee));
+    const codes = communeCodes.toSorted();
+    const covered = codes.filter((code) => listed.has(code));
+    const department = codes[0].slice(0, 2);
+    if (![...listed].some((code) => code.startsWith(department))) {
+      throw new Error(`it holds no address of department ${department}`);
+    }
+    const missing = codes.length - 1 - codes.indexOf(covered.at(-1));
+    const share = missing / codes.length;
+    if (share > MOST_MISSING_AT_END && (1 - share) ** covered.length < LEAST_CHANCE) {
+      throw new Error(
+        `it is cut short: it stops at commune ${covered.at(-1)}, and lacks the ${missing} that follow`,
+      );
+    }
+  });

@@ -5,11 +5,12 @@
 import { readBoundaries } from '../../area/boundaries.js';
 import { openShapes, packShapes } from '../../area/polygons.js';
 import { readOsm } from '../../osm/index.js';
+import { DEPARTMENT_CODES } from '../../sources.js';
 import { CATEGORY } from '../categories.js';
 import { RESORTS } from '../resorts.js';
 import { readStarterTowns } from '../starterTowns.js';
 import { keyOf } from '../words.js';
-import { readAddresses } from './addresses.js';
+import { checkCoverage, readAddresses } from './addresses.js';
 import { placeOfTags, placeOrStreetOfTags } from './osmTags.js';
 import { Streets, averageOf } from './streets.js';
 
@@ -51,7 +52,10 @@ export async function gatherStreets(sources, register, onProgress) {
 
   const byCode = new Map(communes.map((commune) => [commune.code, commune]));
   for (const [i, file] of sources.addressFiles.entries()) {
-    for (const street of await readAddresses(file)) {
+    const listed = await readAddresses(file);
+    const codes = [...byCode.keys()].filter((code) => code.startsWith(DEPARTMENT_CODES[i]));
+    await checkCoverage(file, listed, codes);
+    for (const street of listed) {
       const commune = byCode.get(street.insee) ?? communeAt(street);
       if (!commune) continue;
       streets.addListed(commune, street);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { readAddresses } from '#region/places/import/addresses.js';
+import { checkCoverage, readAddresses } from '#region/places/import/addresses.js';
 import { ADDRESS_HEADER, scratchFolder } from '../../support/tinyRegion.js';
 
 const file = path.join(await scratchFolder(), 'adresses-04.csv');
@@ -20,6 +20,10 @@ const FORMS = {
   'with mixed line ends and empty rows': `${CLEAN.replace('\n', '\r\n\n')};;;;\n`,
   'with commas between fields': CLEAN.replaceAll(';', ','),
   'after a French spreadsheet': CLEAN.replaceAll(';04', ';4').replaceAll('.', ','),
+  'with a stray quote before a name': CLEAN.replace('Rue', '"Rue'),
+  'with a stray quote on two lines': CLEAN.replace('Rue', '"Rue').replace('44.26', '44.26"'),
+  'with every field in quotes': CLEAN.replace(/[^;\n]+/g, '"$&"').replace('Allos', 'Allos; "" '),
+  'without a last line break': CLEAN.trimEnd(),
   'with stray spaces and capitals': CLEAN.replace('Rue de', ' Rue\u00a0de').replace('bis', 'BIS '),
 };
 for (const [form, text] of Object.entries(FORMS)) {
@@ -42,6 +46,22 @@ for (const [form, text] of Object.entries(FORMS)) {
 test('an address file that cannot be trusted is refused with the cause', async () => {
   await assert.rejects(read(CLEAN.replace('nom_voie', 'rue')), /lacks the column nom_voie/);
   await assert.rejects(read(CLEAN.replace('lon;lat', 'lat;lon')), /3 of its 3 addresses lack/);
+  await assert.rejects(read(CLEAN.repeat(30).slice(0, -20)), /cut short/);
   await assert.rejects(read(ADDRESS_HEADER), /holds no address/);
   await assert.rejects(read(Buffer.from(CLEAN, 'latin1')), /not valid for encoding utf-8/);
+});
+
+test('a file cut between two lines, or of another department, is refused, and a sample is not', async () => {
+  const codes = Array.from({ length: 280 }, (_, i) => String(74001 + i));
+  const check = (listed) =>
+    checkCoverage(
+      file,
+      listed.map((insee) => ({ insee })),
+      codes,
+    );
+  await assert.rejects(check(codes.slice(0, 140)), /cut short.*74140.*140 that follow/);
+  await assert.rejects(check(codes.slice(0, 252)), /cut short/);
+  await assert.rejects(check(['73065']), /no address of department 74/);
+  await check(codes);
+  await check(codes.filter((_, i) => i % 30 === 0));
 });

@@ -1,0 +1,45 @@
+/**
+ * Reads a large CSV file whose fields never hold a line break. Each line is parsed by itself, so
+ * that a stray quote cannot swallow the lines after it.
+ */
+import Papa from 'papaparse';
+import { streamSource } from '../../pack/sourceStream.js';
+
+const LONGEST_LINE = 1_000_000;
+
+function fieldsOf(line, delimiter) {
+  const plain = line.split(delimiter);
+  if (!line.includes('"')) return plain;
+  const { data, errors } = Papa.parse(line, { delimiter });
+  const withoutStrayQuote = (field) => field.replace(/^([^"]*)"([^"]*)$/, '$1$2');
+  return (
+    errors.length === 0 ? data[0] : plain.map((field) => field.replace(/^"(.*)"$/, '$1'))
+  ).map(withoutStrayQuote);
+}
+
+/** Calls `onRow(fields)` for each line that holds anything, the header included. */
+export function forEachRow(file, onRow) {
+  let delimiter;
+  let width = 0;
+  function read(line) {
+    if (/^[\s;,"]*$|^sep=.$/.test(line)) return;
+    delimiter ??= Papa.parse(line, { delimitersToGuess: [';', ',', '\t', '|'] }).meta.delimiter;
+    const fields = fieldsOf(line, delimiter);
+    width = fields.length;
+    onRow(fields);
+  }
+
+  return streamSource(file, async (chunks) => {
+    const decoder = new TextDecoder('utf-8', { fatal: true });
+    let unfinished = '';
+    for await (const chunk of chunks) {
+      const lines = (unfinished + decoder.decode(chunk, { stream: true })).split(/[\r\n]/);
+      unfinished = lines.pop();
+      if (unfinished.length > LONGEST_LINE) throw new Error('it is not made of lines');
+      lines.forEach(read);
+    }
+    const widthBefore = width;
+    read(unfinished + decoder.decode());
+    if (width < widthBefore) throw new Error('it is cut short, in the middle of its last line');
+  });
+}
