@@ -1,10 +1,23 @@
 import path from 'node:path';
+import { kerbside } from './kerbside.js';
 import { openPart } from './pack/openPart.js';
 import { findSources } from './sources.js';
+import { DETAIL_ZOOM, detailTile } from './tiles/detail.js';
 
 export { RegionError } from './pack/regionError.js';
 
 const PARTS = ['roads', 'places', 'tiles'];
+
+/**
+ * @typedef {object} Region
+ * @property {'starter' | 'streets'} kind
+ * @property {object} area Whether a point is served, and at which airport: area/area.js.
+ * @property {object} places Search, and the address of a position: places/places.js.
+ * @property {object} roads The router: roads/router.js.
+ * @property {object} tiles The base map's style, glyphs and ready-cut tiles: tiles/part.js.
+ * @property {(point: object) => object} kerbside Moves an end or a stop to where the car stops.
+ * @property {(z: number, x: number, y: number) => Buffer | null} tile Any tile of the style, gzipped.
+ */
 
 /**
  * Opens the region in `sourceDir`, or the starter without one. Stale parts are built first, side
@@ -16,7 +29,12 @@ const PARTS = ['roads', 'places', 'tiles'];
 export async function openRegion({ sourceDir, cacheDir, onProgress, parts = PARTS }) {
   const sources = await findSources(sourceDir);
   const folder = path.join(cacheDir, sources.kind);
-  const region = { kind: sources.kind };
+  const region = {
+    kind: sources.kind,
+    kerbside: (point) => kerbside(region.roads, point),
+    tile: (z, x, y) =>
+      z === DETAIL_ZOOM ? detailTile(region.places, x, y) : region.tiles.get(z, x, y),
+  };
 
   const done = new Map();
   const report = (name, fraction) => {

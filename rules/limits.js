@@ -9,6 +9,8 @@ export const MAX_LUGGAGE = 10;
 export const SEDAN_BAGS = 3;
 export const MAX_NOTE_LENGTH = 300;
 export const MAX_MESSAGE_LENGTH = 1000;
+/** Room for a pasted link to a map. */
+export const MAX_SEARCH_LENGTH = 4000;
 export const MAX_SAVED_PLACES = 50;
 export const MAX_CARDS = 10;
 export const MAX_UPCOMING_TRIPS = 100;

@@ -100,6 +100,45 @@ export const AIRPORTS = [
   },
 ];
 
+const [GENEVA] = AIRPORTS;
+const FRENCH_SIDE = [
+  'French side',
+  'French sector',
+  'secteur français',
+  'côté France',
+  'côté français',
+];
+
+/**
+ * Geneva's terminal has a French end, reached from Ferney-Voltaire by a fenced customs road. No
+ * street joins it to the Swiss side, so its zone is the last stretch of that road.
+ */
+export const FRENCH_SECTOR = {
+  ...GENEVA,
+  name: { fr: 'Aéroport de Genève, secteur France', en: 'Geneva Airport, French sector' },
+  commune: { fr: 'Accès par Ferney-Voltaire', en: 'Reached from Ferney-Voltaire' },
+  aliases: ['Aéroport Genève', 'Geneva Airport', 'GVA'].flatMap((airport) =>
+    FRENCH_SIDE.map((side) => `${airport} ${side}`),
+  ),
+  kerb: { lat: 46.2317, lng: 6.1093 },
+  meetingPoint: {
+    fr: 'Secteur France, hall des arrivées, à la sortie de la douane française',
+    en: 'French sector, arrivals hall, as you leave French customs',
+  },
+  zone: [
+    [6.1089, 46.2317],
+    [6.1095, 46.2315],
+    [6.1115, 46.2332],
+    [6.1121, 46.2335],
+    [6.1134, 46.2349],
+    [6.1122, 46.2353],
+    [6.1104, 46.2336],
+  ],
+};
+
+/** Each place where we meet a flight. */
+export const TERMINALS = [...AIRPORTS, FRENCH_SECTOR];
+
 /** Airports of the area that are ordinary places to us, listed so that the car stops at the door. */
 export const OTHER_AIRPORTS = [
   {

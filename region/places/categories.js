@@ -13,7 +13,7 @@ const TABLE = {
     kind: 'airport',
     weight: 54,
     words: `aeroport terminal international arrivals departures arrivees departs t 1 2
-      side sector swiss secteur cote francais`,
+      side sector swiss secteur cote`,
   },
   otherAirport: { kind: 'poi', weight: 44, words: 'aeroport terminal t' },
   resort: { kind: 'resort', weight: 46, words: `${TOWN} ski resort station` },

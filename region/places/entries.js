@@ -26,7 +26,7 @@ function housesOf(entry) {
   return houses.sort((a, b) => a.number - b.number || a.suffix - b.suffix);
 }
 
-export function packEntries(entries, settingOf) {
+export function packEntries(entries, contextOf) {
   const lineOffsets = (entry) =>
     (entry.lines ?? []).flatMap((line) => [
       ...line.flatMap((point) => offsetsOf(entry, point) ?? []),
@@ -38,11 +38,11 @@ export function packEntries(entries, settingOf) {
       housesOf(entry).flatMap((house) => [house.number, house.suffix, ...offsetsOf(entry, house)]),
     );
   const nameBytes = ({ name }) => Buffer.from(name.normalize().replace(/\s+/g, ' ').trim());
-  const settings = entries.map(settingOf);
+  const contexts = entries.map(contextOf);
   return {
     names: packLists(entries.map(nameBytes), Uint8Array),
     categories: Uint8Array.from(entries, ({ category }) => category.id),
-    settings: (settings.every((id) => id < 2 ** 16) ? Uint16Array : Uint32Array).from(settings),
+    contexts: (contexts.every((id) => id < 2 ** 16) ? Uint16Array : Uint32Array).from(contexts),
     lats: Int32Array.from(entries, ({ lat }) => toUnits(lat)),
     lngs: Int32Array.from(entries, ({ lng }) => toUnits(lng)),
     lines: packLists(entries.map(lineOffsets), Int16Array),
@@ -77,8 +77,8 @@ export class Entries {
     return CATEGORIES[this.#packed.categories[entry]];
   }
 
-  setting(entry) {
-    return this.#packed.settings[entry];
+  context(entry) {
+    return this.#packed.contexts[entry];
   }
 
   point(entry, north = 0, east = 0) {
@@ -109,7 +109,7 @@ export class Entries {
   }
 
   /** Returns a quick `metres(entry)` from `point` to an entry's own position. */
-  rulerFrom(point) {
+  distancesFrom(point) {
     const { lats, lngs } = this.#packed;
     const [lat, lng] = [toUnits(point.lat), toUnits(point.lng)];
     const narrowing = Math.cos((point.lat * Math.PI) / 180);

@@ -9,14 +9,14 @@ import { packEntries } from './entries.js';
 import { catalogueOf } from './import/catalogue.js';
 import { REGISTER, readRegister } from './import/communes.js';
 import { gatherStarter, gatherStreets } from './import/gather.js';
-import { settingsOf } from './import/settings.js';
+import { contextsOf } from './import/contexts.js';
 import { openPlaces } from './places.js';
 import { RESORTS_TABLE } from './resorts.js';
 import { OUTSIDE_NAMES, OUTSIDE_TOWNS, packGazetteer } from './search/gazetteer.js';
 import { packIndex } from './search/packIndex.js';
 import { TOWNS_TABLE } from './starterTowns.js';
 
-export const FORMAT = 7;
+export const FORMAT = 8;
 
 export const TABLES = [
   RESORTS_TABLE,
@@ -25,9 +25,13 @@ export const TABLES = [
   OUTSIDE_NAMES,
   REGISTER,
   ...STRETCH_TABLES,
-  ...['../area/airports.js', 'categories.js', 'words.js', 'search/costs.js', 'search/sound.js'].map(
-    (file) => new URL(file, import.meta.url),
-  ),
+  ...[
+    '../area/airports.js',
+    'categories.js',
+    'words.js',
+    'search/costs.js',
+    'search/phoneticKey.js',
+  ].map((file) => new URL(file, import.meta.url)),
 ];
 
 export async function build(sources, { onProgress }) {
@@ -40,8 +44,8 @@ export async function build(sources, { onProgress }) {
 
   const entries = catalogueOf(gathered);
   onProgress(0.8);
-  const { settingOf, shown, searched, byTown } = settingsOf(entries, gathered.communes);
-  const index = packIndex(entries, searched, settingOf);
+  const { contextOf, shown, searched, byTown } = contextsOf(entries, gathered.communes);
+  const index = packIndex(entries, searched, contextOf);
   onProgress(0.9);
   return flatten({
     departments: packShapes([...departments, shoreMarginOf(departments.flat())]),
@@ -49,8 +53,8 @@ export async function build(sources, { onProgress }) {
     communes: gathered.communes.map(({ code, name, centre: { lat, lng } }) => {
       return { name, department: code.slice(0, 2), lat, lng };
     }),
-    settings: shown,
-    entries: packEntries(entries, settingOf),
+    contexts: shown,
+    entries: packEntries(entries, contextOf),
     index,
     gazetteer: packGazetteer(byTown, entries, register.outside),
   });

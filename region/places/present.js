@@ -1,11 +1,24 @@
 /** Words an entry as the `Place` that the app shows. */
 import { metresBetween } from '#rules/geo.js';
-import { AIRPORTS } from '../area/airports.js';
+import { TERMINALS } from '../area/airports.js';
 import { least } from '../area/boxes.js';
 import { DEPARTMENTS } from '../sources.js';
 import { CATEGORY, isTown } from './categories.js';
 import { carFreeResortAt } from './resorts.js';
 import { NUMBER_SUFFIXES, wordsOf } from './words.js';
+
+/**
+ * @typedef {object} Place
+ * @property {string} address The whole of it on one line, as a trip keeps it.
+ * @property {string} name The first line of its row.
+ * @property {string} detail The second line: its village and commune.
+ * @property {string} kind `address`, or the `kind` of its category.
+ * @property {number} lat
+ * @property {number} lng
+ * @property {string} [code] An airport's IATA code.
+ * @property {string} [note] Where the car stops, in a car-free resort.
+ * @property {boolean} [confirmPin] The position is a guess, for the rider to check on the map.
+ */
 
 const listed = (...parts) => [...new Set(parts)].filter(Boolean).join(', ');
 
@@ -29,14 +42,14 @@ function townPlace(name, kind, commune, { lat, lng }) {
 }
 
 /** The map calls a station by its town alone. */
-function stationName(name, language) {
+export function stationName(name, language) {
   if (wordsOf(name).includes('gare')) return name;
   if (language === 'en') return `${name} station`;
   if (/^Les? /.test(name)) return `Gare ${name.replace(/^Les /, 'des ').replace(/^Le /, 'du ')}`;
   return /^[aeiou]/.test(wordsOf(name)[0]) ? `Gare d’${name}` : `Gare de ${name}`;
 }
 
-function houseLabel({ number, suffix }) {
+export function houseLabel({ number, suffix }) {
   const text = NUMBER_SUFFIXES[suffix];
   return text.length > 1 ? `${number} ${text}` : `${number}${text.toUpperCase()}`;
 }
@@ -72,12 +85,12 @@ export const withoutRoad = (place, language) => ({
 });
 
 /** Returns `present({ entry, house }, language)`. */
-export function openPresenter(entries, settings, communes) {
+export function openPresenter(entries, contexts, communes) {
   return ({ entry, house }, language) => {
     const category = entries.category(entry);
-    if (category === CATEGORY.airport) return airportPlace(AIRPORTS[entry], language);
+    if (category === CATEGORY.airport) return airportPlace(TERMINALS[entry], language);
 
-    const [communeId, locality, postcode] = settings[entries.setting(entry)];
+    const [communeId, locality, postcode] = contexts[entries.context(entry)];
     const commune = communes[communeId];
     let name = entries.name(entry);
     if (isTown(category) && !house) {

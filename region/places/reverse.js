@@ -19,7 +19,7 @@ function reachOf(category) {
 
 /** `{ entry, house? }`, or undefined in open country. `isHere(entry)` keeps to one commune. */
 export function nearestEntry(entries, point, isHere) {
-  const metresTo = entries.rulerFrom(point);
+  const metresTo = entries.distancesFrom(point);
   const candidates = [];
   function offer(hit, metres, reach) {
     if (metres <= reach?.withinM) candidates.push({ ...hit, rank: metres - reach.headStartM });

@@ -1,3 +1,4 @@
+import { DETAIL_ZOOM } from './detail.js';
 import { PALETTE } from './palette.js';
 
 export const FONTS = { medium: 'PlusJakartaSans_500Medium', bold: 'PlusJakartaSans_700Bold' };
@@ -10,7 +11,9 @@ const ofKind = (kind) => [
 ];
 const fadedOutside = (colour) => ['case', ['has', 'outside'], PALETTE.faint, colour];
 
-function text(id, { font = 'medium', size, colour, halo = 1.3, layout, ...layer }) {
+export const nameIn = (language) => ['coalesce', ['get', `name_${language}`], ['get', 'name']];
+
+export function textLayer(id, { font = 'medium', size, colour, halo = 1.3, layout, ...layer }) {
   return {
     id,
     type: 'symbol',
@@ -34,7 +37,7 @@ function text(id, { font = 'medium', size, colour, halo = 1.3, layout, ...layer 
 }
 
 const roadNames = (id, classes, { spacing = 280, ...options }) =>
-  text(id, {
+  textLayer(id, {
     'source-layer': 'road',
     filter: ['match', ['get', 'class'], classes, true, false],
     size: byZoom(14, 10, 18, 13),
@@ -43,11 +46,22 @@ const roadNames = (id, classes, { spacing = 280, ...options }) =>
     ...options,
   });
 
-/** The names, from the first to give way to the last. */
-export function labelLayers(language) {
-  const name = ['coalesce', ['get', `name_${language}`], ['get', 'name']];
+export const roadNameLayers = () => [
+  roadNames('street-name', ['street', 'service'], { minzoom: 14.5 }),
+  roadNames('main-road-name', ['primary', 'secondary', 'tertiary'], { minzoom: 14 }),
+  roadNames('motorway-number', ['motorway'], {
+    minzoom: 10,
+    spacing: 420,
+    font: 'bold',
+    size: 10,
+  }),
+];
+
+/** The names of places, from the first to give way to the last. */
+export function placeNameLayers(language) {
+  const name = nameIn(language);
   const place = (kind, { field = name, padding = 8, layout, ...options }) =>
-    text(`${kind}-name`, {
+    textLayer(`${kind}-name`, {
       filter: ofKind(kind),
       layout: {
         'text-field': field,
@@ -59,22 +73,13 @@ export function labelLayers(language) {
     });
 
   return [
-    place('landmark', { minzoom: 16, size: 11, colour: PALETTE.brand }),
-    roadNames('street-name', ['street', 'service'], { minzoom: 14.5 }),
-    roadNames('main-road-name', ['primary', 'secondary', 'tertiary'], { minzoom: 14 }),
-    roadNames('motorway-number', ['motorway'], {
-      minzoom: 10,
-      spacing: 420,
-      font: 'bold',
-      size: 10,
-    }),
     place('hamlet', {
       maxzoom: 17,
       padding: 22,
       size: byZoom(12, 10, 16, 13),
       colour: PALETTE.faint,
     }),
-    place('station', { font: 'bold', size: 11, colour: PALETTE.brand }),
+    place('station', { maxzoom: DETAIL_ZOOM, font: 'bold', size: 11, colour: PALETTE.brand }),
     place('pass', { size: byZoom(10, 10.5, 14, 13), colour: PALETTE.pass }),
     place('village', {
       maxzoom: 16,

@@ -33,7 +33,7 @@ const BEST_KNOWN_RESORTS = 20;
 const SAME_PLACE_M = 3000;
 
 /** The label of an OSM node, `{ name, population }` or `{ name, kind, minZoom }`, or null. */
-export function osmLabel({ name, place, population, railway, tourism, amenity }) {
+export function osmLabel({ name, place, population, railway }) {
   if (!name) return null;
   if (Object.hasOwn(USUAL_POPULATION, place)) {
     return { name, population: parseInt(population) || USUAL_POPULATION[place] };
@@ -42,7 +42,6 @@ export function osmLabel({ name, place, population, railway, tourism, amenity })
     return { name, kind: 'hamlet', minZoom: SMALL_PLACE_ZOOMS[place] };
   }
   if (railway === 'station') return { name, kind: 'station', minZoom: 14 };
-  if (tourism === 'hotel' || amenity === 'hospital') return { name, kind: 'landmark', minZoom: 14 };
   return null;
 }
 

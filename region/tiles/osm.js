@@ -64,7 +64,7 @@ export async function readOsmMap(files, onProgress) {
   }
   const { ways, nodes, relations } = await readOsm(files, {
     ways: { keys: ['highway', 'natural'], pick: pickWay },
-    nodes: { keys: ['place', 'railway', 'tourism', 'amenity'], pick: osmLabel },
+    nodes: { keys: ['place', 'railway'], pick: osmLabel },
     relations: { keys: ['natural'], pick: (tags) => isWater(tags) && { name: tags.name } },
     onProgress,
   });

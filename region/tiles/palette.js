@@ -23,4 +23,8 @@ export const PALETTE = {
   brand: '#235495',
   lake: '#2B5C9A',
   pass: '#4F6B5A',
+  lift: '#2F6F62',
+  hotel: '#7A4E96',
+  residence: '#6E6482',
+  houseNumber: '#646E7B',
 };

@@ -8,7 +8,7 @@ import { openTiles } from './store.js';
 import { mapStyle } from './style.js';
 import { SHORES_TABLE } from './water.js';
 
-export const FORMAT = 3;
+export const FORMAT = 4;
 
 export const TABLES = [
   new URL('../area/airports.js', import.meta.url),

@@ -1,5 +1,7 @@
 import { MAX_ZOOM, MIN_ZOOM } from './cut.js';
-import { byZoom, labelLayers } from './labelLayers.js';
+import { DETAIL_ZOOM } from './detail.js';
+import { majorDetailLayers, minorDetailLayers } from './detailLayers.js';
+import { byZoom, placeNameLayers, roadNameLayers } from './labelLayers.js';
 import { PALETTE } from './palette.js';
 
 const ATTRIBUTION =
@@ -124,23 +126,31 @@ function groundLayers() {
  * background is the shade of what lies outside the area, which is drawn on it as lighter land.
  */
 export function mapStyle({ baseUrl, language = 'fr' }) {
-  const layers = [...groundLayers(), ...roadLayers(), ...labelLayers(language)];
+  const layers = [
+    ...groundLayers(),
+    ...roadLayers(),
+    ...minorDetailLayers(),
+    ...roadNameLayers(),
+    ...majorDetailLayers(language),
+    ...placeNameLayers(language),
+  ];
+  const source = (minzoom, maxzoom) => ({
+    type: 'vector',
+    tiles: [`${baseUrl}/map/tiles/{z}/{x}/{y}.pbf`],
+    minzoom,
+    maxzoom,
+  });
   return {
     version: 8,
     name: 'Mountain Ride',
     glyphs: `${baseUrl}/map/fonts/{fontstack}/{range}.pbf`,
     sources: {
-      region: {
-        type: 'vector',
-        tiles: [`${baseUrl}/map/tiles/{z}/{x}/{y}.pbf`],
-        minzoom: MIN_ZOOM,
-        maxzoom: MAX_ZOOM,
-        attribution: ATTRIBUTION,
-      },
+      region: { ...source(MIN_ZOOM, MAX_ZOOM), attribution: ATTRIBUTION },
+      detail: source(DETAIL_ZOOM, DETAIL_ZOOM),
     },
     layers: [
       { id: 'outside', type: 'background', paint: { 'background-color': PALETTE.outside } },
-      ...layers.map((layer) => ({ ...layer, source: 'region' })),
+      ...layers.map((layer) => ({ source: 'region', ...layer })),
     ],
   };
 }

@@ -6,17 +6,9 @@ import { stretchName } from '../roads/closures.js';
 import { isServed } from '../trips/journey.js';
 
 const SAME_SPOT_M = 30;
-const AIRSIDE_M = 100;
 const SATURDAY = 6;
 const SNOW_MONTHS = [11, 12, 1, 2, 3, 4];
 const PICKUP_STEP = 5 * MINUTE;
-
-/** Maps pin an airport on its runway, where the nearest street may be behind the far fence. */
-export function kerbside({ area, roads }, point) {
-  const airport = area.airportAt(point);
-  const isAirside = airport && !roads.nearestRoad(point, { withinM: AIRSIDE_M });
-  return isAirside ? { ...point, ...airport.kerb } : point;
-}
 
 export function checkEnds(region, ends) {
   for (const [end, point] of Object.entries(ends)) {

@@ -9,7 +9,7 @@ import { found, Refusal } from '../base/refusal.js';
 import { closedStretchesAt, closureCalendar, stretchName } from '../roads/closures.js';
 import { airportOf, journeyEnds } from '../trips/journey.js';
 import { noticesFor } from './notices.js';
-import { checkEnds, kerbside, planRoute, proposePickup } from './itinerary.js';
+import { checkEnds, planRoute, proposePickup } from './itinerary.js';
 import { quotes } from '../trips/tables.js';
 
 const SHORT_TRIP_KM = 25;
@@ -35,7 +35,7 @@ const perClass = async (make) =>
 export async function createQuote(service, user, { pickup, drop, arriveBy, ...asked }) {
   const { db, region } = service;
   const now = service.clock.now();
-  const ends = { pickup: kerbside(region, pickup), drop: kerbside(region, drop) };
+  const ends = { pickup: region.kerbside(pickup), drop: region.kerbside(drop) };
   checkEnds(region, ends);
   const closedAt = await closureCalendar(service);
   const { scheduledFor = null, margins = [] } = arriveBy

@@ -9,8 +9,13 @@ import { places } from './tables.js';
 
 const isPlaceOf = (userId, id) => and(eq(places.id, id), eq(places.userId, userId));
 
-export const listPlaces = ({ db }, userId) =>
-  db.select().from(places).where(eq(places.userId, userId)).orderBy(places.label);
+// Not in SQL, where the order depends on how the database was set up.
+const alphabet = new Intl.Collator('fr', { sensitivity: 'base', numeric: true });
+
+export async function listPlaces({ db }, userId) {
+  const saved = await db.select().from(places).where(eq(places.userId, userId)).orderBy(places.id);
+  return saved.sort((a, b) => alphabet.compare(a.label, b.label));
+}
 
 export const savePlace = (service, userId, place) =>
   inTransaction(service, async (tx) => {

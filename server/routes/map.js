@@ -48,7 +48,7 @@ export default async function mapRoutes(app, { service }) {
       params: z.object({ z: tileNumber, x: tileNumber, y: tileNumber }),
     }),
     async (request, reply) => {
-      const tile = tiles.get(request.params.z, request.params.x, request.params.y);
+      const tile = service.region.tile(request.params.z, request.params.x, request.params.y);
       if (!tile) return reply.code(204).header('cache-control', KEEP).send();
       return sendGzipped(request, reply, PROTOBUF, tile);
     },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { VEHICLE_CLASSES } from '#rules/limits.js';
+import { MAX_SEARCH_LENGTH, VEHICLE_CLASSES } from '#rules/limits.js';
 import { placeLabel, savedPlace } from '#rules/schemas/account.js';
 import { byId, nearQuery, text } from '#rules/schemas/fields.js';
 import { ANYONE, listOf, route } from '../http/route.js';
@@ -39,9 +39,13 @@ export default async function placeRoutes(app, { service }) {
     '/addresses',
     route({
       access: ANYONE,
-      summary: 'Type-ahead over the service area',
-      query: nearQuery.extend({ q: text(200).default('') }),
-      reply: listOf('results', placeReply).extend({ outsideArea: z.boolean() }),
+      summary:
+        'Type-ahead over the service area, which also reads map links, degrees and plus codes',
+      query: nearQuery.extend({ q: text(MAX_SEARCH_LENGTH).default('') }),
+      reply: listOf('results', placeReply).extend({
+        outsideArea: z.boolean(),
+        hint: z.string().optional(),
+      }),
     }),
     async ({ query, language }) =>
       region.places.search(query.q, {

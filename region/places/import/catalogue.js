@@ -1,7 +1,7 @@
 /** Turns gathered entries into the catalogue: one entry a place, each weighed and situated. */
 import { group } from 'd3-array';
 import { metresBetween } from '#rules/geo.js';
-import { AIRPORTS, OTHER_AIRPORTS } from '../../area/airports.js';
+import { AIRPORTS, OTHER_AIRPORTS, TERMINALS } from '../../area/airports.js';
 import { airportAt } from '../../area/area.js';
 import { least, openBoxes, packBoxes } from '../../area/boxes.js';
 import { STRETCHES } from '../../stretches/index.js';
@@ -16,6 +16,8 @@ const RESORT_REACH_M = 1800;
 const VILLAGE_REACH_M = 2500;
 const SURELY_IN_VILLAGE_M = 1000;
 const MAIN_STATION_POINTS = 6;
+/** A sector is offered after its airport, unless the text asks for it. */
+const SECTOR_POINTS = -4;
 
 /** The resorts at the head of the table weigh more, the first by this much. */
 const RENOWN = { points: 20, resorts: 40 };
@@ -85,7 +87,7 @@ function withoutDoubles(entries) {
 }
 
 /** People place an address by its resort or village as often as by its commune. */
-function situate(entries) {
+function assignLocalities(entries) {
   const towns = entries.filter(({ category }) => isTown(category));
   const townsAround = openBoxes(packBoxes(towns, (town) => [town]));
   for (const entry of entries) {
@@ -144,10 +146,19 @@ function tableEntries(communeOf) {
   ];
 }
 
-function airportEntry({ code, name, city, aliases, kerb }) {
-  const names = [name.en, code, ...aliases, ...city.map((town) => `Aéroport ${town}`)];
+function terminalEntry(terminal) {
+  const { code, name, city, aliases, kerb } = terminal;
+  const isMain = AIRPORTS.includes(terminal);
+  const shortNames = isMain ? [code, ...city.map((town) => `Aéroport ${town}`)] : [];
   const category = CATEGORY.airport;
-  return { name: name.fr, aliases: names, category, weight: category.weight, ...kerb };
+  const weight = category.weight + (isMain ? 0 : SECTOR_POINTS);
+  return {
+    name: name.fr,
+    aliases: [name.en, ...shortNames, ...aliases],
+    category,
+    weight,
+    ...kerb,
+  };
 }
 
 /** Our tables say where to stop at an airport, which the map's own points would only blur. */
@@ -159,7 +170,7 @@ function repeatsAirport(entry) {
 
 const isNameless = ({ name }) => wordsOf(name).every((word) => LODGING_WORDS.has(word));
 
-/** The four airports come first, in their table's order. */
+/** The terminals come first, in their table's order. */
 export function catalogueOf({ communes, entries: gathered, communeOf }) {
   const listedIn = group(tableEntries(communeOf), ({ commune }) => commune);
   const named = gathered.filter((entry) => !isNameless(entry) && !repeatsAirport(entry));
@@ -177,6 +188,6 @@ export function catalogueOf({ communes, entries: gathered, communeOf }) {
     nameTgvStations(all);
     return withoutDoubles(all);
   });
-  situate(entries);
-  return [...AIRPORTS.map(airportEntry), ...entries];
+  assignLocalities(entries);
+  return [...TERMINALS.map(terminalEntry), ...entries];
 }

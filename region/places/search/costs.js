@@ -9,35 +9,37 @@ export const COST = {
   /** An earlier word is cut short. */
   shortened: 20,
   meaning: 1,
-  slip: 22,
-  secondSlip: 18,
-  /** A slip is less likely when what was typed is a word in its own right. */
-  slipOfRealWord: 22,
-  slipInFirstLetter: 6,
+  typo: 22,
+  secondTypo: 18,
+  /** A typo is less likely when what was typed is a word in its own right. */
+  typoOfRealWord: 22,
+  typoInFirstLetter: 6,
   plural: 12,
-  unfinishedWithSlip: 12,
+  /** One letter for two, or two for one, which nobody can hear: "Perouse" for Perousse. */
+  doubledLetter: 18,
+  unfinishedWithTypo: 12,
   rejoined: 6,
   /** A town's name is spelt as it sounds, or nearly. */
-  byEar: 20,
-  slipByEar: 14,
+  phonetic: 20,
+  phoneticTypo: 14,
   /** From this cost on, a match is only a guess. */
   poor: 40,
 
-  /** The text names the place's surroundings or its sort. */
+  /** The text names the place's surroundings or its category. */
   surroundings: 6,
   partOfName: 2,
   sameCommune: 8,
   otherTown: 22,
-  sort: 7,
-  looseSort: 20,
+  category: 7,
+  looseCategory: 20,
 
   /** The name has a word that the text lacks. */
   omittedWord: 13,
   omittedCommonWord: 5,
   omittedSmallWord: 2,
   omittedAtMost: 34,
-  /** When the text gives the sort of place, the rest of its name matters less. */
-  omittedAtMostOfSort: 18,
+  /** When the text gives the category, the rest of its name matters less. */
+  omittedAtMostOfCategory: 18,
   omittedStart: 5,
   outOfOrder: 2,
   alias: 3,
@@ -50,7 +52,7 @@ export const COST = {
   numberAfterStreet: 4,
   textBeforeNumber: 10,
 
-  /** No car gets near the place. Less than a slip, so that a hut is still found by its name. */
+  /** No car gets near the place. Less than a typo, so that a hut is still found by its name. */
   outOfReach: 15,
 };
 

@@ -23,13 +23,13 @@ export function openInTown({ rank, entries, facts }) {
     if (!hit.isLocatedByTownAlone && !(isSetApart && category === CATEGORY.street)) return false;
     if (category === CATEGORY.airport) return false;
     if ([town, ...towns].some((named) => liesIn(named, hit))) return false;
-    const commune = communeOf(entries.setting(hit.entry));
-    if (!town.settings.some((setting) => communeOf(setting) === commune)) {
+    const commune = communeOf(entries.context(hit.entry));
+    if (!town.contexts.some((context) => communeOf(context) === commune)) {
       // "Bonneval" is a village, but more often short for Bonneval-sur-Arc.
       const isShortName = `${keyOf(commune.name)} `.startsWith(`${town.words.join(' ')} `);
       return !isShortName || (itself && MAIN_TOWNS.includes(entries.category(itself.entry)));
     }
-    const metresTo = itself && entries.rulerFrom(entries.point(itself.entry));
+    const metresTo = itself && entries.distancesFrom(entries.point(itself.entry));
     return hit.isByNeighbour && metresTo?.(hit.entry) > NEXT_VILLAGE_M;
   }
 
@@ -47,13 +47,17 @@ export function openInTown({ rank, entries, facts }) {
     const hits = telling.flatMap((line) => {
       const words = withTown(line, town);
       const isStreet = line.some(isStreetWord);
-      const spare = isStreet ? 0 : MOST_ADDED_WORDS;
-      const found = rank(words, { ...options, usual: isStreet ? 'loose' : 'exact', spare });
+      const maxUnmatched = isStreet ? 0 : MOST_ADDED_WORDS;
+      const found = rank(words, {
+        ...options,
+        defaultSpelling: isStreet ? 'loose' : 'exact',
+        maxUnmatched,
+      });
       return found.filter((hit) => {
         const category = entries.category(hit.entry);
         if (!hit.isWhollyNamed || isTown(category)) return false;
-        if (hit.lacking > 0 && category === CATEGORY.street) return false;
-        return hit.cost - hit.lacking * COST.extraWord < COST.poor;
+        if (hit.unmatched > 0 && category === CATEGORY.street) return false;
+        return hit.cost - hit.unmatched * COST.extraWord < COST.poor;
       });
     });
     // A hotel's name comes first in an address, but a house number is surer.
@@ -66,9 +70,11 @@ export function openInTown({ rank, entries, facts }) {
    */
   return ({ words, lines, towns }, hits, options) => {
     const { town } = options;
-    const itself = rank(town.words, { ...options, spellings: undefined, usual: 'exact' }).find(
-      (hit) => isTown(entries.category(hit.entry)),
-    );
+    const itself = rank(town.words, {
+      ...options,
+      spellings: undefined,
+      defaultSpelling: 'exact',
+    }).find((hit) => isTown(entries.category(hit.entry)));
     const isSetApart = lines.slice(1).some((line) => opensWith(line, town));
     const isHere = (hit) => !isElsewhere(hit, { town, itself, towns, isSetApart });
     const sure = hits.filter((hit) => isHere(hit) && !isGuess(hit));
@@ -79,7 +85,9 @@ export function openInTown({ rank, entries, facts }) {
     const guesses =
       hits.length > 0
         ? hits
-        : rank(words, { ...options, usual: 'start', spare: 1 }).filter((hit) => liesIn(town, hit));
+        : rank(words, { ...options, defaultSpelling: 'start', maxUnmatched: 1 }).filter((hit) =>
+            liesIn(town, hit),
+          );
     const leading = distinct(named).slice(0, options.limit - 1);
     return distinct([...leading, ...(itself ? [itself] : []), ...guesses]);
   };

@@ -64,17 +64,17 @@ export class Lexicon {
   }
 
   /**
-   * Walks what is within `maxSlips` of `text`, a slip being a letter added, dropped, changed or
-   * swapped with the next. Calls `onWord(id, slips)` for such words, and `onStart(from, to, slips)`
+   * Walks what is within `maxTypos` of `text`, a typo being a letter added, dropped, changed or
+   * swapped with the next. Calls `onWord(id, typos)` for such words, and `onStart(from, to, typos)`
    * for the ranges of words that start so.
    */
-  similar(text, maxSlips, onWord, onStart) {
+  similar(text, maxTypos, onWord, onStart) {
     const { letters, depths, ends, firstWords } = this;
     const typed = Buffer.from(text, 'latin1');
     const width = typed.length + 1;
     // One row of the edit-distance table for each depth, of which only a band can stay in reach.
-    const rows = new Uint8Array((width + maxSlips + 1) * width).fill(maxSlips + 1);
-    const path = new Uint8Array(width + maxSlips + 1);
+    const rows = new Uint8Array((width + maxTypos + 1) * width).fill(maxTypos + 1);
+    const path = new Uint8Array(width + maxTypos + 1);
     for (let i = 0; i < width; i++) rows[i] = i;
 
     for (let node = 1; node < letters.length;) {
@@ -82,23 +82,23 @@ export class Lexicon {
       const letter = (path[depth] = letters[node]);
       const row = depth * width;
       let lowest = (rows[row] = depth);
-      const last = Math.min(typed.length, depth + maxSlips);
-      for (let i = Math.max(1, depth - maxSlips); i <= last; i++) {
+      const last = Math.min(typed.length, depth + maxTypos);
+      for (let i = Math.max(1, depth - maxTypos); i <= last; i++) {
         const above = row - width + i;
-        let slips = rows[above - 1] + (typed[i - 1] === letter ? 0 : 1);
-        slips = Math.min(slips, rows[above] + 1, rows[row + i - 1] + 1);
+        let typos = rows[above - 1] + (typed[i - 1] === letter ? 0 : 1);
+        typos = Math.min(typos, rows[above] + 1, rows[row + i - 1] + 1);
         if (i > 1 && depth > 1 && typed[i - 2] === letter && typed[i - 1] === path[depth - 1]) {
-          slips = Math.min(slips, rows[above - width - 2] + 1);
+          typos = Math.min(typos, rows[above - width - 2] + 1);
         }
-        rows[row + i] = slips;
-        if (slips < lowest) lowest = slips;
+        rows[row + i] = typos;
+        if (typos < lowest) lowest = typos;
       }
-      const slips = rows[row + typed.length];
-      if (slips <= maxSlips) {
-        if (this.#wordAt(node) >= 0) onWord(firstWords[node], slips);
-        onStart?.(firstWords[node], firstWords[ends[node]], slips);
+      const typos = rows[row + typed.length];
+      if (typos <= maxTypos) {
+        if (this.#wordAt(node) >= 0) onWord(firstWords[node], typos);
+        onStart?.(firstWords[node], firstWords[ends[node]], typos);
       }
-      node = lowest > maxSlips ? ends[node] : node + 1;
+      node = lowest > maxTypos ? ends[node] : node + 1;
     }
   }
 }

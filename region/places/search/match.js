@@ -1,11 +1,23 @@
 import { COST } from './costs.js';
 
 /**
- * Pairs each term with a word of the label, or else with the groups of its sort and its setting.
- * Returns null when more than `spare` terms find nothing, and otherwise the `cost` of the terms,
- * the cost of the words `omitted`, and which groups were called upon.
+ * @typedef {object} Match
+ * @property {number} cost The cost of the typed words.
+ * @property {number} omitted The cost of the label's words that were not typed.
+ * @property {number} unmatched How many typed words found nothing.
+ * @property {boolean} isWhollyNamed Every main word of the label was typed.
+ * @property {boolean} isByCategory A word gives the category: "pharmacie".
+ * @property {boolean} isByContext A word says where the entry lies: its town or postcode.
+ * @property {boolean} isByNeighbour That word names another village of the commune.
+ * @property {boolean} isLocatedByTownAlone Only the town that the text names says where.
  */
-export function matchLabel(index, label, sortGroup, settingGroup, terms, spare) {
+
+/**
+ * Pairs each term with a word of the label, or else with the words of its category and context.
+ *
+ * @returns {Match | null} null when more than `maxUnmatched` terms find nothing.
+ */
+export function matchLabel(index, label, categoryGroup, contextGroup, terms, maxUnmatched) {
   const { omissionCosts } = index;
   const { values: words, starts } = index.labelWords;
   const first = starts[label];
@@ -14,11 +26,11 @@ export function matchLabel(index, label, sortGroup, settingGroup, terms, spare) 
   let cost = 0;
   let used = 0;
   let previous = -1;
-  let lacking = 0;
+  let unmatched = 0;
   let isNamed = false;
   let isSpecific = false;
-  let isSorted = false;
-  let isSituated = false;
+  let isByCategory = false;
+  let isByContext = false;
   let isByNeighbour = false;
   let isLocatedByTown = false;
   let isLocatedOtherwise = false;
@@ -35,9 +47,9 @@ export function matchLabel(index, label, sortGroup, settingGroup, terms, spare) 
         byName = net;
       }
     }
-    const bySort = (term.groupCosts[sortGroup] || Infinity) - 1;
-    const bySetting = ((!term.isNameOnly && term.groupCosts[settingGroup]) || Infinity) - 1;
-    const byGroup = Math.min(bySort, bySetting + (isSituated ? 0 : COST.surroundings));
+    const byCategory = (term.groupCosts[categoryGroup] || Infinity) - 1;
+    const byContext = ((!term.isNameOnly && term.groupCosts[contextGroup]) || Infinity) - 1;
+    const byGroup = Math.min(byCategory, byContext + (isByContext ? 0 : COST.surroundings));
 
     if (at >= 0 && byName <= byGroup) {
       const omission = omissionCosts[words[first + at]];
@@ -47,23 +59,23 @@ export function matchLabel(index, label, sortGroup, settingGroup, terms, spare) 
       isSpecific ||= !term.isVague && omission === COST.omittedWord;
       isNamed ||= !term.isOptional || terms.every((other) => other.isOptional);
     } else if (term.isOptional) {
-      cost += Math.min(term.extraCost, bySetting);
+      cost += Math.min(term.extraCost, byContext);
     } else if (byGroup === Infinity) {
-      if (++lacking > spare) return null;
+      if (++unmatched > maxUnmatched) return null;
       cost += COST.extraWord;
-    } else if (byGroup === bySort) {
+    } else if (byGroup === byCategory) {
       cost += byGroup;
-      isSorted ||= bySort < COST.looseSort;
+      isByCategory ||= byCategory < COST.looseCategory;
     } else {
       cost += byGroup;
-      isSituated = true;
-      isByNeighbour ||= bySetting >= COST.sameCommune;
+      isByContext = true;
+      isByNeighbour ||= byContext >= COST.sameCommune;
       isLocatedByTown ||= term.isOfTown;
       isLocatedOtherwise ||= !term.isOfTown && !term.isWide;
     }
   }
   // "Pharmacie Morzine" names no place, yet says enough. With a word left over, it does not.
-  if (!(isNamed || (isSorted && isSituated)) || (lacking > 0 && !isSpecific)) return null;
+  if (!(isNamed || (isByCategory && isByContext)) || (unmatched > 0 && !isSpecific)) return null;
 
   let omitted = 0;
   let isStart = true;
@@ -78,10 +90,10 @@ export function matchLabel(index, label, sortGroup, settingGroup, terms, spare) 
   return {
     cost,
     omitted,
-    lacking,
+    unmatched,
     isWhollyNamed,
-    isSorted,
-    isSituated,
+    isByCategory,
+    isByContext,
     isByNeighbour,
     isLocatedByTownAlone: isLocatedByTown && !isLocatedOtherwise,
   };

@@ -1,6 +1,6 @@
 /**
  * Builds the search index. A *label* is one name of an entry, as a list of words. A *group* is a
- * category or a setting (commune, village and postcode): its words describe all of its entries.
+ * category or a context (commune, village and postcode): its words describe all of its entries.
  */
 import { packLists } from '../../pack/lists.js';
 import { CATEGORIES, CATEGORY } from '../categories.js';
@@ -15,7 +15,7 @@ function labelsOf(entry, id) {
   const names = namesOf(entry).map(keyOf);
   if (entry.commune?.centre === entry)
     names.push(keyOf(entry.commune.name), ...entry.commune.postcodes);
-  // Spelt as one word, "valthorens" is found even with a slip in it.
+  // Spelt as one word, "valthorens" is found even with a typo in it.
   if (entry.category === CATEGORY.resort) names.push(names[0].replaceAll(' ', ''));
   return [...new Set(names)].filter(Boolean).map((key, i) => ({
     entry: id,
@@ -45,21 +45,21 @@ function omissionCost(word) {
   return isCommon ? COST.omittedCommonWord : COST.omittedWord;
 }
 
-/** `settings` are `{ names, otherNames }`: what says that setting, and what only says its commune. */
-export function packIndex(entries, settings, settingOf) {
+/** `contexts` are `{ names, otherNames }`: what says that context, and what only says its commune. */
+export function packIndex(entries, contexts, contextOf) {
   // Heaviest first, so that a search can leave a list once the rest cannot win.
   const labels = entries.flatMap(labelsOf).sort((a, b) => b.weight - a.weight);
   const groups = [
     ...CATEGORIES.map(({ words, looseWords }) =>
       wordCosts(
         [
-          [[words], COST.sort],
-          [[looseWords], COST.looseSort],
+          [[words], COST.category],
+          [[looseWords], COST.looseCategory],
         ],
         0,
       ),
     ),
-    ...settings.map(({ names, otherNames }) =>
+    ...contexts.map(({ names, otherNames }) =>
       wordCosts(
         [
           [names, 0],
@@ -81,7 +81,7 @@ export function packIndex(entries, settings, settingOf) {
     const entry = entries[label.entry];
     for (const word of new Set(label.words)) wordLabels[ids.get(word)].push(id);
     groupLabels[entry.category.id].push(id);
-    groupLabels[CATEGORIES.length + settingOf(entry)].push(id);
+    groupLabels[CATEGORIES.length + contextOf(entry)].push(id);
   });
   const wordGroups = emptyLists(words);
   groups.forEach((costs, group) => {

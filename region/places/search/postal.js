@@ -1,6 +1,7 @@
 /** Takes out of a pasted address what only serves the post, and would match nothing of ours. */
 import { DEPARTMENTS } from '../../sources.js';
 import { isPostcode, isStreetWord, wordsOf } from '../words.js';
+import { inFrench } from './foreignWords.js';
 
 const REGIONS = /(?<=. )((auvergne )?rhone alpes|provence alpes cote d azur|paca)\b/g;
 const RIVIERA = /,\s*(c[oô]te d.azur|french riviera)\s*(?=,|$)/gi;
@@ -19,26 +20,27 @@ export const isPostcodeOfArea = (word) => isPostcode(word) && word.slice(0, 2) i
 const withoutAsides = (text) =>
   text.replace(PHONE, ',').replace(STARS, ' ').replace(RIVIERA, '').replace(NUMBER_RANGE, '$1');
 
-/** `isKnown(word)` tells our postcodes from those of large firms and post boxes ("38001"). */
-export function queryWordsOf(text, isKnown) {
+/** The index's `lexicon` tells our postcodes from those of large firms and post boxes ("38001"). */
+export function queryWordsOf(text, lexicon) {
   const plain = wordsOf(withoutAsides(text))
     .join(' ')
     .replace(REGIONS, '')
     .replace(SORTING_CODES, '')
     .replace(SPACED_POSTCODE, '$1$2')
     .replace(COUNTRY_PREFIX, '');
-  return wordsOf(plain).filter((word) => !isPostcodeOfArea(word) || isKnown(word));
+  const words = wordsOf(plain).filter((word) => !isPostcodeOfArea(word) || lexicon.find(word) >= 0);
+  return inFrench(words, lexicon);
 }
 
 /**
  * The lines of a pasted address, as words. A field of one line loses the line breaks, so a street
  * starts a new line too, and takes its number along.
  */
-export function linesOf(text, isKnown) {
+export function linesOf(text, lexicon) {
   const lines = [];
   for (const part of withoutAsides(text).split(LINE_BREAK)) {
     lines.push([]);
-    for (const word of queryWordsOf(part, isKnown)) {
+    for (const word of queryWordsOf(part, lexicon)) {
       const line = lines.at(-1);
       if (isStreetWord(word) && !line.some(isStreetWord)) {
         const before = line.length > 0 ? line : (lines.at(-2) ?? []);

@@ -16,9 +16,9 @@ export function namesStreet(words, at) {
   return isStreetWord(words[before]) && ['d', 'de', 'des', 'du'].includes(words[before + 1]);
 }
 
-/** A costly match is still believed when the text has its whole name, with one bad slip. */
+/** A costly match is still believed when the text has its whole name, with one bad typo. */
 export const isGuess = (hit) =>
-  !hit || hit.cost >= COST.poor + (hit.isWhollyNamed ? COST.slipOfRealWord : 0);
+  !hit || hit.cost >= COST.poor + (hit.isWhollyNamed ? COST.typoOfRealWord : 0);
 
 /** The `spellings` that read a town's words in one way. */
 export const spelt = (town, spelling) => new Map(town.words.map((word) => [word, spelling]));
@@ -30,14 +30,35 @@ export const distinct = (hits) =>
 export const bestOf = (hits) => distinct(hits.toSorted((a, b) => b.score - a.score));
 
 /**
- * Returns `rank(words, options)`, the best hits over every reading of the words. `spellings` holds
- * the words that must be read more strictly than `usual`, and `spare` how many may find nothing.
+ * An entry that a text may mean, with all the fields of its `Match` (match.js).
+ *
+ * @typedef {object} Hit
+ * @property {number} entry
+ * @property {number} score Its weight and bonuses, less its costs. The highest comes first.
+ * @property {number} cost How far the text is from its name, in the points of costs.js.
+ * @property {{ number: number, suffix: number }} [house]
  */
+
+/**
+ * @typedef {object} RankOptions
+ * @property {number} limit
+ * @property {{ lat: number, lng: number }} [near] The rider's position.
+ * @property {number} [withinM] Leaves out all that is further from `near`.
+ * @property {import('./gazetteer.js').NamedTown} [town] The town of ours that the text names.
+ * @property {(point: object) => boolean} [isOutOfReach] Whether no car gets near a point.
+ * @property {'exact' | 'start' | 'loose'} [defaultSpelling] Whole words, their starts too, or typos too.
+ * @property {Map<string, string>} [spellings] The words that must be read more strictly than that.
+ * @property {number} [maxUnmatched] How many words may find nothing.
+ */
+
+/** Returns `rank(words, options)`: the best hits over every reading of the words. */
 export function openRank(index, entries) {
-  return (words, { near, limit, town, isOutOfReach, spellings, usual = 'loose', spare = 0 }) => {
+  return (words, options) => {
+    const { near, withinM, limit, town, isOutOfReach } = options;
+    const { spellings, defaultSpelling = 'loose', maxUnmatched = 0 } = options;
     const townWords = town?.words ?? [];
-    const namedSettings = new Set(town?.settings);
-    const ranking = new Ranking(index, entries, { near, size: limit, namedSettings });
+    const namedContexts = new Set(town?.contexts);
+    const ranking = new Ranking(index, entries, { near, withinM, size: limit, namedContexts });
     const terms = new Map();
 
     function termAt({ words: read, pieces }, at) {
@@ -46,7 +67,7 @@ export function openRank(index, entries) {
       const isPiece = pieces?.includes(word) ?? false;
       const key = `${word} ${isLast} ${isPiece}`;
       if (!terms.has(key)) {
-        const spelling = spellings?.get(word) ?? usual;
+        const spelling = spellings?.get(word) ?? defaultSpelling;
         terms.set(key, termOf(index, word, { isLast, isPiece, spelling }));
       }
       const isOfTown = townWords.includes(word);
@@ -62,11 +83,11 @@ export function openRank(index, entries) {
 
     for (const reading of readingsOf(index, words, townWords)) {
       if ([...(spellings?.keys() ?? [])].some((word) => !reading.words.includes(word))) continue;
-      if (spare > 0 && reading.pieces) continue;
+      if (maxUnmatched > 0 && reading.pieces) continue;
       ranking.consider(
         reading.words.map((_, at) => termAt(reading, at)),
         reading,
-        spare,
+        maxUnmatched,
       );
     }
     const handicapOf = ({ entry }) => (isOutOfReach?.(entries.point(entry)) ? COST.outOfReach : 0);

@@ -20,30 +20,31 @@ export class Ranking {
   #floor = -Infinity;
   #comparisons = 0;
 
-  /** `namedSettings` are those of a town that the query names in full. */
-  constructor(index, entries, { near, size, namedSettings }) {
+  /** `namedContexts` are those of a town that the query names in full. */
+  constructor(index, entries, { near, withinM, size, namedContexts }) {
     this.index = index;
     this.entries = entries;
+    this.withinM = withinM;
     this.size = size;
-    this.namedSettings = namedSettings;
-    this.metresTo = near ? entries.rulerFrom(near) : null;
+    this.namedContexts = namedContexts;
+    this.metresTo = near ? entries.distancesFrom(near) : null;
   }
 
   get hits() {
     return this.#hits.filter(({ score }) => score >= this.#floor);
   }
 
-  /** Scores every label that has all of `terms`, but for `spare` of them. */
-  consider(terms, reading, spare = 0) {
+  /** Scores every label that has all of `terms`, but for `maxUnmatched` of them. */
+  consider(terms, reading, maxUnmatched = 0) {
     const { wordLabels, groupLabels, labelWeights, labelEntries, labelWords } = this.index;
     const needed = terms.filter(({ isOptional }) => !isOptional);
     const rarest = (needed.length > 0 ? needed : terms)
       .toSorted((a, b) => a.labelCount - b.labelCount)
-      .slice(0, spare + 1);
+      .slice(0, maxUnmatched + 1);
     const leastCostOf = ({ leastCost }) =>
-      Math.min(leastCost, spare > 0 ? COST.extraWord : Infinity);
+      Math.min(leastCost, maxUnmatched > 0 ? COST.extraWord : Infinity);
     const bestCase =
-      (this.namedSettings.size > 0 ? BONUS.namedTown : 0) +
+      (this.namedContexts.size > 0 ? BONUS.namedTown : 0) +
       (reading.house ? BONUS.knownNumber : 0) -
       terms.reduce((cost, term) => cost + leastCostOf(term), reading.cost);
     const mostBonus = BONUS.wholeName + (this.metresTo ? BONUS.nearness : 0);
@@ -56,12 +57,13 @@ export class Ranking {
         const shortfall = this.#floor - (labelWeights[label] + bestCase - addedCost);
         if (mostBonus <= shortfall) return;
         if (seen[label] === 1) continue;
+        if (this.withinM && this.metresTo(labelEntries[label]) > this.withinM) continue;
         const nearness = this.#nearnessOf(labelEntries[label]);
         const mayBeWhole = listLength(labelWords, label) <= terms.length;
         if (nearness + (mayBeWhole ? BONUS.wholeName : 0) <= shortfall) continue;
         if ((this.#comparisons += terms.length) > MOST_COMPARISONS) return;
         seen[label] = 1;
-        this.#score(label, terms, reading, spare);
+        this.#score(label, terms, reading, maxUnmatched);
       }
     };
     for (const term of rarest) {
@@ -76,31 +78,38 @@ export class Ranking {
     return this.metresTo ? BONUS.nearness / (1 + this.metresTo(entry) / NEARNESS_HALVED_M) : 0;
   }
 
-  #score(label, terms, reading, spare) {
-    const { index, entries, namedSettings } = this;
+  #score(label, terms, reading, maxUnmatched) {
+    const { index, entries, namedContexts } = this;
     const { house } = reading;
     const entry = index.labelEntries[label];
     const category = entries.category(entry);
     if (house && !takesNumbers(category)) return;
-    const setting = entries.setting(entry);
-    const match = matchLabel(index, label, category.id, CATEGORIES.length + setting, terms, spare);
+    const context = entries.context(entry);
+    const match = matchLabel(
+      index,
+      label,
+      category.id,
+      CATEGORIES.length + context,
+      terms,
+      maxUnmatched,
+    );
     if (!match) return;
 
-    const { omitted, isSorted, isSituated, isByNeighbour } = match;
+    const { omitted, isByCategory, isByContext, isByNeighbour } = match;
     const cost = reading.cost + match.cost;
-    const mostOmitted = isSorted ? COST.omittedAtMostOfSort : COST.omittedAtMost;
+    const mostOmitted = isByCategory ? COST.omittedAtMostOfCategory : COST.omittedAtMost;
     let score = index.labelWeights[label] - cost - Math.min(omitted, mostOmitted);
 
     // A station goes by its town's name, so "Sallanches 74700" is no address of it.
-    const isAddress = isSituated && !isTown(category) && category !== CATEGORY.train;
+    const isAddress = isByContext && !isTown(category) && category !== CATEGORY.train;
     // "Méribel Village, Les Allues" is whole, but "Courchevel 1650" is not Courchevel 1850.
-    const isPlacedTown = isSituated && isTown(category) && !isSorted && !isByNeighbour;
+    const isPlacedTown = isByContext && isTown(category) && !isByCategory && !isByNeighbour;
     const isWhole = omitted === 0 && (isAddress || isPlacedTown || match.cost < COST.unfinished);
     if (isWhole) score += BONUS.wholeName;
     const isOtherLevel = isTown(category) && isByNeighbour && reading.words.some(isAltitude);
     if (isOtherLevel) score -= COST.sameCommune;
-    if (isAddress && namedSettings.size > 0) {
-      score += namedSettings.has(setting) ? BONUS.namedTown : -COST.otherTown;
+    if (isAddress && namedContexts.size > 0) {
+      score += namedContexts.has(context) ? BONUS.namedTown : -COST.otherTown;
     }
     score += this.#nearnessOf(entry);
     if (house && entries.hasNumber(entry, house.number)) score += BONUS.knownNumber;

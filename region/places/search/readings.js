@@ -16,7 +16,7 @@ const MOST_READINGS = 8;
 
 /** Up to three ways to cut a word into known ones, the likeliest first: "alpedhuez". */
 function splitsOf({ lexicon, wordLabels, labelEntries }, text, isLast) {
-  function surpriseOf(piece, isEnd) {
+  function rarityOf(piece, isEnd) {
     const word = lexicon.find(spellOut(piece));
     const isShortWord = SMALL_WORDS.has(piece) || SHORT_FORMS.includes(piece);
     if (word >= 0 && (piece.length > 2 || isShortWord || isEnd)) {
@@ -27,19 +27,19 @@ function splitsOf({ lexicon, wordLabels, labelEntries }, text, isLast) {
     return isKnown ? Math.log(labelEntries.length) + 1 : Infinity;
   }
 
-  const upTo = [[{ words: [], surprise: 0 }]];
+  const upTo = [[{ words: [], rarity: 0 }]];
   for (let end = 1; end <= text.length; end++) {
     const splits = [];
     for (let start = end === text.length ? 1 : 0; start < end; start++) {
       if (upTo[start].length === 0) continue;
       const piece = text.slice(start, end);
-      const added = surpriseOf(piece, end === text.length);
+      const added = rarityOf(piece, end === text.length);
       if (added === Infinity) continue;
-      for (const { words, surprise } of upTo[start]) {
-        splits.push({ words: [...words, spellOut(piece)], surprise: surprise + added });
+      for (const { words, rarity } of upTo[start]) {
+        splits.push({ words: [...words, spellOut(piece)], rarity: rarity + added });
       }
     }
-    upTo.push(splits.sort((a, b) => a.surprise - b.surprise).slice(0, MOST_SPLITS));
+    upTo.push(splits.sort((a, b) => a.rarity - b.rarity).slice(0, MOST_SPLITS));
   }
   return upTo.at(-1).map(({ words }) => words);
 }

@@ -2,14 +2,21 @@ import { listLength } from '../../pack/lists.js';
 import { FILLER_WORDS, MEANINGS, SMALL_WORDS, isNumber } from '../words.js';
 import { COST } from './costs.js';
 
-const slipsAllowedIn = (word) => (word.length >= 8 ? 2 : word.length >= 3 ? 1 : 0);
+const typosAllowedIn = (word) => (word.length >= 8 ? 2 : word.length >= 3 ? 1 : 0);
+
+/** The word with each of its inner consonants doubled in turn, or made single if it is double. */
+const doublingsOf = (word) =>
+  Array.from(word.matchAll(/(?<=..)([cflmnprst])\1?(?=.)/g), ({ 0: run, 1: letter, index }) => {
+    const other = run === letter ? letter + letter : letter;
+    return word.slice(0, index) + other + word.slice(index + run.length);
+  });
 
 /**
  * All that one typed word may stand for. `wordCosts` and `groupCosts` are indexed by id and hold the
  * cost plus one, so that 0 means no match; `words` and `groups` list the ids that do match.
  * No label meets the term for less than `leastCost`.
  *
- * `isLast` is for the word still being typed. `spelling` is 'exact', 'start' (no slips) or 'loose'.
+ * `isLast` is for the word still being typed. `spelling` is 'exact', 'start' (no typos) or 'loose'.
  */
 export function termOf(index, text, { isLast, isPiece, spelling }) {
   const { lexicon, wordLabels, wordGroups, groupLabels } = index;
@@ -48,22 +55,24 @@ export function termOf(index, text, { isLast, isPiece, spelling }) {
 
   if (spelling === 'loose' && !isNumber(text) && !isSmall && !isFiller) {
     const isWord = exact >= 0 || MEANINGS.has(text);
-    const maxSlips = slipsAllowedIn(text);
+    const maxTypos = typosAllowedIn(text);
     const [sameStartFrom, sameStartTo] = lexicon.startingWith(text[0]);
-    const costOf = (word, slips) =>
-      COST.slip +
-      (slips - 1) * COST.secondSlip +
-      (isWord ? COST.slipOfRealWord : 0) +
-      (word < sameStartFrom || word >= sameStartTo ? COST.slipInFirstLetter : 0);
-    // "Lac" is no slip for "la".
+    const costOf = (word, typos) =>
+      COST.typo +
+      (typos - 1) * COST.secondTypo +
+      (isWord ? COST.typoOfRealWord : 0) +
+      (word < sameStartFrom || word >= sameStartTo ? COST.typoInFirstLetter : 0);
+    // "Lac" is no typo for "la".
     const isPlausible = (word) => !isWord || index.omissionCosts[word] !== COST.omittedSmallWord;
-    const onWord = (word, slips) =>
-      slips > 0 && isPlausible(word) && offer(word, costOf(word, slips));
-    const onStart = (from, to, slips) =>
-      slips === 1 && offerStarts(from, to, costOf(from, slips) + COST.unfinishedWithSlip);
-    if (maxSlips > 0) {
-      lexicon.similar(text, maxSlips, onWord, isLast && text.length >= 5 ? onStart : undefined);
+    const onWord = (word, typos) =>
+      typos > 0 && isPlausible(word) && offer(word, costOf(word, typos));
+    const onStart = (from, to, typos) =>
+      typos === 1 && offerStarts(from, to, costOf(from, typos) + COST.unfinishedWithTypo);
+    if (maxTypos > 0) {
+      lexicon.similar(text, maxTypos, onWord, isLast && text.length >= 5 ? onStart : undefined);
       offer(lexicon.find(text.endsWith('s') ? text.slice(0, -1) : `${text}s`), COST.plural);
+      for (const other of isWord ? doublingsOf(text) : [])
+        offer(lexicon.find(other), COST.doubledLetter);
     }
   }
 

@@ -4,11 +4,11 @@ import fc from 'fast-check';
 import { Lexicon, packLexicon } from '#region/places/search/lexicon.js';
 
 /** The definition, with no care for speed. */
-function slipsBetween(a, b, allowed) {
+function typosBetween(a, b, allowed) {
   if (!a || !b || allowed < 0) return allowed < 0 ? Infinity : a.length + b.length;
-  if (a[0] === b[0]) return slipsBetween(a.slice(1), b.slice(1), allowed);
+  if (a[0] === b[0]) return typosBetween(a.slice(1), b.slice(1), allowed);
   const steps = [[1, 0], [0, 1], [1, 1], ...(a[0] === b[1] && a[1] === b[0] ? [[2, 2]] : [])];
-  return 1 + Math.min(...steps.map(([i, j]) => slipsBetween(a.slice(i), b.slice(j), allowed - 1)));
+  return 1 + Math.min(...steps.map(([i, j]) => typosBetween(a.slice(i), b.slice(j), allowed - 1)));
 }
 
 const word = fc.stringMatching(/^[abc]{1,7}$/);
@@ -19,7 +19,7 @@ test('the trie finds exactly the words that a plain search finds', () => {
     word,
     fc.constantFrom(1, 2),
   ];
-  const agrees = fc.property(...inputs, (words, text, maxSlips) => {
+  const agrees = fc.property(...inputs, (words, text, maxTypos) => {
     const lexicon = new Lexicon(packLexicon(words.sort()));
     assert.equal(lexicon.find(text), words.indexOf(text));
     assert.deepEqual(
@@ -27,11 +27,11 @@ test('the trie finds exactly the words that a plain search finds', () => {
       words.filter((other) => other.startsWith(text)),
     );
     const found = [];
-    lexicon.similar(text, maxSlips, (id, slips) => found.push([words[id], slips]));
-    const all = words.map((other) => [other, slipsBetween(text, other, maxSlips)]);
+    lexicon.similar(text, maxTypos, (id, typos) => found.push([words[id], typos]));
+    const all = words.map((other) => [other, typosBetween(text, other, maxTypos)]);
     assert.deepEqual(
       found,
-      all.filter(([, slips]) => slips <= maxSlips),
+      all.filter(([, typos]) => typos <= maxTypos),
     );
   });
   fc.assert(agrees, { seed: 74, numRuns: 400 });

@@ -5,8 +5,10 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { PbfReader } from 'pbf';
 import { openShapes, packShapes } from '#region/area/polygons.js';
+import { openRegion } from '#region/index.js';
 import { tileAt } from '#region/tiles/cut.js';
 import { openStarter, openStreets, skipWithoutStreets } from '../../support/region.js';
+import { scratchFolder, writeTinyRegion } from '../../support/tinyRegion.js';
 
 const MEGEVE = { lat: 45.85671, lng: 6.61793 };
 const { tiles: starter } = await openStarter(['tiles']);
@@ -71,6 +73,36 @@ test('there is no tile for empty land or for numbers that name none', () => {
   ]) {
     assert.equal(starter.get(...numbers), null, numbers.join('/'));
   }
+});
+
+test('at street zoom, hotels, stations and house numbers stand where they are', async () => {
+  const root = await scratchFolder();
+  const sourceDir = await writeTinyRegion(`${root}/region`);
+  const { tile } = await openRegion({ sourceDir, cacheDir: root, parts: ['places'] });
+  const { sources, layers } = starter.style({ baseUrl: '' });
+  for (const [lat, lng, expected] of [
+    [45.8504, 6.60808, { kind: 'hotel', name: 'Hôtel des Marmottes' }],
+    [45.86, 6.6102, { kind: 'station', name: 'Gare de Megève', name_en: 'Megève station' }],
+    [45.8501, 6.6034, { kind: 'house', name: '10 bis' }],
+  ]) {
+    const there = featuresAround(
+      { get: tile },
+      sources.detail.minzoom,
+      { lat, lng },
+      'detail',
+    ).filter(
+      ({ geometry: { coordinates } }) =>
+        Math.hypot(coordinates[0] - lng, coordinates[1] - lat) < 3e-5,
+    );
+    assert.deepEqual(
+      there.map(({ properties }) => ({ ...properties })),
+      [expected],
+    );
+    const shows = ({ type, filter, minzoom }) =>
+      type === 'symbol' && filter[2] === expected.kind && minzoom <= 15.5;
+    assert.ok(layers.some(shows), expected.kind);
+  }
+  assert.equal(tile(sources.detail.minzoom, 0, 0), null);
 });
 
 test('the mask covers what is outside the area, Valréas included', () => {

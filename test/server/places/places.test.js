@@ -50,3 +50,35 @@ test('a parameter left empty counts as not given', async () => {
   assert.deepEqual((await rider.get('/addresses?q=')).results, []);
   assert.deepEqual((await rider.get('/trips?when=past&cursor=')).trips, []);
 });
+
+test('saved places are in alphabetical order, whatever their case and accents', async () => {
+  const rider = await world.rider();
+  for (const label of ['Zoo', 'chalet', 'École', 'Bureau'])
+    await rider.post('/places', { label, ...MEGEVE });
+  const { places } = await rider.get('/places');
+  assert.deepEqual(
+    places.map(({ label }) => label),
+    ['Bureau', 'chalet', 'École', 'Zoo'],
+  );
+});
+
+test('search reads a long link, and says what to paste for a shortened one', async () => {
+  const rider = await world.rider();
+  const search = (text) => rider.get(`/addresses?q=${encodeURIComponent(text)}`);
+  const link = `https://maps.google.com/?g_ep=${'x'.repeat(2000)}&q=45.40501,6.63377`;
+  const [{ lat, lng }] = (await search(link)).results;
+  assert.deepEqual([lat, lng], [45.40501, 6.63377]);
+  await rider.patch('/me', { language: 'fr' });
+  assert.match((await search('https://maps.app.goo.gl/Ab3dE')).hint, /raccourci.*collez/);
+});
+
+test('a quote moves its ends to the French sector’s kerb and Avoriaz’s welcome centre', async () => {
+  const rider = await world.rider();
+  const { pickup, drop, airport } = await rider.post('/quotes', {
+    pickup: { address: 'Pin', lat: 46.2338, lng: 6.1116 },
+    drop: { address: 'Chalet', lat: 46.1925, lng: 6.7765 },
+  });
+  assert.deepEqual(pickup, { address: 'Pin', lat: 46.2317, lng: 6.1093 });
+  assert.deepEqual(drop, { address: 'Chalet', lat: 46.19255, lng: 6.77028 });
+  assert.match(airport.meetingPoint, /French sector|Secteur France/);
+});

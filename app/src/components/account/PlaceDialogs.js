@@ -2,9 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MAX_SEARCH_LENGTH } from '#rules/limits.js';
 import { placeLabel } from '#rules/schemas/account.js';
 import { radius } from '../../constants';
-import { MAX_QUERY_LENGTH, useAddressSearch } from '../../hooks/booking/useAddressSearch';
+import { useAddressSearch } from '../../hooks/booking/useAddressSearch';
 import { usePin } from '../../hooks/booking/usePin';
 import { useAddPlace, useRemovePlace, useRenamePlace } from '../../hooks/account/usePlaces';
 import { useZodForm } from '../../hooks/common/useZodForm';
@@ -92,7 +93,7 @@ export function AddPlaceDialog({ onClose }) {
         autoFocus
         icon={Search}
         label={t('savedPlaces.address')}
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={MAX_SEARCH_LENGTH}
         autoCorrect={false}
         value={text}
         onChangeText={setText}

@@ -2,8 +2,8 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MAX_SEARCH_LENGTH } from '#rules/limits.js';
 import { spacing } from '../../constants';
-import { MAX_QUERY_LENGTH } from '../../hooks/booking/useAddressSearch';
 import { IconButton, Input, Row, Stack } from '../common';
 import { EndDot } from './EndDot';
 
@@ -30,7 +30,7 @@ export function EndField({ end, place, typed, active, onType, ...props }) {
       placeholder={t(`search.${end}Prompt`)}
       value={value}
       right={active && value !== '' ? clear : null}
-      maxLength={MAX_QUERY_LENGTH}
+      maxLength={MAX_SEARCH_LENGTH}
       selectTextOnFocus
       autoCorrect={false}
       autoComplete="off"

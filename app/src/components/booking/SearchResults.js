@@ -1,3 +1,4 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { wordProblem } from '../../hooks/common/useZodForm';
@@ -18,10 +19,11 @@ export function SearchResults({ search, onPick }) {
   const { t } = useTranslation();
   return (
     <QueryState query={search} skeleton={<PlaceRowSkeletons />}>
-      {({ results, outsideArea }) => (
+      {({ results, outsideArea, hint }) => (
         <Stack gap="xs" aria-busy={!search.current}>
           {outsideArea && <OutsideAreaNotice />}
-          {results.length === 0 && !outsideArea && (
+          {hint && <Notice icon={ClipboardPaste}>{hint}</Notice>}
+          {results.length === 0 && !outsideArea && !hint && (
             <Notice tone="neutral" title={t('search.nothing')}>
               {t('search.nothingHint')}
             </Notice>

@@ -25,12 +25,18 @@ async function loadTile(url) {
 
 /** The tiles in view that have arrived, each with its place on the screen and its sketch. */
 function useSketches(style, view, size) {
-  const { tiles: [template] = [], maxzoom } = style.sources.region ?? {};
-  const tiles = template ? tilesIn(view, size, Math.min(maxzoom, Math.floor(view.zoom))) : [];
+  const tiles = Object.values(style.sources)
+    .filter(({ minzoom = 0 }) => minzoom <= view.zoom)
+    .flatMap(({ tiles: [template], maxzoom }) =>
+      tilesIn(view, size, Math.min(maxzoom, Math.floor(view.zoom))).map((tile) => ({
+        ...tile,
+        url: template.replace(/\{(\w)\}/g, (_, name) => tile[name]),
+      })),
+    );
   const loaded = useQueries({
     queries: tiles.map((tile) => ({
       queryKey: ['mapTile', keyOf(tile)],
-      queryFn: () => loadTile(template.replace(/\{(\w)\}/g, (_, name) => tile[name])),
+      queryFn: () => loadTile(tile.url),
       staleTime: Infinity,
     })),
   });
@@ -45,7 +51,11 @@ function useSketches(style, view, size) {
 function spacedNames(sketches, size) {
   const all = sketches
     .flatMap(({ names, left, top, side }) =>
-      names.map((name) => ({ ...name, x: left + name.across * side, y: top + name.down * side })),
+      names.map((name) => ({
+        ...name,
+        x: left + name.across * side,
+        y: top + name.down * side + name.drop,
+      })),
     )
     .filter(({ x, y }) => x > 0 && y > 0 && x < size.width && y < size.height)
     .sort((a, b) => b.order - a.order || a.rank - b.rank);

@@ -26,15 +26,30 @@ function shapeOf({ id, type, paint, layout }, features, zoom) {
   };
 }
 
+/** A dot is a line of no length with round ends, drawn over a wider one for its rim. */
+function dotsOf({ id, paint }, features, zoom) {
+  const d = features.map((feature) => `${pathOf(feature.loadGeometry())}h0`).join('');
+  const width = 2 * readerOf(paint['circle-radius'], zoom)();
+  const dots = { id, d, cap: 'round', colour: paint['circle-color'], width };
+  const rims = {
+    id: `${id}-rim`,
+    colour: paint['circle-stroke-color'],
+    width: width + 2 * paint['circle-stroke-width'],
+  };
+  return [{ ...dots, ...rims }, dots];
+}
+
 function namesOf({ layout, paint }, features, zoom, order) {
   const [textOf, colourOf] = [layout['text-field'], paint['text-color']].map((property) =>
     readerOf(property, zoom),
   );
+  const size = readerOf(layout['text-size'], zoom)();
   const look = {
-    size: readerOf(layout['text-size'], zoom)(),
+    size,
+    drop: layout['text-anchor'] === 'top' ? size * (layout['text-offset'][1] + 0.5) : 0,
     font: layout['text-font'][0],
     halo: paint['text-halo-color'],
-    padding: layout['text-padding'],
+    padding: readerOf(layout['text-padding'], zoom)(),
   };
   return features.map((feature) => {
     const [[{ x, y }]] = feature.loadGeometry();
@@ -45,7 +60,7 @@ function namesOf({ layout, paint }, features, zoom, order) {
       across: x / feature.extent,
       down: y / feature.extent,
       order,
-      rank: feature.properties.rank,
+      rank: feature.properties.rank ?? 0,
     };
   });
 }
@@ -74,6 +89,7 @@ export function openTile(bytes) {
       const features = featuresOf[layer['source-layer']]?.filter((one) => filter({ zoom }, one));
       if (!features?.length) return;
       if (layer.type === 'symbol') last.names.push(...namesOf(layer, features, zoom, order));
+      else if (layer.type === 'circle') last.shapes.push(...dotsOf(layer, features, zoom));
       else last.shapes.push(shapeOf(layer, features, zoom));
     });
     return last;

@@ -6,7 +6,6 @@ import { describePosition, searchAddresses } from '../../services/booking';
 
 /** Shorter than the gap between two letters of a thumb, longer than that of a fast typist. */
 const PAUSE_MS = 100;
-export const MAX_QUERY_LENGTH = 200;
 
 /**
  * Type-ahead. Each text is a query of its own, so a late answer can never replace a newer one.

@@ -8,25 +8,29 @@ const LONGEST_NAME = 5;
 const LONGEST_PART = 3;
 const MOST_TOWNS = 3;
 
-export function openByEar({ hear, rank, entries }) {
+export function openPhoneticSearch({ townsSoundingLike, rank, entries }) {
   const isOfTown = (hit) => isTown(entries.category(hit.entry));
   const isOfResort = (hit) => entries.category(hit.entry) === CATEGORY.resort;
-  const isNearTown = (hit) => hit?.cost <= COST.slip + COST.slipInFirstLetter && isOfTown(hit);
-  const townsHeardIn = (words) => (words.length <= LONGEST_NAME ? hear(words) : []);
+  const isNearTown = (hit) => hit?.cost <= COST.typo + COST.typoInFirstLetter && isOfTown(hit);
+  const soundAlikesOf = (words) => (words.length <= LONGEST_NAME ? townsSoundingLike(words) : []);
 
   /** What is plainly found when `said` is spelt as one of `towns`, between `before` and `after`. */
   function respelt({ before = [], said, after = [] }, towns, options) {
     const others = towns.filter(({ words }) => words.join() !== said.join());
-    return others.slice(0, MOST_TOWNS).flatMap(({ words, slips }) => {
-      const cost = COST.byEar + slips * COST.slipByEar;
-      return rank([...before, ...words, ...after], { ...options, town: undefined, usual: 'exact' })
-        .filter((hit) => hit.cost < COST.byEar)
+    return others.slice(0, MOST_TOWNS).flatMap(({ words, typos }) => {
+      const cost = COST.phonetic + typos * COST.phoneticTypo;
+      return rank([...before, ...words, ...after], {
+        ...options,
+        town: undefined,
+        defaultSpelling: 'exact',
+      })
+        .filter((hit) => hit.cost < COST.phonetic)
         .map((hit) => ({ ...hit, score: hit.score - cost, cost: hit.cost + cost }));
     });
   }
 
-  function townsLike(said, mostSlips, options) {
-    const towns = townsHeardIn(said).filter(({ isOurs, slips }) => isOurs && slips <= mostSlips);
+  function townsLike(said, mostTypos, options) {
+    const towns = soundAlikesOf(said).filter(({ isOurs, typos }) => isOurs && typos <= mostTypos);
     return respelt({ said }, towns, options).filter(isOfTown);
   }
   const resortsLike = (said, options) => townsLike(said, 0, options).filter(isOfResort);
@@ -41,8 +45,8 @@ export function openByEar({ hear, rank, entries }) {
     return parts.filter(({ said }) => !said.some(isNumber));
   }
 
-  function merged(hits, heard) {
-    const all = bestOf([...hits, ...heard]);
+  function merged(hits, soundAlikes) {
+    const all = bestOf([...hits, ...soundAlikes]);
     return all.filter(({ score }) => score >= all[0].score - WIDEST_GAP);
   }
 
@@ -56,12 +60,14 @@ export function openByEar({ hear, rank, entries }) {
   function withTowns(words, hits, options) {
     if (isNearTown(hits[0])) return withResorts(words, hits, options);
     const parts = partsOf(words);
-    const isExact = ({ slips }) => slips === 0;
-    const heard = [
+    const isExact = ({ typos }) => typos === 0;
+    const soundAlikes = [
       ...townsLike(words, Infinity, options),
-      ...parts.flatMap((part) => respelt(part, hear(part.said).filter(isExact), options)),
+      ...parts.flatMap((part) =>
+        respelt(part, townsSoundingLike(part.said).filter(isExact), options),
+      ),
     ];
-    if (heard.length > 0 || !isGuess(hits[0])) return merged(hits, heard);
+    if (soundAlikes.length > 0 || !isGuess(hits[0])) return merged(hits, soundAlikes);
     // Of "chalet Flocon la cloosa", we may know the resort alone.
     const endings = parts.filter(({ before }) => before);
     return merged(hits, endings.flatMap(({ said }) => resortsLike(said, options)).slice(0, 1));
@@ -69,8 +75,8 @@ export function openByEar({ hear, rank, entries }) {
 
   /** The town outside that the whole text sounds like, unless one of ours does as much. */
   function townOutside(words, hits) {
-    const [town] = townsHeardIn(words);
-    const isLikely = town?.slips === 0 || !(hits[0]?.cost < COST.poor);
+    const [town] = soundAlikesOf(words);
+    const isLikely = town?.typos === 0 || !(hits[0]?.cost < COST.poor);
     return town && !town.isOurs && isLikely ? town : undefined;
   }
 

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { soundOf } from '#region/places/search/sound.js';
+import { phoneticKeyOf } from '#region/places/search/phoneticKey.js';
 import { wordsOf } from '#region/places/words.js';
 
-const sound = (text) => soundOf(wordsOf(text));
+const sound = (text) => phoneticKeyOf(wordsOf(text));
 
 test('a name and its spelling by ear have one sound', () => {
-  for (const [name, heard] of [
+  for (const [name, soundAlikes] of [
     ['Chamonix', 'shammony'],
     ['Megève', 'mejev'],
     ['Méribel', 'merrybell'],
@@ -15,7 +15,7 @@ test('a name and its spelling by ear have one sound', () => {
     ['Sallanches', 'sallonsh'],
     ['Le Grand-Bornand', 'le gran bornon'],
   ]) {
-    assert.equal(sound(heard), sound(name), name);
+    assert.equal(sound(soundAlikes), sound(name), name);
   }
 });
 

@@ -25,7 +25,7 @@ const RULES = [
   [/(?<=...)s$/g, ''],
 ];
 
-export const soundOf = (words) =>
+export const phoneticKeyOf = (words) =>
   words
     .map((word) => RULES.reduce((sound, [from, to]) => sound.replace(from, to), word))
     .join('')

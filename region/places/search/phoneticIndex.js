@@ -3,10 +3,10 @@ import { group } from 'd3-array';
 import { listAt, packLists } from '../../pack/lists.js';
 import { SMALL_WORDS } from '../words.js';
 import { Lexicon, packLexicon } from './lexicon.js';
-import { soundOf } from './sound.js';
+import { phoneticKeyOf } from './phoneticKey.js';
 
 const SHORTEST_SOUND = 3;
-const slipsAllowedIn = (sound) => (sound.length >= 9 ? 2 : sound.length >= 5 ? 1 : 0);
+const typosAllowedIn = (sound) => (sound.length >= 9 ? 2 : sound.length >= 5 ? 1 : 0);
 
 /** A name is also said without its article, or without its tail: "Thonon" les Bains. */
 function spokenForms(key) {
@@ -16,11 +16,11 @@ function spokenForms(key) {
   return [words, bare, ...(tailAt > 0 ? [bare.slice(0, tailAt)] : [])];
 }
 
-/** `towns` are `{ key, standing, isOurs }`. */
-export function packEar(towns) {
+/** `towns` are `{ key, standing, isOurs }`. Of two that sound alike, the higher `standing` wins. */
+export function packPhoneticIndex(towns) {
   const spoken = towns.flatMap(({ key, isOurs }, town) =>
     (isOurs ? spokenForms(key) : [key.split(' ')]).map((words) => ({
-      sound: soundOf(words),
+      sound: phoneticKeyOf(words),
       town,
     })),
   );
@@ -40,22 +40,22 @@ export function packEar(towns) {
   };
 }
 
-/** Returns `hear(words)`: the nearest-sounding towns as `{ words, slips, isOurs }`, likeliest first. */
-export function openEar({ lexicon, towns, keys, standings, areOurs }) {
+/** Returns `townsSoundingLike(words)`, which gives `{ words, typos, isOurs }`, likeliest first. */
+export function openPhoneticIndex({ lexicon, towns, keys, standings, areOurs }) {
   const sounds = new Lexicon(lexicon);
   return (words) => {
-    const sound = soundOf(words);
-    const heard = [];
-    sounds.similar(sound, slipsAllowedIn(sound), (id, slips) => {
-      for (const town of listAt(towns, id)) heard.push({ town, slips });
+    const sound = phoneticKeyOf(words);
+    const soundAlikes = [];
+    sounds.similar(sound, typosAllowedIn(sound), (id, typos) => {
+      for (const town of listAt(towns, id)) soundAlikes.push({ town, typos });
     });
     const rankOf = ({ town }) => 2 * standings[town] + areOurs[town];
-    heard.sort((a, b) => a.slips - b.slips || rankOf(b) - rankOf(a));
-    return heard
-      .filter(({ slips }) => slips === heard[0].slips)
-      .map(({ town, slips }) => ({
+    soundAlikes.sort((a, b) => a.typos - b.typos || rankOf(b) - rankOf(a));
+    return soundAlikes
+      .filter(({ typos }) => typos === soundAlikes[0].typos)
+      .map(({ town, typos }) => ({
         words: String.fromCharCode(...listAt(keys, town)).split(' '),
-        slips,
+        typos,
         isOurs: areOurs[town] === 1,
       }));
   };

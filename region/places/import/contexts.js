@@ -1,30 +1,30 @@
-/** A setting is where entries lie: a commune, perhaps a resort or village in it, and a postcode. */
-import { AIRPORTS } from '../../area/airports.js';
+/** A context is where entries lie: a commune, perhaps a resort or village in it, and a postcode. */
+import { TERMINALS } from '../../area/airports.js';
 import { DEPARTMENTS } from '../../sources.js';
 import { isTown } from '../categories.js';
 import { keyOf, namesOf } from '../words.js';
 
 /**
- * Returns `settingOf(entry)`, and for each setting what is `shown` and what is `searched`.
- * `byTown` maps the key of each town's names to its settings. The airports' settings come first.
+ * Returns `contextOf(entry)`, and for each context what is `shown` and what is `searched`.
+ * `byTown` maps the key of each town's names to its contexts. The airports' contexts come first.
  */
-export function settingsOf(entries, communes) {
+export function contextsOf(entries, communes) {
   const communeIds = new Map(communes.map((commune, id) => [commune, id]));
   const townNames = new Map(communes.map((commune) => [commune, [...commune.formerNames]]));
   for (const entry of entries) {
     if (isTown(entry.category)) townNames.get(entry.commune).push(...namesOf(entry));
   }
 
-  const shown = AIRPORTS.map(() => null);
-  const searched = AIRPORTS.map(({ commune, postcode, city }) => ({
+  const shown = TERMINALS.map(() => null);
+  const searched = TERMINALS.map(({ commune, postcode, city }) => ({
     names: [commune.fr, commune.en, postcode, ...city],
     otherNames: [],
   }));
   const byTown = new Map();
   const ids = new Map();
-  const idOfEntry = new Map(AIRPORTS.map((_, id) => [entries[id], id]));
+  const idOfEntry = new Map(TERMINALS.map((_, id) => [entries[id], id]));
 
-  for (const entry of entries.slice(AIRPORTS.length)) {
+  for (const entry of entries.slice(TERMINALS.length)) {
     const { commune } = entry;
     const town = isTown(entry.category) ? entry : entry.locality;
     const postcode = entry.postcode || (commune.postcodes.length === 1 ? commune.postcodes[0] : '');
@@ -49,5 +49,5 @@ export function settingsOf(entries, communes) {
     }
     idOfEntry.set(entry, ids.get(key));
   }
-  return { settingOf: (entry) => idOfEntry.get(entry), shown, searched, byTown };
+  return { contextOf: (entry) => idOfEntry.get(entry), shown, searched, byTown };
 }
