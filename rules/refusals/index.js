@@ -2,6 +2,7 @@ import accounts from './accounts.js';
 import booking from './booking.js';
 import dispatch from './dispatch.js';
 import fields from './fields.js';
+import incidents from './incidents.js';
 import payments from './payments.js';
 import requests from './requests.js';
 import trips from './trips.js';
@@ -12,6 +13,7 @@ const REFUSALS = {
   ...booking,
   ...dispatch,
   ...fields,
+  ...incidents,
   ...payments,
   ...requests,
   ...trips,

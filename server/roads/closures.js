@@ -7,7 +7,7 @@ import { roadOrders } from './tables.js';
 
 export const stretchName = (id) => STRETCHES.find((stretch) => stretch.id === id).name;
 
-const ordersEndingAfter = ({ db }, instant) =>
+export const ordersEndingAfter = ({ db }, instant) =>
   db.select().from(roadOrders).where(gt(roadOrders.until, instant)).orderBy(roadOrders.number);
 
 function closedAt(orders, instant) {

@@ -98,6 +98,14 @@ export const trips = pgTable(
     keptFee: integer().notNull().default(0),
     // A closure leaves no way to drive it.
     cutOff: boolean().notNull().default(false),
+    // The closure on its route, as the rider was told of it (incidents/closureImpact.js).
+    closure: jsonb(),
+    // The time that was booked, once a late flight has moved the pickup.
+    delayedFrom: instant(),
+    // "Arrived" was tapped away from the pickup. `reachedAt` is when the car then got there.
+    awayAtArrival: boolean().notNull().default(false),
+    reachedAt: instant(),
+    noShow: boolean().notNull().default(false),
     // When the car will be at the pickup and, for a trip for now, when it was first said to.
     expectedAt: instant(),
     promisedAt: instant(),

@@ -1,0 +1,26 @@
+import { Refusal } from '../base/refusal.js';
+import { timeText } from '../base/wording.js';
+import { stretchName } from './closures.js';
+
+const DETOUR_TEXTS = {
+  en: ({ road, until }) => `${road} is closed until ${until}, so the route goes round.`,
+  fr: ({ road, until }) => `${road} : route fermée jusqu’au ${until}, l’itinéraire fait le tour.`,
+};
+
+export const closureWords = ({ stretchId, until }, language) => ({
+  road: stretchName(stretchId),
+  until: until && timeText(until, language),
+});
+
+export const detourText = (closure, language) =>
+  DETOUR_TEXTS[language](closureWords(closure, language));
+
+/** Says that no road is open and, given the `closure`, which would help and when it reopens. */
+export function closureRefusal(closure) {
+  if (!closure) return new Refusal('no_route');
+  return new Refusal(
+    closure.until ? 'no_route.closed_until' : 'no_route.never_open',
+    (language) => closureWords(closure, language),
+    { stretchId: closure.stretchId, reopensAt: closure.until },
+  );
+}
