@@ -1,15 +1,22 @@
-import { exchange } from './exchange.js';
+import { tryExchange } from './exchange.js';
 import { NONE } from './model.js';
 import { Recreate } from './recreate.js';
 import { Ruin } from './ruin.js';
+import { isBetter } from './schedule.js';
 
-const EXCHANGES_PER_ITERATION = 10;
+/** An exchange is about a hundred times cheaper to try than a ruin. */
+const EXCHANGES_PER_ITERATION = 25;
 /** Iterations between two looks at the budget. */
 const BATCH = 32;
-const EPSILON = 1e-6;
 
-export const isBetter = (a, b) =>
-  a.loss < b.loss || (a.loss === b.loss && a.cost < b.cost - EPSILON);
+/**
+ * @typedef {object} AnnealingRun
+ * @property {object} weights As in costs.js.
+ * @property {(trip: number) => number} penalty The cost of leaving a trip out, on the same scale.
+ * @property {number} hot The first temperature, in empty minutes.
+ * @property {number} cold The last.
+ * @property {() => boolean} [isDone] Ends the run early.
+ */
 
 /** Simulated annealing over ruin and recreate, and exchanges, on one part of a schedule at a time. */
 export class Annealing {
@@ -21,7 +28,6 @@ export class Annealing {
     this.recreate = new Recreate(schedule, random);
     this.penalties = new Float64Array(this.model.tripCount);
     this.bestShiftOf = new Int32Array(this.model.tripCount);
-    this.trips = [];
     this.unserved = [];
     this.current = this.best = null;
   }
@@ -50,67 +56,49 @@ export class Annealing {
     }
   }
 
-  #ruinAndRecreate(temperature) {
-    const { schedule, penalties, unserved } = this;
-    this.ruin.apply(this.trips, unserved);
+  #ruinAndRecreate(trips, troubled, limit) {
+    const { schedule, penalties } = this;
+    this.ruin.apply(trips, troubled);
     const isAccepted =
-      this.recreate.apply(unserved, penalties) &&
-      schedule.addedCost() + schedule.addedLoss(penalties) < this.#threshold(temperature);
+      this.recreate.apply(this.unserved, penalties) &&
+      schedule.addedCost() + schedule.addedLoss(penalties) < limit;
     if (isAccepted) this.#accept();
     else schedule.rollBack();
   }
 
-  #exchange(temperature) {
-    const { schedule, trips, random } = this;
-    const { candidates, tripCount } = this.model;
-    const limit = this.#threshold(temperature);
+  #exchange(trips, limit) {
+    const { schedule, random } = this;
     for (let i = 0; i < EXCHANGES_PER_ITERATION; i++) {
-      const trip = trips[(random() * trips.length) | 0];
-      const a = schedule.shiftOf[trip];
-      const b = candidates[trip][(random() * candidates[trip].length) | 0];
-      if (a === NONE || a === b) continue;
-      const kind = random();
-      let first = kind < 0.4 ? 0 : trip;
-      let end = kind < 0.2 ? trip + 1 : tripCount;
-      if (kind > 0.7) {
-        const before = schedule.nodeBefore(trip, b);
-        if (kind > 0.85) {
-          first = before < tripCount ? before : trip;
-          end = trip + 1;
-        } else end = Math.min(schedule.next[before] + 1, tripCount);
-      }
-      if (exchange(schedule, a, b, first, end, limit)) this.#accept();
+      if (tryExchange(schedule, trips[(random() * trips.length) | 0], limit, random))
+        this.#accept();
     }
   }
 
-  /** Searches until `progress(iterations)` reaches 1 or the stage is done, and keeps the best plan met. */
-  run(part, stage, progress) {
-    const { schedule, model } = this;
-    schedule.weigh(stage.weights, part);
-    for (const trip of part.trips) this.penalties[trip] = stage.penalty(model, trip);
-    this.trips = part.trips;
-    this.unserved = part.trips.filter((trip) => schedule.shiftOf[trip] === NONE);
+  /**
+   * Searches until `progress(iterations)` reaches 1, leaves the schedule at the best plan met, and
+   * returns the iterations made.
+   *
+   * @param {AnnealingRun} run
+   */
+  run(part, { weights, penalty, hot, cold, isDone }, progress) {
+    const { schedule } = this;
+    const { trips } = part;
+    schedule.weigh(weights, part);
+    for (const trip of trips) this.penalties[trip] = penalty(trip);
+    this.unserved = trips.filter((trip) => schedule.shiftOf[trip] === NONE);
     this.current = schedule.score(part);
     this.best = schedule.score(part);
     this.bestShiftOf.set(schedule.shiftOf);
     let iterations = 0;
-    for (
-      let done;
-      (done = progress(iterations)) < 1 && !stage.isDone(schedule, part);
-      iterations += BATCH
-    ) {
-      const temperature = stage.hot * (stage.cold / stage.hot) ** done;
-      for (let i = 0; i < BATCH; i++) {
-        this.#ruinAndRecreate(temperature);
-        this.#exchange(temperature);
-      }
-      if (stage.absence) {
-        for (const trip of this.unserved) this.penalties[trip] += stage.absence;
-        for (const trip of part.trips)
-          this.penalties[trip] += (stage.penalty(model, trip) - this.penalties[trip]) * 0.01;
+    for (let done = progress(0); done < 1 && !isDone?.(); done = progress(iterations)) {
+      const temperature = hot * (cold / hot) ** done;
+      const troubled = trips.filter((trip) => !schedule.isOnTime(trip));
+      for (let i = 0; i < BATCH; i++, iterations++) {
+        this.#ruinAndRecreate(trips, troubled, this.#threshold(temperature));
+        this.#exchange(trips, this.#threshold(temperature));
       }
     }
-    schedule.restore(part.trips, this.bestShiftOf);
+    schedule.restore(trips, this.bestShiftOf);
     return iterations;
   }
 }

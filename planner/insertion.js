@@ -1,11 +1,10 @@
 // Quick questions about one trip and a plan as it stands. `days` are `{ shift, trips }`, and
 // `travel` is as for walkDay.
-import { suits, walkDay, withTrip } from '#rules/day.js';
+import { isFirm, suits, walkDay, withTrip } from '#rules/day.js';
 import { punctualityCost, SNOW_BUFFER, WEIGHTS } from './costs.js';
 
 const overlap = (a, b) => a.at < b.at + b.busy && b.at < a.at + a.busy;
 const mayTake = (days, day, trip) => suits(days[day].shift, trip) && !trip.excluded?.includes(day);
-const isMovable = ({ hold }) => !hold || hold === 'proposed';
 const lateMinutes = ({ legs, home }) => legs.reduce((sum, { late }) => sum + late, home.late);
 
 function costOf({ legs, empty }, travel, buffer) {
@@ -65,7 +64,7 @@ export function bestInsertion(days, trip, travel, { buffer = SNOW_BUFFER, ejecti
     days.forEach(({ shift, trips }, day) => {
       if (!mayTake(days, day, homeless) || taken.includes(day)) return;
       for (const other of trips) {
-        if (!isMovable(other) || ejected.has(other)) continue;
+        if (isFirm(other) || ejected.has(other)) continue;
         const rest = trips.filter((kept) => kept !== other);
         if (!walkWith({ shift, trips: rest }, homeless, travel)) continue;
         ejected.add(other);

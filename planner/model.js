@@ -1,5 +1,5 @@
 import { bisectLeft, bisectRight } from 'd3-array';
-import { inDayOrder, suits, walkDay } from '#rules/day.js';
+import { inDayOrder, isFirm, suits, walkDay } from '#rules/day.js';
 import { SNOW_BUFFER } from './costs.js';
 
 export const NONE = -1;
@@ -24,6 +24,7 @@ export class Model {
       .map((trip, index) => ({
         ...trip,
         index,
+        promised: trip.promised ?? trip.shift != null,
         busy: wholeMinutes(trip.busy),
         driving: wholeMinutes(trip.driving ?? travel(trip.from, trip.to)),
       }))
@@ -50,7 +51,10 @@ export class Model {
     );
     this.givenShift = Int32Array.from(trips, ({ shift }) => shift ?? NONE);
     this.pinned = Uint8Array.from(trips, isPinned);
+    this.promised = Uint8Array.from(trips, ({ promised }) => promised);
     this.loss = lossesOf(trips);
+    this.firmShifts = new Set(trips.filter(isFirm).map(({ shift }) => shift));
+    this.allowsLateness = nodes.some(({ maxLate }) => maxLate > 0);
 
     this.#allowForPinned(shifts, travel);
     this.#findCandidates(shifts);
@@ -138,7 +142,7 @@ export class Model {
 function lossesOf(trips) {
   const size = trips.length + 1;
   const bookings = Float64Array.from(trips, ({ booked }) => booked ?? 0).sort();
-  return Float64Array.from(trips, ({ shift, hold, booked, promised = shift != null }) => {
+  return Float64Array.from(trips, ({ hold, booked, promised }) => {
     const laterBookings = trips.length - bisectRight(bookings, booked ?? 0);
     const standing = (hold === 'confirmed' ? size : 0) + laterBookings;
     return 2 * size * size * (promised ? size : 1) + standing;

@@ -5,10 +5,15 @@ const NEIGHBOURS = 60;
 const NEIGHBOUR_WINDOW = 200;
 const MAX_STRINGS = 4;
 const MAX_STRING_LENGTH = 3;
-const FORCE = 0.5;
-const UNS = 0.3;
-const RND = 0.2;
-const SKIP = 0.5;
+/** How often each choice is made. */
+const RATE = {
+  troubledSeed: 0.3,
+  skippedNeighbour: 0.5,
+  unrelatedString: 0.2,
+  sendBack: 0.3,
+  ejectOnly: 0.25,
+  stringsOnly: 0.5,
+};
 
 /** The ways to take a few related trips out of a schedule. */
 export class Ruin {
@@ -36,6 +41,7 @@ export class Ruin {
       1 *
         (Math.abs(at[trip] - at[other]) +
           Math.abs(at[trip] + busy[trip] - at[other] - busy[other]));
+    // A distance and its trip share one number, since typed arrays sort far faster.
     const keys = new Float64Array(near.map((other) => distanceTo(other) * given.length + other));
     return new Int32Array(
       keys
@@ -61,16 +67,17 @@ export class Ruin {
   }
 
   /** Takes strings out of a few shifts that serve trips like `seed`. */
-  removeStrings(seed, trips) {
+  #removeStrings(seed, trips) {
     const { schedule } = this;
     const neighbours = (this.neighbours[seed] ??= this.#findNeighbours(seed, trips));
     const strings = 1 + this.#below(MAX_STRINGS);
     for (let i = 0; i < neighbours.length && schedule.changedShiftCount < strings; i++) {
       const shift = schedule.shiftOf[neighbours[i]];
       if (shift === NONE || schedule.changedBits[shift >> 5] & (1 << shift)) continue;
-      if (i === 0 || this.random() >= SKIP) this.#removeString(shift, neighbours[i]);
+      if (i === 0 || this.random() >= RATE.skippedNeighbour)
+        this.#removeString(shift, neighbours[i]);
     }
-    if (this.random() < RND) {
+    if (this.random() < RATE.unrelatedString) {
       const shifts = this.model.candidates[seed];
       this.#removeString(shifts[this.#below(shifts.length)], seed);
     }
@@ -78,7 +85,7 @@ export class Ruin {
   }
 
   /** Puts a trip in a shift, and ejects those in its way. It is left out if pinned ones are. */
-  force(trip, shift) {
+  #force(trip, shift) {
     const { schedule, route } = this;
     const { minutes, row, column, at, latest, busy, pinned } = this.model;
     const from = schedule.shiftOf[trip];
@@ -105,7 +112,7 @@ export class Ruin {
   }
 
   /** Sends a moved trip back to its given shift, and likewise those that took its place. */
-  sendBack(trip) {
+  #sendBack(trip) {
     const { schedule, model } = this;
     const home = model.givenShift[trip];
     schedule.move(trip, home !== NONE && model.isCandidate(trip, home) ? home : NONE);
@@ -114,26 +121,27 @@ export class Ruin {
     schedule.readRoute(home, route);
     for (const other of route) {
       if (schedule.shiftOf[other] === home && model.givenShift[other] !== home)
-        this.sendBack(other);
+        this.#sendBack(other);
     }
-    this.force(trip, home);
+    this.#force(trip, home);
   }
 
-  apply(trips, unserved) {
-    const { schedule, model } = this;
-    const pool = unserved.length > 0 && this.random() < UNS ? unserved : trips;
-    const seed = pool[this.#below(pool.length)];
+  /** Ruins the schedule round one of `trips`, often one of the `troubled`: those late or unserved. */
+  apply(trips, troubled) {
+    const { schedule, model, random } = this;
+    const seeds = troubled.length > 0 && random() < RATE.troubledSeed ? troubled : trips;
+    const seed = seeds[this.#below(seeds.length)];
     const home = model.givenShift[seed];
-    if (home !== NONE && home !== schedule.shiftOf[seed] && this.random() < 0.3) {
-      this.sendBack(seed);
+    if (home !== NONE && home !== schedule.shiftOf[seed] && random() < RATE.sendBack) {
+      this.#sendBack(seed);
       schedule.updateChanged();
       return;
     }
-    const r = this.random();
-    if (r >= FORCE * 0.5) this.removeStrings(seed, trips);
-    if (r < FORCE) {
+    const kind = random();
+    if (kind >= RATE.ejectOnly) this.#removeStrings(seed, trips);
+    if (kind < 1 - RATE.stringsOnly) {
       const shifts = model.candidates[seed];
-      this.force(seed, shifts[this.#below(shifts.length)]);
+      this.#force(seed, shifts[this.#below(shifts.length)]);
     }
   }
 }

@@ -1,5 +1,12 @@
+import { ON_TIME_MIN } from '#rules/day.js';
 import { punctualityCost, WEIGHTS } from './costs.js';
 import { NONE } from './model.js';
+
+const EPSILON = 1e-4;
+
+/** Compares two results of `score`. */
+export const isBetter = (a, b) =>
+  a.loss < b.loss || (a.loss === b.loss && a.cost < b.cost - EPSILON);
 
 /**
  * The plan that the search changes: for each shift a linked list of nodes from its start to its
@@ -32,6 +39,8 @@ export class Schedule {
     this.changedShiftCount = 0;
     this.changedBits = new Int32Array(words);
     this.formerCost = new Float64Array(shiftCount);
+
+    this.weigh(WEIGHTS, { trips: this.shiftOf.keys(), shifts: this.costOf.keys() });
   }
 
   /** Prices some trips and their shifts by other weights. */
@@ -108,6 +117,10 @@ export class Schedule {
   lateness(trip) {
     const { at, busy } = this.model;
     return this.shiftOf[trip] === NONE ? 0 : this.freeAt[trip] - busy[trip] - at[trip];
+  }
+
+  isOnTime(trip) {
+    return this.shiftOf[trip] !== NONE && this.lateness(trip) <= ON_TIME_MIN;
   }
 
   /** What an unserved trip would add to a shift, or Infinity. */

@@ -1,41 +1,68 @@
+import { sum } from 'd3-array';
 import { randomLcg } from 'd3-random';
-import { Annealing, isBetter } from './annealing.js';
+import { Annealing } from './annealing.js';
 import { WEIGHTS } from './costs.js';
-import { Model, NONE } from './model.js';
-import { Schedule } from './schedule.js';
+import { Model } from './model.js';
+import { isBetter, Schedule } from './schedule.js';
 import { STAGES } from './stages.js';
 
-const ITERATIONS_PER_TRIP = 300;
+/**
+ * Shifts and trips are those of rules/day.js, in whole minutes, with indexes for places.
+ *
+ * @typedef {object} Problem
+ * @property {ArrayLike<number>} minutes From place a to place b at `[a * placeCount + b]`.
+ * @property {(Shift & { maxOvertime?: number })[]} shifts
+ * @property {(DayTrip & Standing)[]} trips
+ * @property {number} [buffer] The slack wanted before a pickup, as a share of the driving to it.
+ */
 
-/** Past this, a part's search has nothing left to find: a lone trip needs none. */
-const enoughIterations = ({ trips }) => 40 * (trips.length ** 3 - 1);
+/**
+ * @typedef {object} Standing
+ * @property {number} [shift] Its shift so far, whose class and seats it is taken to suit.
+ * @property {number[]} [excluded] Shifts that may not serve it.
+ * @property {boolean} [promised] Never dropped for trips that are not. By default, has a `shift`.
+ * @property {number} [booked] Lower for an earlier booking.
+ * @property {number} [maxLate] How late it may be picked up, rather than not at all.
+ */
 
-/** The given plan as far as it holds, the trips that matter most first, then all else that fits. */
-function startFromGivenPlan(schedule, recreate) {
-  const { model } = schedule;
-  const trips = [...model.trips.keys()].sort((a, b) => model.loss[b] - model.loss[a]);
-  schedule.weigh(WEIGHTS, { trips, shifts: schedule.costOf.keys() });
-  schedule.restore(
-    trips.filter(
-      (trip) => model.givenShift[trip] !== NONE && model.isCandidate(trip, model.givenShift[trip]),
-    ),
-    model.givenShift,
+const ITERATIONS = { least: 3000, perPlacedTrip: 60, perUnplacedTrip: 300 };
+
+const usualIterations = ({ trips }) =>
+  ITERATIONS.least +
+  sum(trips, ({ shift }) =>
+    shift == null ? ITERATIONS.perUnplacedTrip : ITERATIONS.perPlacedTrip,
   );
-  const inBrokenDays = trips.filter(
-    (trip) => !model.pinned[trip] && schedule.costOf[schedule.shiftOf[trip]] === Infinity,
-  );
-  for (const trip of inBrokenDays) schedule.move(trip, NONE);
-  schedule.updateChanged();
-  for (const trip of inBrokenDays) {
-    const shift = model.givenShift[trip];
-    if (schedule.insertionCost(trip, shift) === Infinity) continue;
-    schedule.move(trip, shift);
-    schedule.update(shift);
+
+/** Past this, a stage has nothing left to find in a small part. */
+const enoughIterations = ({ trips }) => 20 * trips.length ** 2;
+
+/** Large parts need more than their share of the trips. */
+const effortFor = ({ trips }) => trips.length ** 1.5;
+
+/** `spent(more)` and `end` are in iterations or in milliseconds. Only the first is repeatable. */
+function createBudget({ seconds, iterations }) {
+  if (seconds !== undefined) {
+    return { end: performance.now() + 1000 * seconds, spent: () => performance.now(), spend() {} };
   }
-  for (const trip of trips) {
-    if (schedule.shiftOf[trip] === NONE) recreate.insert(trip, Infinity, false, 0);
+  let made = 0;
+  return { end: iterations, spent: (more = 0) => made + more, spend: (more) => (made += more) };
+}
+
+function searchPart(annealing, part, budget, end) {
+  const { schedule } = annealing;
+  for (const { share, run } of STAGES) {
+    const start = budget.spent();
+    if (start >= end) return;
+    const progress = (iterations) =>
+      Math.max(
+        (budget.spent(iterations) - start) / (share * (end - start)),
+        iterations / enoughIterations(part),
+      );
+    const [score, shiftOf] = [schedule.score(part), schedule.shiftOf.slice()];
+    budget.spend(run(annealing, part, progress));
+    schedule.weigh(WEIGHTS, part);
+    if (!isBetter(schedule.score(part), score)) schedule.restore(part.trips, shiftOf);
   }
-  schedule.commit();
 }
 
 function describe(schedule) {
@@ -65,36 +92,27 @@ function describe(schedule) {
   };
 }
 
-export function solve(problem, { seed = 1, seconds, iterations } = {}) {
-  let iterated = 0;
-  const spent = seconds === undefined ? (more = 0) => iterated + more : () => performance.now();
-  const budgetEnd =
-    seconds === undefined
-      ? (iterations ?? ITERATIONS_PER_TRIP * problem.trips.length)
-      : spent() + 1000 * seconds;
-
-  const schedule = new Schedule(new Model(problem));
+/**
+ * Gives trips to shifts. The same problem, seed and iterations always give the same plan.
+ *
+ * @param {Problem} problem
+ * @returns {{ routes: number[][], shiftOf: (number | null)[], late: number[], unserved: number[],
+ *   moved: number[], empty: number }} `routes` by shift; `shiftOf` and `late` by trip.
+ */
+export function solve(problem, { seed = 1, seconds, iterations = usualIterations(problem) } = {}) {
+  const budget = createBudget({ seconds, iterations });
+  const model = new Model(problem);
+  const schedule = new Schedule(model);
   const annealing = new Annealing(schedule, randomLcg(seed));
-  startFromGivenPlan(schedule, annealing.recreate);
+  annealing.recreate.adopt([...model.trips.keys()], model.givenShift);
 
-  const parts = schedule.model.independentParts().sort((a, b) => a.trips.length - b.trips.length);
-  const sizeOf = ({ trips }) => trips.length ** 1.5;
-  let sizeLeft = parts.reduce((sum, part) => sum + sizeOf(part), 0);
-  for (const part of parts) {
-    const partEnd = spent() + ((budgetEnd - spent()) * sizeOf(part)) / sizeLeft;
-    sizeLeft -= sizeOf(part);
-    for (const stage of STAGES) {
-      const before = { ...schedule.score(part), shiftOf: schedule.shiftOf.slice() };
-      const start = spent();
-      const allowed = stage.share * (partEnd - start);
-      if (allowed <= 0) break;
-      iterated += annealing.run(part, stage, (done) =>
-        Math.max((spent(done) - start) / allowed, (done + 1) / enoughIterations(part)),
-      );
-      schedule.weigh(WEIGHTS, part);
-      if (!isBetter(schedule.score(part), before)) schedule.restore(part.trips, before.shiftOf);
-    }
-  }
+  // Small parts go first, so that what they leave unspent goes to the large ones.
+  const parts = model.independentParts().sort((a, b) => a.trips.length - b.trips.length);
+  parts.forEach((part, i) => {
+    const start = budget.spent();
+    const share = effortFor(part) / sum(parts.slice(i), effortFor);
+    searchPart(annealing, part, budget, start + share * (budget.end - start));
+  });
   return describe(schedule);
 }
 

@@ -28,6 +28,9 @@ export const ON_TIME_MIN = 5;
 
 export const suits = (shift, trip) => shift.class === trip.class && shift.seats >= trip.passengers;
 
+/** Whether a trip's driver counts on it. */
+export const isFirm = ({ hold }) => hold != null && hold !== 'proposed';
+
 /** The order of a day's trips: the one under way, then by pickup time. */
 export const inDayOrder = (a, b) =>
   (b.hold === 'underWay') - (a.hold === 'underWay') || a.at - b.at;
@@ -71,10 +74,11 @@ export function walkDay(shift, trips, travel) {
   let loaded = 0;
   const legs = trips.map((trip) => {
     const leg = emptyDrive(freeAt, travel(place, trip.from, trip.at), trip.at);
+    const ride = trip.driving ?? travel(trip.from, trip.to, trip.at);
     place = trip.to;
-    freeAt = trip.at + leg.late + trip.busy;
+    freeAt = ride === Infinity ? Infinity : trip.at + leg.late + trip.busy;
     empty += leg.empty;
-    loaded += trip.driving ?? travel(trip.from, trip.to, trip.at);
+    loaded += ride;
     return Object.assign(leg, { trip, freeAt });
   });
   const home = emptyDrive(freeAt, travel(place, shift.base, Math.min(freeAt, shift.to)), shift.to);
