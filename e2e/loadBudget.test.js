@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { see } from './support/browser.js';
 import { useWorld } from './support/world.js';
 
-const BUDGET_BYTES = 700_000;
+/** What a link of 400 kbit/s brings in under 9 s. */
+const BUDGET_BYTES = 430_000;
 
 const world = useWorld();
 
@@ -16,7 +17,7 @@ const scriptsLoadedBy = (page) =>
   );
 
 test(
-  'the sign-in screen loads under 700 kB of compressed JavaScript, without the map',
+  'the sign-in screen loads under 430 kB of compressed JavaScript, without the map',
   { skip: process.env.WEB_URL && 'Metro serves an unsplit development build' },
   async (t) => {
     const page = await world.open(null);

@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { InAppBanner, OfflineBanner } from './components/ui/Banners';
 import { fontFiles } from './constants/typography';
@@ -16,7 +17,7 @@ SplashScreen.preventAutoHideAsync();
 export function App() {
   const [fontsLoaded, fontsFailed] = useFonts(fontFiles);
   const restored = useSession((session) => session.restored);
-  const ready = restored && Boolean(fontsLoaded || fontsFailed);
+  const ready = restored && Boolean(fontsLoaded || fontsFailed || Platform.OS === 'web');
 
   useEffect(() => {
     restoreSession();

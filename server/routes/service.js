@@ -8,6 +8,7 @@ const serviceReply = z.object({
   region,
   local: z.boolean(),
   testCards: z.boolean(),
+  sendsPushes: z.boolean(),
   company: z.object({
     name: z.string(),
     contact: z.string(),
@@ -49,6 +50,7 @@ export default async function serviceRoutes(app, { service }) {
       region: service.region.kind,
       local: settings.mode !== 'production',
       testCards: settings.paymentGateway === 'local',
+      sendsPushes: settings.pushSender !== 'local',
       company: settings.company,
     }),
   );

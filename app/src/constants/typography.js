@@ -1,17 +1,22 @@
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { FontDisplay } from 'expo-font';
 import { Platform } from 'react-native';
 
-const MEDIUM = 'PlusJakartaSans_500Medium';
-const SEMIBOLD = 'PlusJakartaSans_600SemiBold';
-const BOLD = 'PlusJakartaSans_700Bold';
+/** A browser draws text in its own typeface until ours has arrived. */
+const family = (name) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+const file = (uri) => ({ uri, display: FontDisplay.SWAP });
+
+const MEDIUM = family('PlusJakartaSans_500Medium');
+const SEMIBOLD = family('PlusJakartaSans_600SemiBold');
+const BOLD = family('PlusJakartaSans_700Bold');
 
 /** The base map's labels ask for these by the same names. */
 export const fontFiles = {
-  PlusJakartaSans_500Medium,
-  PlusJakartaSans_600SemiBold,
-  PlusJakartaSans_700Bold,
+  PlusJakartaSans_500Medium: file(PlusJakartaSans_500Medium),
+  PlusJakartaSans_600SemiBold: file(PlusJakartaSans_600SemiBold),
+  PlusJakartaSans_700Bold: file(PlusJakartaSans_700Bold),
 };
 
 // Phones scale text by themselves. A browser applies its text-size setting only to relative units.

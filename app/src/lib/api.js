@@ -55,7 +55,13 @@ export const api = create({
   transitional: { clarifyTimeoutError: true },
 });
 
+let readsHeld = Promise.resolve();
+/** Keeps reads from leaving until `released` resolves. */
+export const holdReads = (released) => void (readsHeld = released);
+export const readsMayLeave = () => readsHeld;
+
 api.interceptors.request.use(async (config) => {
+  if (config.method === 'get') await readsMayLeave();
   const token = await readToken();
   if (token) config.headers.Authorization ??= `Bearer ${token}`;
   config.headers['Accept-Language'] = i18n.language;

@@ -1,10 +1,14 @@
 import throttle from 'throttleit';
-import { refetch, refetchWhere } from './queryClient';
+import { refetchWhere } from './queryClient';
 
 /** Many trips change at once on a busy board, and one more read serves all but the first. */
 const GATHER_MS = 400;
 
 const rules = [];
+
+/** A query under such a key opts out with `meta: { ignoresEvents: true }`. */
+const followsEvents = ({ meta }) => !meta?.ignoresEvents;
+const refetch = (queryKey) => refetchWhere({ queryKey, predicate: followsEvents });
 
 /**
  * Says that these socket events outdate the queries under a key. Call it beside the query's hook.
@@ -25,4 +29,7 @@ export function rereadAfter(event, payload) {
 
 /** For when events may have been missed. */
 export const rereadAll = () =>
-  refetchWhere({ predicate: ({ queryKey }) => rules.some(({ root }) => root === queryKey[0]) });
+  refetchWhere({
+    predicate: (query) =>
+      followsEvents(query) && rules.some(({ root }) => root === query.queryKey[0]),
+  });

@@ -1,5 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { lazy, Suspense, useMemo } from 'react';
+import { Suspense, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { LoadingState } from '../components/common';
 import { Recovery } from '../components/ui/Recovery';
@@ -11,6 +11,7 @@ import { CodeScreen } from '../screens/auth/CodeScreen';
 import { OutdatedScreen } from '../screens/auth/OutdatedScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { useSession } from '../store/session';
+import { lazyArea } from './loadAreas';
 import { ScreenStack } from './ScreenStack';
 
 const SIGN_IN_SCREENS = [
@@ -19,14 +20,12 @@ const SIGN_IN_SCREENS = [
   { name: 'Privacy', component: PrivacyScreen, path: 'privacy' },
 ];
 
-const later = (name) => lazy(async () => ({ default: (await import('./areas'))[name] }));
-
-const SharedTrip = later('SharedTripScreen');
-const NewAccountStack = later('NewAccountStack');
+const SharedTrip = lazyArea('SharedTripScreen');
+const NewAccountStack = lazyArea('NewAccountStack');
 const STACKS = {
-  rider: later('RiderStack'),
-  driver: later('DriverStack'),
-  operator: later('OperatorStack'),
+  rider: lazyArea('RiderStack'),
+  driver: lazyArea('DriverStack'),
+  operator: lazyArea('OperatorStack'),
 };
 
 const shareToken =

@@ -37,7 +37,7 @@ function webLinking([home, ...others]) {
     },
     getPathFromState: (state, config) => {
       const current = state.routes[state.index ?? state.routes.length - 1];
-      return linked.some(({ name }) => name === current.name)
+      return [home, ...linked].some(({ name }) => name === current.name)
         ? getPathFromState(state, config)
         : '/';
     },

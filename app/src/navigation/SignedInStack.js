@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SideMenu } from '../components/ui/SideMenu';
 import { useFreshUser } from '../hooks/account/useAccount';
@@ -9,7 +9,6 @@ import { keepSocketOpen, usePollInterval } from '../services/socket';
 import { rootNavigation, ScreenStack } from './ScreenStack';
 
 function ServerLink() {
-  useEffect(() => keepSocketOpen(), []);
   useEffect(() => watchUnansweredCalls(), []);
   useFreshUser(usePollInterval());
   useNotifications();
@@ -26,6 +25,8 @@ function showOverHome(name) {
 /** What every role has round its screens: the socket, notifications and the drawer. */
 export function SignedInStack({ screens, menu: [home, ...others], pinMenu, Overlay }) {
   const menu = [{ useCount: useUnreadCount, ...home }, ...others];
+  // Before the screens' own effects, which start their reads.
+  useLayoutEffect(() => keepSocketOpen(), []);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <ScreenStack

@@ -7,19 +7,23 @@ import { rootNavigation } from './ScreenStack';
 import { tripRoute } from './tripRoute';
 
 /** These are about a trip that the driver cannot open: the home screen tells the rest. */
-const WITHOUT_TRIP = ['offer', 'unassigned'];
+const WITHOUT_TRIP = ['offer', 'unassigned', 'reservation_proposed'];
 
 /** The types that open a screen of their own, and not their trip's. */
 const SCREEN_OF_TYPE = {
-  message: 'Chat',
+  alert: 'Alerts',
+  urgent_alert: 'Alerts',
+  chat_message: 'Chat',
+  papers_expiring: 'DriverApplication',
+  papers_expired: 'DriverApplication',
 };
 
 /** Whether this screen tells what the notification says. */
 export function isToldBy({ name, params }, { type, tripId, threadId }) {
-  if (threadId) return params?.threadId === threadId;
   const sameTrip = Boolean(tripId) && params?.tripId === tripId;
   const ownScreen = SCREEN_OF_TYPE[type];
-  return ownScreen ? name === ownScreen && (sameTrip || !params?.tripId) : sameTrip;
+  if (ownScreen) return name === ownScreen && (sameTrip || !params?.tripId);
+  return threadId ? params?.threadId === threadId : sameTrip;
 }
 
 function show(name, params) {
@@ -32,8 +36,8 @@ function show(name, params) {
 
 /** Opens the thread or the trip that a notification is about, as the trip stands by now. */
 export async function openNotification({ type, tripId, threadId }) {
-  if (threadId) return show('Thread', { threadId });
   if (SCREEN_OF_TYPE[type]) return show(SCREEN_OF_TYPE[type], tripId ? { tripId } : undefined);
+  if (threadId) return show('Thread', { threadId });
   if (!tripId || WITHOUT_TRIP.includes(type)) return;
   const queryKey = tripKey(tripId);
   const trip = await queryClient

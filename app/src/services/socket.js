@@ -2,10 +2,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { io } from 'socket.io-client';
 import { create } from 'zustand';
 import { apiUrl } from '../config/env';
+import { holdReads } from '../lib/api';
 import { rereadAfter, rereadAll } from '../lib/staleness';
 import { readToken } from '../lib/token';
 
 const POLL_MS = 5000;
+const LONGEST_HOLD_MS = 2000;
 
 /** It only makes things faster: all that it says can also be read over HTTP. */
 export const socket = io(apiUrl, {
@@ -27,17 +29,33 @@ export function usePollInterval(whileUp = false) {
 
 socket.onAny(rereadAfter);
 socket.on('disconnect', () => useSocketConnected.setState(false, true));
+
+/** Set while the first reads wait for the socket. */
+let releaseReads = null;
+
+function stopHoldingReads() {
+  releaseReads?.();
+  releaseReads = null;
+}
+
+socket.on('connect_error', stopHoldingReads);
 socket.on('connect', () => {
   useSocketConnected.setState(true, true);
-  rereadAll();
+  if (!releaseReads) rereadAll();
+  stopHoldingReads();
 });
 
-/** Socket.IO reconnects after a lost link, but not after the server has turned it away. */
+/** What is read before the socket listens must be read again, so the first reads wait for it. */
 export function keepSocketOpen() {
+  holdReads(new Promise((resolve) => (releaseReads = resolve)));
+  const patience = setTimeout(stopHoldingReads, LONGEST_HOLD_MS);
   socket.connect();
+  // Socket.IO reconnects after a lost link, but not after the server has turned it away.
   const timer = setInterval(() => socket.active || socket.connect(), POLL_MS);
   return () => {
+    clearTimeout(patience);
     clearInterval(timer);
+    stopHoldingReads();
     socket.disconnect();
   };
 }

@@ -5,16 +5,10 @@ import { useBaseStyle } from '../../hooks/map/useBaseStyle';
 import { Credit } from './Credit';
 import { Drawing } from './Drawing';
 import { PlainBody } from './PlainBody';
+import { loadMapLibre } from './preloadMap';
 import { lngLat } from './projection';
 
 const viewOfMap = (map) => ({ ...map.getCenter(), zoom: map.getZoom() });
-
-/** The library is a third of the app's weight, so the screen shows without waiting for it. */
-async function loadMapLibre() {
-  const library = await import('maplibre-gl');
-  library.setWorkerUrl(`/maplibre-gl-worker.mjs?v=${library.getVersion()}`);
-  return library;
-}
 
 function MapLibreBody({ camera, interactive, onGrab, onRelease, onPress, onFail, ...drawn }) {
   const { t } = useTranslation();

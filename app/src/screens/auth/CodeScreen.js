@@ -5,6 +5,7 @@ import { MINUTE } from '#rules/time.js';
 import { CodeBoxes } from '../../components/account/CodeBoxes';
 import { Button, ErrorNotice, Notice, Screen, Stack, Text } from '../../components/common';
 import { useRequestCode, useVerifyCode } from '../../hooks/account/useAccount';
+import { preloadHome } from '../../navigation/loadAreas';
 import { formatCountdown } from '../../utils/format';
 
 const RESEND_AFTER_S = 30;
@@ -17,6 +18,7 @@ export function CodeScreen({ route }) {
   const verify = useVerifyCode(email);
   const resend = useRequestCode();
 
+  useEffect(() => preloadHome(), []);
   useEffect(() => {
     const timer = setInterval(() => setWait((seconds) => Math.max(0, seconds - 1)), 1000);
     return () => clearInterval(timer);

@@ -3,14 +3,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { codeRequest } from '#rules/schemas/signIn.js';
+import { refusalText } from '#rules/refusals/index.js';
 import {
   Button,
   ErrorNotice,
-  Field,
+  Input,
   KeyboardFrame,
   Logo,
   Stack,
@@ -20,8 +21,8 @@ import {
 import { RidgeArt } from '../../components/ui/RidgeArt';
 import { colors, gradients, radius, shadows, sizes, spacing } from '../../constants';
 import { useRequestCode } from '../../hooks/account/useAccount';
-import { useZodForm } from '../../hooks/common/useZodForm';
 import { setLanguage } from '../../i18n';
+import { preloadScreens } from '../../navigation/loadAreas';
 
 function LanguagePill({ onChange }) {
   const { t, i18n } = useTranslation();
@@ -37,20 +38,28 @@ function LanguagePill({ onChange }) {
 }
 
 export function WelcomeScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const focused = useIsFocused();
-  // Leaving the field to change language is no reason to complain that it is empty.
-  const form = useZodForm(codeRequest, { email: '' }, { mode: 'onSubmit' });
+  const [typed, setTyped] = useState('');
   const request = useRequestCode();
-  const submit = form.handleSubmit(({ email }) =>
-    request.mutate(email, { onSuccess: () => navigation.navigate('Code', { email }) }),
-  );
+  // The server checks the address: the schemas would add a quarter to the first download.
+  const mistyped = Boolean(request.error?.fields?.email);
+
+  function submit() {
+    const email = typed.trim().toLowerCase();
+    request.mutate(email, { onSuccess: () => navigation.navigate('Code', { email }) });
+  }
+
+  function type(text) {
+    if (request.isError) request.reset();
+    setTyped(text);
+  }
 
   function changeLanguage(language) {
     // The server's refusal is in the old language.
-    if (request.isError) request.reset();
+    if (request.isError && !mistyped) request.reset();
     setLanguage(language);
   }
 
@@ -78,9 +87,11 @@ export function WelcomeScreen({ navigation }) {
               </Text>
             </Stack>
             <Stack gap="lg" style={styles.card}>
-              <Field
-                control={form.control}
-                name="email"
+              <Input
+                value={typed}
+                onChangeText={type}
+                onFocus={preloadScreens}
+                error={mistyped && refusalText('invalid_email', i18n.language)}
                 label={t('welcome.email')}
                 placeholder={t('welcome.example')}
                 icon={Mail}
@@ -91,7 +102,7 @@ export function WelcomeScreen({ navigation }) {
                 enterKeyHint="go"
                 onSubmitEditing={() => request.isPending || submit()}
               />
-              <ErrorNotice error={request.error} />
+              <ErrorNotice error={!mistyped && request.error} />
               <Button
                 sheen
                 label={t('controls.continue')}
