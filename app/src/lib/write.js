@@ -9,7 +9,7 @@ import {
   unansweredCall,
 } from './unansweredCalls';
 
-/** Refusals that say nothing of whether an earlier try under the same key succeeded. */
+/** A proxy's refusal or a rate limit says nothing of an earlier try under the same key. */
 const isVerdict = ({ refused, body, status, code }) =>
   refused && Boolean(body?.code) && status !== 429 && code !== 'request_in_progress';
 
@@ -41,12 +41,16 @@ async function sendEdited(request, details, earlier) {
       outcome = await fetchOutcome(earlier);
     }
   }
-  if (outcome.state !== 'done') {
+  if (outcome.state === 'running') {
     throw new ApiError({ code: 'request_in_progress', message: i18n.t('write.stillRunning') });
   }
-  reportSuccess(earlier);
+  const wentThrough = outcome.state === 'done';
+  if (wentThrough) reportSuccess(earlier);
+  else forgetCall(earlier);
   // A change can be laid over the earlier one, whereas a second POST would make a second thing.
-  if (request.method !== 'post') return send(request, { ...details, key: newRequestKey() });
+  if (!wentThrough || request.method !== 'post') {
+    return send(request, { ...details, key: newRequestKey() });
+  }
   throw new ApiError({
     code: 'earlier_went_through',
     message: i18n.t('write.earlierWentThrough', { label: earlier.label }),

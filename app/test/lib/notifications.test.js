@@ -1,17 +1,22 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
-import { notificationsKey, useNotifications } from '../../src/hooks/account/useNotifications';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import { HOUR } from '#rules/time.js';
+import { UnreadNews } from '../../src/components/ui/UnreadNews';
+import { notificationsKey } from '../../src/hooks/account/useNews';
+import { useNotifications } from '../../src/hooks/account/useNotifications';
+import { useTripReminders } from '../../src/hooks/trip/useTripReminders';
+import { announceOffers } from '../../src/lib/duty/alerts';
+import { syncScheduled } from '../../src/lib/notifications';
 import { queryClient } from '../../src/lib/queryClient';
+import { noteServerTime } from '../../src/lib/serverClock';
 import { rootNavigation } from '../../src/navigation/ScreenStack';
-import { registerDevice, fetchNotifications } from '../../src/services/account';
-import { fetchTrip } from '../../src/services/trips';
 import { socket } from '../../src/services/socket';
 import { hideBanner, useBanner } from '../../src/store/banner';
-import { useSession } from '../../src/store/session';
+import { setCurrentRoute } from '../../src/store/currentRoute';
+import { endSession, startSession } from '../../src/store/session';
+import { fakeServer, wrapper } from '../support/fakeServer';
+import { phone } from '../support/notificationCentre';
 
-jest.mock('../../src/services/account');
-jest.mock('../../src/services/trips');
 jest.mock('../../src/navigation/ScreenStack', () => ({
   rootNavigation: {
     isReady: () => true,
@@ -19,81 +24,193 @@ jest.mock('../../src/navigation/ScreenStack', () => ({
     navigate: jest.fn(),
   },
 }));
-jest.mock('expo-notifications', () => ({
-  setNotificationHandler: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  getDevicePushTokenAsync: jest.fn(async () => ({ type: 'ios', data: 'apns-token' })),
-  scheduleNotificationAsync: jest.fn(async () => 'id'),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => {} })),
-}));
 
-const OLD = { id: 'n1', type: 'reminder', title: 'In an hour', tripId: 't1' };
-const ARRIVED = {
-  id: 'n2',
-  type: 'driver_arrived',
-  title: 'Arrived',
-  body: 'Outside',
-  tripId: 't1',
-};
+const news = (id, type, title, about) => ({ id, type, title, seen: false, ...about });
+const ARRIVED = news('n1', 'driver_arrived', 'Arrived', { tripId: 't1' });
+const CANCELLED = news('n2', 'trip_cancelled', 'Trip cancelled', { tripId: 't1' });
+const REPLY = news('n3', 'support_reply', 'Support has replied', { threadId: 'h1' });
+const LOST = news('n4', 'unassigned', 'No longer yours', { tripId: 't2' });
 
-const tapOn = (data) => ({ notification: { request: { content: { data } } } });
-const wrapper = ({ children }) => (
-  <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-);
+let server;
+let answers;
 
-const nextTick = () => new Promise((resolve) => setTimeout(resolve));
+const sent = (path) => server.calls.filter(({ url }) => url === path).map(({ body }) => body);
+const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
+const reread = () => act(() => queryClient.invalidateQueries()).then(settle);
 
-async function openApp() {
-  renderHook(useNotifications, { wrapper });
-  await waitFor(() => expect(queryClient.getQueryData(notificationsKey)).toBeDefined());
-  await act(nextTick);
+function Home() {
+  useNotifications();
+  useTripReminders();
+  return <UnreadNews />;
 }
 
-beforeEach(() => {
+async function openApp(OS = 'ios') {
+  jest.replaceProperty(Platform, 'OS', OS);
+  render(<Home />, { wrapper });
+  // The list and the token, then the token's saving, then whether the server sends pushes.
+  for (let round = 0; round < 3; round += 1) await settle();
+}
+
+async function arrives(notification) {
+  answers['/notifications'] = { notifications: [notification] };
+  act(() => socket.listeners('notification').forEach((listener) => listener(notification)));
+  await settle();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
   jest.clearAllMocks();
+  phone.reset();
   hideBanner();
-  useSession.setState({ user: { id: 'u1', role: 'rider' } });
-  fetchNotifications.mockResolvedValue([OLD]);
-  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+  setCurrentRoute({ name: 'Home' });
+  AppState.currentState = 'active';
+  answers = {
+    '/notifications': { notifications: [] },
+    '/service': { sendsPushes: false },
+    '/trips': { trips: [], next: null },
+    '/trips/t1': { id: 't1', status: 'completed' },
+  };
+  server = fakeServer(({ url }) => answers[url]);
+  await startSession({ token: 'secret', user: { id: 'u1', role: 'rider', language: 'en' } });
 });
-afterEach(() => queryClient.clear());
+afterEach(() => act(() => endSession()));
 
-test("the phone's own token is saved, unless permission is refused", async () => {
-  Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
-  await openApp();
-  expect(registerDevice).not.toHaveBeenCalled();
-  await openApp();
-  expect(registerDevice).toHaveBeenCalledWith({ pushToken: 'apns-token' });
+describe('the push token', () => {
+  test('is saved once with its platform, and again when it changes, even with no signal', async () => {
+    await openApp('android');
+    server.link = 'down';
+    act(() => phone.issueToken('token-2'));
+    await settle();
+    act(server.comeBack);
+    await settle();
+    expect(sent('/me')).toEqual([
+      { pushToken: 'token-1', pushPlatform: 'android' },
+      { pushToken: 'token-2', pushPlatform: 'android' },
+    ]);
+  });
+
+  test('is not saved without permission', async () => {
+    phone.allowed = false;
+    await openApp();
+    expect(sent('/me')).toEqual([]);
+  });
 });
 
-test('a new notification shows once, though socket and list both bring it, and an old one never', async () => {
-  await openApp();
-  expect(useBanner.getState()).toBeNull();
+describe.each(['ios', 'android'])('on %s', (OS) => {
+  test('in front, only our banner shows, though socket, list and push all bring the news', async () => {
+    answers['/service'] = { sendsPushes: true };
+    await openApp(OS);
+    await arrives(ARRIVED);
+    expect(useBanner.getState()).toMatchObject({ title: 'Arrived' });
+    hideBanner();
+    await phone.push('Arrived', ARRIVED);
+    await reread();
+    expect([useBanner.getState(), phone.banners]).toEqual([null, []]);
+    expect(phone.tray.size).toBe(OS === 'ios' ? 1 : 0);
+  });
 
-  socket.listeners('notification').forEach((listener) => listener(ARRIVED));
-  fetchNotifications.mockResolvedValue([ARRIVED, OLD]);
-  await act(() => queryClient.refetchQueries({ queryKey: notificationsKey }).then(nextTick));
+  test.each([true, false])('behind, news shows once (a real sender: %s)', async (sendsPushes) => {
+    answers['/service'] = { sendsPushes };
+    await openApp(OS);
+    AppState.currentState = 'background';
+    await arrives(ARRIVED);
+    if (sendsPushes) await phone.push('Arrived', ARRIVED);
+    expect(phone.banners).toEqual(['Arrived']);
+  });
 
-  expect(useBanner.getState()).toMatchObject({ title: 'Arrived', body: 'Outside' });
-  expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
-    [{ identifier: 'n2', content: { title: 'Arrived', data: { tripId: 't1' } } }],
-  ]);
-});
+  test('a tap on a push opens the trip as it stands by now', async () => {
+    await openApp(OS);
+    AppState.currentState = 'background';
+    await phone.push('Arrived', ARRIVED);
+    act(() => phone.tap('push-Arrived'));
+    await settle();
+    expect(rootNavigation.navigate).toHaveBeenCalledWith('Receipt', { tripId: 't1' });
+  });
 
-test('a tap opens the trip as it stands by now', async () => {
-  fetchTrip.mockResolvedValue({ id: 't1', status: 'completed' });
-  await openApp();
-  const [[onTap]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
-  onTap(tapOn({ type: 'driver_arrived', tripId: 't1' }));
-  await waitFor(() =>
-    expect(rootNavigation.navigate).toHaveBeenCalledWith('Receipt', { tripId: 't1' }),
-  );
+  test('a pushed offer is withdrawn once it has gone', async () => {
+    await openApp(OS);
+    AppState.currentState = 'background';
+    await phone.push('Offer', { type: 'offer' });
+    await phone.push('Arrived', ARRIVED);
+    announceOffers([{ id: 'o1', fare: 9000, etaMin: 5 }]);
+    await settle();
+    announceOffers([]);
+    await settle();
+    expect([...phone.tray.keys()]).toEqual(['push-Arrived']);
+  });
 });
 
 test('the tap that launched the app opens its thread', async () => {
-  Notifications.getLastNotificationResponse.mockReturnValueOnce(tapOn({ threadId: 'h1' }));
+  AppState.currentState = 'background';
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  await phone.push('Reply', { body: REPLY });
+  phone.tap('push-Reply');
   await openApp();
   expect(rootNavigation.navigate).toHaveBeenCalledWith('Thread', { threadId: 'h1' });
+});
+
+describe('scheduled notifications', () => {
+  const leave = (id, at) => ({ id, at, title: `Leave ${id}`, timeSensitive: true });
+
+  test('a set follows its latest list by the server’s clock, and leaves other sets alone', async () => {
+    const now = Date.now();
+    noteServerTime(now + HOUR);
+    syncScheduled('other', [leave('a', now + 5 * HOUR)]);
+    syncScheduled('leave', [leave('a', now + 2 * HOUR), leave('b', now + 2 * HOUR)]);
+    await syncScheduled('leave', [leave('b', now + 3 * HOUR), leave('past', now + HOUR / 2)]);
+    noteServerTime(now);
+    expect([...phone.scheduled.keys()]).toEqual(['other:a', 'leave:b']);
+    expect(phone.scheduled.get('leave:b')).toMatchObject({
+      trigger: { type: 'date', date: now + 2 * HOUR },
+      content: { interruptionLevel: 'timeSensitive' },
+    });
+    await phone.ring('leave:b');
+    expect(phone.banners).toEqual(['Leave b']);
+    await endSession();
+    await waitFor(() => expect(phone.scheduled.size).toBe(0));
+  });
+
+  test('the rider’s reminder is set for an hour before, and goes with its trip', async () => {
+    const pickup = Date.now() + 30 * HOUR;
+    answers['/trips'] = { trips: [{ id: 't1', scheduledFor: new Date(pickup).toISOString() }] };
+    await openApp();
+    expect(phone.scheduled.get('reminders:t1').trigger.date).toBe(pickup - HOUR);
+    answers['/trips'] = { trips: [] };
+    await reread();
+    expect(phone.scheduled.size).toBe(0);
+  });
+});
+
+describe('unread news', () => {
+  test.each([CANCELLED, REPLY, LOST])('"$title" waits on Home until it is seen', async (one) => {
+    answers['/notifications'] = { notifications: [one] };
+    await openApp();
+    expect([useBanner.getState(), sent('/notifications/seen')]).toEqual([null, []]);
+    fireEvent.press(screen.getByText(one.title));
+    await settle();
+    expect(screen.queryByText(one.title)).toBeNull();
+    expect(sent('/notifications/seen')).toEqual([{ ids: [one.id] }]);
+  });
+
+  test('a trip shows its latest news alone, and opening the trip clears all of it', async () => {
+    answers['/notifications'] = { notifications: [CANCELLED, REPLY, ARRIVED] };
+    await openApp();
+    expect(screen.getByText('1 more unread')).toBeOnTheScreen();
+    act(() => setCurrentRoute({ name: 'Receipt', params: { tripId: 't1' } }));
+    await settle();
+    expect(screen.getByText(REPLY.title)).toBeOnTheScreen();
+    expect(sent('/notifications/seen')).toEqual([{ ids: ['n2', 'n1'] }]);
+  });
+
+  test('what was read with no signal stays read, and the server is told later', async () => {
+    answers['/notifications'] = { notifications: [REPLY] };
+    await openApp();
+    server.link = 'down';
+    fireEvent.press(screen.getByLabelText('Mark as read'));
+    await settle();
+    act(server.comeBack);
+    await reread();
+    expect(screen.queryByText(REPLY.title)).toBeNull();
+    expect(queryClient.getQueryData(notificationsKey)).toMatchObject([{ seen: true }]);
+  });
 });
