@@ -8,6 +8,7 @@ const USAGE = `Usage: mountain-ride <command>
   serve                            production
   stand-in                         in memory, with switches for testing clients
   operator <e-mail>                make that account an operator
+  remove-operator <e-mail>         make it a rider's again, and sign it out
   check-plug-ins                   test your PAYMENT_GATEWAY and PUSH_SENDER against their contracts
   download-region <folder>         fetch current map data, and build the region from it
 
@@ -18,6 +19,7 @@ const COMMANDS = {
   serve: () => import('./commands/serve.js'),
   'stand-in': () => import('./commands/standIn.js'),
   operator: () => import('./commands/operator.js'),
+  'remove-operator': () => import('./commands/removeOperator.js'),
   'check-plug-ins': () => import('./commands/checkPlugIns.js'),
   'download-region': () => import('./commands/downloadRegion.js'),
 };

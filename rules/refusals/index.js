@@ -1,5 +1,6 @@
 import accounts from './accounts.js';
 import booking from './booking.js';
+import desk from './desk.js';
 import dispatch from './dispatch.js';
 import fields from './fields.js';
 import incidents from './incidents.js';
@@ -11,6 +12,7 @@ import trips from './trips.js';
 const REFUSALS = {
   ...accounts,
   ...booking,
+  ...desk,
   ...dispatch,
   ...fields,
   ...incidents,

@@ -33,9 +33,11 @@ export const vehicle = z.object({
   winterEquipped: z.boolean(),
 });
 
-const expiry = z.iso.date('invalid_time').refine((date) => /^2[01]/.test(date), 'invalid_time');
+export const calendarDate = z.iso
+  .date('invalid_time')
+  .refine((date) => /^2[01]/.test(date), 'invalid_time');
 
-export const papers = z.object(Object.fromEntries(PAPERS.map((paper) => [paper, expiry])));
+export const papers = z.object(Object.fromEntries(PAPERS.map((paper) => [paper, calendarDate])));
 
 /** Clients from before papers were recorded send none, and their drivers are asked afterwards. */
 export const driverApplication = z.object({

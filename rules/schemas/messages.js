@@ -24,6 +24,7 @@ export const chatMessage = z
   });
 
 export const newThread = z.object({
+  userId: id.nullish().describe('For an operator: the rider or the driver to write to'),
   subject: requiredText(120),
   tripId: id.nullish(),
   body: messageBody,

@@ -2,9 +2,12 @@ import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { LANGUAGES, VEHICLE_CLASSES } from '#rules/limits.js';
 import { instant, isOneOf, primaryId } from '../db/columns.js';
+import { wordsOf } from '../db/words.js';
 
 export const ROLES = ['rider', 'driver', 'operator'];
 export const DRIVER_STATUSES = ['pending', 'approved', 'rejected', 'suspended'];
+
+export const nameWords = (user) => wordsOf(user.name);
 
 export const users = pgTable(
   'users',
@@ -35,6 +38,7 @@ export const users = pgTable(
     index('users_operators')
       .on(t.id)
       .where(sql`${t.role} = 'operator'`),
+    index('users_words').using('gin', nameWords(t)),
     check('users_role', isOneOf(t.role, ROLES)),
     check('users_driver_status', isOneOf(t.driverStatus, DRIVER_STATUSES)),
     check('users_language', isOneOf(t.language, LANGUAGES)),

@@ -6,7 +6,7 @@ import { found } from '../base/refusal.js';
 import { rowsWith } from '../db/rows.js';
 import { inTransaction } from '../db/transaction.js';
 import { schedule } from '../jobs/queue.js';
-import { announceAlerts, notifyOperators } from './announce.js';
+import { announceAlerts, announceClosing, notifyOperators } from './announce.js';
 import { alertIsOpen, alerts, causeLasts } from './tables.js';
 
 /**
@@ -22,7 +22,7 @@ import { alertIsOpen, alerts, causeLasts } from './tables.js';
 const rankOf = (tx, alert) => URGENCIES.indexOf(urgencyOf(alert, tx.clock.now()));
 
 const isYetToTurnUrgent = ({ kind, rank, closedAt }) =>
-  !closedAt && ALERT_KINDS[kind] !== URGENCIES[rank];
+  !closedAt && ALERT_KINDS[kind].urgency !== URGENCIES[rank];
 
 async function publish(tx, alert, formerRank = Infinity) {
   if (alert.closedAt) return;
@@ -53,6 +53,7 @@ async function revise(
 /**
  * Tells the operators. While the cause lasts, raising it again only brings its details up to date.
  * @param {Cause} cause
+ * @returns {Promise<boolean>} Whether it is new.
  */
 export const raiseAlert = (service, kind, cause) =>
   inTransaction(service, async (tx) => {
@@ -62,7 +63,7 @@ export const raiseAlert = (service, kind, cause) =>
       .select()
       .from(alerts)
       .where(and(eq(alerts.kind, kind), eq(alerts.subject, subject), causeLasts));
-    if (known) return void (await revise(tx, known, cause));
+    if (known) return revise(tx, known, cause).then(() => false);
     const raisedAt = tx.clock.now();
     const alert = { ...cause, kind, subject, raisedAt, dueAt: cause.dueAt ?? raisedAt };
     const [raised] = await tx.db
@@ -71,6 +72,7 @@ export const raiseAlert = (service, kind, cause) =>
       .onConflictDoNothing()
       .returning();
     if (raised) await publish(tx, raised);
+    return Boolean(raised);
   });
 
 /** The cause is gone, for the alerts of these kinds that match every field of `about`. */
@@ -84,19 +86,20 @@ export const clearAlerts = (service, kinds, about) =>
       .update(alerts)
       .set({ causeGoneAt: now, closedAt: sql`coalesce(${alerts.closedAt}, ${now.toISOString()})` })
       .where(and(causeLasts, ...matches))
-      .returning({ id: alerts.id });
-    if (cleared.length > 0) announceAlerts(tx);
+      .returning();
+    await announceClosing(tx, cleared);
   });
 
 /** An alert that has closed meanwhile is left as it is. */
 export const closeAlert = (service, operator, id, note) =>
   inTransaction(service, async (tx) => {
     found(await rowsWith(tx, alerts.id, id));
-    await tx.db
+    const closed = await tx.db
       .update(alerts)
       .set({ closedAt: tx.clock.now(), closedBy: operator.id, note })
-      .where(and(eq(alerts.id, id), alertIsOpen));
-    announceAlerts(tx);
+      .where(and(eq(alerts.id, id), alertIsOpen))
+      .returning();
+    await announceClosing(tx, closed);
   });
 
 /** The job that makes an alert urgent as its time comes near. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { makeOperator } from '../people/roles.js';
+import { makeOperator, removeOperator } from '../people/roles.js';
 import { Refusal } from '../base/refusal.js';
 import { SetupError } from '../base/setupError.js';
 
@@ -19,9 +19,9 @@ async function writeWhole(file, text) {
   await rename(`${file}.part`, file);
 }
 
-/** Answers why the account could not be made an operator, or '' when it was. */
-export const grantOperator = (service, email) =>
-  makeOperator(service, email).then(
+/** Answers why the role could not be given or removed, or '' when it was. */
+export const changeOperator = (service, { email, remove }) =>
+  (remove ? removeOperator : makeOperator)(service, email).then(
     () => '',
     (error) => {
       if (!(error instanceof Refusal)) throw error;
@@ -36,18 +36,18 @@ export async function answerOperatorRequests(service) {
   async function answerAll() {
     for (const name of (await readdir(tray)).filter((file) => file.endsWith('.request'))) {
       const file = path.join(tray, name);
-      const email = await readFile(file, 'utf8');
+      const request = JSON.parse(await readFile(file, 'utf8'));
       await rm(file);
-      await writeWhole(`${file}.answer`, await grantOperator(service, email));
+      await writeWhole(`${file}.answer`, await changeOperator(service, request));
     }
   }
   const timer = setInterval(() => answerAll().catch((err) => service.log.error({ err })), POLL_MS);
   service.onClose(() => clearInterval(timer));
 }
 
-export async function askRunningService(dataDir, email) {
+export async function askRunningService(dataDir, request) {
   const file = path.join(trayIn(dataDir), `${randomUUID()}.request`);
-  await writeWhole(file, email);
+  await writeWhole(file, JSON.stringify(request));
   for (let poll = 0; poll < POLLS; poll += 1) {
     await sleep(POLL_MS);
     const answer = await readFile(`${file}.answer`, 'utf8').catch(() => null);

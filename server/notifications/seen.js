@@ -18,5 +18,10 @@ export const markOwnNewsSeen = (service, userId, ids) =>
   );
 
 /** Retires a trip's news that no longer holds, so that it is neither shown as new nor e-mailed. */
-export const markTripNewsSeen = (tx, tripId, types) =>
-  markSeen(tx, eq(notifications.tripId, tripId), inArray(notifications.type, types));
+export const markTripNewsSeen = (tx, tripId, types, userId) =>
+  markSeen(
+    tx,
+    eq(notifications.tripId, tripId),
+    inArray(notifications.type, types),
+    userId && eq(notifications.userId, userId),
+  );

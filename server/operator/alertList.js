@@ -6,6 +6,7 @@ import { alertIsOpen, alerts } from '../alerts/tables.js';
 import { pageBy } from '../db/paging.js';
 import { threads } from '../support/tables.js';
 import { trips } from '../trips/tables.js';
+import { tripSummary } from './tripSummary.js';
 
 /** The less urgent ones come into the list as these are dealt with. */
 const MAX_LISTED = 500;
@@ -13,34 +14,15 @@ const MAX_LISTED = 500;
 const [drivers, riders, closers] = ['drivers', 'riders', 'closers'].map((name) =>
   alias(users, name),
 );
-const contact = ({ id, name, phone }) => ({ id, name, phone });
+const contact = ({ id, name, phone, email }) => ({ id, name, phone, email });
 
 /** Alerts with what an operator needs to act without opening anything else. */
 function selectAlerts({ db }) {
-  const {
-    id,
-    status,
-    pickupAt,
-    pickupAddress,
-    dropAddress,
-    flightNumber,
-    vehicleClass,
-    passengers,
-  } = trips;
   return db
     .select({
       ...getTableColumns(alerts),
       urgency: sql`${alerts.rank}`.mapWith((rank) => URGENCIES[rank]),
-      trip: {
-        id,
-        status,
-        pickupAt,
-        pickupAddress,
-        dropAddress,
-        flightNumber,
-        vehicleClass,
-        passengers,
-      },
+      trip: tripSummary,
       driver: contact(drivers),
       rider: contact(riders),
       threadSubject: threads.subject,

@@ -1,4 +1,5 @@
 import * as accounts from '../accounts/personalData.js';
+import * as alerts from '../alerts/personalData.js';
 import * as dispatch from '../dispatch/personalData.js';
 import * as idempotency from '../idempotency/personalData.js';
 import * as notifications from '../notifications/personalData.js';
@@ -16,6 +17,7 @@ export const SUBJECTS = [
   dispatch,
   tracking,
   support,
+  alerts,
   payments,
   trips,
   places,

@@ -1,26 +1,36 @@
 import { z } from 'zod';
 import { VEHICLE_CLASSES } from '#rules/limits.js';
+import { calendarDate } from '#rules/schemas/account.js';
 import { byId, cursor, text } from '#rules/schemas/fields.js';
 import { NOT_ENDED, TRIP_STATUSES } from '#rules/tripStates.js';
 import { OFFER_RESPONSES } from '../dispatch/tables.js';
-import { pageOf, route } from '../http/route.js';
+import { listOf, pageOf, route } from '../http/route.js';
 import { ENTRY_KINDS, ENTRY_STATUSES } from '../payments/tables.js';
 import { tripReply } from '../views/trips.js';
 import { eventReply } from '../trips/replies.js';
-import { acknowledgeReview, readBoard, readTripFile } from '../operator/board.js';
-import { FLAGS } from '../operator/flags.js';
+import { readBoard } from '../operator/board.js';
+import { readFleet } from '../operator/fleet.js';
+import { alertReply, fleetCarReply } from '../operator/replies.js';
+import { readTripFile } from '../operator/tripFile.js';
 
 const boardQuery = z.object({
-  status: z.enum(['live', 'ended', ...TRIP_STATUSES]).default('live'),
+  status: z.enum(['live', 'ended', 'all', ...TRIP_STATUSES]).default('live'),
   vehicleClass: z.enum(VEHICLE_CLASSES).optional(),
+  date: calendarDate.optional().describe('The Alpine day of the pickup'),
+  noDriver: z.stringbool().optional(),
   q: text(254).optional(),
-  flagged: z.stringbool().optional(),
+  flagged: z.stringbool().optional().describe('Only trips with an open alert'),
   cursor,
 });
 
-const flaggedTrip = tripReply.extend({ flags: z.array(z.enum(FLAGS)) });
+const deskTrip = tripReply.extend({
+  flags: z.array(alertReply.shape.kind),
+  riderEmail: z.string().nullable(),
+  driverPhone: z.string().nullable(),
+});
 
-const tripFile = flaggedTrip.extend({
+const tripFile = deskTrip.extend({
+  alerts: z.array(alertReply),
   events: z.array(eventReply),
   history: z.array(
     eventReply.pick({ at: true, by: true }).extend({ status: z.enum(TRIP_STATUSES) }),
@@ -51,7 +61,7 @@ export default async function operatorRoutes(app, { service }) {
       access,
       summary: 'The dispatch board',
       query: boardQuery,
-      reply: pageOf('trips', flaggedTrip).extend({
+      reply: pageOf('trips', deskTrip).extend({
         counts: z.record(z.enum(NOT_ENDED), z.number()),
       }),
     }),
@@ -69,9 +79,13 @@ export default async function operatorRoutes(app, { service }) {
     ({ user, params }) => readTripFile(service, user, params.id),
   );
 
-  app.post(
-    '/board/:id/acknowledge',
-    route({ access, summary: 'Clear the flag of a tap after a cancellation', params: byId }),
-    ({ user, params }) => acknowledgeReview(service, user, params.id),
+  app.get(
+    '/fleet',
+    route({
+      access,
+      summary: 'Where every car is, and when it was last heard',
+      reply: listOf('cars', fleetCarReply),
+    }),
+    async () => ({ cars: await readFleet(service) }),
   );
 }

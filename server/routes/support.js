@@ -1,26 +1,27 @@
 import { z } from 'zod';
 import { byId, cursor } from '#rules/schemas/fields.js';
 import { chatMessage, message, newThread } from '#rules/schemas/messages.js';
+import { ROLES } from '../accounts/tables.js';
 import { MESSAGE_LIMIT } from '../http/rateLimits.js';
 import { ANYONE, listOf, pageOf, route } from '../http/route.js';
 import { markChatRead, readChat, sendChat } from '../support/chat.js';
 import { THREAD_STATUSES } from '../support/tables.js';
-import {
-  closeThread,
-  listThreads,
-  openThread,
-  readThread,
-  writeInThread,
-} from '../support/threads.js';
+import { ANSWERED, listThreads, readThread } from '../support/inbox.js';
+import { closeThread, openThread, writeInThread } from '../support/threads.js';
 
 const status = z.enum(THREAD_STATUSES);
 const messageReply = z.object({
   id: z.string(),
   senderId: z.string(),
   body: z.string(),
+  fromSupport: z.boolean(),
   sentAt: z.date(),
 });
-const chatReply = messageReply.extend({ quickReply: z.string().nullable() });
+const chatReply = messageReply.extend({
+  quickReply: z.string().nullable(),
+  senderName: z.string(),
+  senderRole: z.enum(ROLES),
+});
 
 const threadReply = z.object({
   id: z.string(),
@@ -29,25 +30,33 @@ const threadReply = z.object({
   status,
   createdAt: z.date(),
   updatedAt: z.date(),
+  riderId: z.string(),
   riderName: z.string(),
+  riderEmail: z.string().nullable(),
+  riderPhone: z.string(),
+  riderRole: z.enum(ROLES),
+  accountDeleted: z.boolean(),
   lastMessage: z.string(),
   awaitingReply: z.boolean(),
+  waitingSince: z.date().nullable(),
 });
 
-const wholeThread = threadReply.extend({
-  messages: z.array(messageReply.extend({ fromSupport: z.boolean() })),
-});
+const wholeThread = threadReply.extend({ messages: z.array(messageReply) });
+
+const threadCursor = z
+  .string()
+  .refine((text) => cursor.safeParse(text.replace(new RegExp(`^${ANSWERED}`), '')).success)
+  .optional();
 
 export default async function supportRoutes(app, { service }) {
-  const chat = { access: ['rider', 'driver'], params: byId };
-  const thread = { access: ['rider', 'operator'], params: byId, reply: wholeThread };
+  const chat = { access: ANYONE, params: byId };
+  const thread = { access: ANYONE, params: byId, reply: wholeThread };
   const rateLimit = MESSAGE_LIMIT;
 
   app.get(
     '/trips/:id/messages',
     route({
       ...chat,
-      access: ANYONE,
       summary: 'The trip’s chat',
       reply: listOf('messages', chatReply),
     }),
@@ -76,10 +85,10 @@ export default async function supportRoutes(app, { service }) {
   app.get(
     '/threads',
     route({
-      access: thread.access,
+      access: ANYONE,
       summary: 'Support threads',
-      query: z.object({ status: status.optional(), cursor }),
-      reply: pageOf('threads', threadReply),
+      query: z.object({ status: status.optional(), cursor: threadCursor }),
+      reply: pageOf('threads', threadReply).extend({ waiting: z.number() }),
     }),
     ({ user, query }) => listThreads(service, user, query),
   );
@@ -87,8 +96,8 @@ export default async function supportRoutes(app, { service }) {
   app.post(
     '/threads',
     route({
-      access: ['rider'],
-      summary: 'Write to support',
+      access: ANYONE,
+      summary: 'Write to support, or as an operator to a rider or a driver',
       body: newThread,
       reply: wholeThread,
       rateLimit,

@@ -1,62 +1,95 @@
-import { and, desc, eq, or } from 'drizzle-orm';
-import { WITH_DRIVER } from '#rules/tripStates.js';
+import { and, eq, or } from 'drizzle-orm';
+import { mayChat } from '#rules/chat.js';
+import { Refusal } from '../base/refusal.js';
 import { insertOnce } from '../db/insertOnce.js';
 import { inTransaction } from '../db/transaction.js';
-import { userRoom } from '../realtime/live.js';
-import { Refusal } from '../base/refusal.js';
+import { notify } from '../notifications/notify.js';
+import { markTripNewsSeen } from '../notifications/seen.js';
+import { OPERATORS, userRoom } from '../realtime/live.js';
 import { findTrip, lockTrip } from '../trips/access.js';
 import { announceTrip } from '../trips/announce.js';
+import { readMessages } from './messages.js';
 import { messages } from './tables.js';
 
-const MESSAGES_SHOWN = 500;
-
-/** The latest messages that match, oldest first. */
-export const readMessages = async ({ db }, ...conditions) =>
-  (
-    await db
-      .select()
-      .from(messages)
-      .where(and(...conditions))
-      .orderBy(desc(messages.number))
-      .limit(MESSAGES_SHOWN)
-  ).reverse();
+function roleOfSender({ fromSupport, senderId }, trip) {
+  if (fromSupport) return 'operator';
+  return senderId === trip.riderId ? 'rider' : 'driver';
+}
 
 /** After a reassignment, the new driver does not read what the rider told the former one. */
-export async function readChat(service, user, tripId) {
-  await findTrip(service, tripId, user);
-  const tookPart = or(eq(messages.senderId, user.id), eq(messages.recipientId, user.id));
-  return readMessages(
+async function chatAsSeenBy(service, user, trip) {
+  const parties = [messages.senderId, messages.recipientId, messages.copyToId];
+  const tookPart = or(...parties.map((party) => eq(party, user.id)));
+  const written = await readMessages(
     service,
-    eq(messages.tripId, tripId),
+    eq(messages.tripId, trip.id),
     user.role === 'driver' ? tookPart : undefined,
   );
+  const isNamed = {
+    operator: user.role === 'operator',
+    rider: user.role !== 'driver' || !trip.endedAt,
+    driver: true,
+  };
+  return written.map((message) => {
+    const senderRole = roleOfSender(message, trip);
+    return { ...message, senderRole, senderName: isNamed[senderRole] ? message.senderName : '' };
+  });
+}
+
+export const readChat = async (service, user, tripId) =>
+  chatAsSeenBy(service, user, await findTrip(service, tripId, user));
+
+/** An answer to support is copied to the operator who wrote. */
+function addresseesOf(user, trip, last) {
+  if (user.role === 'operator') return { recipientId: trip.riderId, copyToId: trip.driverId };
+  return {
+    recipientId: user.id === trip.riderId ? trip.driverId : trip.riderId,
+    copyToId: last?.fromSupport ? last.senderId : null,
+  };
 }
 
 export const sendChat = (service, user, tripId, { id, body = '', quickReply }) =>
   inTransaction(service, async (tx) => {
     const trip = await lockTrip(tx, tripId, user);
-    if (!WITH_DRIVER.includes(trip.status)) throw new Refusal('chat_closed');
-    const recipientId = user.id === trip.riderId ? trip.driverId : trip.riderId;
-    tx.afterCommit(({ live }) =>
-      live.to([user.id, recipientId].map(userRoom), 'message', { tripId }),
+    const earlier = await chatAsSeenBy(tx, user, trip);
+    if (!mayChat(user.role, trip, earlier)) throw new Refusal('chat_closed');
+    const addressees = addresseesOf(
+      user,
+      trip,
+      earlier.findLast(({ senderId }) => senderId !== user.id),
     );
-    announceTrip(tx, trip);
-    const message = {
+    await insertOnce(tx.db, messages, {
       id,
       tripId,
       senderId: user.id,
-      recipientId,
+      ...addressees,
+      fromSupport: user.role === 'operator',
       body,
       quickReply,
       sentAt: tx.clock.now(),
-    };
-    return insertOnce(tx.db, messages, message);
+    });
+    const readers = Object.values(addressees).filter(Boolean);
+    for (const readerId of readers) {
+      // Every message rings, and only the latest stays on Home.
+      await markTripNewsSeen(tx, tripId, ['chat_message'], readerId);
+      await notify(tx, readerId, `chat_message.${user.role}`, { trip });
+    }
+    tx.afterCommit(({ live }) =>
+      live.to([OPERATORS, ...[user.id, ...readers].map(userRoom)], 'message', { tripId }),
+    );
+    announceTrip(tx, trip);
+    return (await chatAsSeenBy(tx, user, trip)).find((message) => message.id === id);
   });
 
-export async function markChatRead(service, user, tripId) {
-  await findTrip(service, tripId, user);
-  await service.db
-    .update(messages)
-    .set({ read: true })
-    .where(and(eq(messages.tripId, tripId), eq(messages.recipientId, user.id)));
-}
+export const markChatRead = (service, user, tripId) =>
+  inTransaction(service, async (tx) => {
+    await findTrip(tx, tripId, user);
+    const mark = (reader, changes) =>
+      tx.db
+        .update(messages)
+        .set(changes)
+        .where(and(eq(messages.tripId, tripId), eq(reader, user.id)));
+    await mark(messages.recipientId, { read: true });
+    await mark(messages.copyToId, { copyRead: true });
+    await markTripNewsSeen(tx, tripId, ['chat_message'], user.id);
+  });

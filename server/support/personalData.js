@@ -1,5 +1,6 @@
 import { eq, or } from 'drizzle-orm';
-import { rowsWith } from '../db/rows.js';
+import { clearAlerts } from '../alerts/alerts.js';
+import { idsOf, rowsWith } from '../db/rows.js';
 import { messages, threads } from './tables.js';
 
 const concerns = (userId) => or(eq(messages.senderId, userId), eq(messages.recipientId, userId));
@@ -10,7 +11,14 @@ export const collect = async (service, { id }) => ({
 });
 
 /** What others wrote to the person goes too, since it may name them. */
-export async function erase({ db }, { id }) {
+export async function erase(tx, { id }) {
+  const { db } = tx;
   await db.update(messages).set({ body: '', quickReply: null }).where(concerns(id));
-  await db.update(threads).set({ subject: '', status: 'closed' }).where(eq(threads.riderId, id));
+  const closed = await db
+    .update(threads)
+    .set({ subject: '', status: 'closed', waitingSince: null })
+    .where(eq(threads.riderId, id))
+    .returning();
+  await clearAlerts(tx, 'thread_waiting', { threadId: idsOf(closed) });
+  tx.afterCommit(({ live }) => live.toOperators('thread'));
 }

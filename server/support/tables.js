@@ -10,17 +10,23 @@ export const threads = pgTable(
   'support_threads',
   {
     id: primaryId(),
+    // Whoever support is talking to, who may also be a driver.
     riderId: userId().notNull(),
     tripId: tripId(),
     subject: text().notNull(),
     status: text().notNull().default('open'),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
+    // When the first message that support has not answered was sent.
+    waitingSince: instant(),
   },
   (t) => [
     check('threads_status', isOneOf(t.status, THREAD_STATUSES)),
     index('threads_rider').on(t.riderId, t.updatedAt, t.id),
     index('threads_oldest').on(t.status, t.createdAt, t.id),
+    index('threads_waiting')
+      .on(t.waitingSince, t.id)
+      .where(sql`${t.waitingSince} is not null`),
     index('threads_latest').on(t.status, t.updatedAt, t.id),
   ],
 );
@@ -38,6 +44,10 @@ export const messages = pgTable(
     body: text().notNull(),
     quickReply: text(),
     read: boolean().notNull().default(false),
+    fromSupport: boolean().notNull().default(false),
+    // In a chat: the driver, for what support tells the rider, or the operator who is answered.
+    copyToId: userId(),
+    copyRead: boolean().notNull().default(false),
     sentAt: instant().notNull(),
   },
   (t) => [

@@ -1,71 +1,19 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
-import { users } from '../accounts/tables.js';
+import { and, eq, sql } from 'drizzle-orm';
+import { REPLY_WITHIN } from '#rules/alerts.js';
+import { after } from '#rules/time.js';
 import { lockUser } from '../accounts/users.js';
-import { pageBy } from '../db/paging.js';
+import { clearAlerts, raiseAlert } from '../alerts/alerts.js';
+import { found, Refusal } from '../base/refusal.js';
 import { insertOnce } from '../db/insertOnce.js';
+import { rowsWith } from '../db/rows.js';
 import { inTransaction } from '../db/transaction.js';
+import { schedule } from '../jobs/queue.js';
 import { notify } from '../notifications/notify.js';
 import { OPERATORS, userRoom } from '../realtime/live.js';
-import { found } from '../base/refusal.js';
-import { findTrip } from '../trips/access.js';
-import { readMessages } from './chat.js';
+import { tripsSeenBy } from '../trips/access.js';
+import { tripEvents, trips } from '../trips/tables.js';
+import { readThread, threadsOf } from './inbox.js';
 import { messages, threads } from './tables.js';
-
-const threadsOf = (user) => (user.role === 'operator' ? undefined : eq(threads.riderId, user.id));
-
-function selectThreads({ db }) {
-  const last = db
-    .select()
-    .from(messages)
-    .where(eq(messages.threadId, threads.id))
-    .orderBy(desc(messages.number))
-    .limit(1)
-    .as('last');
-  return db
-    .select({
-      ...getTableColumns(threads),
-      riderName: users.name,
-      lastMessage: last.body,
-      awaitingReply: sql`${last.senderId} = ${threads.riderId} and ${threads.status} = 'open'`,
-    })
-    .from(threads)
-    .innerJoin(users, eq(users.id, threads.riderId))
-    .crossJoinLateral(last);
-}
-
-/** The operator's open threads come oldest first; every other list by the latest news. */
-export async function listThreads(
-  service,
-  user,
-  { cursor, status = user.role === 'operator' ? 'open' : undefined },
-) {
-  const isInbox = user.role === 'operator' && status === 'open';
-  const page = pageBy(threads, isInbox ? 'createdAt' : 'updatedAt', {
-    cursor,
-    newestFirst: !isInbox,
-  });
-  const { rows, next } = page.cut(
-    await selectThreads(service)
-      .where(and(threadsOf(user), status && eq(threads.status, status), page.where))
-      .orderBy(...page.orderBy)
-      .limit(page.limit),
-  );
-  return { threads: rows, next };
-}
-
-export async function readThread(service, user, id) {
-  const thread = found(
-    await selectThreads(service).where(and(eq(threads.id, id), threadsOf(user))),
-  );
-  const written = await readMessages(service, eq(messages.threadId, id));
-  return {
-    ...thread,
-    messages: written.map((message) => ({
-      ...message,
-      fromSupport: message.senderId !== thread.riderId,
-    })),
-  };
-}
 
 async function touchThread(tx, user, id, changes) {
   const thread = found(
@@ -75,47 +23,86 @@ async function touchThread(tx, user, id, changes) {
       .where(and(eq(threads.id, id), threadsOf(user)))
       .returning(),
   );
+  if (thread.waitingSince)
+    await schedule(tx, 'thread', id, after(thread.waitingSince, REPLY_WITHIN));
+  else await clearAlerts(tx, 'thread_waiting', { threadId: id });
   tx.afterCommit(({ live }) =>
     live.to([OPERATORS, userRoom(thread.riderId)], 'thread', { threadId: id }),
   );
   return thread;
 }
 
-/** A rider's message reopens a closed thread. */
-export const writeInThread = (service, user, id, message) =>
+/** A message to support reopens a closed thread. `news` is what a message from support notifies. */
+export const writeInThread = (service, user, id, message, news = 'support_reply') =>
   inTransaction(service, async (tx) => {
-    const isReply = user.role === 'operator';
-    const { riderId } = await touchThread(tx, user, id, isReply ? {} : { status: 'open' });
-    // Nothing new is stored about a rider who has deleted their account.
+    const fromSupport = user.role === 'operator';
+    const sentAt = tx.clock.now();
+    const waitingSince = sql`coalesce(${threads.waitingSince}, ${sentAt.toISOString()})`;
+    const changes = fromSupport ? { waitingSince: null } : { status: 'open', waitingSince };
+    const { riderId } = await touchThread(tx, user, id, changes);
+    // Nothing new is stored about somebody who has deleted their account.
     await lockUser(tx, riderId);
     await insertOnce(tx.db, messages, {
       ...message,
       threadId: id,
       senderId: user.id,
-      recipientId: isReply ? riderId : null,
-      sentAt: tx.clock.now(),
+      recipientId: fromSupport ? riderId : null,
+      fromSupport,
+      sentAt,
     });
-    if (isReply) await notify(tx, riderId, 'support_reply', { threadId: id });
+    if (fromSupport) await notify(tx, riderId, news, { threadId: id });
     return readThread(tx, user, id);
   });
 
-export const openThread = (service, user, { id, subject, tripId, body }) =>
+/** A driver may also write about a trip that has been taken from them. */
+async function checkTookPart({ db }, person, tripId) {
+  const wasTheirs = and(
+    eq(tripEvents.tripId, tripId),
+    eq(tripEvents.type, 'driver_removed'),
+    sql`${tripEvents.data} ->> 'driverId' = ${person.id}`,
+  );
+  const tookPart =
+    (await db.$count(trips, and(eq(trips.id, tripId), tripsSeenBy(person)))) ||
+    (await db.$count(tripEvents, wasTheirs));
+  if (!tookPart) throw new Refusal('not_found');
+}
+
+/** An operator names the rider or the driver to write to in `userId`. */
+export const openThread = (service, user, { id, userId, subject, tripId, body }) =>
   inTransaction(service, async (tx) => {
-    if (tripId) await findTrip(tx, tripId, user);
+    const person = await lockUser(tx, (user.role === 'operator' && userId) || user.id);
+    if (person.role === 'operator') throw new Refusal('recipient_needed');
+    if (tripId) await checkTookPart(tx, person, tripId);
     const now = tx.clock.now();
     await insertOnce(tx.db, threads, {
       id,
-      riderId: user.id,
+      riderId: person.id,
       tripId,
       subject,
       createdAt: now,
       updatedAt: now,
     });
-    return writeInThread(tx, user, id, { id, body });
+    return writeInThread(tx, user, id, { id, body }, 'support_reply.first');
   });
 
 export const closeThread = (service, operator, id) =>
   inTransaction(service, async (tx) => {
-    await touchThread(tx, operator, id, { status: 'closed' });
+    await touchThread(tx, operator, id, { status: 'closed', waitingSince: null });
     return readThread(tx, operator, id);
+  });
+
+/** The job that raises a thread left waiting. */
+export const watchThread = (service, id) =>
+  inTransaction(service, async (tx) => {
+    const [thread] = await rowsWith(tx, threads.id, id).for('no key update');
+    if (!thread?.waitingSince) return undefined;
+    const dueAt = after(thread.waitingSince, REPLY_WITHIN);
+    if (dueAt > tx.clock.now()) return dueAt;
+    await raiseAlert(tx, 'thread_waiting', {
+      threadId: id,
+      tripId: thread.tripId,
+      key: thread.riderId,
+      dueAt,
+      data: { since: thread.waitingSince },
+    });
   });

@@ -17,6 +17,7 @@ import { PURPOSES, VEHICLE_CLASSES } from '#rules/limits.js';
 import { ENDED, NOT_ENDED, TRIP_STATUSES, UNDER_WAY, WITH_DRIVER } from '#rules/tripStates.js';
 import { ROLES, userId } from '../accounts/tables.js';
 import { instant, isOneOf, primaryId } from '../db/columns.js';
+import { wordsOf } from '../db/words.js';
 
 export const ACTORS = [...ROLES, 'system'];
 
@@ -53,6 +54,18 @@ export const quotes = pgTable(
   },
   (t) => [index('quotes_expiry').on(t.expiresAt), index('quotes_rider').on(t.riderId)],
 );
+
+/** What an operator's search reads. The phone number is backwards, so that its end is a prefix. */
+export const tripWords = (trip) =>
+  wordsOf(
+    trip.pickupAddress,
+    trip.dropAddress,
+    trip.flightNumber,
+    sql`substr(${trip.flightNumber}, 3)`,
+    sql`${trip.passenger} ->> 'name'`,
+    sql`${trip.passenger} ->> 'email'`,
+    sql`reverse(${trip.passenger} ->> 'phone')`,
+  );
 
 export const trips = pgTable(
   'trips',
@@ -148,6 +161,8 @@ export const trips = pgTable(
     index('trips_ended_status').on(t.status, t.endedAt, t.id),
     index('trips_ended_rider').on(t.riderId, t.endedAt, t.id),
     index('trips_ended_driver').on(t.driverId, t.endedAt, t.id),
+    index('trips_pickup').on(t.pickupAt, t.id),
+    index('trips_words').using('gin', tripWords(t)),
     index('trips_booked_rider').on(t.riderId, t.number),
     index('trips_without_company')
       .on(t.id)

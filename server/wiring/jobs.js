@@ -4,6 +4,8 @@ import { forgetOldCodes } from '../accounts/signIn.js';
 import { escalateAlert } from '../alerts/alerts.js';
 import { dispatchStep } from '../dispatch/search.js';
 import { deliverNotification, forgetOldNotifications } from '../notifications/notify.js';
+import { watchPapers } from '../people/papers.js';
+import { watchThread } from '../support/threads.js';
 import { settle } from '../payments/settle.js';
 import { forgetOldTraces } from '../tracking/traces.js';
 import { forgetOldQuotes } from '../booking/quotes.js';
@@ -18,6 +20,8 @@ export const HANDLERS = {
   scheduled: { run: scheduledStep },
   settle: { run: settle },
   alert: { run: escalateAlert },
+  thread: { run: watchThread },
+  papers: { run: watchPapers },
   push: { run: deliverNotification, background: true },
 };
 

@@ -1,3 +1,4 @@
+import { alertOnLowRating } from '../alerts/reactions.js';
 import { watchDeadlines } from '../booking/scheduled.js';
 import { offerDriverMore, search, withdrawOffer } from '../dispatch/reactions.js';
 import {
@@ -42,7 +43,7 @@ export const REACTIONS = {
   // The booking
   changed: [watchDeadlines, tellDriver('trip_changed')],
   reminded: [tellRider('reminder')],
-  rated: [],
+  rated: [alertOnLowRating],
 
   // Money
   bank_answered: [],
@@ -51,5 +52,4 @@ export const REACTIONS = {
 
   // What went wrong
   tap_after_end: [],
-  reviewed: [],
 };

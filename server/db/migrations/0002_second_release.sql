@@ -35,6 +35,10 @@ ALTER TABLE "users" ADD COLUMN "papers" jsonb DEFAULT '{}'::jsonb NOT NULL;--> s
 ALTER TABLE "notifications" ADD COLUMN "seen" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "urgent" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "mailed_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "messages" ADD COLUMN "from_support" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "messages" ADD COLUMN "copy_to_id" uuid;--> statement-breakpoint
+ALTER TABLE "messages" ADD COLUMN "copy_read" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "support_threads" ADD COLUMN "waiting_since" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "stops" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "stay_min" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "trip_events" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
@@ -68,10 +72,15 @@ CREATE INDEX "alerts_closed" ON "alerts" USING btree ("closed_at","id");--> stat
 CREATE INDEX "alerts_trip" ON "alerts" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "alerts_driver" ON "alerts" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "requests_age" ON "requests" USING btree ("created_at");--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_copy_to_id_users_id_fk" FOREIGN KEY ("copy_to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "users_operators" ON "users" USING btree ("id") WHERE "users"."role" = 'operator';--> statement-breakpoint
+CREATE INDEX "users_words" ON "users" USING gin (to_tsvector('simple', regexp_replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce("name", ''), nfkd)), '[\u0300-\u036f]', '', 'g'), 'œ', 'oe'), 'æ', 'ae'), 'ß', 'ss'), 'ø', 'o'), 'ł', 'l'), '[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+', ' ', 'g')));--> statement-breakpoint
 CREATE INDEX "notifications_unseen" ON "notifications" USING btree ("trip_id") WHERE not "notifications"."seen";--> statement-breakpoint
 CREATE INDEX "payments_rider" ON "payments" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "refunds_trip" ON "refunds" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "threads_waiting" ON "support_threads" USING btree ("waiting_since","id") WHERE "support_threads"."waiting_since" is not null;--> statement-breakpoint
+CREATE INDEX "trips_pickup" ON "trips" USING btree ("pickup_at","id");--> statement-breakpoint
+CREATE INDEX "trips_words" ON "trips" USING gin (to_tsvector('simple', regexp_replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce("pickup_address", '') || ' ' || coalesce("drop_address", '') || ' ' || coalesce("flight_number", '') || ' ' || coalesce(substr("flight_number", 3), '') || ' ' || coalesce("passenger" ->> 'name', '') || ' ' || coalesce("passenger" ->> 'email', '') || ' ' || coalesce(reverse("passenger" ->> 'phone'), ''), nfkd)), '[\u0300-\u036f]', '', 'g'), 'œ', 'oe'), 'æ', 'ae'), 'ß', 'ss'), 'ø', 'o'), 'ł', 'l'), '[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+', ' ', 'g')));--> statement-breakpoint
 CREATE INDEX "trips_without_company" ON "trips" USING btree ("id") WHERE "trips"."ended_at" is not null and "trips"."company" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_one_now_per_rider" ON "trips" USING btree ("rider_id") WHERE "trips"."scheduled_for" is null and "trips"."passenger" is null and "trips"."paired_trip_id" is null and "trips"."status" in ('searching', 'accepted', 'driver_en_route', 'arrived', 'in_progress');--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_role" CHECK ("users"."role" in ('rider', 'driver', 'operator'));--> statement-breakpoint

@@ -1,10 +1,11 @@
 export default {
   alert: {
-    en: ['New alert', 'Open Alerts to deal with it.'],
-    fr: ['Nouvelle alerte', 'Ouvrez les alertes pour la traiter.'],
+    en: ['{title}', 'Open Alerts to deal with it.'],
+    fr: ['{title}', 'Ouvrez les alertes pour la traiter.'],
   },
   urgent_alert: {
-    en: ['Urgent alert', 'This cannot wait. Open Alerts to deal with it.'],
-    fr: ['Alerte urgente', 'Cela ne peut pas attendre. Ouvrez les alertes pour la traiter.'],
+    en: ['Urgent: {title}', 'This cannot wait. Open Alerts to deal with it.'],
+    fr: ['Urgent\u00A0: {title}', 'Cela ne peut pas attendre. Ouvrez les alertes pour la traiter.'],
+    urgent: true,
   },
 };

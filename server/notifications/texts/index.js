@@ -1,5 +1,6 @@
 import alerts from './alerts.js';
 import dispatch from './dispatch.js';
+import drivers from './drivers.js';
 import payments from './payments.js';
 import support from './support.js';
 import trips from './trips.js';
@@ -11,6 +12,7 @@ import trips from './trips.js';
 export const NOTIFICATION_TEXTS = {
   ...alerts,
   ...dispatch,
+  ...drivers,
   ...payments,
   ...support,
   ...trips,

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { clearAlerts, raiseAlert } from '#server/alerts/alerts.js';
-import { notificationsOf, refused, useWorld } from '../../support/sharedWorld.js';
+import { dumpDatabase, notificationsOf, refused, useWorld } from '../../support/sharedWorld.js';
+import { MEGEVE } from '../../support/spots.js';
 
 const world = useWorld();
 const HOUR_S = 3600;
@@ -66,4 +67,25 @@ test('a burst of alerts is listed whole, and notifies three times', async () => 
   for (let index = 0; index < 40; index += 1) await raise('no_driver', { key: `${index}` });
   assert.equal((await openAlerts(operator)).length, 40);
   assert.equal((await notificationsOf(operator)).length, 3);
+});
+
+test('a rating of one or two stars is an alert, and its note goes with the account', async () => {
+  const [operator, rider, driver] = [
+    await world.operator(),
+    await world.rider(),
+    await world.driver({ at: MEGEVE }),
+  ];
+  for (const stars of [3, 2]) {
+    const trip = await world.book(rider);
+    await driver.driveTo(await driver.accept());
+    await rider.post(`/trips/${trip.id}/rating`, { stars });
+  }
+  const low = (await openAlerts(operator)).filter(({ kind }) => kind === 'low_rating');
+  assert.deepEqual(
+    low.map(({ data, driverId }) => [data.stars, driverId]),
+    [[2, driver.id]],
+  );
+  await operator.post(`/alerts/${low[0].id}/close`, { note: 'Rang Mrs Edelweiss' });
+  await rider.delete('/me');
+  assert.doesNotMatch((await dumpDatabase(world)).join(), /Edelweiss/);
 });
