@@ -60,16 +60,16 @@ export default {
     fr: 'Un numéro de vol comporte 2 lettres ou chiffres, puis 1 à 4 chiffres, comme LX1234.',
   },
   'invalid_flight_number.three_letters': {
-    en: 'Use the airline’s two-character code: U21234 for EZY1234, or LX1234 for SWR1234.',
-    fr: 'Utilisez le code à deux caractères de la compagnie : U21234 pour EZY1234, ou LX1234 pour SWR1234.',
+    en: 'We do not know that airline. Use its two-character code, as in LX1234 for SWR1234.',
+    fr: 'Nous ne connaissons pas cette compagnie. Utilisez son code à deux caractères, comme LX1234 pour SWR1234.',
   },
   'invalid_flight_number.missing': {
     en: 'An airport trip needs a flight number, such as LX1234.',
     fr: 'Une course aéroport demande un numéro de vol, comme LX1234.',
   },
   invalid_passengers: {
-    en: 'Choose 1 to 7 passengers.',
-    fr: 'Choisissez de 1 à 7 passagers.',
+    en: 'Choose 1 to 7 passengers. A larger party takes two cars.',
+    fr: 'Choisissez de 1 à 7 passagers. Au-delà, il faut deux voitures.',
   },
   too_many_passengers: {
     en: 'A Sedan takes up to 4 passengers. Choose the Van.',

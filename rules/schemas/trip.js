@@ -1,19 +1,15 @@
 import { z } from 'zod';
-import {
-  MAX_LUGGAGE,
-  MAX_NOTE_LENGTH,
-  MAX_PASSENGERS,
-  PURPOSES,
-  VEHICLE_CLASSES,
-} from '../limits.js';
+import { withTwoCharacterAirline } from '../flights.js';
+import { MAX_NOTE_LENGTH } from '../limits.js';
 import { DRIVER_STEPS } from '../tripStates.js';
-import { cents, id, instant, point, requiredText, squeezed, text } from './fields.js';
+import { cents, id, instant, requiredText, squeezed, text } from './fields.js';
 
 const THREE_LETTER_FLIGHT = /^[A-Z]{3}\d{1,4}$/;
 
 /** May be empty here: only the server knows whether the trip has an end at an airport. */
 export const flightNumber = squeezed()
   .toUpperCase()
+  .overwrite(withTwoCharacterAirline)
   .regex(/^([A-Z0-9]{2}\d{1,4})?$/, {
     error: ({ input }) =>
       THREE_LETTER_FLIGHT.test(input)
@@ -22,40 +18,6 @@ export const flightNumber = squeezed()
   });
 
 export const note = text(MAX_NOTE_LENGTH, 'note_too_long');
-
-export const quoteRequest = z
-  .object({
-    pickup: point,
-    drop: point,
-    scheduledFor: instant.nullish(),
-    arriveBy: instant.nullish().describe('When to be there: the server proposes the pickup time'),
-  })
-  .refine((quote) => !(quote.scheduledFor && quote.arriveBy), {
-    path: ['arriveBy'],
-    error: 'two_times',
-  });
-
-export const booking = z
-  .object({
-    quoteId: id,
-    cardId: id,
-    vehicleClass: z.enum(VEHICLE_CLASSES),
-    passengers: z.int().min(1, 'invalid_passengers').max(MAX_PASSENGERS.van, 'invalid_passengers'),
-    luggage: z.int().min(0, 'invalid_luggage').max(MAX_LUGGAGE, 'invalid_luggage'),
-    skis: z.boolean(),
-    flightNumber: flightNumber.nullish(),
-    note: note.nullish(),
-    purpose: z.enum(PURPOSES).nullish(),
-  })
-  .refine((trip) => trip.passengers <= MAX_PASSENGERS[trip.vehicleClass], {
-    path: ['passengers'],
-    error: 'too_many_passengers',
-  });
-
-/** A new time is given as a quote for the same two ends, so that its fare has been seen. */
-export const tripChange = z
-  .object({ quoteId: id.nullable(), flightNumber: flightNumber.nullable(), note: note.nullable() })
-  .partial();
 
 export const cancellation = z.object({
   acceptedFee: cents.nullish(),

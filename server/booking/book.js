@@ -1,46 +1,50 @@
 import { and, eq } from 'drizzle-orm';
-import { MAX_UPCOMING_TRIPS, REMINDER_LEAD } from '#rules/limits.js';
-import { msBetween } from '#rules/time.js';
+import { MAX_UPCOMING_TRIPS } from '#rules/limits.js';
 import { UNDER_WAY } from '#rules/tripStates.js';
 import { lockUser } from '../accounts/users.js';
+import { Refusal } from '../base/refusal.js';
 import { findCard } from '../payments/cards.js';
 import { openPayment, withHold } from '../payments/holds.js';
 import { collectDebts } from '../payments/settle.js';
-import { Refusal } from '../base/refusal.js';
-import { airportOf, journeyOf } from '../trips/journey.js';
-import { createTrip } from '../trips/move.js';
+import { findTrip, lockTrip } from '../trips/access.js';
+import { journeyOf } from '../trips/journey.js';
+import { createTrip, refusalFor, updateTrip } from '../trips/move.js';
 import { tripIsOpen } from '../trips/open.js';
-import { redeemQuote } from './quotes.js';
 import { trips } from '../trips/tables.js';
+import { redeemQuote } from './quotes.js';
+import { choiceColumns, fareColumns, needsNoReminder } from './terms.js';
 
-/** Airport trips need a flight number, and other trips keep none. */
-export function flightNumberFor(region, journey, flightNumber) {
-  if (!airportOf(region, journey, 'en')) return null;
-  if (!flightNumber) throw new Refusal('invalid_flight_number.missing');
-  return flightNumber;
-}
+/** A hotel may give its own number for all its guests, so the name counts too. */
+const travellerKey = ({ passenger }) =>
+  passenger && `${passenger.phone} ${passenger.name.toLowerCase()}`;
 
-/** What a trip takes from its quote, when it is booked and when it is moved. */
-export function termsOf(quote, vehicleClass, now) {
-  const { total, lines } = quote.fares[vehicleClass];
-  // Less than an hour ahead, the confirmation is reminder enough.
-  const reminded = msBetween(now, quote.scheduledFor ?? now) < REMINDER_LEAD;
-  return { ...journeyOf(quote), quotedFare: total, fareLines: lines, reminded };
-}
-
-async function checkRiderIsFree({ db }, { id, riderId, scheduledFor }) {
+/** Nobody is in two cars at once. */
+async function checkTravellerIsFree({ db }, trip) {
   const open = await db
-    .select({ id: trips.id, status: trips.status })
+    .select({ id: trips.id, status: trips.status, passenger: trips.passenger })
     .from(trips)
-    .where(and(eq(trips.riderId, riderId), tripIsOpen));
+    .where(and(eq(trips.riderId, trip.riderId), tripIsOpen));
   if (open.length >= MAX_UPCOMING_TRIPS)
     throw new Refusal('limit_reached', { max: MAX_UPCOMING_TRIPS });
-  const underWay = open.find((trip) => trip.id !== id && UNDER_WAY.includes(trip.status));
-  if (underWay && !scheduledFor) throw new Refusal('trip_active', {}, { tripId: underWay.id });
+  if (trip.scheduledFor) return;
+  const underWay = open.find(
+    (other) =>
+      ![trip.id, trip.pairedTripId].includes(other.id) &&
+      UNDER_WAY.includes(other.status) &&
+      travellerKey(other) === travellerKey(trip),
+  );
+  if (underWay) throw new Refusal('trip_active', {}, { tripId: underWay.id });
+}
+
+function checkFirstCar(first) {
+  if (first.endedAt) throw refusalFor(first);
+  if (first.pairedTripId) throw new Refusal('already_paired');
 }
 
 /** Holds the fare on the card, then creates the trip. An `id` that is booked already gives that trip. */
-export async function bookTrip(service, riderId, { id: tripId, quoteId, cardId, ...options }) {
+export async function bookTrip(service, riderId, request) {
+  const { id: tripId, quoteId, cardId, vehicleClass, secondCarOf } = request;
+  const rider = { id: riderId, role: 'rider' };
   const findBooked = async ({ db }) =>
     (await db.select().from(trips).where(eq(trips.id, tripId)))[0];
   const repeated = await findBooked(service);
@@ -48,16 +52,17 @@ export async function bookTrip(service, riderId, { id: tripId, quoteId, cardId, 
 
   const quote = await redeemQuote(service, riderId, quoteId);
   const trip = {
-    ...options,
-    ...termsOf(quote, options.vehicleClass, service.clock.now()),
+    ...journeyOf(quote),
+    ...choiceColumns(service.region, quote, request),
+    ...fareColumns(quote.fares[vehicleClass], vehicleClass),
     id: tripId,
     riderId,
-    flightNumber: flightNumberFor(service.region, quote, options.flightNumber),
-    note: options.note ?? '',
-    purpose: options.purpose ?? quote.purpose,
+    pairedTripId: secondCarOf,
+    reminded: needsNoReminder(quote, service.clock.now()),
   };
   const card = await findCard(service, riderId, cardId);
-  await checkRiderIsFree(service, trip);
+  if (secondCarOf) checkFirstCar(await findTrip(service, secondCarOf, rider));
+  await checkTravellerIsFree(service, trip);
   await openPayment(service, riderId, tripId);
 
   return withHold(
@@ -65,11 +70,16 @@ export async function bookTrip(service, riderId, { id: tripId, quoteId, cardId, 
     { tripId, card, amount: trip.quotedFare, once: true },
     async (tx, adoptHold) => {
       // The bank took a while: a second tap, or another booking, may have got here first.
+      const first = secondCarOf && (await lockTrip(tx, secondCarOf));
       const { role } = await lockUser(tx, riderId);
       if (role !== 'rider') throw new Refusal('forbidden');
       const twin = await findBooked(tx);
       if (twin) return twin;
-      await checkRiderIsFree(tx, trip);
+      await checkTravellerIsFree(tx, trip);
+      if (first) {
+        checkFirstCar(first);
+        await updateTrip(tx, first, 'paired', { by: rider, pairedTripId: tripId });
+      }
       await adoptHold();
       await collectDebts(tx, riderId, cardId);
       return createTrip(tx, trip);

@@ -1,75 +1,63 @@
-import { isInLateWindow } from '#rules/cancellation.js';
 import { hasEnded } from '#rules/tripStates.js';
+import { Refusal } from '../base/refusal.js';
 import { inTransaction } from '../db/transaction.js';
-import { fitsInDiary } from '../dispatch/diary.js';
 import { findCard } from '../payments/cards.js';
 import { readCover, withHold } from '../payments/holds.js';
-import { Refusal } from '../base/refusal.js';
 import { findTrip, lockTrip } from '../trips/access.js';
-import { flightNumberFor, termsOf } from './book.js';
 import { refusalFor, updateTrip } from '../trips/move.js';
+import { amendmentOf } from './amendment.js';
 import { redeemQuote } from './quotes.js';
-
-const END_FIELDS = ['pickupLat', 'pickupLng', 'dropLat', 'dropLng'];
 
 function changeable(trip) {
   if (trip.status === 'scheduled') return trip;
   throw hasEnded(trip.status) ? refusalFor(trip) : new Refusal('too_late_to_change');
 }
 
-async function applyChanges(tx, trip, changes) {
-  const moved = changes.pickupAt && changes.pickupAt.getTime() !== trip.pickupAt.getTime();
-  const keepsDriver =
-    trip.driverId && (!moved || (await fitsInDiary(tx, trip.driverId, { ...trip, ...changes })));
-  return updateTrip(tx, trip, 'changed', {
-    ...changes,
-    // Moving a trip at the last minute is no way round the late-cancellation fee.
-    movedLate:
-      trip.movedLate || Boolean(moved && isInLateWindow(trip.scheduledFor, tx.clock.now())),
-    driverId: keepsDriver ? trip.driverId : null,
-  });
+/** Changes anything of a scheduled trip, until it is released. The hold follows the fare and the card. */
+export async function changeTrip(service, user, id, { quoteId, cardId, ...request }) {
+  if (request.free && user.role !== 'operator') throw new Refusal('forbidden');
+  const seen = changeable(await findTrip(service, id, user));
+  const quote = quoteId ? await redeemQuote(service, seen.riderId, quoteId, seen) : undefined;
+  if (quote && !quote.scheduledFor) throw new Refusal('quote_mismatch');
+
+  const { quotedFare, pickupAt } = { ...seen, ...amendmentOf(service, seen, request, quote) };
+  const cover = await readCover(service, id, pickupAt);
+  const changesCard = Boolean(cardId) && cardId !== cover.cardId;
+  const needsHold =
+    changesCard || quotedFare !== seen.quotedFare || (!cover.covered && Boolean(quote ?? cardId));
+
+  async function amend(tx, adoptHold) {
+    // Worked out again, since another change may have come first.
+    const trip = changeable(await lockTrip(tx, id));
+    const changes = amendmentOf(tx, trip, request, quote);
+    const heldFare = adoptHold ? quotedFare : trip.quotedFare;
+    if ((changes.quotedFare ?? trip.quotedFare) !== heldFare) throw new Refusal('quote_expired');
+    await adoptHold?.();
+    const fields = Object.keys(changes);
+    if (fields.length === 0 && !adoptHold) return trip;
+    return updateTrip(tx, trip, fields.length > 0 ? 'changed' : 'hold_renewed', {
+      ...changes,
+      by: user,
+      data: { fields, fare: changes.quotedFare, free: request.free },
+      needsCard: trip.needsCard && !adoptHold && !cover.covered,
+    });
+  }
+
+  if (!needsHold) return inTransaction(service, (tx) => amend(tx));
+  const card = await findCard(service, seen.riderId, cardId ?? cover.cardId);
+  const riderPresent = user.role === 'rider';
+  return withHold(service, { tripId: id, card, amount: quotedFare, riderPresent }, amend);
 }
 
-/** Makes the changes once `amount` is held on the card, in place of the trip's earlier hold. */
-export async function changeWithHold(service, trip, cardId, changes) {
+/** Holds the fare again, on the same card or another. */
+export async function changeWithHold(service, trip, cardId, { by }) {
   const card = await findCard(service, trip.riderId, cardId);
-  const amount = changes.quotedFare ?? trip.quotedFare;
+  const amount = trip.quotedFare;
   return withHold(service, { tripId: trip.id, card, amount }, async (tx, adoptHold) => {
     const locked = changeable(await lockTrip(tx, trip.id));
-    if (locked.quotedFare !== trip.quotedFare && locked.quotedFare !== amount)
-      throw new Refusal('quote_expired');
+    if (locked.quotedFare !== amount) throw new Refusal('quote_expired');
     await adoptHold();
-    return changes.quotedFare
-      ? applyChanges(tx, locked, changes)
-      : updateTrip(tx, locked, 'hold_renewed', { ...changes, needsCard: false });
-  });
-}
-
-/** A new time, flight number or note, until the trip is released. The hold follows the fare. */
-export async function changeTrip(service, user, id, { quoteId, ...changes }) {
-  const trip = changeable(await findTrip(service, id, user));
-  changes.by = user;
-  if (changes.note === null) changes.note = '';
-  if ('flightNumber' in changes)
-    changes.flightNumber = flightNumberFor(service.region, trip, changes.flightNumber);
-
-  if (quoteId) {
-    const quote = await redeemQuote(service, user.id, quoteId);
-    if (!quote.scheduledFor || END_FIELDS.some((field) => quote[field] !== trip[field]))
-      throw new Refusal('quote_mismatch');
-    Object.assign(changes, termsOf(quote, trip.vehicleClass, service.clock.now()), {
-      pickupAt: quote.scheduledFor,
-      // Either the present hold lasts until the new time, or a new one is made.
-      needsCard: false,
-    });
-    const { covered, cardId } = await readCover(service, id, changes.pickupAt);
-    if (!covered || changes.quotedFare !== trip.quotedFare)
-      return changeWithHold(service, trip, cardId, changes);
-  }
-  return inTransaction(service, async (tx) => {
-    const locked = changeable(await lockTrip(tx, id));
-    if (quoteId && locked.quotedFare !== changes.quotedFare) throw new Refusal('quote_expired');
-    return applyChanges(tx, locked, changes);
+    return updateTrip(tx, locked, 'hold_renewed', { by, needsCard: false });
   });
 }
 

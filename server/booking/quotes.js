@@ -2,99 +2,119 @@ import { and, eq, lt } from 'drizzle-orm';
 import { scheduleRefusal } from '#rules/booking.js';
 import { priceFare } from '#rules/fares.js';
 import { QUOTE_LIFE, VEHICLE_CLASSES } from '#rules/limits.js';
+import { bookedMinutes, waypointsOf } from '#rules/stops.js';
 import { after, DAY, isNight, MINUTE } from '#rules/time.js';
-import { expectedWaitMin } from '../dispatch/soonest.js';
-import { amountOwedBy } from '../payments/settle.js';
 import { found, Refusal } from '../base/refusal.js';
-import { closedStretchesAt, closureCalendar, stretchName } from '../roads/closures.js';
-import { airportOf, journeyEnds } from '../trips/journey.js';
-import { noticesFor } from './notices.js';
-import { checkEnds, planRoute, proposePickup } from './itinerary.js';
+import { amountOwedBy } from '../payments/settle.js';
+import { stretchName } from '../roads/closures.js';
+import { closureOn, readWays } from '../roads/ways.js';
+import { findTrip } from '../trips/access.js';
+import { airportOf, dropOf, pickupOf } from '../trips/journey.js';
 import { quotes } from '../trips/tables.js';
+import { carsFor } from './cars.js';
+import { journeyAlong, pointsOf, proposePickup, readItinerary } from './itinerary.js';
+import { noticesFor } from './notices.js';
 
 const SHORT_TRIP_KM = 25;
+const DAY_OUT_STAY_MIN = 60;
 
-function checkSchedule(scheduledFor, now) {
-  const code = scheduledFor && scheduleRefusal(scheduledFor, now);
+export const keepsTime = (trip, scheduledFor) => Boolean(trip) && +trip.pickupAt === +scheduledFor;
+
+/** A trip that is being `changed` may keep its time, however near that has come. */
+function checkSchedule({ clock }, scheduledFor, changed) {
+  if (!scheduledFor || keepsTime(changed, scheduledFor)) return;
+  const code = scheduleRefusal(scheduledFor, clock.now());
   if (code) throw new Refusal(code);
 }
 
-function inferPurpose(region, ends, { airport, distanceKm }) {
-  if (airport) return 'airport';
-  if (region.places.resortAt(ends.drop)) return 'resort';
-  if (distanceKm <= SHORT_TRIP_KM) return 'short';
-  return region.places.resortAt(ends.pickup) ? 'resort' : 'business';
+export function inferPurpose(region, journey) {
+  if (airportOf(region, journey, 'en')) return 'airport';
+  if (journey.stayMin >= DAY_OUT_STAY_MIN) return 'sightseeing';
+  if (region.places.resortAt(dropOf(journey))) return 'resort';
+  if (journey.distanceKm <= SHORT_TRIP_KM) return 'short';
+  return region.places.resortAt(pickupOf(journey)) ? 'resort' : 'business';
 }
 
-const perClass = async (make) =>
-  Object.fromEntries(
-    await Promise.all(VEHICLE_CLASSES.map(async (name) => [name, await make(name)])),
-  );
+const perClass = (make) => Object.fromEntries(VEHICLE_CLASSES.map((name) => [name, make(name)]));
 
-/** Prices and stores a trip. A booking names its quote, and never carries a price of its own. */
-export async function createQuote(service, user, { pickup, drop, arriveBy, ...asked }) {
+function chooseTime(service, ways, itinerary, { arriveBy, scheduledFor = null }, changed) {
+  const proposal = arriveBy && proposePickup(service, ways, itinerary, arriveBy);
+  checkSchedule(service, proposal?.scheduledFor ?? scheduledFor, changed);
+  if (proposal) return proposal;
+  const way = ways.through(pointsOf(itinerary), scheduledFor ?? service.clock.now());
+  return { scheduledFor, way, margins: [] };
+}
+
+/**
+ * Prices and stores a trip. A booking names its quote, and never carries a price of its own. An
+ * operator quotes only to change a trip, and the quote is then that rider's.
+ */
+export async function createQuote(service, user, asked) {
   const { db, region } = service;
+  if (user.role === 'operator' && !asked.tripId) throw new Refusal('forbidden');
+  const changed = asked.tripId && (await findTrip(service, asked.tripId, user));
   const now = service.clock.now();
-  const ends = { pickup: region.kerbside(pickup), drop: region.kerbside(drop) };
-  checkEnds(region, ends);
-  const closedAt = await closureCalendar(service);
-  const { scheduledFor = null, margins = [] } = arriveBy
-    ? proposePickup(service, ends, arriveBy, closedAt)
-    : asked;
-  checkSchedule(scheduledFor, now);
+  const itinerary = readItinerary(region, asked);
+  const ways = await readWays(service);
+  const { scheduledFor, way, margins } = chooseTime(service, ways, itinerary, asked, changed);
 
   const pickupAt = scheduledFor ?? now;
-  const closed = closedAt(pickupAt);
   const journey = {
-    ...journeyEnds(ends),
-    ...planRoute(region, ends, closed),
+    ...journeyAlong(way, itinerary),
     scheduledFor,
-    night: isNight(pickupAt),
+    // A late flight may have carried the trip into the night at its day price.
+    night: keepsTime(changed, scheduledFor) ? changed.night : isNight(pickupAt),
   };
-  const airport = airportOf(region, journey, user.language);
   const [quote] = await db
     .insert(quotes)
     .values({
       ...journey,
-      riderId: user.id,
-      fares: await perClass((vehicleClass) => priceFare({ ...journey, vehicleClass })),
-      purpose: inferPurpose(region, ends, { ...journey, airport }),
+      riderId: changed?.riderId ?? user.id,
+      fares: perClass((vehicleClass) => priceFare({ ...journey, vehicleClass })),
+      purpose: inferPurpose(region, journey),
       expiresAt: after(now, QUOTE_LIFE),
     })
     .returning();
 
+  const cars = await carsFor(service, quote, asked);
   return {
     ...quote,
-    ...ends,
-    fares: await perClass(async (vehicleClass) => ({
-      ...quote.fares[vehicleClass],
-      waitMin: scheduledFor ? null : await expectedWaitMin(service, { ...quote, vehicleClass }),
-    })),
+    pickup: itinerary.pickup,
+    drop: itinerary.drop,
+    fares: perClass((vehicleClass) => ({ ...quote.fares[vehicleClass], ...cars[vehicleClass] })),
     pickupAt,
-    arrivalAt: after(pickupAt, quote.durationMin * MINUTE),
-    airport,
+    arrivalAt: after(pickupAt, bookedMinutes(quote) * MINUTE),
+    airport: airportOf(region, journey, user.language),
     margins,
-    notices: noticesFor(region, ends, closed, user.language),
+    notices: noticesFor(region, pointsOf(itinerary), way, user.language),
     approximate: region.kind === 'starter',
-    owed: await amountOwedBy(service, user.id),
+    owed: await amountOwedBy(service, quote.riderId),
   };
 }
 
-/** The rider's quote, if its price still holds, its time can still be booked and its roads are open. */
-export async function redeemQuote(service, riderId, id) {
-  const now = service.clock.now();
-  const quote = found(
-    await service.db
+const findQuote = async ({ db }, riderId, id) =>
+  found(
+    await db
       .select()
       .from(quotes)
       .where(and(eq(quotes.id, id), eq(quotes.riderId, riderId))),
   );
+
+/** The part of a quote that changes while its price holds. */
+export const readCars = async (service, riderId, id, party) =>
+  carsFor(service, await findQuote(service, riderId, id), party);
+
+/** The rider's quote, if its price still holds, its time can still be booked and its roads are open. */
+export async function redeemQuote(service, riderId, id, changed) {
+  const now = service.clock.now();
+  const quote = await findQuote(service, riderId, id);
   if (quote.expiresAt < now) throw new Refusal('quote_expired');
-  checkSchedule(quote.scheduledFor, now);
-  const closed = await closedStretchesAt(service, quote.scheduledFor ?? now);
-  const blocked = quote.stretches.find((stretch) => closed.includes(stretch));
-  if (blocked) throw new Refusal('quote_expired.road_closed', { name: stretchName(blocked) });
-  return quote;
+  checkSchedule(service, quote.scheduledFor, changed);
+  if (quote.stretches.length === 0) return quote;
+  const way = (await readWays(service)).through(waypointsOf(quote), quote.scheduledFor ?? now);
+  const closure = closureOn(way, quote.stretches);
+  if (!closure) return quote;
+  throw new Refusal('quote_expired.road_closed', { name: stretchName(closure.stretchId) });
 }
 
 export const forgetOldQuotes = ({ db, clock }) =>

@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { pointReply } from '../places/replies.js';
 import { fareReply, journeyReply } from '../trips/replies.js';
 
-const offeredFare = fareReply.extend({ waitMin: z.number().nullable() });
+const cars = z.object({
+  waitMin: z.number().nullable(),
+  available: z.boolean().nullable(),
+  freeAt: z.object({ earlier: z.date().nullable(), later: z.date().nullable() }).nullable(),
+});
+const offeredFare = fareReply.extend(cars.shape);
+
+export const carsReply = z.object({ sedan: cars, van: cars });
 
 export const quoteReply = journeyReply.extend({
   pickup: pointReply,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import * as bookings from '#rules/schemas/booking.js';
 import { byId, cursor } from '#rules/schemas/fields.js';
 import * as schemas from '#rules/schemas/trip.js';
 import { ANYONE, pageOf, route } from '../http/route.js';
@@ -8,24 +9,37 @@ import { bookTrip } from '../booking/book.js';
 import { cancelTrip } from '../booking/cancel.js';
 import { changeCard, changeTrip } from '../booking/change.js';
 import { listTrips } from '../views/lists.js';
-import { createQuote } from '../booking/quotes.js';
+import { createQuote, readCars } from '../booking/quotes.js';
 import { rateTrip } from '../trips/rating.js';
-import { quoteReply } from '../booking/replies.js';
+import { carsReply, quoteReply } from '../booking/replies.js';
 import { tripReply } from '../views/trips.js';
 
 export default async function tripRoutes(app, { service }) {
   const rider = ['rider'];
+  const riderOrOperator = ['rider', 'operator'];
   const action = tripActions(service);
 
   app.post(
     '/quotes',
     route({
-      access: rider,
-      summary: 'Price a trip',
-      body: schemas.quoteRequest,
+      access: riderOrOperator,
+      summary: 'Price a trip, or a change to one',
+      body: bookings.quoteRequest,
       reply: quoteReply,
     }),
     ({ user, body }) => createQuote(service, user, body),
+  );
+
+  app.get(
+    '/quotes/:id/cars',
+    route({
+      access: rider,
+      summary: 'Whether a car is free for a quote, as things now stand',
+      params: byId,
+      query: bookings.carsQuery,
+      reply: carsReply,
+    }),
+    ({ user, params, query }) => readCars(service, user.id, params.id, query),
   );
 
   app.post(
@@ -33,7 +47,7 @@ export default async function tripRoutes(app, { service }) {
     route({
       access: rider,
       summary: 'Book a quote',
-      body: schemas.booking,
+      body: bookings.booking,
       reply: tripReply,
     }),
     answeringTrip(service, ({ user, body, recordId }) =>
@@ -62,11 +76,17 @@ export default async function tripRoutes(app, { service }) {
     ({ user, params }) => readTrip(service, user, params.id),
   );
 
-  app.patch('/trips/:id', action(rider, 'Change a scheduled trip', schemas.tripChange, changeTrip));
+  app.patch(
+    '/trips/:id',
+    action(riderOrOperator, 'Change a scheduled trip', bookings.tripChange, changeTrip),
+  );
   app.post(
     '/trips/:id/card',
     action(rider, 'Hold the fare on another card', schemas.cardChoice, changeCard),
   );
-  app.post('/trips/:id/rating', action(rider, 'Rate the trip', schemas.rating, rateTrip));
+  app.post(
+    '/trips/:id/rating',
+    action(['rider', 'driver'], 'Rate a trip that one took as its rider', schemas.rating, rateTrip),
+  );
   app.post('/trips/:id/cancel', action(ANYONE, 'Cancel', schemas.cancellation, cancelTrip));
 }

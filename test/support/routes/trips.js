@@ -3,10 +3,11 @@ import { CHAMONIX, MEGEVE } from '../spots.js';
 
 export default {
   'POST /quotes': [RIDERS, { pickup: MEGEVE, drop: CHAMONIX }],
+  'GET /quotes/:id/cars': [RIDER],
   'POST /trips': [RIDER, ({ booking }) => booking],
   'GET /trips': [SIGNED_IN],
   'GET /trips/:id': [PARTIES],
-  'PATCH /trips/:id': [RIDER, { note: 'Gate B' }],
+  'PATCH /trips/:id': [[...RIDER, 'operator'], { note: 'Gate B' }],
   'POST /trips/:id/card': [RIDER, ({ ids }) => ({ cardId: ids.cards })],
   'POST /trips/:id/rating': [RIDER, { stars: 5 }],
   'POST /trips/:id/cancel': [PARTIES, {}],
