@@ -1,5 +1,5 @@
 import ical from 'ical-generator';
-import parseAddresses from 'nodemailer/lib/addressparser/index.js';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { freeUntil, isInLateWindow } from '#rules/cancellation.js';
 import { LANGUAGES } from '#rules/limits.js';
 import { bookedMinutes } from '#rules/stops.js';
