@@ -1,5 +1,6 @@
 import { and, desc, eq, gte, isNotNull, lt } from 'drizzle-orm';
 import { inAlps } from '#rules/time.js';
+import { withoutWhereabouts } from '../trips/privacy.js';
 import { trips } from '../trips/tables.js';
 
 const WEEKS_PER_PAGE = 4;
@@ -7,11 +8,10 @@ const WEEKS_PER_PAGE = 4;
 const weekOf = (instant) => inAlps(instant).startOf('week');
 
 /** A driver's completed trips by Alpine week, latest first. A page holds whole weeks. */
-export async function listEarnings({ db }, driverId, before) {
-  const completed = (...filters) => {
-    const { id, completedAt, pickupAddress, dropAddress, finalFare } = trips;
-    return db
-      .select({ id, completedAt, pickupAddress, dropAddress, finalFare })
+export async function listEarnings({ db, region }, driverId, before) {
+  const completed = (...filters) =>
+    db
+      .select()
       .from(trips)
       .where(
         and(
@@ -22,7 +22,6 @@ export async function listEarnings({ db }, driverId, before) {
         ),
       )
       .orderBy(desc(trips.endedAt));
-  };
   const endedBefore = before && lt(trips.endedAt, before);
   const [latest] = await completed(endedBefore).limit(1);
   if (!latest) return { weeks: [], next: null };
@@ -35,7 +34,7 @@ export async function listEarnings({ db }, driverId, before) {
     const startsOn = weekOf(trip.completedAt).toISODate();
     if (weeks.at(-1)?.startsOn !== startsOn) weeks.push({ startsOn, total: 0, trips: [] });
     weeks.at(-1).total += trip.finalFare;
-    weeks.at(-1).trips.push(trip);
+    weeks.at(-1).trips.push(withoutWhereabouts(region, trip));
   }
   const [earlier] = await completed(lt(trips.endedAt, from)).limit(1);
   return { weeks, next: earlier ? from.toISOString() : null };

@@ -72,7 +72,6 @@ export const tripRecordReply = journeyReply.extend({
   cancelFee: number,
   cancelFeeReason: z.enum(['late', 'en_route']).nullable(),
   cancelReason: string.nullable(),
-  movedLate: boolean,
   keptFee: number,
   cutOff: boolean,
   expectedAt: date.nullable(),

@@ -3,6 +3,7 @@ import { createClock } from '../base/clock.js';
 import { openDatabase } from '../db/open.js';
 import { createJobRunner } from '../jobs/runner.js';
 import { createLog } from '../base/log.js';
+import { fillMissingCompany } from '../trips/snapshot.js';
 import { CHORES, HANDLERS } from './jobs.js';
 import { loadGateway, loadPushSender } from './plugIns.js';
 import { REACTIONS } from './reactions.js';
@@ -36,6 +37,7 @@ export async function createService(settings, { region, log = createLog(settings
   service.pushSender = await loadPushSender(settings.pushSender, service);
   // Jobs need roads. A one-off command, which loads none, leaves them to the running instances.
   if (region) {
+    await fillMissingCompany(service);
     service.jobs = createJobRunner(service, { handlers: HANDLERS, chores: CHORES });
     service.onClose(service.jobs.stop);
   }
