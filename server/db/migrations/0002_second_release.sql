@@ -17,6 +17,16 @@ CREATE TABLE "alerts" (
 	CONSTRAINT "alerts_closed_once_gone" CHECK ("alerts"."cause_gone_at" is null or "alerts"."closed_at" is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "confirmations" (
+	"trip_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"digest" text NOT NULL,
+	"called_off" boolean NOT NULL,
+	"letters" integer NOT NULL,
+	"link_hashes" text[] NOT NULL,
+	CONSTRAINT "confirmations_trip_id_email_pk" PRIMARY KEY("trip_id","email")
+);
+--> statement-breakpoint
 CREATE TABLE "requests" (
 	"user_id" uuid NOT NULL,
 	"key_hash" text NOT NULL,
@@ -65,6 +75,7 @@ ALTER TABLE "trips" ADD COLUMN "expected_at" timestamp (3) with time zone;--> st
 ALTER TABLE "trips" ADD COLUMN "promised_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "confirmations" ADD CONSTRAINT "confirmations_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_one_per_cause" ON "alerts" USING btree ("kind","subject") WHERE "alerts"."cause_gone_at" is null;--> statement-breakpoint
 CREATE INDEX "alerts_open" ON "alerts" USING btree ("rank","due_at","id") WHERE "alerts"."closed_at" is null;--> statement-breakpoint
