@@ -1,6 +1,7 @@
 import { JSONParser } from '@streamparser/json-node';
 import { z } from 'zod';
 import { streamSource } from '../pack/sourceStream.js';
+import { tidyName } from '../places/import/tidyName.js';
 import { DEPARTMENTS } from '../sources.js';
 
 /** The bounds of mainland France, which also catch swapped axes and projected metres. */
@@ -22,7 +23,7 @@ function boundaryOf(feature, number) {
         'each a longitude and a latitude in France',
     );
   }
-  return { code, name: name.normalize().trim(), polygons };
+  return { code, name: tidyName(name), polygons };
 }
 
 /**
@@ -33,7 +34,8 @@ export async function readBoundaries(file) {
   const boundaries = [];
   const features = new JSONParser({ paths: ['$.features.*'], keepStack: false });
   await streamSource(file, features, async (stream) => {
-    for await (const { key, value } of stream) {
+    // Destroying the stream from here would put its "aborted" in the place of our own error.
+    for await (const { key, value } of stream.iterator({ destroyOnReturn: false })) {
       const boundary = boundaryOf(value, key + 1);
       if (boundary) boundaries.push(boundary);
     }

@@ -3,6 +3,7 @@ import { METRES_PER_DEGREE } from '#rules/geo.js';
 import { openBoxes, packBoxes } from '../area/boxes.js';
 import { listAt, packLists } from '../pack/lists.js';
 import { CATEGORIES } from './categories.js';
+import { tidyName } from './import/tidyName.js';
 
 const UNITS_PER_DEGREE = 1e5;
 const toUnits = (degrees) => Math.round(degrees * UNITS_PER_DEGREE);
@@ -37,7 +38,7 @@ export function packEntries(entries, contextOf) {
     Int16Array.from(
       housesOf(entry).flatMap((house) => [house.number, house.suffix, ...offsetsOf(entry, house)]),
     );
-  const nameBytes = ({ name }) => Buffer.from(name.normalize().replace(/\s+/g, ' ').trim());
+  const nameBytes = ({ name }) => Buffer.from(tidyName(name));
   const contexts = entries.map(contextOf);
   return {
     names: packLists(entries.map(nameBytes), Uint8Array),

@@ -2,6 +2,9 @@ import { DETAIL_ZOOM } from './detail.js';
 import { byZoom, nameIn, textLayer } from './labelLayers.js';
 import { PALETTE } from './palette.js';
 
+/** Just short of the zoom at which the app opens to place a pin. */
+const CLOSE_ZOOM = 15.4;
+
 /** The places that have a dot with their name under it, from the first to give way to the last. */
 const DOTTED = {
   landmark: { colour: PALETTE.faint, radius: 2.5 },
@@ -31,14 +34,14 @@ export const minorDetailLayers = () => [
     },
   })),
   textLayer('house-number', {
-    ...ofKind('house', 15.4),
+    ...ofKind('house', CLOSE_ZOOM),
     size: byZoom(15.5, 9, 18, 12),
     colour: PALETTE.houseNumber,
     halo: 1,
     layout: { 'text-padding': byZoom(15, 12, 17, 3) },
   }),
   textLayer('residence-name', {
-    ...ofKind('residence', 16),
+    ...ofKind('residence', CLOSE_ZOOM),
     size: byZoom(16, 10, 18, 12),
     colour: PALETTE.residence,
     layout: { 'text-padding': 6 },

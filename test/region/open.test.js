@@ -50,12 +50,27 @@ async function cutAfterNodes(file) {
 }
 
 const DAMAGE = [
-  ['adresses-74.csv.gz', 'cut in half and zipped again', halved],
+  ['adresses-74.csv.gz', 'cut in half and zipped again', halved, /cut short/],
   ['communes-5m.geojson.gz', 'cut before its end', rewritten((text) => text.slice(0, -2))],
-  ['communes-5m.geojson.gz', 'given words for coordinates', replacing('6.55', '"east"')],
-  ['departements-5m.geojson.gz', 'given null for a coordinate', replacing('45.8', 'null')],
-  ['departements-5m.geojson.gz', 'given metres for degrees', replacing('6.55', '975000')],
-  ['tiny.osm.pbf', 'cut between two blocks', cutAfterNodes],
+  [
+    'communes-5m.geojson.gz',
+    'given words for coordinates',
+    replacing('6.55', '"east"'),
+    /Megève.*numbers/,
+  ],
+  [
+    'departements-5m.geojson.gz',
+    'given null for a coordinate',
+    replacing('45.8', 'null'),
+    /numbers/,
+  ],
+  [
+    'departements-5m.geojson.gz',
+    'given metres for degrees',
+    replacing('6.55', '975000'),
+    /longitude/,
+  ],
+  ['tiny.osm.pbf', 'cut between two blocks', cutAfterNodes, /cut short/],
   ['adresses-73.csv.gz', 'missing', (file) => rm(file)],
   ['adresses-74.csv.gz', 'cut short', (file) => truncate(file, 60)],
   ['tiny.osm.pbf', 'cut short', (file) => truncate(file, 150)],
@@ -63,13 +78,14 @@ const DAMAGE = [
   ['communes-5m.geojson.gz', 'a web page', (file) => writeFile(file, '<html>Not found</html>')],
   ['departements-5m.geojson.gz', 'without features', (file) => writeFile(file, gzipSync('{}'))],
 ];
-for (const [i, [name, how, damage]] of DAMAGE.entries()) {
+for (const [i, [name, how, damage, cause = /./]] of DAMAGE.entries()) {
   test(`${name} is named when it is ${how}, with the way to mend it`, async () => {
     const { sourceDir, open } = await setUp(`damage-${i}`);
     await damage(path.join(sourceDir, name));
     await assert.rejects(open, (error) => {
       assert.ok(error instanceof RegionError, error.stack);
       assert.ok(error.message.includes(name), error.message);
+      assert.match(error.message, cause);
       assert.match(error.message, /download/i);
       return true;
     });

@@ -1,6 +1,7 @@
 import { readingSource } from '../../pack/regionError.js';
 import { NUMBER_SUFFIXES } from '../words.js';
 import { forEachRow } from './csvRows.js';
+import { tidyName } from './tidyName.js';
 
 const COLUMNS = ['numero', 'rep', 'nom_voie', 'code_postal', 'code_insee', 'lon', 'lat'];
 const FORMER_COMMUNE = 'nom_ancienne_commune';
@@ -47,7 +48,7 @@ export async function readAddresses(file) {
       return void badRows.push(rows);
     }
 
-    const spacedName = name.replace(/\s+/g, ' ');
+    const spacedName = tidyName(name);
     const key = `${insee};${former};${spacedName}`;
     let street = streets.get(key);
     if (!street) {

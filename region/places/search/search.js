@@ -163,7 +163,10 @@ export function openSearch(packed, entries) {
     const [best] = found.hits;
     const isNameOfPlace =
       best?.cost < COST.typo && best.isWhollyNamed && !isTown(facts.categoryOf(best));
-    return shorter === words || isNameOfPlace ? found : answer(shorter, lines, options);
+    if (shorter === words || isNameOfPlace) return found;
+    const { hits, outsideArea } = answer(shorter, lines, options);
+    const namesakes = found.hits.filter(({ cost }) => cost < COST.typo);
+    return { hits: distinct([...hits.slice(0, 1), ...namesakes, ...hits]), outsideArea };
   }
 
   return (typed, options) => {
