@@ -178,7 +178,7 @@ test('a house number that we cannot place is saved where its pin is put', async 
   await tap(page, 'Add a place');
   await fill(page, 'Address, hotel or resort', '999 route du jaillet');
   await tap(page, /^999 Route du Jaillet/);
-  await see(page, 'We are not sure where this number is');
+  await see(page, 'We are not sure where this place is');
   await dragMapNorth(page);
   await tap(page, 'Confirm');
   await tap(page, 'Chalet');
