@@ -41,6 +41,9 @@ const everyMode = z.object({
   COMPANY_CONTACT: z.string().default('contact@mountain-ride.example'),
   COMPANY_REGISTER_NUMBER: z.string().default('EVTC000000000'),
   COMPANY_SIREN: z.string().default('000 000 000'),
+  COMPANY_ADDRESS: z.string().optional(),
+  COMPANY_LEGAL_FORM: z.string().optional(),
+  COMPANY_VAT_NUMBER: z.string().optional(),
 });
 
 const production = everyMode.extend({
@@ -69,6 +72,12 @@ function regionFolder(named) {
 /** A number of hops, or the proxies' addresses. */
 const trustedProxies = (value) =>
   /^\d+$/.test(value) ? (address, hop) => hop < Number(value) : (value ?? false);
+
+/** A French company's VAT number follows from its SIREN. */
+function frenchVatNumber(siren) {
+  const digits = siren.replace(/\D/g, '');
+  return `FR${String((12 + 3 * (digits % 97)) % 97).padStart(2, '0')}${digits}`;
+}
 
 export const settingsError = (problems) =>
   new SetupError(['Please mend these settings:', ...problems].join('\n  - '));
@@ -122,6 +131,9 @@ export function readSettings(mode, variables = process.env) {
       contact: env.COMPANY_CONTACT,
       registerNumber: env.COMPANY_REGISTER_NUMBER,
       siren: env.COMPANY_SIREN,
+      address: env.COMPANY_ADDRESS,
+      legalForm: env.COMPANY_LEGAL_FORM,
+      vatNumber: env.COMPANY_VAT_NUMBER ?? frenchVatNumber(env.COMPANY_SIREN),
     },
   };
 }

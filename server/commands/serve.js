@@ -11,7 +11,7 @@ async function checkSurroundings(settings) {
     openDatabase({ url: settings.databaseUrl, log: console }).then((database) => database.close()),
     createMailer(settings).then((mailer) => mailer.verify()),
     findSources(settings.regionDir),
-    loadGateway(settings.paymentGateway, {}),
+    loadGateway(settings.paymentGateway, { settings }),
     loadPushSender(settings.pushSender, {}),
   ]);
   const problems = outcomes.filter(({ reason }) => reason).map(({ reason }) => reason.message);
@@ -23,4 +23,7 @@ export async function run() {
   await checkSurroundings(settings);
   const { service, url } = await listen(settings);
   service.log.info({ url }, 'ready');
+  const { address, legalForm } = settings.company;
+  if (!address || !legalForm)
+    service.log.warn('Set COMPANY_ADDRESS and COMPANY_LEGAL_FORM: invoices must show them.');
 }

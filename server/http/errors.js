@@ -35,6 +35,12 @@ function asRefusal(error) {
   return new Refusal('server_error');
 }
 
+/** A page of our own, such as the local gateway's, lies wherever this caller reached us. */
+const withFullUrl = (body, { protocol, host }) =>
+  body.actionUrl?.startsWith('/')
+    ? { ...body, actionUrl: `${protocol}://${host}${body.actionUrl}` }
+    : body;
+
 /** Every failure leaves as `{ code, message }`, in the reader's language. */
 export function answerError(error, request, reply) {
   const language = request.user?.language ?? askedLanguage(request);
@@ -43,5 +49,5 @@ export function answerError(error, request, reply) {
   }
   const refusal = asRefusal(error);
   if (refusal.code === 'server_error' && refusal !== error) request.log.error({ err: error });
-  return reply.code(refusal.statusCode).send(refusal.toReply(language));
+  return reply.code(refusal.statusCode).send(withFullUrl(refusal.toReply(language), request));
 }

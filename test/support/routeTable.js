@@ -30,12 +30,14 @@ export async function sampleCall(name, scene) {
   return { method, path, allowed, input, send };
 }
 
-/** Options for a world that records its routes by name, leaving out the stand-in's and the web app's files. */
+/** Options for a world that records its routes by name, leaving out the stand-in's and a browser's pages. */
 export function recordRoutes() {
   const routes = new Map();
   const onRoute = (route) => {
     const isApi =
-      !['HEAD', 'OPTIONS'].includes(route.method) && !route.url.startsWith('/stand-in/');
+      !['HEAD', 'OPTIONS'].includes(route.method) &&
+      !route.url.startsWith('/stand-in/') &&
+      !route.schema?.hide;
     if (isApi) routes.set(`${route.method} ${route.url}`, route);
   };
   return { routes, options: { onRoute, settings: { webDir: '' } } };
