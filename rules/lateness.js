@@ -15,9 +15,11 @@ export const dueAt = (trip) => trip.scheduledFor ?? trip.promisedAt ?? null;
 export const carArrivedAt = (trip) =>
   trip.status === 'arrived' && !trip.awayAtArrival ? (trip.reachedAt ?? trip.arrivedAt) : null;
 
-/** When the car came or will come, and never before it is due. Null while the trip has no driver. */
+/** When the car came or will come, and never before it is due. Null while the trip has no car. */
 export function carExpectedAt(trip, now) {
-  const hasCar = COMING.includes(trip.status) || (trip.status === 'scheduled' && trip.driverId);
+  const hasCar =
+    COMING.includes(trip.status) ||
+    (trip.status === 'scheduled' && (trip.driverId || trip.expectedAt));
   if (!hasCar || !dueAt(trip)) return null;
   const arrivedAt = carArrivedAt(trip);
   return arrivedAt ? latestOf(dueAt(trip), arrivedAt) : latestOf(dueAt(trip), trip.expectedAt, now);

@@ -1,10 +1,10 @@
-/** Every allowed move. A move back to `accepted` is the operator's reassignment. */
+/** Every allowed move. Back to `accepted` is a reassignment, and back to `scheduled` a return to the plan. */
 const MOVES = {
   scheduled: ['searching', 'cancelled'],
-  searching: ['accepted', 'no_driver', 'cancelled'],
-  accepted: ['driver_en_route', 'accepted', 'cancelled'],
-  driver_en_route: ['arrived', 'accepted', 'cancelled'],
-  arrived: ['in_progress', 'accepted', 'cancelled'],
+  searching: ['accepted', 'scheduled', 'no_driver', 'cancelled'],
+  accepted: ['driver_en_route', 'accepted', 'scheduled', 'cancelled'],
+  driver_en_route: ['arrived', 'accepted', 'scheduled', 'cancelled'],
+  arrived: ['in_progress', 'accepted', 'scheduled', 'cancelled'],
   in_progress: ['completed'],
   completed: [],
   cancelled: [],

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { instant, requiredText, text } from './fields.js';
 
-export const roadOrder = z
-  .object({
-    stretchId: requiredText(60),
+export const roadOpening = z.object({ stretchId: requiredText(60) });
+
+export const roadOrder = roadOpening
+  .extend({
     state: z.enum(['closed', 'open']),
     from: instant,
     until: instant,

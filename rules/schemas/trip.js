@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { withTwoCharacterAirline } from '../flights.js';
 import { MAX_NOTE_LENGTH } from '../limits.js';
-import { DRIVER_STEPS } from '../tripStates.js';
-import { cents, id, instant, requiredText, squeezed, text } from './fields.js';
+import { cents, id, requiredText, squeezed, text } from './fields.js';
 
 const THREE_LETTER_FLIGHT = /^[A-Z]{3}\d{1,4}$/;
 
@@ -23,8 +22,6 @@ export const cancellation = z.object({
   acceptedFee: cents.nullish(),
   reason: requiredText(MAX_NOTE_LENGTH, 'note_too_long').nullish(),
 });
-
-export const statusTap = z.object({ status: z.enum(DRIVER_STEPS), at: instant.nullish() });
 
 export const assignment = z.object({
   driverId: id,

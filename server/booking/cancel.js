@@ -1,29 +1,36 @@
-import { riderCancellationFee } from '#rules/cancellation.js';
+import { ourFailure, riderCancellationFee } from '#rules/cancellation.js';
+import { reasonCode } from '#rules/reasons.js';
 import { canMove } from '#rules/tripStates.js';
-import { inTransaction } from '../db/transaction.js';
 import { Refusal } from '../base/refusal.js';
 import { moneyText } from '../base/wording.js';
+import { inTransaction } from '../db/transaction.js';
 import { lockTrip } from '../trips/access.js';
 import { moveTrip, refusalFor } from '../trips/move.js';
 
-const FREE = { amount: 0, reason: null };
+/**
+ * The columns of a cancellation asked for by this role. Only the rider's can cost anything. While we
+ * are failing them, any is the system's.
+ */
+export function cancellationBy(role, trip, now, reason) {
+  const failure = ourFailure(trip, now);
+  const cancelledBy = failure ? 'system' : role;
+  const fee = cancelledBy === 'rider' ? riderCancellationFee(trip, now) : { amount: 0 };
+  return {
+    cancelledBy,
+    cancelFee: fee.amount,
+    cancelFeeReason: fee.reason,
+    cancelReason: reasonCode(reason) ?? reason ?? failure,
+  };
+}
 
-/** Only the rider's own cancellation can cost anything, and never more than `acceptedFee`. */
+/** The rider never pays more than `acceptedFee`. */
 export const cancelTrip = (service, user, id, { acceptedFee, reason }) =>
   inTransaction(service, async (tx) => {
     const trip = await lockTrip(tx, id, user);
     if (!canMove(trip.status, 'cancelled')) throw refusalFor(trip);
-    const fee = user.role === 'rider' ? riderCancellationFee(trip, tx.clock.now()) : FREE;
-    if (fee.amount > (acceptedFee ?? Infinity)) {
-      throw new Refusal('fee_changed', (language) => ({ fee: moneyText(fee.amount, language) }), {
-        fee: fee.amount,
-      });
-    }
-    return moveTrip(tx, trip, 'cancelled', {
-      by: user,
-      cancelledBy: user.role,
-      cancelFee: fee.amount,
-      cancelFeeReason: fee.reason,
-      cancelReason: reason,
-    });
+    const cancellation = cancellationBy(user.role, trip, tx.clock.now(), reason);
+    const fee = cancellation.cancelFee;
+    if (fee > (acceptedFee ?? Infinity))
+      throw new Refusal('fee_changed', (language) => ({ fee: moneyText(fee, language) }), { fee });
+    return moveTrip(tx, trip, 'cancelled', { by: user, ...cancellation });
   });

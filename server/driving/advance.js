@@ -1,13 +1,16 @@
-import { repriceFare } from '#rules/fares.js';
+import { STALE_AFTER } from '#rules/limits.js';
 import { DRIVER_STEPS } from '#rules/tripStates.js';
+import { Refusal } from '../base/refusal.js';
 import { inTransaction } from '../db/transaction.js';
 import { giveTrip, takeDriver } from '../dispatch/assign.js';
-import { Refusal } from '../base/refusal.js';
-import { measureDrive } from '../tracking/measureDrive.js';
-import { findTrip, lockTrip } from '../trips/access.js';
-import { moveTrip, refusalFor, updateTrip } from '../trips/move.js';
-
-const RIDER_ABOARD = ['in_progress', 'completed'];
+import { metresAway } from '../incidents/tapDistance.js';
+import { closureRefusal } from '../roads/wording.js';
+import { lockTrip } from '../trips/access.js';
+import { eventsOfType, recordEvent } from '../trips/events.js';
+import { finalFareOf } from '../trips/finalFare.js';
+import { moveTrip } from '../trips/move.js';
+import { contradictionOf, measureOrGiveUp } from './rideOutcome.js';
+import { findTappedTrip, isStray, keepStrayTap, strayRefusal } from './strayTaps.js';
 
 /** A queued tap keeps its own time. One that cannot be true comes from a wrong clock. */
 function believableTime(trip, at, now) {
@@ -17,63 +20,82 @@ function believableTime(trip, at, now) {
   return trip.status === 'accepted' ? trip.statusAt : now;
 }
 
-/** A trace that cannot be measured must not keep the trip from ending: the quote stands. */
-const measureOrGiveUp = (service, trip, until) =>
-  measureDrive(service, trip, until).catch((err) => {
-    service.log.error({ err, tripId: trip.id }, 'a drive could not be measured');
-    return null;
-  });
-
-function finalFareOf(trip, driven) {
-  const fare = repriceFare(trip, driven);
-  if (!fare) return { finalFare: trip.quotedFare };
-  return {
-    finalFare: fare.total,
-    fareLines: fare.lines,
-    drivenKm: driven.distanceKm,
-    drivenMin: driven.durationMin,
-  };
-}
-
 /** Setting off on a trip assigned ahead releases it to this driver. */
-async function setOffEarly(tx, trip, by, at) {
-  if (!(await takeDriver(tx, trip.driverId))) throw new Refusal('driver_busy');
-  return giveTrip(tx, trip, trip.driverId, { by, at });
+async function setOff(tx, trip, { by, at }) {
+  const hasJustTapped = tx.clock.now() - at < STALE_AFTER;
+  if (trip.cutOff && hasJustTapped) throw closureRefusal(trip.closure);
+  if (trip.status === 'scheduled') {
+    if (!(await takeDriver(tx, trip.driverId))) throw new Refusal('driver_busy');
+    trip = await giveTrip(tx, trip, trip.driverId, { by, at });
+  }
+  return moveTrip(tx, trip, 'driver_en_route', { by, at });
 }
 
-async function applyTap(tx, user, id, { status, at }, driven) {
-  let trip = await lockTrip(tx, id, user);
-  const now = tx.clock.now();
-  if (trip.status === 'cancelled') {
-    // The driver carried on without knowing, perhaps with the rider aboard: a person must judge.
-    if (user.role !== 'driver' || !RIDER_ABOARD.includes(status)) return trip;
-    return updateTrip(tx, trip, 'tap_after_end', {
-      by: user,
-      data: { status },
-      tapAfterCancelAt: now,
-      needsReview: true,
-    });
-  }
-  // The answer to this tap was lost, and the phone is sending it again.
-  if (DRIVER_STEPS.indexOf(status) <= DRIVER_STEPS.indexOf(trip.status)) return trip;
+/** "Arrived" or "Start trip". One from far away is taken all the same, since GPS fails in the mountains. */
+async function stepAtPickup(tx, trip, { status, by, at, answer }) {
+  const isArrival = status === 'arrived';
+  const distanceM = await metresAway(tx, trip, status, {
+    at,
+    since: !isArrival && trip.acceptedAt,
+  });
+  const data = distanceM ? { status, distanceM, answer } : {};
+  const moved = await moveTrip(tx, trip, status, {
+    by,
+    at,
+    data,
+    awayAtArrival: isArrival && Boolean(distanceM),
+    ...(isArrival && { reachedAt: null }),
+  });
+  if (distanceM) await recordEvent(tx, moved, 'distant_tap', { by, at, data });
+  return moved;
+}
 
-  const time = believableTime(trip, at, now);
-  if (trip.status === 'scheduled' && status === DRIVER_STEPS[0])
-    trip = await setOffEarly(tx, trip, user, time);
-  const fare = status === 'completed' && finalFareOf(trip, driven);
-  return moveTrip(tx, trip, status, { by: user, at: time, ...fare });
+async function complete(tx, trip, { by, at, answer, driven, contradiction }) {
+  const fare = finalFareOf(trip, driven);
+  const completed = await moveTrip(tx, trip, 'completed', { by, at, data: { answer }, ...fare });
+  if (contradiction) await recordEvent(tx, completed, 'contradicted', { data: contradiction });
+  return completed;
+}
+
+const STEPS = {
+  driver_en_route: setOff,
+  arrived: stepAtPickup,
+  in_progress: stepAtPickup,
+  completed: complete,
+};
+
+/** A driver who was stood down without hearing of it carries on from the steps that they had taken. */
+async function resume(tx, trip, { status, by, at }) {
+  for (const step of DRIVER_STEPS.slice(0, DRIVER_STEPS.indexOf(status))) {
+    if (!(await eventsOfType(tx, trip.id, step)).some(({ actorId }) => actorId === by.id)) break;
+    trip = await STEPS[step](tx, trip, { status: step, by, at });
+  }
+  return trip;
 }
 
 /** A driver's status tap, or an operator completing a trip that is stuck. */
 export async function advanceTrip(service, user, id, tap) {
-  const seen = await findTrip(service, id, user);
-  if (user.role === 'operator' && tap.status !== 'completed') throw new Refusal('forbidden');
+  const seen = await findTappedTrip(service, user, id);
+  const { status } = tap;
+  if (user.role === 'operator' && status !== 'completed') throw new Refusal('forbidden');
+  const step = { ...tap, by: user, at: believableTime(seen, tap.at, service.clock.now()) };
   // Measuring is slow, so it happens before the trip is locked.
-  const driven =
-    tap.status === 'completed' && seen.status === 'in_progress'
-      ? await measureOrGiveUp(service, seen, believableTime(seen, tap.at, service.clock.now()))
-      : null;
-  const trip = await inTransaction(service, (tx) => applyTap(tx, user, id, tap, driven));
-  if (trip.status === 'cancelled') throw refusalFor(trip);
+  if (status === 'completed' && seen.status === 'in_progress' && !isStray(seen, user)) {
+    step.driven = await measureOrGiveUp(service, seen, step);
+    step.contradiction = await contradictionOf(service, seen, step);
+  }
+
+  const trip = await inTransaction(service, async (tx) => {
+    const locked = await lockTrip(tx, id);
+    if (isStray(locked, user)) {
+      await keepStrayTap(tx, locked, user, tap);
+      return locked;
+    }
+    // The answer to this tap was lost, and the phone is sending it again.
+    if (DRIVER_STEPS.indexOf(status) <= DRIVER_STEPS.indexOf(locked.status)) return locked;
+    const ready = locked.status === 'scheduled' ? await resume(tx, locked, step) : locked;
+    return STEPS[status](tx, ready, step);
+  });
+  if (isStray(trip, user)) throw strayRefusal(trip, user, tap);
   return trip;
 }

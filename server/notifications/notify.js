@@ -6,6 +6,7 @@ import { timeText } from '../base/wording.js';
 import { notificationReply } from './replies.js';
 import { notifications } from './tables.js';
 import { NOTIFICATION_TEXTS } from './texts/index.js';
+import { mailUnlessSeen } from './unseenMail.js';
 
 const RETRIES = 3;
 const LISTED = 100;
@@ -45,6 +46,7 @@ export async function notify(tx, userId, key, { trip, threadId, details }) {
     live.toUser(userId, 'notification', notificationReply.parse(notification)),
   );
   await schedule(tx, 'push', notification.id);
+  if (urgent) await mailUnlessSeen(tx, userId);
 }
 
 export async function deliverNotification({ db, pushSender, log }, id, { failures }) {

@@ -1,8 +1,7 @@
-import { eq, gt } from 'drizzle-orm';
+import { gt } from 'drizzle-orm';
 import { closedInSeason, STRETCHES } from '#region/stretches/index.js';
 import { inAlps } from '#rules/time.js';
-import { found } from '../base/refusal.js';
-import { insertOnce } from '../db/insertOnce.js';
+import { closedSpans, dateOrNull, spanDuring } from './calendar.js';
 import { roadOrders } from './tables.js';
 
 export const stretchName = (id) => STRETCHES.find((stretch) => stretch.id === id).name;
@@ -33,22 +32,13 @@ export async function closureCalendar(service) {
 export async function listStretches(service) {
   const now = service.clock.now();
   const orders = await ordersEndingAfter(service, now);
-  const closed = closedAt(orders, now);
-  return STRETCHES.map((stretch) => ({
-    ...stretch,
-    closedNow: closed.includes(stretch.id),
-    orders: orders.filter(({ stretchId }) => stretchId === stretch.id),
-  }));
-}
-
-export async function giveRoadOrder({ db, live }, operatorId, order) {
-  found(STRETCHES.filter(({ id }) => id === order.stretchId));
-  const given = await insertOnce(db, roadOrders, { ...order, operatorId });
-  live.toOperators('roads');
-  return given;
-}
-
-export async function withdrawRoadOrder({ db, live }, id) {
-  found(await db.delete(roadOrders).where(eq(roadOrders.id, id)).returning());
-  live.toOperators('roads');
+  return STRETCHES.map((stretch) => {
+    const span = spanDuring(closedSpans(stretch.id, orders, now), now);
+    return {
+      ...stretch,
+      closedNow: Boolean(span),
+      reopensAt: dateOrNull(span?.until),
+      orders: orders.filter(({ stretchId }) => stretchId === stretch.id),
+    };
+  });
 }

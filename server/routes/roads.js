@@ -1,9 +1,17 @@
 import { z } from 'zod';
-import { roadOrder } from '#rules/schemas/closure.js';
+import { roadOpening, roadOrder } from '#rules/schemas/closure.js';
 import { byId } from '#rules/schemas/fields.js';
 import { listOf, route } from '../http/route.js';
-import { giveRoadOrder, listStretches, withdrawRoadOrder } from '../roads/closures.js';
+import {
+  giveRoadOrder,
+  openRoad,
+  previewRoadOrder,
+  withdrawRoadOrder,
+} from '../incidents/roadOrders.js';
+import { detourReply } from '../incidents/tripView.js';
+import { listStretches } from '../roads/closures.js';
 import { ROAD_STATES } from '../roads/tables.js';
+import { tripRecordReply } from '../trips/replies.js';
 
 const orderReply = z.object({
   id: z.string(),
@@ -19,9 +27,16 @@ const stretchReply = z.object({
   name: z.string(),
   kind: z.enum(['pass', 'tunnel', 'access']),
   season: z.union([z.object({ from: z.string(), to: z.string() }), z.literal('always')]).nullable(),
+  between: z.string(),
+  serves: z.array(z.string()),
   closedNow: z.boolean(),
+  reopensAt: z.date().nullable(),
   orders: z.array(orderReply),
 });
+
+const hitTripReply = tripRecordReply
+  .pick({ id: true, pickupAt: true, pickupAddress: true, dropAddress: true, durationMin: true })
+  .extend({ detour: detourReply });
 
 export default async function roadRoutes(app, { service }) {
   const access = ['operator'];
@@ -45,6 +60,23 @@ export default async function roadRoutes(app, { service }) {
       reply: orderReply,
     }),
     ({ user, body, recordId }) => giveRoadOrder(service, user.id, { id: recordId, ...body }),
+  );
+
+  app.post(
+    '/road-orders/preview',
+    route({
+      access,
+      summary: 'The trips that such an order would hit',
+      body: roadOrder,
+      reply: listOf('trips', hitTripReply),
+    }),
+    async ({ body }) => ({ trips: await previewRoadOrder(service, body) }),
+  );
+
+  app.post(
+    '/road-openings',
+    route({ access, summary: 'End the closure that is in force on a stretch', body: roadOpening }),
+    ({ user, body }) => openRoad(service, user.id, body.stretchId),
   );
 
   app.delete(

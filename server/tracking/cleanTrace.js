@@ -3,9 +3,11 @@ import { MINUTE, SECOND } from '#rules/time.js';
 import { isWithinReach } from './filters.js';
 
 /** A car this near an end of its trip is at that end. */
-const AT_END_M = 300;
+export const AT_END_M = 300;
 /** "Start trip" may be tapped this long after setting off. */
 const LATE_TAP = 10 * MINUTE;
+/** 120 km/h in a straight line: more than any car keeps up on these roads. */
+export const CRUISING_SPEED = 33;
 const SPACING_M = 200;
 const STAY = { withinM: 800, lasting: 5 * MINUTE };
 const HALT = { withinM: 75, lasting: 30 * SECOND };
@@ -35,13 +37,17 @@ function endOfStay(fixes, i, withinM) {
 const haltsAt = (fixes, i) =>
   fixes[endOfStay(fixes, i, HALT.withinM)].at - fixes[i].at >= HALT.lasting;
 
-/** Fixes well apart. A long stay in one place counts once, however much the fix wanders. */
-export function thin(fixes) {
+/**
+ * Fixes well apart. A long stay in one place counts once, however much the fix wanders. A car on
+ * hairpins stays in one place too, but `keepsToRoute(fixes)` tells it from a wandering fix.
+ */
+export function thin(fixes, keepsToRoute) {
   const kept = [];
   for (let i = 0; i < fixes.length; i++) {
     if (kept.length > 0 && metresBetween(kept.at(-1), fixes[i]) < SPACING_M) continue;
     const last = endOfStay(fixes, i, STAY.withinM);
-    const isStay = fixes[last].at - fixes[i].at >= STAY.lasting;
+    const isStay =
+      fixes[last].at - fixes[i].at >= STAY.lasting && !keepsToRoute(fixes.slice(i, last + 1));
     kept.push(fixes[isStay ? (i + last) >> 1 : i]);
     if (isStay) i = last;
   }
@@ -77,20 +83,28 @@ function untilEnd(fixes, drop, until) {
 }
 
 /**
- * The part of a trip's trace that had the rider aboard, without its jumps: `{ from, fixes, to }`.
+ * The part of a trip's trace that had the rider aboard, without its jumps: `{ from, fixes, to, heard }`.
  * `from` and `to` are the pickup and the drop-off, unless the trace shows that they were elsewhere.
+ * `heard` still has the repeated fixes. With `gotOutHere`, the ride ends where the car was at `until`.
  */
-export function rideOf(trace, { pickup, drop, startedAt, until }) {
+export function rideOf(trace, { pickup, drop, startedAt, until, gotOutHere }) {
   const started = fromStart(trace, pickup, startedAt);
-  const heard = untilEnd(started.fixes, drop, until);
+  const heard = gotOutHere
+    ? started.fixes.filter(({ at }) => at <= until)
+    : untilEnd(started.fixes, drop, until);
   const setOff = startedAt - LATE_TAP;
   const from = { ...(started.from ?? pickup), at: setOff, phoneAt: heard[0]?.phoneAt ?? setOff };
   const fixes = withoutJumps(heard, from);
   const last = fixes.at(-1);
+  if (gotOutHere) return { from, fixes, heard, to: last ?? from };
+  // A receiver that has repeated one position for as long as the rest of the way takes has frozen.
+  const isFrozen =
+    last && metresBetween(last, drop) <= (CRUISING_SPEED * (until - last.at)) / SECOND;
   const endedElsewhere =
     last &&
+    !isFrozen &&
     !isAt(drop)(last) &&
     heard.slice(-3).some((fix) => isAt(last)(fix) && until - fix.at <= SILENCE) &&
     !isAt(drop)(heard.at(-1));
-  return { from, fixes, to: endedElsewhere ? last : drop };
+  return { from, fixes, heard, to: endedElsewhere ? last : drop };
 }

@@ -1,51 +1,84 @@
-import { and, between, desc, eq, exists, gt, inArray, isNotNull, isNull, lt } from 'drizzle-orm';
+import { and, between, eq, exists, gt, inArray, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 import { TRACE_LIFE } from '#rules/limits.js';
 import { after, DAY, HOUR } from '#rules/time.js';
-import { trips } from '../trips/tables.js';
+import { tripEvents, trips } from '../trips/tables.js';
 import { presence, shareLinks, tripFixes } from './tables.js';
 
 /** A driver with no signal may drive a whole trip that was cancelled meanwhile. */
 const UNAWARE_FOR = 8 * HOUR;
 
-/** The trips that these drivers ended lately, newest first, by driver. */
-export async function recentTripsOf({ db, clock }, driverIds) {
-  const byDriver = new Map(driverIds.map((id) => [id, []]));
-  if (driverIds.length === 0) return byDriver;
-  const { id, driverId, status, acceptedAt, endedAt } = trips;
-  const rows = await db
-    .select({ id, driverId, status, acceptedAt, endedAt })
+/** A driver sets off no earlier than this before a pickup. */
+const LONGEST_APPROACH = 3 * HOUR;
+
+function tripsEndedBy({ db }, driverIds, since) {
+  const { id, driverId, status, acceptedAt, pickupAt, endedAt } = trips;
+  return db
+    .select({ id, driverId, status, acceptedAt, pickupAt, endedAt })
     .from(trips)
+    .where(and(inArray(driverId, driverIds), gt(endedAt, since)));
+}
+
+function tripsTakenFrom({ db }, driverIds, since) {
+  const driverId = sql`${tripEvents.data} ->> 'driverId'`;
+  return db
+    .select({ id: trips.id, driverId, pickupAt: trips.pickupAt, endedAt: tripEvents.at })
+    .from(tripEvents)
+    .innerJoin(trips, eq(trips.id, tripEvents.tripId))
     .where(
       and(
+        sql`${tripEvents.type} = 'driver_removed'`,
+        gt(tripEvents.at, since),
         inArray(driverId, driverIds),
-        gt(endedAt, after(clock.now(), -DAY)),
-        isNotNull(acceptedAt),
+        // One who gave the trip up knows that they have lost it.
+        sql`${tripEvents.by} <> 'driver'`,
       ),
-    )
-    .orderBy(desc(acceptedAt));
-  for (const trip of rows) byDriver.get(trip.driverId).push(trip);
+    );
+}
+
+function timeOnTrip({ id, status, acceptedAt, pickupAt, endedAt }) {
+  const from = acceptedAt ?? after(pickupAt, -LONGEST_APPROACH);
+  const isSure = status === 'completed';
+  const until = isSure ? endedAt : after(Math.max(endedAt, pickupAt), UNAWARE_FOR);
+  return { id, from, until, pickupAt, isSure };
+}
+
+/** The trips that these drivers ended or lost lately, by driver, each with when they may have been on it. */
+export async function recentTripsOf(service, driverIds) {
+  const byDriver = new Map(driverIds.map((id) => [id, []]));
+  if (driverIds.length === 0) return byDriver;
+  const since = after(service.clock.now(), -DAY);
+  const lists = await Promise.all(
+    [tripsEndedBy, tripsTakenFrom].map((read) => read(service, driverIds, since)),
+  );
+  for (const trip of lists.flat().sort((a, b) => a.pickupAt - b.pickupAt))
+    byDriver.get(trip.driverId).push(timeOnTrip(trip));
   return byDriver;
 }
 
 /** The id of the trip during which a fix was taken. A free driver's fixes are not kept. */
 export function tripOfFix({ at }, current, recent = []) {
   if (current && at >= Math.floor(current.acceptedAt)) return current.id;
-  const trip = recent.find(({ acceptedAt }) => at >= acceptedAt);
-  if (!trip) return null;
-  return at <= after(trip.endedAt, trip.status === 'cancelled' ? UNAWARE_FOR : 0) ? trip.id : null;
+  const possible = recent.filter(({ from, until }) => from <= at && at <= until);
+  const likeliest =
+    possible.findLast(({ isSure }) => isSure) ??
+    possible.findLast(({ pickupAt }) => pickupAt <= at) ??
+    possible[0];
+  return likeliest?.id ?? null;
 }
 
 /**
  * The fixes of a trip's driver in order, timed in epoch milliseconds. They stop where the trip
- * ended, unless the driver went on tapping after its cancellation.
+ * ended, unless the driver went on tapping after its cancellation. A trip that lost its driver
+ * has those of whoever went on tapping.
  */
 export async function readTrace({ db }, trip) {
-  if (!trip.driverId) return [];
+  if (!trip.driverId && !trip.tapAfterCancelAt) return [];
+  const isDrivers = trip.driverId ? eq(tripFixes.driverId, trip.driverId) : undefined;
   const { lat, lng, at, phoneAt } = tripFixes;
   const rows = await db
     .select({ lat, lng, at, phoneAt })
     .from(tripFixes)
-    .where(and(eq(tripFixes.tripId, trip.id), eq(tripFixes.driverId, trip.driverId)))
+    .where(and(eq(tripFixes.tripId, trip.id), isDrivers))
     .orderBy(at, phoneAt, tripFixes.number);
   const until = (!trip.tapAfterCancelAt && trip.endedAt) || Infinity;
   return rows
@@ -72,7 +105,6 @@ export async function forgetOldTraces({ db, clock }) {
       exists(
         ofTrip(
           tripFixes,
-          eq(trips.status, 'cancelled'),
           between(trips.endedAt, after(now, -7 * DAY), after(now, -DAY)),
           isNull(trips.tapAfterCancelAt),
           gt(tripFixes.at, trips.endedAt),

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables.js';
 import { announceTrip } from './announce.js';
@@ -38,3 +38,10 @@ export function readEvents({ db }, tripId) {
     .where(eq(tripEvents.tripId, tripId))
     .orderBy(tripEvents.id);
 }
+
+export const eventsOfType = ({ db }, tripId, type) =>
+  db
+    .select()
+    .from(tripEvents)
+    .where(and(eq(tripEvents.tripId, tripId), eq(tripEvents.type, type)))
+    .orderBy(tripEvents.id);

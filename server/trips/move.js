@@ -10,6 +10,7 @@ import { trips } from './tables.js';
 /** The dates that a status sets. `at` is when it happened, which for a queued tap is before `now`. */
 function stampsFor(status, at, now) {
   const stamps = {
+    scheduled: { acceptedAt: null, enRouteAt: null, arrivedAt: null },
     searching: { searchEndsAt: after(now, SEARCH_LIFE) },
     // A reassignment comes back here, and the new driver's three minutes start afresh.
     accepted: { acceptedAt: at, enRouteAt: null, arrivedAt: null },
@@ -54,6 +55,19 @@ export async function moveTrip(tx, trip, status, { at, ...rest } = {}) {
   const stamps = stampsFor(status, at ?? now, now);
   return updateTrip(tx, trip, status, { at: stamps.statusAt, ...stamps, ...rest });
 }
+
+/** The one move outside the table: an operator sets right a trip that was driven unknown to us. */
+export const correctToCompleted = (tx, trip, { at, ...rest }) =>
+  updateTrip(tx, trip, 'completed', {
+    at,
+    ...stampsFor('completed', at, tx.clock.now()),
+    cancelledBy: null,
+    cancelFee: 0,
+    cancelFeeReason: null,
+    cancelReason: null,
+    noShow: false,
+    ...rest,
+  });
 
 export async function createTrip(tx, values) {
   const now = tx.clock.now();

@@ -134,7 +134,7 @@ export const trips = pgTable(
     completedAt: instant(),
     endedAt: instant(),
     tapAfterCancelAt: instant(),
-    needsReview: boolean().notNull().default(false),
+    needsReview: boolean().notNull().default(false), // DROP
   },
   (t) => [
     uniqueIndex('trips_one_per_driver').on(t.driverId).where(isOneOf(t.status, WITH_DRIVER)),
@@ -167,9 +167,6 @@ export const trips = pgTable(
     index('trips_without_company')
       .on(t.id)
       .where(sql`${t.endedAt} is not null and ${t.company} is null`),
-    index('trips_to_review')
-      .on(t.id)
-      .where(sql`${t.needsReview}`),
   ],
 );
 
@@ -188,7 +185,13 @@ export const tripEvents = pgTable(
     data: jsonb().notNull().default({}),
     at: instant().notNull(),
   },
-  (t) => [index('trip_events_trip').on(t.tripId), check('trip_events_by', isOneOf(t.by, ACTORS))],
+  (t) => [
+    index('trip_events_trip').on(t.tripId),
+    index('trip_events_removals')
+      .on(t.at)
+      .where(sql`${t.type} = 'driver_removed'`),
+    check('trip_events_by', isOneOf(t.by, ACTORS)),
+  ],
 );
 
 export const ratings = pgTable(

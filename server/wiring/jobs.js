@@ -6,6 +6,9 @@ import { dispatchStep } from '../dispatch/search.js';
 import { deliverNotification, forgetOldNotifications } from '../notifications/notify.js';
 import { watchPapers } from '../people/papers.js';
 import { watchThread } from '../support/threads.js';
+import { mailUnseenNews } from '../notifications/unseenMail.js';
+import { roadsStep } from '../incidents/closedRoads.js';
+import { waitingStep } from '../incidents/waiting.js';
 import { settle } from '../payments/settle.js';
 import { forgetOldTraces } from '../tracking/traces.js';
 import { forgetOldQuotes } from '../booking/quotes.js';
@@ -22,6 +25,9 @@ export const HANDLERS = {
   alert: { run: escalateAlert },
   thread: { run: watchThread },
   papers: { run: watchPapers },
+  roads: { run: roadsStep },
+  waiting: { run: waitingStep },
+  unseenMail: { run: mailUnseenNews, background: true },
   push: { run: deliverNotification, background: true },
 };
 

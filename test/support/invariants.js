@@ -26,7 +26,9 @@ const ALWAYS = {
       'new>scheduled', 'new>searching', 'scheduled>searching', 'searching>accepted', 'searching>no_driver',
       'accepted>driver_en_route', 'driver_en_route>arrived', 'arrived>in_progress', 'in_progress>completed',
       'accepted>accepted', 'driver_en_route>accepted', 'arrived>accepted',
-      'scheduled>cancelled', 'searching>cancelled', 'accepted>cancelled', 'driver_en_route>cancelled', 'arrived>cancelled')`,
+      'searching>scheduled', 'accepted>scheduled', 'driver_en_route>scheduled', 'arrived>scheduled',
+      'scheduled>cancelled', 'searching>cancelled', 'accepted>cancelled', 'driver_en_route>cancelled', 'arrived>cancelled')
+      and trip_id not in (select trip_id from trip_events where type = 'recorded_as_driven')`,
   'a status without its history': `
     select id from trips t where status is distinct from (select status from ${MOVES} where trip_id = t.id order by id desc limit 1)`,
   'a driver who is doubly booked': `

@@ -40,6 +40,7 @@ CREATE TABLE "requests" (
 --> statement-breakpoint
 DROP INDEX "payments_request";--> statement-breakpoint
 DROP INDEX "refunds_request";--> statement-breakpoint
+DROP INDEX "trips_to_review";--> statement-breakpoint
 DROP INDEX "trips_one_now_per_rider";--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "papers" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "seen" boolean DEFAULT true NOT NULL;--> statement-breakpoint
@@ -90,6 +91,7 @@ CREATE INDEX "notifications_unseen" ON "notifications" USING btree ("trip_id") W
 CREATE INDEX "payments_rider" ON "payments" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "refunds_trip" ON "refunds" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "threads_waiting" ON "support_threads" USING btree ("waiting_since","id") WHERE "support_threads"."waiting_since" is not null;--> statement-breakpoint
+CREATE INDEX "trip_events_removals" ON "trip_events" USING btree ("at") WHERE "trip_events"."type" = 'driver_removed';--> statement-breakpoint
 CREATE INDEX "trips_pickup" ON "trips" USING btree ("pickup_at","id");--> statement-breakpoint
 CREATE INDEX "trips_words" ON "trips" USING gin (to_tsvector('simple', regexp_replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce("pickup_address", '') || ' ' || coalesce("drop_address", '') || ' ' || coalesce("flight_number", '') || ' ' || coalesce(substr("flight_number", 3), '') || ' ' || coalesce("passenger" ->> 'name', '') || ' ' || coalesce("passenger" ->> 'email', '') || ' ' || coalesce(reverse("passenger" ->> 'phone'), ''), nfkd)), '[\u0300-\u036f]', '', 'g'), 'œ', 'oe'), 'æ', 'ae'), 'ß', 'ss'), 'ø', 'o'), 'ł', 'l'), '[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+', ' ', 'g')));--> statement-breakpoint
 CREATE INDEX "trips_without_company" ON "trips" USING btree ("id") WHERE "trips"."ended_at" is not null and "trips"."company" is null;--> statement-breakpoint

@@ -1,6 +1,7 @@
 import alerts from './alerts.js';
 import dispatch from './dispatch.js';
 import drivers from './drivers.js';
+import incidents from './incidents.js';
 import payments from './payments.js';
 import support from './support.js';
 import trips from './trips.js';
@@ -13,6 +14,7 @@ export const NOTIFICATION_TEXTS = {
   ...alerts,
   ...dispatch,
   ...drivers,
+  ...incidents,
   ...payments,
   ...support,
   ...trips,

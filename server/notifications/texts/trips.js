@@ -16,6 +16,7 @@ export default {
     fr: ['Votre client a modifié une course', 'Départ : {when}.'],
   },
   trip_cancelled: {
+    urgent: true,
     en: ['Trip cancelled', 'The trip of {when} has been cancelled.'],
     fr: ['Course annulée', 'La course du {when} a été annulée.'],
   },

@@ -55,6 +55,13 @@ const EVENT_TABLE = {
     ['rider'],
     ({ driver }, ids) => driver.post(`/trips/${ids.trips}/status`, { status: 'arrived' }),
   ],
+  notifications: [
+    ['rider'],
+    async ({ rider }) => {
+      const { notifications } = await rider.get('/notifications');
+      await rider.post('/notifications/seen', { ids: notifications.map(({ id }) => id) });
+    },
+  ],
   thread: [
     ['rider', 'operator'],
     ({ operator }, ids) => operator.post(`/threads/${ids.threads}/close`),

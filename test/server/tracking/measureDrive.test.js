@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
+import polyline from '@mapbox/polyline';
 import { measureForPricing, routeChanged } from '#rules/fares.js';
 import { metresBetween } from '#rules/geo.js';
 import { measurePath } from '#rules/path.js';
@@ -51,6 +52,10 @@ const HARMLESS = {
       i > 12 && i < 160 ? { ...fixes[12], seconds: fix.seconds, exact: true } : fix,
     ),
   'signal lost for the second half': (fixes) => fixes.slice(0, middleOf(fixes)),
+  'a fix frozen for the second half': (fixes) =>
+    fixes.map((fix, i) =>
+      i < middleOf(fixes) ? fix : { ...fixes[middleOf(fixes)], seconds: fix.seconds, exact: true },
+    ),
   'no signal for the first half': (fixes) => fixes.slice(middleOf(fixes)),
   'an hour parked with a wandering fix': (fixes, random) => {
     let [north, east] = [0, 0];
@@ -82,16 +87,17 @@ function measuringOn(open) {
   async function measure(
     [pickup, drop],
     fixes,
-    { seed = 1, startS = 0, endS = fixes.at(-1).seconds } = {},
+    { seed = 1, startS = 0, endS = fixes.at(-1).seconds, answer, stops = [] } = {},
   ) {
-    const route = region.roads.route(pickup, drop);
+    const route = way(pickup, ...stops, drop);
     const trip = {
       ...measureForPricing(route),
       pickupLat: pickup.lat,
       pickupLng: pickup.lng,
       dropLat: drop.lat,
       dropLng: drop.lng,
-      routePolyline: route.polyline,
+      stops,
+      routePolyline: polyline.encode(route.path.points.map(({ lat, lng }) => [lat, lng])),
       startedAt: new Date(START + startS * 1000),
     };
     const random = seededRandom(seed);
@@ -99,7 +105,7 @@ function measuringOn(open) {
       const at = START + fix.seconds * 1000;
       return { ...(fix.exact ? fix : blurred(fix, random, 10)), at, phoneAt: at };
     });
-    const driven = await measureTrace(region, [], trip, trace, START + endS * 1000);
+    const driven = await measureTrace(region, [], trip, trace, START + endS * 1000, answer);
     return {
       ...driven,
       changed: Boolean(driven) && routeChanged(trip.distanceKm, driven.distanceKm),
@@ -172,6 +178,68 @@ function measuringOn(open) {
     const home = later(fixesAlong(way(CLUSES, FLAINE).path), waited.at(-1).seconds);
     const endS = fixes.at(-1).seconds + 50;
     assertMeasured(await measure([MEGEVE, GENEVA_AIRPORT], [...waited, ...home], { endS }), driven);
+  });
+
+  test('doubling back on the hairpins of Alpe d’Huez counts', async () => {
+    const ends = [BOURG_DOISANS, ALPE_DHUEZ];
+    const climb = way(...ends);
+    for (const speed of [8, 11]) {
+      const up = fixesAlong(climb.path, { speed });
+      const [km3, km8] = [3000, 8000].map((metres) => Math.round(metres / speed / 5));
+      const fixes = [...up.slice(0, km8), ...up.slice(km3, km8).reverse(), ...up.slice(km3)];
+      const driven = await measure(
+        ends,
+        fixes.map((fix, i) => ({ ...fix, seconds: 5 * (i + 1) })),
+      );
+      assert.ok(
+        driven.changed && Math.abs(driven.distanceKm - climb.distanceM / 1000 - 10) < 2.5,
+        JSON.stringify(driven),
+      );
+    }
+  });
+
+  test('a ride abandoned after 336 m is measured like one abandoned after 902 m', async () => {
+    const ends = [MEGEVE, GENEVA_AIRPORT];
+    const ride = fixesAlong(way(...ends).path, { speed: 8 });
+    for (const metres of [336, 902]) {
+      for (const answer of [undefined, 'got_out_here']) {
+        const driven = await measure(ends, ride.slice(0, Math.round(metres / 40)), { answer });
+        assert.ok(driven.distanceKm < 1.5, JSON.stringify({ metres, answer, driven }));
+      }
+    }
+  });
+
+  test('the driver’s answer settles a "Complete" far from the drop-off', async () => {
+    const ends = [MEGEVE, CHAMONIX];
+    const frozen = HARMLESS['a fix frozen for the second half'](fixesAlong(way(...ends).path));
+    assert.equal((await measure(ends, frozen, { answer: 'got_out_here' })).changed, true);
+    const half = frozen.slice(0, middleOf(frozen));
+    assert.equal((await measure(ends, half, { answer: 'position_wrong' })).changed, false);
+  });
+
+  test('a day out is measured through its stops, with the minutes at each', async () => {
+    const stops = [CHAMONIX, FLAINE];
+    function tour(...points) {
+      const fixes = [];
+      points.slice(1).forEach((point, i) => {
+        fixes.push(...later(fixesAlong(way(points[i], point).path), fixes.at(-1)?.seconds ?? 0));
+        if (stops.includes(point)) fixes.push(...everyFiveSeconds(fixes.at(-1), 720));
+      });
+      return fixes;
+    }
+    const measureTour = (fixes) => measure([MEGEVE, MEGEVE], fixes, { stops });
+    const hours = ({ stays }) => stays.map((minutes) => minutes && Math.round(minutes / 6) / 10);
+
+    const whole = tour(MEGEVE, ...stops, MEGEVE);
+    const asBooked = await measureTour(whole);
+    assert.deepEqual([asBooked.changed, hours(asBooked)], [false, [1, 1]]);
+
+    const unheard = await measureTour(whole.filter((fix) => metresBetween(fix, FLAINE) > 5000));
+    assert.deepEqual([unheard.changed, hours(unheard)], [false, [1, null]]);
+
+    const cutShort = await measureTour(tour(MEGEVE, CHAMONIX, MEGEVE));
+    assert.deepEqual(hours(cutShort), [1, 0]);
+    assertMeasured(cutShort, way(MEGEVE, CHAMONIX, MEGEVE));
   });
 
   test('taps dated by a slow clock neither add the approach nor cut the ride short', async () => {

@@ -1,12 +1,13 @@
-import { Controller, useController } from 'react-hook-form';
+import { Controller, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { roadOrder } from '#rules/schemas/closure.js';
 import { after, DAY } from '#rules/time.js';
-import { useGiveRoadOrder } from '../../hooks/operator/useClosures';
+import { useGiveRoadOrder, useRoadOrderPreview } from '../../hooks/operator/useClosures';
 import { useZodForm } from '../../hooks/common/useZodForm';
 import { serverNow } from '../../lib/serverClock';
 import { DateTimeField } from '../booking/DateTimeField';
 import { ConfirmDialog, Field, Segmented } from '../common';
+import { RoadOrderPreview } from './RoadOrderPreview';
 
 /** From this very minute for a day, and the opposite of how the road stands. */
 function usualOrder(stretch) {
@@ -26,6 +27,8 @@ export function RoadOrderDialog({ stretch, onClose }) {
   const { control, handleSubmit, formState } = useZodForm(roadOrder, usualOrder(stretch));
   const { field: state } = useController({ control, name: 'state' });
   const give = useGiveRoadOrder();
+  const { data: draft } = roadOrder.safeParse({ ...useWatch({ control }), reason: '' });
+  const preview = useRoadOrderPreview(draft?.state === 'closed' ? draft : null);
   return (
     <ConfirmDialog
       visible
@@ -34,6 +37,7 @@ export function RoadOrderDialog({ stretch, onClose }) {
       body={t('roads.effect')}
       confirmLabel={t(`roads.confirm.${state.value}`)}
       loading={give.isPending}
+      disabled={preview.isLoading || preview.error?.refused}
       error={give.error}
       unsaved={formState.isDirty}
       onConfirm={handleSubmit((order) => give.mutate(order, { onSuccess: onClose }))}
@@ -62,9 +66,10 @@ export function RoadOrderDialog({ stretch, onClose }) {
       <Field
         control={control}
         name="reason"
-        label={t('operate.reason')}
+        label={t('roads.reason')}
         placeholder={t('controls.optional')}
       />
+      <RoadOrderPreview query={preview} />
     </ConfirmDialog>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { riderCancellationFee } from '#rules/cancellation.js';
+import { ourFailure, riderCancellationFee } from '#rules/cancellation.js';
 import { useNow } from '../../hooks/common/useNow';
 import { useCancellation } from '../../hooks/trip/useTrips';
 import { formatMoney } from '../../utils/format';
@@ -8,7 +8,9 @@ import { ConfirmDialog, Notice } from '../common';
 function OpenDialog({ trip, onClose }) {
   const { t } = useTranslation();
   const cancel = useCancellation(trip.id);
-  const { amount, reason } = riderCancellationFee(trip, useNow());
+  const now = useNow();
+  const { amount, reason } = riderCancellationFee(trip, now);
+  const failure = ourFailure(trip, now);
   // Where the server has named a higher fee, that is the one to accept.
   const fee = Math.max(amount, cancel.error?.body?.fee ?? 0);
   const shown = { fee: formatMoney(fee, { exact: true }) };
@@ -18,7 +20,7 @@ function OpenDialog({ trip, onClose }) {
       visible
       danger
       title={t('cancellation.title')}
-      body={fee === 0 && t('cancellation.free')}
+      body={fee === 0 && t(failure ? `cancellation.ours.${failure}` : 'cancellation.free')}
       confirmLabel={fee === 0 ? t('cancellation.confirmFree') : t('cancellation.confirmFee', shown)}
       cancelLabel={t('cancellation.keep')}
       loading={cancel.isPending}

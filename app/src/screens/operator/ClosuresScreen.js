@@ -17,6 +17,7 @@ import {
   Text,
   Touchable,
 } from '../../components/common';
+import { OpenRoadDialog } from '../../components/operator/OpenRoadDialog';
 import { RoadOrderDialog } from '../../components/operator/RoadOrderDialog';
 import { PagedList } from '../../components/ui/PagedList';
 import { sizes } from '../../constants';
@@ -36,6 +37,10 @@ const lettersOf = (text) =>
     .normalize('NFD')
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '');
+
+/** By its own name, its two ends, or a place that it leads to. */
+const isFoundBy = (text, { name, between = '', serves = [] }) =>
+  [name, between, ...serves].some((words) => lettersOf(words).includes(lettersOf(text)));
 
 function describeSeason(season, t) {
   if (!season) return t('roads.season.never');
@@ -57,7 +62,7 @@ function Stretch({ stretch, onPress }) {
           <Stack gap="none" grow>
             <Text variant="strong">{stretch.name}</Text>
             <Text variant="small" color="textMuted">
-              {describeSeason(stretch.season, t)}
+              {`${stretch.between}\n${describeSeason(stretch.season, t)}`}
             </Text>
           </Stack>
           <Badge
@@ -91,10 +96,9 @@ export function ClosuresScreen() {
   const [filter, setFilter] = useState('all');
   const [ordering, setOrdering] = useState(null);
   const shown = stretches.data
-    ?.filter(
-      (stretch) => FILTERS[filter](stretch) && lettersOf(stretch.name).includes(lettersOf(text)),
-    )
+    ?.filter((stretch) => FILTERS[filter](stretch) && isFoundBy(text, stretch))
     .sort((a, b) => b.orders.length - a.orders.length || a.name.localeCompare(b.name, 'fr'));
+  const OrderDialog = ordering?.reopensAt ? OpenRoadDialog : RoadOrderDialog;
 
   return (
     <Screen
@@ -132,7 +136,7 @@ export function ClosuresScreen() {
         renderItem={(stretch) => <Stretch stretch={stretch} onPress={() => setOrdering(stretch)} />}
         empty={<EmptyState icon={TrafficCone} title={t('roads.none')} body={t('roads.noneBody')} />}
       />
-      {ordering && <RoadOrderDialog stretch={ordering} onClose={() => setOrdering(null)} />}
+      {ordering && <OrderDialog stretch={ordering} onClose={() => setOrdering(null)} />}
     </Screen>
   );
 }
