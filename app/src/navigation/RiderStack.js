@@ -1,19 +1,16 @@
 import CarFront from 'lucide-react-native/icons/car-front';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Route from 'lucide-react-native/icons/route';
 import Star from 'lucide-react-native/icons/star';
 import { useTripReminders } from '../hooks/trip/useTripReminders';
-import { NewThreadScreen } from '../screens/account/NewThreadScreen';
 import { ReceiptScreen } from '../screens/account/ReceiptScreen';
 import { SavedPlacesScreen } from '../screens/account/SavedPlacesScreen';
-import { ThreadsScreen } from '../screens/account/ThreadsScreen';
-import { ThreadScreen } from '../screens/account/ThreadScreen';
 import { TripOutlineScreen } from '../screens/account/TripOutlineScreen';
 import { TripsScreen } from '../screens/account/TripsScreen';
 import { accountMenu, accountScreens } from './accountScreens';
 import { bookingScreens } from './bookingScreens';
 import { liveScreens } from './liveScreens';
 import { SignedInStack } from './SignedInStack';
+import { supportMenu, supportScreens } from './supportScreens';
 
 const SCREENS = [
   ...bookingScreens,
@@ -22,9 +19,7 @@ const SCREENS = [
   { name: 'Receipt', component: ReceiptScreen, path: 'receipt/:tripId' },
   { name: 'TripOutline', component: TripOutlineScreen },
   { name: 'SavedPlaces', component: SavedPlacesScreen, path: 'places' },
-  { name: 'Support', component: ThreadsScreen, path: 'support' },
-  { name: 'NewThread', component: NewThreadScreen, path: 'write' },
-  { name: 'Thread', component: ThreadScreen, path: 'support/:threadId' },
+  ...supportScreens,
   ...accountScreens,
 ];
 
@@ -32,7 +27,7 @@ const MENU = [
   { name: 'Home', icon: CarFront },
   { name: 'Trips', icon: Route },
   { name: 'SavedPlaces', icon: Star },
-  { name: 'Support', icon: LifeBuoy },
+  ...supportMenu,
   ...accountMenu,
 ];
 

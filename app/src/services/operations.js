@@ -6,9 +6,10 @@ import { formatMoney } from '../utils/format';
 export const fetchBoard = (filters, cursor) =>
   api.get('/board', { params: { ...filters, cursor } });
 export const fetchTripFile = (id) => api.get(`/board/${id}`);
-export const acknowledgeFlag = (id) =>
-  write.post(i18n.t('action.acknowledgeFlag'), `/board/${id}/acknowledge`);
-export const fetchCandidates = async (id) => (await api.get(`/trips/${id}/candidates`)).drivers;
+export const fetchTimeline = (date) => api.get('/timeline', { params: { date } });
+export const fetchCandidates = (id) => api.get(`/trips/${id}/candidates`);
+export const postRemoval = (id, removal) =>
+  write.post(i18n.t('assign.removal'), `/trips/${id}/unassign`, removal);
 export const fetchTrace = async (id) => (await api.get(`/trips/${id}/trace`)).polyline;
 export const postAssignment = (id, assignment) =>
   write.post(i18n.t('action.assignment'), `/trips/${id}/assign`, assignment);
@@ -20,10 +21,6 @@ export const refundTrip = (id, refund) =>
     `/trips/${id}/refunds`,
     refund,
   );
-
-export const fetchDrivers = (status, cursor) => api.get('/drivers', { params: { status, cursor } });
-export const decideApplication = (id, approved) =>
-  write.post(i18n.t('action.decideApplication'), `/drivers/${id}/approval`, { approved });
 
 export const fetchStretches = async () => (await api.get('/stretches')).stretches;
 export const giveRoadOrder = (order) =>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { writerOf } from '../../utils/desk';
 import { formatDateTime } from '../../utils/format';
 import { Badge, Card, Row, Stack, Text } from '../common';
 
@@ -12,12 +13,16 @@ function stateOf({ status, awaitingReply }) {
 export function ThreadCard({ thread, showRider, ...card }) {
   const { t } = useTranslation();
   const state = stateOf(thread);
-  const from = showRider && (thread.riderName || t('role.rider'));
   return (
     <Card {...card}>
       <Stack gap="xs">
+        {showRider && (
+          <Text variant="smallStrong" color="brandDark" numberOfLines={1}>
+            {writerOf(thread)}
+          </Text>
+        )}
         <Text variant="strong" numberOfLines={2}>
-          {thread.subject}
+          {thread.accountDeleted ? t('inbox.erased') : thread.subject}
         </Text>
         <Text color="textMuted" numberOfLines={2}>
           {thread.lastMessage}
@@ -25,7 +30,7 @@ export function ThreadCard({ thread, showRider, ...card }) {
       </Stack>
       <Row spread wrap gap="sm">
         <Text variant="small" color="textMuted">
-          {[from, formatDateTime(thread.updatedAt)].filter(Boolean).join(' · ')}
+          {formatDateTime((showRider && thread.waitingSince) || thread.updatedAt)}
         </Text>
         <Badge label={t(`support.state.${state}`)} tone={TONES[state]} />
       </Row>

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing, tones } from '../../constants';
 import { Text } from './Text';
 
-export function Badge({ label, tone = 'neutral', icon: Icon, style }) {
+export function Badge({ label, tone = 'neutral', icon: Icon, numberOfLines, style }) {
   const { ground, text } = tones[tone] ?? tones.neutral;
   return (
     <View style={[styles.frame, style]}>
       <View style={[styles.badge, { backgroundColor: ground }]}>
         {Icon && <Icon size={13} color={colors[text]} />}
-        <Text variant="captionStrong" color={text}>
+        <Text variant="captionStrong" color={text} numberOfLines={numberOfLines}>
           {label}
         </Text>
       </View>

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, sizes, spacing } from '../../constants';
 import { useChat } from '../../hooks/live/useChat';
 import { useUser } from '../../store/session';
+import { authorOf } from '../../utils/chat';
+import { dotted } from '../../utils/desk';
 import { chatText } from '../../utils/liveTrip';
 import { Text, Touchable } from '../common';
 
@@ -13,6 +15,7 @@ export function UnreadMessage({ trip }) {
   const { id } = useUser();
   const latest = useChat(trip.id).data?.findLast(({ senderId }) => senderId !== id);
   if (!latest) return null;
+  const isOtherSide = [trip.driverId, trip.riderId].includes(latest.senderId);
   return (
     <Touchable
       style={styles.bubble}
@@ -20,7 +23,7 @@ export function UnreadMessage({ trip }) {
     >
       <MessageCircle size={sizes.icon} color={colors.onBrand} />
       <Text variant="buttonSmall" color="onBrand" numberOfLines={2} aria-live="polite">
-        {chatText(latest)}
+        {dotted(!isOtherSide && authorOf(latest, trip), chatText(latest))}
       </Text>
     </Touchable>
   );

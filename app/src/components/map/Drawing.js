@@ -30,17 +30,21 @@ function outline(pixels) {
  * The line, the pins and the car, drawn over a base map or over nothing. It needs no tiles and no
  * WebGL, and a moving car repaints none of the map. `ref.look(view)` tells it where the camera is.
  */
-export function Drawing({ ref, size, pins, user, path, car }) {
+export function Drawing({ ref, size, pins, markers, user, path, car }) {
   const [casing, line] = [useRef(null), useRef(null)];
-  const markers = useRef({});
+  const views = useRef({});
   const scene = useRef({ view: null, pose: null });
 
   function draw(change) {
     const { view, pose } = Object.assign(scene.current, change);
     if (!view) return;
     const project = projector(view, size);
-    const points = { user, car: pose, ...Object.fromEntries(pins.map((pin) => [pin.kind, pin])) };
-    for (const [name, marker] of Object.entries(markers.current)) {
+    const points = {
+      user,
+      car: pose,
+      ...Object.fromEntries([...pins, ...markers].map((point) => [point.id ?? point.kind, point])),
+    };
+    for (const [name, marker] of Object.entries(views.current)) {
       if (marker && points[name]) moveMarker(marker, project(points[name]), points[name]);
     }
     if (!path) return;
@@ -54,7 +58,7 @@ export function Drawing({ ref, size, pins, user, path, car }) {
   const marker = (name, look, style) => (
     <View
       key={name}
-      ref={(view) => void (markers.current[name] = view)}
+      ref={(view) => void (views.current[name] = view)}
       testID={`map-${name}`}
       collapsable={false}
       style={[styles.box, style]}
@@ -75,6 +79,7 @@ export function Drawing({ ref, size, pins, user, path, car }) {
           <Path ref={line} stroke={mapColors.route} strokeWidth={mapSizes.route} {...STROKE} />
         </Svg>
       )}
+      {markers.map(({ id, node }) => marker(id, node))}
       {user && marker('user', <UserDot />)}
       {car && marker('car', <Car />, car.stale && styles.stale)}
       {pins.map((pin) => marker(pin.kind, <Pin {...pin} />, styles.standing))}

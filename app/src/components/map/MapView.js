@@ -21,6 +21,7 @@ const placed = (point) => (Number.isFinite(point?.lat) ? point : null);
  *
  * - `pickup`, `drop`: pins, with an optional `label`. `user`: the blue dot.
  * - `route`: an encoded polyline. `car`: a position, which glides on the route if it has `alongM`.
+ * - `markers`: `{ id, lat, lng, node }`, each node drawn with its middle on the point.
  * - `focus`: the points to keep in view, by default all that is drawn. The camera yields to the
  *   user until they recentre, or a pin or `focusKey` changes.
  * - `insets`: the pixels covered at the `top` and `bottom`.
@@ -28,6 +29,7 @@ const placed = (point) => (Number.isFinite(point?.lat) ? point : null);
  */
 export function MapView({
   route,
+  markers = [],
   focus,
   focusKey,
   centrePin,
@@ -72,7 +74,10 @@ export function MapView({
   return (
     <View testID="map" style={styles.map} onLayout={measure}>
       {size && (
-        <MapBody {...{ size, insets, pins, user, path, car, interactive, onPress }} {...lens} />
+        <MapBody
+          {...{ size, insets, pins, markers, user, path, car, interactive, onPress }}
+          {...lens}
+        />
       )}
       {size && centrePin && (
         <View pointerEvents="none" style={[styles.centrePin, { bottom: size.height - pinAt.y }]}>

@@ -38,7 +38,18 @@ function useMapStyle() {
   };
 }
 
-export function MapboxBody({ camera, size, insets, pins, user, path, car, interactive, ...tell }) {
+export function MapboxBody({
+  camera,
+  size,
+  insets,
+  pins,
+  markers,
+  user,
+  path,
+  car,
+  interactive,
+  ...tell
+}) {
   const { language } = useTranslation().i18n;
   const { isOurs, styleProps } = useMapStyle();
   const still = useReduceMotion();
@@ -93,6 +104,11 @@ export function MapboxBody({ camera, size, insets, pins, user, path, car, intera
           </ShapeSource>
         )}
         <MapboxTrip path={path} car={car} />
+        {markers.map((marker) => (
+          <MarkerView key={marker.id} coordinate={lngLat(marker)} {...OVER_ALL}>
+            {marker.node}
+          </MarkerView>
+        ))}
         {user && (
           <MarkerView coordinate={lngLat(user)} {...OVER_ALL}>
             <UserDot />

@@ -1,110 +1,53 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { note } from '#rules/schemas/trip.js';
-import { canMove } from '#rules/tripStates.js';
-import { useCancelAsOperator, useCompleteTrip } from '../../hooks/operator/useOperations';
-import { useZodForm } from '../../hooks/common/useZodForm';
-import { BottomBar, Button, ConfirmDialog, Field, Row } from '../common';
-import { AssignDialog } from './AssignDialog';
-import { refundableOn, RefundDialog } from './RefundDialog';
+import { BottomBar, Button, Dialog, IconButton, Row, Stack } from '../common';
+import { TRIP_DIALOGS } from './tripDialogs';
 
-const cancelForm = z.object({ reason: note });
-
-function CancelDialog({ trip, onClose }) {
-  const { t } = useTranslation();
-  const form = useZodForm(cancelForm, { reason: '' });
-  const cancel = useCancelAsOperator(trip.id);
-  return (
-    <ConfirmDialog
-      visible
-      danger
-      title={t('cancellation.title')}
-      body={t('operate.cancelBody')}
-      confirmLabel={t('trips.cancel')}
-      cancelLabel={t('controls.back')}
-      loading={cancel.isPending}
-      error={cancel.error}
-      unsaved={form.formState.isDirty}
-      onConfirm={form.handleSubmit(({ reason }) =>
-        cancel.mutate({ reason: reason || undefined }, { onSuccess: onClose }),
-      )}
-      onClose={onClose}
-    >
-      <Field
-        control={form.control}
-        name="reason"
-        label={t('operate.reason')}
-        placeholder={t('controls.optional')}
-        hint={t('operate.reasonHint')}
-      />
-    </ConfirmDialog>
-  );
-}
-
-function CompleteDialog({ trip, onClose }) {
-  const { t } = useTranslation();
-  const complete = useCompleteTrip(trip.id);
-  return (
-    <ConfirmDialog
-      visible
-      title={t('operate.completeTitle')}
-      body={t('operate.completeBody')}
-      confirmLabel={t('operate.complete')}
-      loading={complete.isPending}
-      error={complete.error}
-      onConfirm={() => complete.mutate(undefined, { onSuccess: onClose })}
-      onClose={onClose}
-    />
-  );
-}
+const IN_THE_BAR = 2;
 
 /** All that an operator may do to the trip as it stands. */
 export function TripActions({ trip }) {
   const { t } = useTranslation();
-  const [{ Dialog }, setOpen] = useState({});
-  const { status } = trip;
-  const actions = [
-    (status === 'scheduled' || canMove(status, 'accepted')) && {
-      label: trip.driverId ? t('operate.reassign') : t('operate.assign'),
-      Dialog: AssignDialog,
-    },
-    canMove(status, 'completed') && {
-      label: t('operate.complete'),
-      variant: 'outline',
-      Dialog: CompleteDialog,
-    },
-    refundableOn(trip) > 0 && {
-      label: t('operate.refund'),
-      variant: 'outline',
-      Dialog: RefundDialog,
-    },
-    canMove(status, 'cancelled') && {
-      label: t('trips.cancel'),
-      variant: 'dangerOutline',
-      Dialog: CancelDialog,
-    },
-  ].filter(Boolean);
+  const [open, setOpen] = useState(null);
+  const close = () => setOpen(null);
+  const names = Object.keys(TRIP_DIALOGS).filter((name) => TRIP_DIALOGS[name].applies(trip));
+  const Body = TRIP_DIALOGS[open]?.Body;
 
+  function button(name) {
+    const outline = TRIP_DIALOGS[name].danger ? 'dangerOutline' : 'outline';
+    return (
+      <Button
+        key={name}
+        small
+        label={t(`operate.${name === 'assign' && trip.driverId ? 'reassign' : name}`)}
+        variant={name === 'assign' ? 'filled' : outline}
+        onPress={() => setOpen(name)}
+        style={{ flexGrow: 1, flexShrink: 1 }}
+      />
+    );
+  }
   return (
     <>
-      {actions.length > 0 && (
+      {names.length > 0 && (
         <BottomBar>
-          <Row wrap gap="sm">
-            {actions.map((action) => (
-              <Button
-                key={action.label}
-                small
-                label={action.label}
-                variant={action.variant}
-                onPress={() => setOpen(action)}
-                style={{ flexGrow: 1 }}
+          <Row gap="sm">
+            {names.slice(0, IN_THE_BAR).map(button)}
+            {names.length > IN_THE_BAR && (
+              <IconButton
+                icon={Ellipsis}
+                variant="quiet"
+                label={t('operate.more')}
+                onPress={() => setOpen('more')}
               />
-            ))}
+            )}
           </Row>
         </BottomBar>
       )}
-      {Dialog && <Dialog trip={trip} onClose={() => setOpen({})} />}
+      <Dialog visible={open === 'more'} title={t('operate.more')} onClose={close}>
+        <Stack gap="sm">{names.slice(IN_THE_BAR).map(button)}</Stack>
+      </Dialog>
+      {Body && <Body trip={trip} onClose={close} />}
     </>
   );
 }

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { formatDateTime, formatMoney } from '../../utils/format';
+import { alertTitle } from '#rules/alerts.js';
+import { i18n } from '../../i18n';
+import { dotted } from '../../utils/desk';
+import { formatClock, formatDateTime, formatMoney } from '../../utils/format';
 import { Row, Stack, Text } from '../common';
 import { Section } from '../ui/Section';
 
@@ -24,18 +27,36 @@ function Log({ title, entries }) {
   );
 }
 
-/** What happened to a trip: its statuses, its offers and its money. */
-export function TripLog({ trip: { history, offers, ledger } }) {
+/** A trip for now is booked by starting its search. */
+function eventEntry({ type, at, by, actorName, driverName, data }, index) {
+  const values = {
+    driver: driverName || i18n.t('event.someDriver'),
+    amount: formatMoney(data.amount ?? 0),
+    stars: data.stars,
+    stop: data.index + 1,
+    time: (data.expectedAt ?? data.to) && formatClock(data.expectedAt ?? data.to),
+    context: data.reason ?? (data.free ? 'free' : undefined),
+  };
+  const what =
+    index === 0 && by === 'rider' ? i18n.t('event.booked') : i18n.t(`event.${type}`, values);
+  return { at, what, detail: dotted(i18n.t(`role.${by}`), actorName) };
+}
+
+/** What happened to a trip: its events, its past alerts, its offers and its money. */
+export function TripLog({ trip: { events, alerts, offers, ledger } }) {
   const { t } = useTranslation();
   return (
     <>
+      <Log title={t('tripFile.history')} entries={events.map(eventEntry)} />
       <Log
-        title={t('tripFile.history')}
-        entries={history.map(({ status, at, by }) => ({
-          at,
-          what: t(`status.${status}`),
-          detail: t(`role.${by}`),
-        }))}
+        title={t('tripFile.pastAlerts')}
+        entries={alerts
+          .filter(({ closedAt }) => closedAt)
+          .map(({ kind, closedAt, closedByName, note }) => ({
+            at: closedAt,
+            what: alertTitle(kind, i18n.language),
+            detail: note === null ? t('alerts.closedItself') : dotted(closedByName, note),
+          }))}
       />
       <Log
         title={t('tripFile.offers')}

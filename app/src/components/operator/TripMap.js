@@ -10,6 +10,8 @@ import { ErrorNotice, Notice, Segmented, Stack } from '../common';
 import { MapView } from '../map';
 
 const LINES = ['quoted', 'driven'];
+/** The alerts that are settled by looking at the trace. */
+const DOUBTS = ['unrecorded_ride', 'trace_contradicts'];
 
 function LiveMap({ trip }) {
   const { data: car } = useDriverPosition(trip.id);
@@ -26,7 +28,7 @@ function LiveMap({ trip }) {
 /** The car while it drives. Afterwards, the route that was quoted or the trace that was driven. */
 export function TripMap({ trip }) {
   const { t } = useTranslation();
-  const flagged = trip.flags.includes('tap_after_cancel');
+  const flagged = trip.flags.some((kind) => DOUBTS.includes(kind));
   const [line, setLine] = useState(flagged ? 'driven' : 'quoted');
   const live = WITH_DRIVER.includes(trip.status);
   const traced = !live && Boolean(flagged || trip.enRouteAt);

@@ -23,7 +23,7 @@ function useNextPage({ hasNextPage, isFetching, isError, fetchNextPage }, count)
 }
 
 /** The items of a query, with its loading, empty and error states, paging and pull to refresh. */
-export function PagedList({ query, items = query.data, renderItem, header, empty }) {
+export function PagedList({ query, items = query.data, renderItem, header, empty, dense }) {
   const online = useOnline();
   const paddingBottom = useBottomInset() + spacing.sm;
   const [pulled, setPulled] = useState(false);
@@ -41,9 +41,10 @@ export function PagedList({ query, items = query.data, renderItem, header, empty
     <FlatList
       data={items ?? []}
       tabIndex={0}
+      initialNumToRender={dense ? 30 : undefined}
       renderItem={({ item }) => renderItem(item)}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[styles.content, !dense && styles.spaced, { paddingBottom }]}
       refreshing={pulled}
       onRefresh={refresh}
       onEndReached={paging.want}
@@ -66,6 +67,7 @@ export function PagedList({ query, items = query.data, renderItem, header, empty
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  content: { flexGrow: 1 },
+  spaced: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   header: { gap: spacing.md },
 });

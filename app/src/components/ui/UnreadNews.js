@@ -59,8 +59,8 @@ function MoreNews({ unread }) {
 }
 
 /** For a home screen: the latest of what has not been seen yet, and the way to the rest. */
-export function UnreadNews() {
-  const unread = useUnreadNews();
+export function UnreadNews({ except = [] }) {
+  const unread = useUnreadNews().filter(({ type }) => !except.includes(type));
   if (unread.length === 0) return null;
   return (
     <View testID="news" style={styles.card}>

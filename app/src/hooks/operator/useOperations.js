@@ -7,10 +7,7 @@ import { usePagedQuery } from '../common/usePagedQuery';
 import { useWrite } from '../common/useWrite';
 import { tripListsKey } from '../trip/useTrips';
 
-const applicationsKey = ['applications'];
-staleOn(['account'], applicationsKey);
-
-/** Flags and closures also change with the mere passing of time, which no event announces. */
+/** The day and closures also change with the mere passing of time, which no event announces. */
 const RECHECK_MS = 30_000;
 export const useRecheckInterval = () => usePollInterval(RECHECK_MS);
 
@@ -34,13 +31,31 @@ export const useTripFile = (id) =>
     ...BRIEFLY,
     queryKey: [...tripListsKey, 'file', id],
     queryFn: () => operations.fetchTripFile(id),
+    staleTime: 0,
+    refetchInterval: useRecheckInterval(),
+  });
+
+const timelineKey = [...tripListsKey, 'timeline'];
+const candidatesKey = [...tripListsKey, 'candidates'];
+staleOn(['plan', 'account'], timelineKey);
+staleOn(['plan'], candidatesKey);
+staleOn(['plan'], [...tripListsKey, 'board']);
+staleOn(['plan', 'message'], [...tripListsKey, 'file']);
+
+export const useTimeline = (date) =>
+  useQuery({
+    ...BRIEFLY,
+    queryKey: [...timelineKey, date],
+    queryFn: () => operations.fetchTimeline(date),
     refetchInterval: useRecheckInterval(),
   });
 
 export const useCandidates = (id) =>
   useQuery({
-    queryKey: ['candidates', id],
+    queryKey: [...candidatesKey, id],
     queryFn: () => operations.fetchCandidates(id),
+    enabled: Boolean(id),
+    staleTime: 0,
     gcTime: 0,
   });
 
@@ -53,14 +68,4 @@ const useTripAction = (action, id) =>
 export const useAssignDriver = (id) => useTripAction(operations.postAssignment, id);
 export const useCancelAsOperator = (id) => useTripAction(postCancellation, id);
 export const useCompleteTrip = (id) => useTripAction(operations.postCompletion, id);
-export const useAcknowledgeFlag = (id) => useTripAction(operations.acknowledgeFlag, id);
-
-export const useDrivers = (status) =>
-  usePagedQuery({
-    queryKey: [...applicationsKey, status],
-    field: 'drivers',
-    fetchPage: (cursor) => operations.fetchDrivers(status, cursor),
-  });
-
-export const useDecideApplication = (id) =>
-  useWrite((approved) => operations.decideApplication(id, approved), { stale: [applicationsKey] });
+export const useUnassignDriver = (id) => useTripAction(operations.postRemoval, id);

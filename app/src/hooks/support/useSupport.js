@@ -9,13 +9,17 @@ import { useWrite } from '../common/useWrite';
 const threadsKey = ['threads'];
 staleOn(['thread'], threadsKey);
 
-/** A rider's own threads, or for an operator all those that have this `status`. */
-export const useThreads = (status) =>
+/** A user's own threads, or for an operator all those that have this `status`. */
+export const useThreads = (status, options) =>
   usePagedQuery({
     queryKey: [...threadsKey, 'list', status],
     field: 'threads',
     fetchPage: (cursor) => support.fetchThreads(status, cursor),
+    ...options,
   });
+
+export const useWaitingCount = () =>
+  useThreads('open', { select: ({ pages }) => pages[0].waiting }).data ?? 0;
 
 export const useThread = (id) =>
   useQuery({

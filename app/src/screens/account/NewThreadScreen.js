@@ -10,9 +10,12 @@ import { useZodForm } from '../../hooks/common/useZodForm';
 
 export function NewThreadScreen({ navigation, route }) {
   const { t } = useTranslation();
+  // An operator comes here with the person to write to.
+  const { userId, to, tripId = null } = route.params ?? {};
   const form = useZodForm(newThread, {
+    userId,
     subject: '',
-    tripId: route.params?.tripId ?? null,
+    tripId,
     body: '',
   });
   const { field: trip } = useController({ control: form.control, name: 'tripId' });
@@ -27,6 +30,7 @@ export function NewThreadScreen({ navigation, route }) {
   return (
     <Screen
       title={t('support.write')}
+      subtitle={to}
       footer={
         <BottomBar above={<ErrorNotice error={start.error} />}>
           <Button label={t('controls.send')} loading={start.isPending} onPress={send} />
@@ -34,7 +38,7 @@ export function NewThreadScreen({ navigation, route }) {
       }
     >
       <Field control={form.control} name="subject" label={t('support.subject')} />
-      <TripChoice value={trip.value} onChange={trip.onChange} />
+      {!userId && <TripChoice value={trip.value} onChange={trip.onChange} />}
       <Field multiline rows={6} control={form.control} name="body" label={t('controls.message')} />
       <LeaveGuard when={form.formState.isDirty && !threadId} />
     </Screen>

@@ -1,7 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
+import { mayChat } from '#rules/chat.js';
 import { QUICK_REPLIES } from '#rules/schemas/messages.js';
-import { WITH_DRIVER } from '#rules/tripStates.js';
 import {
   BottomBar,
   Chip,
@@ -16,12 +16,14 @@ import { Composer, MessageList } from '../../components/ui/Conversation';
 import { useChat, useMarkChatRead, useSendChat } from '../../hooks/live/useChat';
 import { useTrip } from '../../hooks/trip/useTrips';
 import { useUser } from '../../store/session';
+import { authorOf } from '../../utils/chat';
+import { dotted } from '../../utils/desk';
 import { chatText, vehicleName } from '../../utils/liveTrip';
 
 function Reply({ tripId, role }) {
   const typed = useSendChat(tripId);
   const quick = useSendChat(tripId);
-  const quickReplies = (
+  const quickReplies = QUICK_REPLIES[role] && (
     <>
       <ErrorNotice error={quick.error} onRetry={() => quick.mutate(quick.variables)} />
       <ChipRow>
@@ -44,27 +46,33 @@ function Chat({ trip }) {
   const { id, role } = useUser();
   const chat = useChat(trip.id);
   useMarkChatRead(trip, chat);
-  const other = role === 'driver' ? trip.rider : trip.driver;
-  const isOpen = WITH_DRIVER.includes(trip.status);
+  const others = [role !== 'rider' && trip.rider, role !== 'driver' && trip.driver];
+  const vehicle = others[1]?.vehicle;
+  const isOpen = mayChat(role, trip, chat.data ?? []);
   const closed = (
     <BottomBar>
       <Notice tone="neutral">{t('chat.closed')}</Notice>
     </BottomBar>
   );
   const empty = isOpen && (
-    <EmptyState icon={MessageCircle} title={t('chat.empty')} body={t(`chat.hint.${role}`)} />
+    <EmptyState
+      icon={MessageCircle}
+      title={t('chat.empty')}
+      body={role === 'operator' ? t('support.chatHint') : t(`chat.hint.${role}`)}
+    />
   );
   const shown = (message) => ({
     ...message,
     body: chatText(message),
     mine: message.senderId === id,
+    author: message.senderId !== id && authorOf(message, trip),
   });
 
   return (
     <Screen
       scroll={false}
-      title={other?.name || t('chat.title')}
-      subtitle={other?.vehicle && `${vehicleName(other.vehicle)} · ${other.vehicle.plate}`}
+      title={dotted(...others.map((other) => other?.name)) || t('chat.title')}
+      subtitle={vehicle && `${vehicleName(vehicle)} · ${vehicle.plate}`}
       footer={isOpen ? <Reply tripId={trip.id} role={role} /> : closed}
     >
       <QueryState query={chat}>

@@ -16,12 +16,13 @@ import {
   ValueRow,
 } from '../../components/common';
 import { DriverLine } from '../../components/operator/DriverLine';
+import { PaperRows } from '../../components/operator/DriverPapers';
 import { ListTabs } from '../../components/ui/ListTabs';
 import { PagedList } from '../../components/ui/PagedList';
-import { useDecideApplication, useDrivers } from '../../hooks/operator/useOperations';
+import { useDecideApplication, useDrivers } from '../../hooks/operator/useFleet';
 import { spacedPhone } from '../../utils/phone';
 
-const STATUSES = ['pending', 'approved', 'rejected'];
+const STATUSES = ['pending', 'rejected'];
 
 function Application({ driver }) {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ function Application({ driver }) {
           label={t('application.class')}
           value={t(`vehicleClass.${driver.vehicle.class}`)}
         />
+        <PaperRows papers={driver.papers} />
         {driver.phone ? (
           <ValueRow label={t('profile.phoneLabel')} value={spacedPhone(driver.phone)} />
         ) : null}
@@ -56,15 +58,14 @@ function Application({ driver }) {
             style={styles.action}
           />
         )}
-        {driver.driverStatus !== 'approved' && (
-          <Button
-            small
-            label={t('approvals.approve')}
-            loading={approve.isPending}
-            onPress={() => approve.mutate(true)}
-            style={styles.action}
-          />
-        )}
+
+        <Button
+          small
+          label={t('approvals.approve')}
+          loading={approve.isPending}
+          onPress={() => approve.mutate(true)}
+          style={styles.action}
+        />
       </Row>
       <ConfirmDialog
         danger

@@ -1,97 +1,114 @@
-import Flag from 'lucide-react-native/icons/flag';
-import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
-import Route from 'lucide-react-native/icons/route';
-import { useState } from 'react';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Search from 'lucide-react-native/icons/search';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
-import { Badge, EmptyState, Notice, Row, Screen } from '../../components/common';
-import { BoardFilters } from '../../components/operator/BoardFilters';
-import { SplitView, useSelection } from '../../components/operator/SplitView';
-import { TripCard } from '../../components/trip/TripCard';
-import { PagedList } from '../../components/ui/PagedList';
+import { StyleSheet } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+import { inAlps, MINUTE } from '#rules/time.js';
+import { Button, Input, Segmented } from '../../components/common';
+import { DayPicker } from '../../components/operator/DayPicker';
+import { DeskFrame } from '../../components/operator/DeskFrame';
+import { FleetMap } from '../../components/operator/FleetMap';
+import { TripFile } from '../../components/operator/TripFile';
+import { TripList } from '../../components/operator/TripList';
+import { DayView } from '../../components/timeline/DayView';
 import { UnreadNews } from '../../components/ui/UnreadNews';
-import { useBoard } from '../../hooks/operator/useOperations';
-import { TripFile } from './BoardTripScreen';
+import { useNow } from '../../hooks/common/useNow';
+import { useWide } from '../../hooks/common/useWide';
+import { useAlerts } from '../../hooks/operator/useAlerts';
+import { BOARD_VIEWS, useBoardView } from '../../hooks/operator/useBoardView';
 
 const TYPING_PAUSE_MS = 250;
+const MAX_SEARCH_LENGTH = 254;
+/** These have a list and a count of their own. */
+const ALERT_NEWS = ['alert', 'urgent_alert'];
 
-function BoardCard({ trip, ...card }) {
+function TripSearch({ q = '', onChange, style }) {
   const { t } = useTranslation();
-  const people = [trip.rider?.name || t('role.rider'), trip.driver?.name ?? t('board.noDriver')];
+  const [text, setText] = useState(q);
+  const search = useDebouncedCallback(onChange, TYPING_PAUSE_MS);
   return (
-    <TripCard trip={trip} caption={people.join(' · ')} {...card}>
-      {trip.flags.length > 0 && (
-        <Row wrap gap="xs">
-          {trip.flags.map((flag) => (
-            <Badge key={flag} tone="danger" icon={Flag} label={t(`flag.${flag}.title`)} />
-          ))}
-        </Row>
-      )}
-    </TripCard>
-  );
-}
-
-/** An ended trip that needs an operator would otherwise wait unseen behind the other tab. */
-function EndedFlags({ onShow }) {
-  const { t } = useTranslation();
-  const flagged = useBoard({ status: 'ended', flagged: true }).data?.trips;
-  if (!flagged?.length) return null;
-  return (
-    <Notice
-      tone="warning"
-      icon={Flag}
-      title={t('board.endedFlagged', { count: flagged.length })}
-      action={{ label: t('board.show'), onPress: onShow }}
+    <Input
+      hideLabel
+      icon={Search}
+      label={t('board.search')}
+      placeholder={t('board.searchHint')}
+      maxLength={MAX_SEARCH_LENGTH}
+      autoCorrect={false}
+      autoCapitalize="none"
+      value={text}
+      onChangeText={(typed) => {
+        setText(typed);
+        search(typed.trim() || undefined);
+      }}
+      style={style}
     />
   );
 }
 
-export function BoardScreen() {
+function UrgentAlerts({ onPress }) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState({ group: 'live', q: '' });
-  const [tripId, select] = useSelection((id) => ['BoardTrip', { tripId: id }]);
-  const { group, status = group, vehicleClass, flagged } = filters;
-  const [q] = useDebounce(filters.q.trim(), TYPING_PAUSE_MS);
-  const board = useBoard({ status, vehicleClass, flagged, q: q || undefined });
-
+  const count = useAlerts().data?.counts.urgent;
+  if (!count) return null;
   return (
-    <SplitView
-      detail={
-        tripId ? (
-          <TripFile key={tripId} tripId={tripId} leading={null} />
-        ) : (
-          <EmptyState
-            icon={MousePointerClick}
-            tone="neutral"
-            title={t('board.choose')}
-            body={t('board.chooseBody')}
-          />
-        )
-      }
-    >
-      <Screen quiet scroll={false} leading="menu" title={t('menu.Board')}>
-        <PagedList
-          query={board}
-          items={board.data?.trips}
-          header={
-            <>
-              <UnreadNews />
-              <BoardFilters
-                filters={filters}
-                counts={board.data?.counts}
-                onChange={(change) => setFilters({ ...filters, ...change })}
-              />
-              {group === 'live' && (
-                <EndedFlags onShow={() => setFilters({ group: 'ended', flagged: true, q: '' })} />
-              )}
-            </>
-          }
-          renderItem={(trip) => (
-            <BoardCard trip={trip} selected={trip.id === tripId} onPress={() => select(trip.id)} />
-          )}
-          empty={<EmptyState icon={Route} title={t('board.none')} body={t('board.noneBody')} />}
-        />
-      </Screen>
-    </SplitView>
+    <Button
+      small
+      variant="danger"
+      icon={BellRing}
+      label={String(count)}
+      aria-label={t('alerts.urgent', { count })}
+      onPress={onPress}
+    />
   );
 }
+
+export function BoardScreen({ navigation }) {
+  const { t } = useTranslation();
+  const wide = useWide();
+  const today = inAlps(useNow(MINUTE)).toISODate();
+  const [{ view = wide ? 'day' : 'list', tripId, ...filters }, change] = useBoardView();
+  const date = filters.date ?? today;
+  const pick = useCallback((id) => change({ tripId: id }), [change]);
+  const open = wide ? pick : (id) => navigation.navigate('BoardTrip', { tripId: id });
+
+  // A new search looks everywhere, and can then be narrowed.
+  const unfiltered = Object.fromEntries(Object.keys(filters).map((name) => [name, undefined]));
+  const search = (q) => change({ ...(!filters.q && unfiltered), view: 'list', q });
+
+  return (
+    <DeskFrame
+      title={t('menu.Board')}
+      right={<UrgentAlerts onPress={() => navigation.navigate('Alerts')} />}
+      tools={
+        <>
+          {wide && view === 'day' && (
+            <DayPicker date={date} onChange={(day) => change({ date: day })} style={styles.tool} />
+          )}
+          <Segmented
+            label={t('board.view')}
+            options={BOARD_VIEWS.map((value) => ({ value, label: t(`board.views.${value}`) }))}
+            value={view}
+            onChange={(chosen) => change({ view: chosen })}
+            style={wide && styles.tool}
+          />
+          {!wide && view === 'day' && (
+            <DayPicker date={date} onChange={(day) => change({ date: day })} />
+          )}
+          {(wide || view === 'list') && (
+            <TripSearch q={filters.q} onChange={search} style={wide && styles.search} />
+          )}
+        </>
+      }
+      panel={tripId && <TripFile key={tripId} tripId={tripId} onClose={() => pick(undefined)} />}
+    >
+      <UnreadNews except={ALERT_NEWS} />
+      {view === 'day' && <DayView date={date} tripId={tripId} onPick={pick} onOpen={open} />}
+      {view === 'list' && (
+        <TripList filters={filters} today={today} tripId={tripId} onChange={change} onOpen={open} />
+      )}
+      {view === 'map' && <FleetMap onOpen={open} />}
+    </DeskFrame>
+  );
+}
+
+const styles = StyleSheet.create({ tool: { minWidth: 264 }, search: { width: 300 } });

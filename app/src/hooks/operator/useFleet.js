@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { FIX_INTERVAL } from '#rules/limits.js';
+import { staleOn } from '../../lib/staleness';
+import * as fleet from '../../services/fleet';
+import { usePollInterval } from '../../services/socket';
+import { usePagedQuery } from '../common/usePagedQuery';
+import { useWrite } from '../common/useWrite';
+
+const driversKey = ['drivers'];
+const daysKey = [...driversKey, 'days'];
+staleOn(['account'], driversKey);
+staleOn(['plan', 'trip'], daysKey);
+
+export const useFleet = () =>
+  useQuery({
+    queryKey: ['fleet'],
+    queryFn: fleet.fetchFleet,
+    refetchInterval: useIsFocused() && FIX_INTERVAL,
+  });
+
+export const useDrivers = (status) =>
+  usePagedQuery({
+    queryKey: [...driversKey, 'list', status],
+    field: 'drivers',
+    fetchPage: (cursor) => fleet.fetchDrivers(status, cursor),
+  });
+
+export const useApplicationCount = () => useDrivers('pending').data?.length ?? 0;
+
+export const useDriverFile = (id) =>
+  useQuery({
+    queryKey: [...driversKey, 'file', id],
+    queryFn: () => fleet.fetchDriverFile(id),
+    staleTime: 0,
+    refetchInterval: usePollInterval(),
+  });
+
+export const useDriverDays = (id) =>
+  useQuery({
+    queryKey: [...daysKey, id],
+    queryFn: () => fleet.fetchDriverDays(id),
+    refetchInterval: usePollInterval(),
+  });
+
+const useDriverAction = (action, id) =>
+  useWrite((input) => action(id, input), { stale: [driversKey] });
+
+export const useDecideApplication = (id) => useDriverAction(fleet.decideApplication, id);
+export const useSuspension = (id) => useDriverAction(fleet.setSuspension, id);
+export const useDriverChange = (id) => useDriverAction(fleet.changeDriver, id);
