@@ -36,7 +36,11 @@ let answers;
 
 const sent = (path) => server.calls.filter(({ url }) => url === path).map(({ body }) => body);
 const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
-const reread = () => act(() => queryClient.invalidateQueries()).then(settle);
+
+async function reread() {
+  await act(() => queryClient.invalidateQueries());
+  await settle();
+}
 
 function Home() {
   useNotifications();
