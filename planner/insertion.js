@@ -1,9 +1,8 @@
 // Quick questions about one trip and a plan as it stands. `days` are `{ shift, trips }`, and
 // `travel` is as for walkDay.
-import { isFirm, suits, walkDay, withTrip } from '#rules/day.js';
+import { inDayOrder, isFirm, suits, walkDay, withTrip } from '#rules/day.js';
 import { punctualityCost, SNOW_BUFFER, WEIGHTS } from './costs.js';
 
-const overlap = (a, b) => a.at < b.at + b.busy && b.at < a.at + a.busy;
 const mayTake = (days, day, trip) => suits(days[day].shift, trip) && !trip.excluded?.includes(day);
 const lateMinutes = ({ legs, home }) => legs.reduce((sum, { late }) => sum + late, home.late);
 
@@ -18,9 +17,29 @@ function costOf({ legs, empty }, travel, buffer) {
   return cost;
 }
 
+/** Rules out most days at a glance, asking for no drive or for two. */
+function hasGapFor(shift, trips, trip, travel) {
+  const freeAt = trip.at + trip.busy;
+  if (trip.at < shift.from || freeAt > shift.to) return false;
+  let [place, since, goal, dueAt] = [shift.start ?? shift.base, shift.from, shift.base, shift.to];
+  for (const other of trips) {
+    if (inDayOrder(other, trip) > 0) {
+      [goal, dueAt] = [other.from, other.at];
+      break;
+    }
+    [place, since] = [other.to, other.at + other.busy];
+  }
+  return (
+    since <= trip.at &&
+    freeAt <= dueAt &&
+    since + travel(place, trip.from, trip.at) <= trip.at &&
+    freeAt + travel(trip.to, goal, dueAt === shift.to ? freeAt : dueAt) <= dueAt
+  );
+}
+
 /** The walk of a day with one more trip, or null if that trip is late or makes anything worse. */
 function walkWith({ shift, trips }, trip, travel) {
-  if (trips.some((other) => overlap(other, trip))) return null;
+  if (!hasGapFor(shift, trips, trip, travel)) return null;
   const after = walkDay(shift, withTrip(trips, trip), travel);
   if (!after.broken) return after;
   if (after.driving === Infinity || after.legs.find((leg) => leg.trip === trip).late) return null;

@@ -1,16 +1,20 @@
 // An augmented Lagrangian heuristic (ADMM). Each shift in turn takes the route that pays best at
 // the trips' prices. A trip that nobody takes gets dearer, one that several take gets cheaper, and
-// a growing penalty for sharing makes the routes settle apart.
+// a penalty for sharing makes the routes settle apart.
+import { sum } from 'd3-array';
 import { NONE } from './model.js';
 import { Pricing } from './pricing.js';
+import { isBetter } from './schedule.js';
 
 /** The most that a trip pays, in empty minutes. It stays unserved if nobody takes it even then. */
-const TOP_PRICE = 6000;
-const PROMISED_TOP_PRICE = 3 * TOP_PRICE;
-const FIRST_PRICE = 0.4 * TOP_PRICE;
-const PRICE_STEP = { first: 0.04 * TOP_PRICE, last: 0.02 * TOP_PRICE };
-const SHARING_PENALTY = { first: 0.007 * TOP_PRICE, last: 0.06 * TOP_PRICE };
-const MAX_ROUNDS = 400;
+const TOP_PRICE = 2000;
+const PROMISED_TOP_PRICE = 4 * TOP_PRICE;
+const FIRST_PRICE = 800;
+/** Large steps find which trips can be served, and small ones the fewest empty minutes. */
+const PRICE_STEP = { first: 90, last: 1.5 };
+/** The penalty is half the step until this share of the run is done, then rises to part the routes. */
+const PARTING = { from: 0.75, penalty: { first: PRICE_STEP.last / 2, last: 100 } };
+const MAX_ROUNDS_PER_TRIP = 25;
 /** Pricing this many trips for a shift takes about as long as an iteration of annealing. */
 const PRICED_PER_ITERATION = 60;
 
@@ -28,12 +32,14 @@ class Lagrangian {
           trips.filter((trip) => model.isCandidate(trip, shift)),
         ),
     );
-    this.prices = new Int32Array(model.tripCount).fill(FIRST_PRICE);
+    this.prices = new Float64Array(model.tripCount).fill(FIRST_PRICE);
     /** What a trip is worth to the shift whose turn it is. */
     this.values = new Int32Array(model.tripCount);
     this.takers = new Int32Array(model.tripCount);
-    this.loss = trips.reduce((sum, trip) => sum + model.loss[trip], 0);
-    this.bestLoss = Infinity;
+    this.loss = sum(trips, (trip) => model.loss[trip]);
+    /** Minutes driven that serve nobody, which a second taker's ride is too, from an empty plan. */
+    this.cost = 0;
+    this.best = { loss: Infinity, cost: Infinity };
     this.bestShiftOf = new Int32Array(model.tripCount).fill(NONE);
   }
 
@@ -43,18 +49,21 @@ class Lagrangian {
 
   #countRoute(pricing, change, penalty) {
     const { takers, model } = this;
+    this.cost += change * pricing.driven;
     for (let position = 0; position < pricing.routeLength; position++) {
       const trip = pricing.trip(position);
-      if (takers[trip] === 0) this.loss -= model.loss[trip];
       takers[trip] += change;
-      if (takers[trip] === 0) this.loss += model.loss[trip];
+      if (takers[trip] === (change > 0 ? 1 : 0)) {
+        this.loss -= change * model.loss[trip];
+        this.cost -= change * model.driving[trip];
+      }
       this.#revalue(trip, penalty);
     }
   }
 
   /** Routes that overlap are a plan too, once each trip is left to one of its takers. */
   #keepAsBest() {
-    this.bestLoss = this.loss;
+    this.best = { loss: this.loss, cost: this.cost };
     this.bestShiftOf.fill(NONE);
     for (const pricing of this.pricings) {
       for (let i = 0; i < pricing.routeLength; i++)
@@ -68,40 +77,41 @@ class Lagrangian {
       this.#countRoute(pricing, -1, penalty);
       pricing.improve(this.values);
       this.#countRoute(pricing, 1, penalty);
-      if (this.loss < this.bestLoss) this.#keepAsBest();
+      if (isBetter(this, this.best)) this.#keepAsBest();
     }
-    // Later routes overlap less, so fewer of their drives are wasted.
-    if (this.loss === this.bestLoss) this.#keepAsBest();
   }
 
-  /** Returns whether any price changed. */
   adjustPrices(step) {
     const { prices, takers, model } = this;
-    let changed = false;
     for (const trip of this.trips) {
       const top = model.promised[trip] ? PROMISED_TOP_PRICE : TOP_PRICE;
-      const price = Math.min(top, prices[trip] + step * (1 - takers[trip]));
-      changed ||= price !== prices[trip];
-      prices[trip] = price;
+      prices[trip] = Math.min(top, prices[trip] + step * (1 - takers[trip]));
     }
-    return changed;
   }
 }
 
 /**
  * Plans some trips afresh in some shifts, on time, to serve as many as it can. It stops when
- * `progress(iterations)` reaches 1 or the prices settle, and returns `{ shiftOf, iterations }`.
+ * `progress(iterations)` reaches 1, and returns `{ shiftOf, iterations }`.
  */
 export function planByPrices(model, part, progress) {
   const search = new Lagrangian(model, part);
-  const priced = search.pricings.reduce((sum, { nodes }) => sum + nodes.length, 0);
+  const priced = sum(search.pricings, ({ nodes }) => nodes.length);
   let iterations = 0;
   for (let round = 0; ; round++) {
-    const done = Math.max(progress(iterations), round / MAX_ROUNDS);
+    const done = Math.max(
+      progress(iterations),
+      (round + 1) / (MAX_ROUNDS_PER_TRIP * part.trips.length),
+    );
     if (done >= 1) break;
-    search.chooseRoutes(Math.round(geometric(SHARING_PENALTY, done)));
+    const parted = (done - PARTING.from) / (1 - PARTING.from);
+    const penalty =
+      parted < 0
+        ? geometric(PRICE_STEP, done / PARTING.from) / 2
+        : geometric(PARTING.penalty, parted);
+    search.chooseRoutes(penalty);
+    search.adjustPrices(parted < 0 ? 2 * penalty : Math.max(PRICE_STEP.last, penalty / 2));
     iterations += priced / PRICED_PER_ITERATION;
-    if (!search.adjustPrices(Math.round(geometric(PRICE_STEP, done)))) break;
   }
   return { shiftOf: search.bestShiftOf, iterations };
 }

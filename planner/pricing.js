@@ -32,6 +32,7 @@ export class Pricing {
     this.path = new Int32Array(nodes.length);
     this.route = new Int32Array(nodes.length);
     this.routeLength = 0;
+    this.driven = this.home[0];
     this.profit = 0;
     this.visits = 0;
   }
@@ -55,6 +56,7 @@ export class Pricing {
     const { minutes, nodes, column, at, bound, laterBound, home } = this;
     if (earned - home[i] > this.profit) {
       this.profit = earned - home[i];
+      this.driven = driven + home[i];
       this.routeLength = depth;
       for (let k = 0; k < depth; k++) this.route[k] = this.path[k];
     }

@@ -21,7 +21,8 @@ const isAllOnTime = (schedule, { trips }) => trips.every((trip) => schedule.isOn
 
 /** Plans afresh the shifts that hold nothing firm. */
 function replan({ schedule, model, recreate }, part, progress) {
-  if (isAllOnTime(schedule, part)) return 0;
+  // Prices know nothing of slack, so where it is wanted they can only help by serving more.
+  if (model.buffer > 0 && isAllOnTime(schedule, part)) return 0;
   const shifts = part.shifts.filter((shift) => !model.firmShifts.has(shift));
   const trips = part.trips.filter((trip) => !model.firmShifts.has(schedule.shiftOf[trip]));
   const { shiftOf, iterations } = planByPrices(model, { trips, shifts }, progress);
@@ -56,13 +57,13 @@ function improveFrom(hot, annealing, part, progress) {
 
 /** Anneals on the real weights. Slack makes their steps far larger. */
 const polish = (annealing, ...rest) =>
-  improveFrom(annealing.model.buffer > 0 ? 150 : 25, annealing, ...rest);
+  improveFrom(annealing.model.buffer > 0 ? 150 : 10, annealing, ...rest);
 
 /** Mends the best plan in small ways, which matters when a good given plan outlived the heat. */
 const descend = (...args) => improveFrom(2, ...args);
 
 export const STAGES = [
-  { share: 0.4, run: replan },
+  { share: 0.65, run: replan },
   { share: 0.35, run: serve },
   { share: 0.45, run: rescue },
   { share: 0.85, run: polish },

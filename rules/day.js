@@ -79,7 +79,9 @@ export function walkDay(shift, trips, travel) {
     freeAt = ride === Infinity ? Infinity : trip.at + leg.late + trip.busy;
     empty += leg.empty;
     loaded += ride;
-    return Object.assign(leg, { trip, freeAt });
+    leg.trip = trip;
+    leg.freeAt = freeAt;
+    return leg;
   });
   const home = emptyDrive(freeAt, travel(place, shift.base, Math.min(freeAt, shift.to)), shift.to);
   empty += home.empty;

@@ -8,24 +8,24 @@ export const OFF_ROAD = { winding: 1.5, metresPerSecond: 35 / 3.6 };
 export const offRoadSeconds = (straightM) =>
   (straightM * OFF_ROAD.winding) / OFF_ROAD.metresPerSecond;
 
-export const offRoadM = (end) => (end.offRoad ? end.placings[0].spot.offsetM : 0);
+export const offRoadM = (end) => (end.offRoad ? end.candidates[0].spot.offsetM : 0);
 
-/** A placing's handicap plus the cost and time of a share of its move. */
-function drive({ costMs, timeMs }, placing, share) {
-  const edge = placing.move >> 1;
+/** A candidate's handicap plus the cost and time of a share of its move. */
+function drive({ costMs, timeMs }, candidate, share) {
+  const edge = candidate.move >> 1;
   return {
-    cost: placing.cost + Math.round(share * costMs[edge]),
-    time: placing.time + Math.round(share * timeMs[edge]),
+    cost: candidate.cost + Math.round(share * costMs[edge]),
+    time: candidate.time + Math.round(share * timeMs[edge]),
   };
 }
 
-/** The vertices that a car first reaches from an end, as `{ vertex, cost, time, placing }`. */
+/** The vertices that a car first reaches from an end, as `{ vertex, cost, time, candidate }`. */
 export function exitsOf(sections, end) {
   const { endVertices, junctions } = sections;
-  return end.placings.map((placing) => {
-    const { cost, time } = drive(sections, placing, 1 - placing.along);
-    const reached = endVertices[placing.move ^ 1];
-    return { vertex: reached >= 0 ? reached : junctions[~reached], cost, time, placing };
+  return end.candidates.map((candidate) => {
+    const { cost, time } = drive(sections, candidate, 1 - candidate.along);
+    const reached = endVertices[candidate.move ^ 1];
+    return { vertex: reached >= 0 ? reached : junctions[~reached], cost, time, candidate };
   });
 }
 
@@ -33,11 +33,11 @@ export function exitsOf(sections, end) {
 export function entrancesOf(sections, end) {
   const { endVertices, junctions } = sections;
   const entrances = [];
-  for (const placing of end.placings) {
-    const { cost, time } = drive(sections, placing, placing.along);
-    const vertex = endVertices[placing.move];
+  for (const candidate of end.candidates) {
+    const { cost, time } = drive(sections, candidate, candidate.along);
+    const vertex = endVertices[candidate.move];
     if (vertex >= 0) {
-      entrances.push({ vertex, cost, time, placing });
+      entrances.push({ vertex, cost, time, candidate });
       continue;
     }
     const first = ~vertex + 2;
@@ -46,7 +46,7 @@ export function entrancesOf(sections, end) {
         vertex: entrance >> 1,
         cost: cost + (entrance & 1) * U_TURN.costMs,
         time: time + (entrance & 1) * U_TURN.timeMs,
-        placing,
+        candidate,
       });
     }
   }
@@ -56,8 +56,8 @@ export function entrancesOf(sections, end) {
 /** The way along a single move between two ends, if there is one under `maxCost`, or null. */
 export function wayAlongOneMove(sections, from, to, maxCost, jitterM) {
   let best = null;
-  for (const first of from.placings) {
-    for (const last of to.placings) {
+  for (const first of from.candidates) {
+    for (const last of to.candidates) {
       if (last.move !== first.move) continue;
       const share = last.along - first.along;
       if (share * sections.lengthM[first.move >> 1] < -jitterM) continue;

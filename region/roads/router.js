@@ -60,10 +60,10 @@ export class Router {
   /** The best way from an end to the one aimed at: through `vertex`, or along one move to `last`. */
   #bestWay(from, to, jitterM) {
     let best = { cost: UNREACHED };
-    for (const { vertex, cost: exitCost, time, placing } of exitsOf(this.#sections, from)) {
+    for (const { vertex, cost: exitCost, time, candidate } of exitsOf(this.#sections, from)) {
       const cost = exitCost + this.#search.costFrom(vertex);
       if (cost < best.cost) {
-        best = { cost, time: time + this.#search.timeFrom(vertex), first: placing, vertex };
+        best = { cost, time: time + this.#search.timeFrom(vertex), first: candidate, vertex };
       }
     }
     best = wayAlongOneMove(this.#sections, from, to, best.cost, jitterM) ?? best;
@@ -91,7 +91,7 @@ export class Router {
       this.#line.addPart(first.move, first.spot, last.spot);
     } else {
       const { moves, target } = this.#search.pathFrom(vertex);
-      last = targets[target].placing;
+      last = targets[target].candidate;
       count(first.move, 1 - first.along);
       for (let i = 0; i < moves.length; i++) count(moves[i], 1);
       count(last.move, last.along);
@@ -107,7 +107,7 @@ export class Router {
     const start = from.offRoad ? from.point : way.first.spot;
     this.#line.addPoint(start);
     const roads = direct
-      ? { metres: 0, passages: [], lastSpot: to.placings[0].spot }
+      ? { metres: 0, passages: [], lastSpot: to.candidates[0].spot }
       : this.#follow(way, targets, offRoadSeconds(offRoadM(from)));
     const finish = to.offRoad ? to.point : roads.lastSpot;
     this.#line.addPoint(finish);

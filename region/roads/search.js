@@ -4,8 +4,13 @@ import { AWAY, TOWARD } from './layout.js';
 export const UNREACHED = 0x3fffffff;
 export const NO_LIMIT = UNREACHED - 1;
 
-/** An entry of a hub label: a vertex, then its cost and time from or to the label's place. */
-export const HUB = Object.freeze({ size: 3, cost: 1, time: 2 });
+/** A weight is a cost and a time (under 37 hours) in one number, which adds and compares as both. */
+const COST_UNIT = 2 ** 27;
+export const weightOf = (cost, time) => cost * COST_UNIT + time;
+export const costOf = (weight) => Math.floor(weight / COST_UNIT);
+export const timeOf = (weight) => weight - costOf(weight) * COST_UNIT;
+
+const NO_TRANSIT_NODES = new Int16Array(0);
 
 // What is known of a vertex in this query. `step` is (arc << 1 | driven away from its owner), or
 // ~i at the i-th target; `next` is the slot that the step leads to.
@@ -28,6 +33,8 @@ export class HierarchySearch {
   #sweepLength = 0;
   #limit = UNREACHED;
   #direction = TOWARD;
+  /** The vertices at which a sweep stops have a number here. */
+  #transit = NO_TRANSIT_NODES;
 
   constructor({ coreCount, firstArc, arcs, halves, arcLabels }) {
     Object.assign(this, { coreCount, firstArc, arcs, halves, arcLabels });
@@ -55,13 +62,19 @@ export class HierarchySearch {
     for (let slot = SLOT_SIZE; slot <= this.#used; slot += SLOT_SIZE)
       slotOf[slots[slot + VERTEX]] = 0;
     this.#used = this.#sweepLength = this.#heap.size = 0;
+    if (this.#transit !== NO_TRANSIT_NODES) return;
     for (let vertex = 0; vertex < this.coreCount; vertex++) this.#open(vertex);
+  }
+
+  #isTransit(vertex) {
+    return vertex < this.#transit.length && this.#transit[vertex] >= 0;
   }
 
   /** Lists the vertices below the core that the sweep reaches from `vertex`, highest first. */
   #collect(vertex) {
     const { arcs, firstArc, slotOf } = this;
     const slot = this.#open(vertex);
+    if (this.#isTransit(vertex)) return;
     for (let at = 3 * firstArc[vertex], end = 3 * firstArc[vertex + 1]; at < end; at += 3) {
       if ((arcs[at] & this.#direction) === 0 || arcs[at + 1] > this.#limit) continue;
       if (slotOf[arcs[at] >> 2] === 0) this.#collect(arcs[at] >> 2);
@@ -91,11 +104,12 @@ export class HierarchySearch {
     }
   }
 
-  #sweepUp(seeds, closed, limit, direction) {
+  #sweepUp(seeds, closed, limit, direction, transit) {
     const { slots, slotOf } = this;
     this.closed = closed;
     this.#limit = limit;
     this.#direction = direction;
+    this.#transit = transit;
     this.#reset();
     seeds.forEach(({ vertex, cost, time }, i) => {
       if (slotOf[vertex] === 0) this.#collect(vertex);
@@ -115,7 +129,7 @@ export class HierarchySearch {
   aimAt(targets, closed, limit) {
     const { slots, slotOf } = this;
     const heap = this.#heap;
-    this.#sweepUp(targets, closed, limit, TOWARD);
+    this.#sweepUp(targets, closed, limit, TOWARD, NO_TRANSIT_NODES);
     for (let vertex = 0; vertex < this.coreCount; vertex++) {
       const cost = slots[slotOf[vertex] + COST];
       if (cost < UNREACHED) heap.push(cost, slotOf[vertex]);
@@ -127,38 +141,27 @@ export class HierarchySearch {
     }
   }
 
-  /** Whether a higher vertex leads down to this one more cheaply than the sweep from an origin came. */
-  #isStalled(slot) {
-    const { arcs, arcLabels, closed, firstArc, slotOf, slots } = this;
-    const vertex = slots[slot + VERTEX];
-    for (let arc = firstArc[vertex], end = firstArc[vertex + 1]; arc < end; arc++) {
-      const other = slotOf[arcs[3 * arc] >> 2];
-      if (other === 0 || slots[other + COST] + arcs[3 * arc + 1] >= slots[slot + COST]) continue;
-      if (arcs[3 * arc] & TOWARD && !closed[arcLabels[arc]]) return true;
-    }
-    return false;
-  }
-
   /**
-   * The hub label of an origin (AWAY) or a destination (TOWARD). An origin's is read once for each
-   * pair, so it is pruned and stops at the core. A destination's covers the whole core.
+   * Sweeps up from an origin (AWAY) or a destination (TOWARD) as far as the transit nodes. Returns
+   * those reached, as `access`, nearest first, and the `vertices` on the way with their `weights`.
    */
-  hubsOf(seeds, closed, direction) {
-    const { slots, sweep } = this;
-    if (direction === TOWARD) this.aimAt(seeds, closed, NO_LIMIT);
-    else this.#sweepUp(seeds, closed, NO_LIMIT, AWAY);
-    let count = 0;
+  climbTo(transit, seeds, closed, direction) {
+    const { slots } = this;
+    this.#sweepUp(seeds, closed, NO_LIMIT, direction, transit);
+    const found = { vertices: [], weights: [], access: [] };
     for (let slot = SLOT_SIZE; slot <= this.#used; slot += SLOT_SIZE) {
       if (slots[slot + COST] === UNREACHED) continue;
-      if (direction === TOWARD || !this.#isStalled(slot)) sweep[count++] = slot;
+      const vertex = slots[slot + VERTEX];
+      const weight = weightOf(slots[slot + COST], slots[slot + TIME]);
+      if (this.#isTransit(vertex)) {
+        found.access.push({ node: transit[vertex], weight });
+      } else {
+        found.vertices.push(vertex);
+        found.weights.push(weight);
+      }
     }
-    const hubs = new Int32Array(count * HUB.size);
-    for (let i = 0; i < count; i++) {
-      hubs[i * HUB.size] = slots[sweep[i] + VERTEX];
-      hubs[i * HUB.size + HUB.cost] = slots[sweep[i] + COST];
-      hubs[i * HUB.size + HUB.time] = slots[sweep[i] + TIME];
-    }
-    return hubs;
+    found.access.sort((a, b) => (a.weight < b.weight ? -1 : 1));
+    return found;
   }
 
   #climb(vertex) {

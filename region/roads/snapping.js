@@ -31,8 +31,8 @@ const angleTo = (heading, spot, backward) =>
   Math.abs(((heading - spot.bearing + 180 * backward + 540) % 360) - 180);
 
 /**
- * Places the ends of a route on the roads. An end is `{ point, placings, offRoad }` or a refusal.
- * A placing is one way to be there, `{ spot, move, along, cost, time }`: `along` is the share of
+ * Places the ends of a route on the roads. An end is `{ point, candidates, offRoad }` or a refusal.
+ * A candidate is one way to be there, `{ spot, move, along, cost, time }`: `along` is the share of
  * the move behind it, and `cost` and `time` are its handicap against the others.
  */
 export class Snapper {
@@ -44,8 +44,8 @@ export class Snapper {
     this.rules = this.isStarter ? STARTER_RULES : STREET_RULES;
   }
 
-  #placings(spots, heading) {
-    const placings = [];
+  #candidates(spots, heading) {
+    const candidates = [];
     for (const spot of spots) {
       const flags = this.edgeFlags[spot.edge];
       const furtherM = spot.offsetM - spots[0].offsetM;
@@ -55,7 +55,7 @@ export class Snapper {
         const angle = heading === null ? 0 : angleTo(heading, spot, backward);
         const turnsBack = angle > OPPOSED_DEGREES;
         const askewCost = Math.max(0, angle - ALIGNED_DEGREES) * ASKEW_COST_MS_PER_DEGREE;
-        placings.push({
+        candidates.push({
           spot,
           move: 2 * spot.edge + backward,
           along: backward ? 1 - spot.fraction : spot.fraction,
@@ -65,21 +65,21 @@ export class Snapper {
         });
       }
     }
-    return placings;
+    return candidates;
   }
 
   /** The ways in which a car may be driving at a position. */
-  #carPlacings(point, withinM, inDoubt) {
+  #carCandidates(point, withinM, inDoubt) {
     const heading = hasHeading(point) ? point.heading : null;
     const within = (slackM) =>
-      this.#placings(this.finder.near(point, { withinM, slackM }), heading);
+      this.#candidates(this.finder.near(point, { withinM, slackM }), heading);
     if (inDoubt) return within(DOUBT_M);
-    let placings = within(NOISE_M);
-    if (heading === null) return placings;
-    if (placings.every(({ turnsBack }) => turnsBack)) placings = within(HEADING_SLACK_M);
+    let candidates = within(NOISE_M);
+    if (heading === null) return candidates;
+    if (candidates.every(({ turnsBack }) => turnsBack)) candidates = within(HEADING_SLACK_M);
     // A car can turn round on a two-way road, but cannot hop to the opposite carriageway.
-    const ahead = new Set(placings.filter((way) => !way.turnsBack).map((way) => way.spot));
-    return ahead.size > 0 ? placings.filter(({ spot }) => ahead.has(spot)) : placings;
+    const ahead = new Set(candidates.filter((way) => !way.turnsBack).map((way) => way.spot));
+    return ahead.size > 0 ? candidates.filter(({ spot }) => ahead.has(spot)) : candidates;
   }
 
   #refusal(nearestSpot) {
@@ -101,22 +101,24 @@ export class Snapper {
       spots = find(openSlackM(nearest.offsetM)).filter(isOpen).slice(0, 1);
     }
     if (spots.length === 0) return this.#refusal(nearest);
-    return { point, placings: this.#placings(spots, null), offRoad: this.isStarter };
+    return { point, candidates: this.#candidates(spots, null), offRoad: this.isStarter };
   }
 
   /** Where a car at a position may be. Off the starter's roads, it is on its way to or from a stop. */
   carAt(point, closed, inDoubt = false) {
-    const all = this.#carPlacings(point, this.isStarter ? NOISE_M : this.rules.withinM, inDoubt);
+    const all = this.#carCandidates(point, this.isStarter ? NOISE_M : this.rules.withinM, inDoubt);
     if (all.length === 0 && this.isStarter) return this.stopAt(point, closed);
-    const placings = all.filter(({ spot }) => !closed[this.edgeLabels[spot.edge]]);
-    return placings.length > 0 ? { point, placings, offRoad: false } : this.#refusal(all[0]?.spot);
+    const candidates = all.filter(({ spot }) => !closed[this.edgeLabels[spot.edge]]);
+    return candidates.length > 0
+      ? { point, candidates, offRoad: false }
+      : this.#refusal(all[0]?.spot);
   }
 
   /** The likeliest spot of a car, or undefined. */
   likeliestSpot(point, withinM = this.rules.withinM) {
-    const placings = this.#carPlacings(point, withinM).filter(
+    const candidates = this.#carCandidates(point, withinM).filter(
       ({ spot }) => spot.offsetM <= withinM,
     );
-    return placings.sort((a, b) => a.cost - b.cost)[0]?.spot;
+    return candidates.sort((a, b) => a.cost - b.cost)[0]?.spot;
   }
 }

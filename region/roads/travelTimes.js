@@ -1,115 +1,163 @@
 import { LRUCache } from 'lru-cache';
 import { entrancesOf, exitsOf, wayAlongOneMove, withOffRoad } from './ends.js';
 import { AWAY, TOWARD } from './layout.js';
-import { HUB, UNREACHED } from './search.js';
+import { costOf, timeOf } from './search.js';
+import { chooseTransitNodes, TransitTable } from './transit.js';
 
-/** For each direction. A place takes about 5 kB in all. */
-const REMEMBERED_PLACES = 6000;
-const REMEMBERED_CLOSURES = 100;
+/** A place takes about 12 kB, and a set of closures up to 10 MB. */
+const REMEMBERED_PLACES = 3000;
+const REMEMBERED_CLOSURES = 8;
+
+const BUCKET_MASK = 2 ** 14 - 1;
+/** An entry of a bucket: its vertex, its origin, its position in that origin, and the next entry. */
+const [ORIGIN, POSITION, NEXT, ENTRY_SIZE] = [1, 2, 3, 4];
 
 /** Small integers are far quicker as keys than text. Two places that share one take turns. */
-const keyOf = ({ lat, lng }, closures) =>
-  Math.imul(Math.imul(lat * 1e7, 0x9e3779b1) ^ (lng * 1e7), 0x85ebca6b) ^ closures.number;
+const keyOf = ({ lat, lng }, closureSet) =>
+  Math.imul(Math.imul(lat * 1e7, 0x9e3779b1) ^ (lng * 1e7), 0x85ebca6b) ^ closureSet;
 
 /**
- * Times between many places, by hub labels. A place's label lists the vertices that its search of
- * the hierarchy reaches, and the best way between two places passes through a hub of both. So a
- * place is snapped and searched once, and a pair then costs a few dozen look-ups.
+ * Times between many places, each of which is snapped and searched once. A long way runs through
+ * transit nodes (see transit.js). A short one may turn below them, at a vertex that the searches of
+ * both its ends reach: origins are put in buckets by vertex to find those.
  */
 export class TravelTimes {
   #sections;
   #snapper;
   #search;
-  /** Where each vertex is in the label of the destination at hand. Stale for those not in it. */
-  #hubAt;
-  #places = { [AWAY]: null, [TOWARD]: null };
+  #transitNodes;
+  #origins = new LRUCache({ max: REMEMBERED_PLACES });
+  #destinations = new LRUCache({ max: REMEMBERED_PLACES });
   #closures = new LRUCache({ max: REMEMBERED_CLOSURES });
-  #closureCount = 0;
+  #closureSets = 0;
+  #buckets = new Int32Array(BUCKET_MASK + 1);
+  #entries = new Int32Array(0);
 
   constructor(sections, snapper, search) {
     this.#sections = sections;
     this.#snapper = snapper;
     this.#search = search;
-    this.#hubAt = new Int32Array(sections.firstArc.length);
-    for (const direction of [AWAY, TOWARD]) {
-      this.#places[direction] = new LRUCache({ max: REMEMBERED_PLACES });
-    }
+    this.#transitNodes = chooseTransitNodes(sections);
   }
 
-  /** A point as an origin (AWAY) or a destination (TOWARD). `hubs` is null where no route can end. */
+  #prepare({ lat, lng, heading = null }, direction, { closed, closureSet, transit }) {
+    const isOrigin = direction === AWAY;
+    const snapped = this.#snapper[isOrigin ? 'carAt' : 'stopAt']({ lat, lng, heading }, closed);
+    const end = snapped.refusal ? { candidates: [] } : snapped;
+    const seeds = (isOrigin ? exitsOf : entrancesOf)(this.#sections, end);
+    const { numberOf } = this.#transitNodes;
+    const { vertices, weights, access } = this.#search.climbTo(numberOf, seeds, closed, direction);
+    const exits = isOrigin ? transit.neededExits(access) : [];
+    return {
+      lat,
+      lng,
+      heading,
+      closureSet,
+      end,
+      // A bit for each edge that it lies on, folded into one word: most pairs share none.
+      edgeBits: end.candidates.reduce((bits, { move }) => bits | (1 << (move >> 1)), 0),
+      vertices,
+      weights,
+      exitNodes: exits.map(({ node }) => node),
+      exitWeights: exits.map(({ weight }) => weight),
+      fromTransit: isOrigin ? null : transit.weightsTo(access),
+    };
+  }
+
   #placeAt(point, direction, closures) {
-    const { lat, lng, heading = null } = point;
-    const key = keyOf(point, closures);
-    const known = this.#places[direction].get(key);
-    if (known?.lat === lat && known.lng === lng && known.heading === heading) {
-      if (known.closures === closures) return known;
-    }
-    const { closed } = closures;
-    const [end, seedsOf] =
-      direction === AWAY
-        ? [this.#snapper.carAt({ lat, lng, heading }, closed), exitsOf]
-        : [this.#snapper.stopAt({ lat, lng, heading }, closed), entrancesOf];
-    const hubs = end.refusal
-      ? null
-      : this.#search.hubsOf(seedsOf(this.#sections, end), closed, direction);
-    // A bit for each move that it lies on, folded into one word: most pairs share none.
-    const moveBits = end.placings?.reduce((bits, { move }) => bits | (1 << (move >> 1)), 0) ?? 0;
-    const place = { lat, lng, heading, closures, end, hubs, moveBits };
-    this.#places[direction].set(key, place);
+    const places = direction === AWAY ? this.#origins : this.#destinations;
+    const key = keyOf(point, closures.closureSet);
+    let place = places.get(key);
+    const isKnown =
+      place?.closureSet === closures.closureSet &&
+      place.lat === point.lat &&
+      place.lng === point.lng &&
+      place.heading === (point.heading ?? null);
+    if (!isKnown) places.set(key, (place = this.#prepare(point, direction, closures)));
     return place;
   }
 
-  #aimAt({ hubs }) {
-    const hubAt = this.#hubAt;
-    for (let at = 0; at < hubs.length; at += HUB.size) hubAt[hubs[at]] = at;
-  }
-
-  /** From an origin to the destination last aimed at. */
-  #seconds(from, to) {
-    const hubAt = this.#hubAt;
-    const up = from.hubs;
-    const down = to.hubs;
-    let cost = UNREACHED;
-    let time = 0;
-    for (let i = 0; i < up.length; i += HUB.size) {
-      const at = hubAt[up[i]];
-      if (at >= down.length || down[at] !== up[i]) continue;
-      const through = up[i + HUB.cost] + down[at + HUB.cost];
-      if (through < cost) {
-        cost = through;
-        time = up[i + HUB.time] + down[at + HUB.time];
+  #fillBuckets(origins) {
+    const size = ENTRY_SIZE * origins.reduce((count, { vertices }) => count + vertices.length, 1);
+    if (this.#entries.length < size) this.#entries = new Int32Array(2 * size);
+    const buckets = this.#buckets;
+    const entries = this.#entries;
+    for (let origin = 0, at = ENTRY_SIZE; origin < origins.length; origin++) {
+      const { vertices } = origins[origin];
+      for (let i = 0; i < vertices.length; i++, at += ENTRY_SIZE) {
+        entries[at] = vertices[i];
+        entries[at + ORIGIN] = origin;
+        entries[at + POSITION] = i;
+        entries[at + NEXT] = buckets[vertices[i] & BUCKET_MASK];
+        buckets[vertices[i] & BUCKET_MASK] = at;
       }
     }
+  }
+
+  #emptyBuckets(origins) {
+    for (const { vertices } of origins) {
+      for (let i = 0; i < vertices.length; i++) this.#buckets[vertices[i] & BUCKET_MASK] = 0;
+    }
+  }
+
+  /** Sets `best` to the weight of each origin's best way to a place that passes no transit node. */
+  #findLocalWays(origins, { vertices, weights }, best) {
+    const entries = this.#entries;
+    best.fill(Infinity);
+    for (let i = 0; i < vertices.length; i++) {
+      for (let at = this.#buckets[vertices[i] & BUCKET_MASK]; at > 0; at = entries[at + NEXT]) {
+        if (entries[at] !== vertices[i]) continue;
+        const origin = entries[at + ORIGIN];
+        const weight = origins[origin].weights[entries[at + POSITION]] + weights[i];
+        if (weight < best[origin]) best[origin] = weight;
+      }
+    }
+  }
+
+  #seconds(from, to, localWeight) {
+    const { exitNodes, exitWeights } = from;
+    const { fromTransit } = to;
+    let best = localWeight;
+    for (let i = 0; i < exitNodes.length; i++) {
+      const weight = exitWeights[i] + fromTransit[exitNodes[i]];
+      if (weight < best) best = weight;
+    }
     const along =
-      from.moveBits & to.moveBits
-        ? wayAlongOneMove(this.#sections, from.end, to.end, cost, 0)
+      from.edgeBits & to.edgeBits
+        ? wayAlongOneMove(this.#sections, from.end, to.end, costOf(best), 0)
         : null;
-    if (!along && cost === UNREACHED) return Infinity;
-    return withOffRoad(from.end, to.end, along ? along.time : time).seconds;
+    if (!along && best === Infinity) return Infinity;
+    return withOffRoad(from.end, to.end, along ? along.time : timeOf(best)).seconds;
+  }
+
+  #fill(seconds, fromPoints, toPoints, closures) {
+    const origins = fromPoints.map((point) => this.#placeAt(point, AWAY, closures));
+    const destinations = toPoints.map((point) => this.#placeAt(point, TOWARD, closures));
+    const local = origins.map(() => Infinity);
+    this.#fillBuckets(origins);
+    destinations.forEach((to, j) => {
+      this.#findLocalWays(origins, to, local);
+      for (let i = 0; i < origins.length; i++) {
+        seconds[i * destinations.length + j] = this.#seconds(origins[i], to, local[i]);
+      }
+    });
+    this.#emptyBuckets(origins);
+    return seconds;
   }
 
   /** `closed[label]` is 1 for the arcs that may not be used. */
   avoiding(closed) {
-    const name = closed.join('');
-    const closures = this.#closures.get(name) ?? { closed, number: this.#closureCount++ };
-    this.#closures.set(name, closures);
-
-    const fill = (seconds, fromPoints, toPoints) => {
-      const origins = fromPoints.map((point) => this.#placeAt(point, AWAY, closures));
-      for (let j = 0; j < toPoints.length; j++) {
-        const to = this.#placeAt(toPoints[j], TOWARD, closures);
-        if (to.hubs) this.#aimAt(to);
-        for (let i = 0; i < origins.length; i++) {
-          seconds[i * toPoints.length + j] =
-            origins[i].hubs && to.hubs ? this.#seconds(origins[i], to) : Infinity;
-        }
-      }
-      return seconds;
+    const name = String.fromCharCode(...closed);
+    const closures = this.#closures.get(name) ?? {
+      closed,
+      closureSet: this.#closureSets++,
+      transit: new TransitTable(this.#transitNodes, this.#search, closed),
     };
-    const one = new Float64Array(1);
+    this.#closures.set(name, closures);
     return {
-      between: (from, to) => fill(one, [from], [to])[0],
-      table: (from, to = from) => fill(new Float64Array(from.length * to.length), from, to),
+      between: (from, to) => this.#fill([Infinity], [from], [to], closures)[0],
+      table: (from, to = from) =>
+        this.#fill(new Float64Array(from.length * to.length), from, to, closures),
     };
   }
 }
