@@ -65,6 +65,7 @@ export const tripRecordReply = journeyReply.extend({
   quotedFare: number,
   finalFare: number.nullable(),
   fare: fareReply,
+  tariff: z.record(string, number).nullable(),
   vatPercent: number,
   company: z.record(string, z.unknown()),
   driven: z.object({ distanceKm: number, durationMin: number }).nullable(),

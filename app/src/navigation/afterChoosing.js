@@ -5,7 +5,7 @@ export function showFares(navigation) {
   const { routes } = navigation.getState();
   const search = routes.findIndex(({ name }) => name === 'Search');
   const beneath = routes.slice(0, search);
-  const hasFares = beneath.at(-1).name === 'TripOptions';
+  const hasFares = ['TripOptions', 'ChangeTrip'].includes(beneath.at(-1).name);
   navigation.reset({ routes: hasFares ? beneath : [...beneath, { name: 'TripOptions' }] });
 }
 

@@ -2,8 +2,6 @@ import { i18n } from '../i18n';
 import { api } from '../lib/api';
 import { write } from '../lib/write';
 
-const pointOf = ({ address, lat, lng }) => ({ address, lat, lng });
-
 export const searchAddresses = (q, near, signal) =>
   api.get('/addresses', { params: { q, lat: near?.lat, lng: near?.lng }, signal });
 
@@ -13,8 +11,8 @@ export const describePosition = ({ lat, lng }, signal) =>
 export const fetchSuggestions = (near) =>
   api.get('/suggestions', { params: { lat: near?.lat, lng: near?.lng } });
 
-export const requestQuote = ({ pickup, drop, ...time }) =>
-  api.post('/quotes', { pickup: pointOf(pickup), drop: pointOf(drop), ...time });
+export const requestQuote = (request) => api.post('/quotes', request);
+export const fetchCars = (quoteId, params) => api.get(`/quotes/${quoteId}/cars`, { params });
 
 export const bookTrip = (booking) => write.post(i18n.t('action.bookTrip'), '/trips', booking);
 

@@ -8,3 +8,5 @@ export const postCancellation = (id, terms) =>
   write.post(i18n.t('action.cancellation'), `/trips/${id}/cancel`, terms);
 export const rateTrip = (id, rating) =>
   write.post(i18n.t('action.rateTrip'), `/trips/${id}/rating`, rating);
+export const fetchRiddenTrips = (cursor) =>
+  api.get('/trips', { params: { when: 'past', as: 'rider', cursor } });

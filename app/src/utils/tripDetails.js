@@ -1,5 +1,7 @@
+import { childSeatList } from '#rules/party.js';
 import { flightNumber, note } from '#rules/schemas/trip.js';
 import { i18n } from '../i18n';
+import { formatDateTime, phoneIsOnAlpineTime } from './format';
 
 const problemOf = (schema, typed) => schema.safeParse(typed).error?.issues[0].message ?? null;
 
@@ -16,12 +18,6 @@ export function flightProblem(typed, { finished }) {
 
 export const noteProblem = (typed) => problemOf(note, typed);
 
-/** A flight number left over from another destination stays out of the request. */
-export const detailsToSend = (details, airport) => ({
-  note: details.note,
-  ...(airport && { flightNumber: details.flightNumber }),
-});
-
 export const partyText = ({ passengers, luggage, skis }) =>
   [
     i18n.t('trip.passengers', { count: passengers }),
@@ -30,3 +26,14 @@ export const partyText = ({ passengers, luggage, skis }) =>
   ]
     .filter(Boolean)
     .join(', ');
+
+export const childSeatsText = (childSeats) =>
+  childSeatList(childSeats)
+    .map(({ size, count }) => i18n.t(`childSeats.count.${size}`, { count }))
+    .join(', ');
+
+/** A trip's day and time, which says that it is Alpine wherever the phone's clock is not. */
+export const alpineTimeText = (instant) =>
+  phoneIsOnAlpineTime(instant)
+    ? formatDateTime(instant)
+    : i18n.t('when.inAlps', { time: formatDateTime(instant) });

@@ -7,7 +7,11 @@ import { spacing } from '../../constants';
 import { IconButton, Input, Row, Stack } from '../common';
 import { EndDot } from './EndDot';
 
-const DOTS = { pickup: () => <EndDot end="pickup" />, drop: () => <EndDot end="drop" /> };
+const DOTS = {
+  pickup: () => <EndDot end="pickup" />,
+  stop: () => <EndDot end="stop" />,
+  drop: () => <EndDot end="drop" />,
+};
 
 /** `typed` is null until the rider types, and the field then shows the place that it holds. */
 export function EndField({ end, place, typed, active, onType, ...props }) {

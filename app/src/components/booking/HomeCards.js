@@ -6,8 +6,8 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, shadows, sizes, spacing } from '../../constants';
-import { endsOf, shortName } from '../../utils/draft';
-import { formatDateTime } from '../../utils/format';
+import { endsOf, isRoundTrip, shortName } from '../../utils/draft';
+import { alpineTimeText } from '../../utils/tripDetails';
 import { IconButton, ListRow, Row, Stack, Text, Touchable } from '../common';
 import { EndDot } from './EndDot';
 
@@ -46,17 +46,19 @@ export function WhereTo({ onPress, onSchedule }) {
 function describeNext(trip, t) {
   if (trip.needsCard) return { icon: CreditCard, tone: 'warning', title: t('booked.needsCard') };
   if (trip.status === 'scheduled')
-    return { icon: CalendarClock, title: formatDateTime(trip.pickupAt) };
+    return { icon: CalendarClock, title: alpineTimeText(trip.pickupAt) };
   return { icon: CarFront, tone: 'success', title: t(`status.${trip.status}`) };
 }
 
 export function NextTrip({ trip, onPress }) {
   const { t } = useTranslation();
+  const ends = endsOf(trip);
+  const place = shortName(isRoundTrip(ends) ? trip.stops[0] : ends.drop);
   return (
     <ListRow
       chevron
       {...describeNext(trip, t)}
-      subtitle={t('home.tripTo', { place: shortName(endsOf(trip).drop) })}
+      subtitle={[trip.passenger?.name, t('home.tripTo', { place })].filter(Boolean).join(' · ')}
       onPress={onPress}
       style={styles.next}
     />

@@ -8,7 +8,11 @@ import { MapTopBar } from '../ui/MapTopBar';
 
 const MAP_HEIGHT = 200;
 
-export const mapOfTrip = (trip) => ({ ...endsOf(trip), route: trip.routePolyline });
+export const mapOfTrip = (trip) => ({
+  ...endsOf(trip),
+  stops: trip.stops,
+  route: trip.routePolyline,
+});
 
 /** A page that begins with a still map of the route, which scrolls away to leave room for forms. */
 export function MapPage({ ref, map, overMap, footer, children }) {

@@ -1,21 +1,75 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Moon from 'lucide-react-native/icons/moon';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { priceFare } from '#rules/fares.js';
 import { formatDateTime, formatMoney } from '../../utils/format';
-import { ErrorNotice, Notice } from '../common';
+import { Chip, ChipRow, ErrorNotice, Notice } from '../common';
 
 const ROUTE_REFUSALS = ['outside_area', 'no_route', 'same_place'];
 
-/** Asking again would not mend a route that was refused, so that leads back to the search. */
+/** Asking again would not mend a route that was refused, so that leads to the point at fault. */
 export function QuoteError({ error, onRetry, onEdit }) {
   const { t } = useTranslation();
-  if (!ROUTE_REFUSALS.includes(error?.code)) return <ErrorNotice error={error} onRetry={onRetry} />;
-  const onPress = () => onEdit(error.body.end === 'pickup' ? 'pickup' : 'drop');
+  if (!ROUTE_REFUSALS.includes(error?.code))
+    return <ErrorNotice error={error} onRetry={error?.code !== 'outing_too_long' && onRetry} />;
+  const { end, stop } = error.body;
+  const action = end && { label: t('quote.changeRoute'), onPress: () => onEdit(end, stop) };
   return (
-    <Notice tone="danger" action={{ label: t('quote.changeRoute'), onPress }}>
-      {error.message}
+    <>
+      <Notice tone="danger" action={action}>
+        {error.message}
+      </Notice>
+      {!end && (
+        <ChipRow wrap>
+          {['pickup', 'drop'].map((one) => (
+            <Chip key={one} label={t(`quote.change.${one}`)} onPress={() => onEdit(one)} />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+}
+
+export function NightRate({ quote, vehicleClass }) {
+  const { t } = useTranslation();
+  if (!quote.night) return null;
+  const [atNight, byDay] = [true, false].map((night) =>
+    priceFare({ ...quote, vehicleClass, night }),
+  );
+  return (
+    <Notice tone="neutral" icon={Moon}>
+      {t('quote.night', { extra: formatMoney(atNight.total - byDay.total) })}
     </Notice>
+  );
+}
+
+/** Nobody can leave before their flight has landed, or wants to arrive after it has left. */
+const USEFUL_TIMES = { land: ['later'], arrive: ['earlier'], leave: ['earlier', 'later'] };
+
+export function NoCarFree({ quote, booking: { vehicleClass, timing }, onChoose }) {
+  const { t } = useTranslation();
+  const { available, freeAt } = quote.fares[vehicleClass];
+  if (available !== false || timing === 'now') return null;
+  const times = USEFUL_TIMES[timing].map((side) => freeAt?.[side]).filter(Boolean);
+  return (
+    <>
+      <Notice tone="warning" icon={CalendarClock} title={t('quote.noCar')}>
+        {t('quote.noCarBody')}
+      </Notice>
+      {times.length > 0 && (
+        <ChipRow wrap>
+          {times.map((time) => (
+            <Chip
+              key={time}
+              label={t('quote.freeAt', { time: formatDateTime(time) })}
+              onPress={() => onChoose({ timing: 'leave', time })}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
   );
 }
 

@@ -5,12 +5,13 @@ import { useBook } from '../../hooks/booking/useCheckout';
 import { useDraftQuote } from '../../hooks/booking/useDraftQuote';
 import { useOnline } from '../../lib/connection';
 import { serverNow } from '../../lib/serverClock';
-import { draftFromTrip } from '../../utils/draft';
+import { draftFromTrip } from '../../utils/draftFromTrip';
+import { pickupTimeOf } from '../../utils/draftTime';
 import { formatMoney } from '../../utils/format';
+import { alpineTimeText } from '../../utils/tripDetails';
 import { BottomBar, Button, ErrorNotice, Notice, ValueRow } from '../common';
 import { BookingRecap } from './BookingRecap';
 import { NewTermsNotices, OfflineNotice } from './QuoteNotices';
-import { pickupTimeText } from './TripTable';
 
 /** Books a trip that was called off again in one tap, with its time, card and new price on show. */
 export function RebookBar({ trip }) {
@@ -21,6 +22,7 @@ export function RebookBar({ trip }) {
   const { query, quote, loading, error, timeError } = useDraftQuote(booking);
   const book = useBook(query, () => booking);
   const fare = quote?.fares[trip.vehicleClass].total;
+  const scheduledFor = pickupTimeOf(booking);
   const review = () => bookAgain(trip, { confirm: true });
 
   const above = (
@@ -32,10 +34,10 @@ export function RebookBar({ trip }) {
       ) : (
         <OfflineNotice />
       )}
-      {booking.time && <ValueRow label={t('when.label')} value={pickupTimeText(booking.time, t)} />}
+      {scheduledFor && <ValueRow label={t('when.label')} value={alpineTimeText(scheduledFor)} />}
       <BookingRecap
         card={trip.card}
-        trip={{ scheduledFor: booking.time, quotedFare: fare ?? trip.quotedFare }}
+        trip={{ scheduledFor, quotedFare: fare ?? trip.quotedFare }}
         onPress={review}
       />
     </>

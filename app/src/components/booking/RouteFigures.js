@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { bookedMinutes } from '#rules/stops.js';
 import { after, MINUTE } from '#rules/time.js';
 import { colors, radius, shadows, spacing } from '../../constants';
 import { useNow } from '../../hooks/common/useNow';
@@ -11,9 +12,9 @@ export function RouteFigures({ quote, vehicleClass, floating }) {
   const { t } = useTranslation();
   const now = useNow(MINUTE / 4);
   if (!quote) return <Skeleton width="70%" height={22} style={styles.centred} />;
-  const minutes = (quote.fares[vehicleClass].waitMin ?? 0) + quote.durationMin;
+  const minutes = (quote.fares[vehicleClass].waitMin ?? 0) + bookedMinutes(quote);
   const arrival = formatClock(after(quote.scheduledFor ?? now, minutes * MINUTE));
-  const figures = [formatKm(quote.distanceKm), formatMinutes(quote.durationMin)];
+  const figures = [formatKm(quote.distanceKm), formatMinutes(bookedMinutes(quote))];
   return (
     <Row style={[styles.centred, floating && styles.floating]}>
       <Text variant={floating ? 'smallStrong' : 'strong'} center>

@@ -1,6 +1,8 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, spacing } from '../../constants';
 import { wordProblem } from '../../hooks/common/useZodForm';
 import { Notice, QueryState, Stack } from '../common';
 import { PlaceRow, PlaceRowSkeletons } from './PlaceRow';
@@ -14,6 +16,18 @@ export function OutsideAreaNotice() {
   );
 }
 
+/** Lies over the first row's corner, so that nothing moves under a finger. */
+function Searching() {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t('controls.loading')}
+      color={colors.brand}
+      style={styles.searching}
+    />
+  );
+}
+
 /** The answer of a `useAddressSearch`, in each of its states. */
 export function SearchResults({ search, onPick }) {
   const { t } = useTranslation();
@@ -21,6 +35,7 @@ export function SearchResults({ search, onPick }) {
     <QueryState query={search} skeleton={<PlaceRowSkeletons />}>
       {({ results, outsideArea, hint }) => (
         <Stack gap="xs" aria-busy={!search.current}>
+          {!search.current && <Searching />}
           {outsideArea && <OutsideAreaNotice />}
           {hint && <Notice icon={ClipboardPaste}>{hint}</Notice>}
           {results.length === 0 && !outsideArea && !hint && (
@@ -40,3 +55,7 @@ export function SearchResults({ search, onPick }) {
     </QueryState>
   );
 }
+
+const styles = StyleSheet.create({
+  searching: { position: 'absolute', top: spacing.lg, right: 0, pointerEvents: 'none' },
+});

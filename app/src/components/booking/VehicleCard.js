@@ -11,6 +11,8 @@ import { VehicleArt } from './VehicleArt';
 function availability({ fare, scheduled, tooSmall }, t) {
   if (tooSmall) return { text: t('options.tooSmall'), color: 'textMuted' };
   if (!fare) return null;
+  if (fare.available) return { text: t('options.carFree'), color: 'successText' };
+  if (fare.available === false) return { text: t('options.noCarFree'), color: 'warningText' };
   if (scheduled) return { text: t('options.priceAgreed'), color: 'textMuted' };
   if (fare.waitMin === null) return { text: t('options.nobodyNear'), color: 'warningText' };
   const wait = formatMinutes(Math.max(1, fare.waitMin));

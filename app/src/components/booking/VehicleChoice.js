@@ -21,7 +21,7 @@ export function VehicleChoice({ booking, quote, loading }) {
             loading={loading}
             scheduled={booking.timing !== 'now'}
             selected={vehicleClass === chosen}
-            tooSmall={booking.passengers > MAX_PASSENGERS[vehicleClass]}
+            tooSmall={vehicleClass !== 'van' && booking.passengers > MAX_PASSENGERS[vehicleClass]}
             onPress={() => updateDraft({ vehicleClass })}
             onBreakdown={() => setExplaining(true)}
           />
@@ -36,6 +36,7 @@ export function VehicleChoice({ booking, quote, loading }) {
           <FareLines {...quote.fares[chosen]} route={{ ...quote, vehicleClass: chosen }} />
           <Text variant="small" color="textMuted">
             {t('options.fareTerms')}
+            {quote.stayMin > 0 && ` ${t('stops.overrun')}`}
           </Text>
         </Dialog>
       )}

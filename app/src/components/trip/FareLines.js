@@ -8,10 +8,13 @@ const exact = (cents) => formatMoney(cents, { exact: true });
 /** Given the `route` that was priced, the lines show their sums, so that a rider can redo them. */
 export function FareLines({ lines, total, route }) {
   const { t } = useTranslation();
-  const tariff = TARIFFS[route?.vehicleClass];
+  const tariff = route?.tariff ?? TARIFFS[route?.vehicleClass];
+  const perMinute = (minutes) => `${minutes}\u00A0min × ${exact(tariff.perMin)}`;
+  const stayMin = lines.find(({ kind }) => kind === 'stay')?.minutes;
   const sums = tariff && {
     distance: `${formatKm(route.distanceKm)} × ${exact(tariff.perKm)}`,
-    time: `${route.durationMin}\u00A0min × ${exact(tariff.perMin)}`,
+    time: perMinute(route.durationMin),
+    stay: `${t('fareLine.stay')}, ${perMinute(stayMin)}`,
   };
   return (
     <Stack gap="sm">

@@ -2,15 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { colors, radius, spacing } from '../../constants';
+import { formatMinutes } from '../../utils/format';
 import { Row, Stack, Text } from '../common';
 
 const DOT = 10;
 
-function End({ label, address, compact, last }) {
+function Point({ kind, label, address, compact }) {
+  const last = kind === 'drop';
   return (
     <Row style={styles.end}>
       <View style={styles.rail}>
-        <View style={[styles.dot, last && styles.drop, !compact && styles.besideLabel]} />
+        <View style={[styles.dot, styles[kind], !compact && styles.besideLabel]} />
         {!last && (
           <View style={styles.line}>
             <Svg width={2} height="100%" style={styles.dashes} aria-hidden>
@@ -39,12 +41,22 @@ function End({ label, address, compact, last }) {
   );
 }
 
-export function RouteEnds({ from, to, compact }) {
+/** A trip's two addresses, with its `stops` between them. */
+export function RouteEnds({ from, stops = [], to, compact }) {
   const { t } = useTranslation();
   return (
     <View>
-      <End label={t('trip.pickup')} address={from} compact={compact} />
-      <End label={t('trip.dropOff')} address={to} compact={compact} last />
+      <Point kind="pickup" label={t('trip.pickup')} address={from} compact={compact} />
+      {stops.map(({ address, stayMin }, index) => (
+        <Point
+          key={index}
+          kind="stop"
+          label={t('stops.numbered', { number: index + 1 })}
+          address={stayMin > 0 ? `${address} · ${formatMinutes(stayMin)}` : address}
+          compact={compact}
+        />
+      ))}
+      <Point kind="drop" label={t('trip.dropOff')} address={to} compact={compact} />
     </View>
   );
 }
@@ -57,9 +69,10 @@ const styles = StyleSheet.create({
     height: DOT,
     marginTop: 7,
     borderRadius: radius.pill,
-    backgroundColor: colors.brand,
   },
   besideLabel: { marginTop: 3 },
+  pickup: { backgroundColor: colors.brand },
+  stop: { backgroundColor: colors.ink },
   drop: { backgroundColor: colors.danger },
   line: { flex: 1, width: 2, marginTop: spacing.xs },
   dashes: { position: 'absolute' },

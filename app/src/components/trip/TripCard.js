@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { tripFacts } from '#rules/tripFacts.js';
 import { spacing } from '../../constants';
-import { formatDateTime, formatKm, formatMoney } from '../../utils/format';
+import { formatKm, formatMoney } from '../../utils/format';
+import { alpineTimeText } from '../../utils/tripDetails';
 import { Card, Row, Text, Touchable } from '../common';
 import { RouteEnds } from './RouteEnds';
 import { StatusBadge } from './StatusBadge';
@@ -14,11 +16,17 @@ export const priceOf = ({ status, cancelFee, finalFare, quotedFare }) =>
 export function TripCard({ trip, onPress, selected, caption, children }) {
   const { t } = useTranslation();
   const price = priceOf(trip);
+  const { at, distanceKm } = tripFacts(trip);
+  const details = [
+    t(`vehicleClass.${trip.vehicleClass}`),
+    distanceKm && formatKm(distanceKm),
+    trip.passenger?.name,
+  ];
   return (
     <Card selected={selected}>
       <Touchable onPress={onPress} style={styles.summary}>
         <Row spread wrap gap="sm">
-          <Text variant="strong">{formatDateTime(trip.pickupAt)}</Text>
+          <Text variant="strong">{alpineTimeText(at)}</Text>
           <StatusBadge status={trip.status} />
         </Row>
         {caption && (
@@ -26,10 +34,10 @@ export function TripCard({ trip, onPress, selected, caption, children }) {
             {caption}
           </Text>
         )}
-        <RouteEnds compact from={trip.pickupAddress} to={trip.dropAddress} />
+        <RouteEnds compact from={trip.pickupAddress} stops={trip.stops} to={trip.dropAddress} />
         <Row spread wrap gap="sm">
           <Text variant="small" color="textMuted">
-            {t(`vehicleClass.${trip.vehicleClass}`)} · {formatKm(trip.distanceKm)}
+            {details.filter(Boolean).join(' · ')}
           </Text>
           <Text variant={price ? 'heading' : 'small'} color={price ? 'text' : 'textMuted'}>
             {price ? formatMoney(price) : t('trip.noCharge')}

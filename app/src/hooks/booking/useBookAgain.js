@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { serverNow } from '../../lib/serverClock';
 import { resetDraft } from '../../store/bookingDraft';
-import { draftFromTrip, scheduledSoon } from '../../utils/draft';
+import { draftFromTrip } from '../../utils/draftFromTrip';
+import { scheduledSoon } from '../../utils/draftTime';
 
 /**
  * Gives a function that starts a booking from an earlier trip: the same way or, with `reverse`, the
@@ -11,11 +12,8 @@ export function useBookAgain() {
   const navigation = useNavigation();
   return (trip, { reverse, schedule, confirm } = {}) => {
     const now = serverNow();
-    resetDraft({
-      copied: true,
-      ...draftFromTrip(trip, { reverse, now }),
-      ...(schedule && scheduledSoon(now)),
-    });
+    const draft = draftFromTrip(trip, { reverse, now });
+    resetDraft({ ...draft, ...(schedule && scheduledSoon(now, draft)) });
     navigation.navigate('TripOptions');
     if (confirm) navigation.navigate('Confirm');
   };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { needsTwoCars } from '#rules/party.js';
 import { contactDetails } from '#rules/schemas/account.js';
 import { hasEnded } from '#rules/tripStates.js';
 import { i18n } from '../../i18n';
@@ -8,7 +9,7 @@ import { fetchTrip } from '../../services/trips';
 import { showBanner } from '../../store/banner';
 import { resetDraft, updateDraft } from '../../store/bookingDraft';
 import { useUser } from '../../store/session';
-import { detailsToSend } from '../../utils/tripDetails';
+import { choicesOf } from '../../utils/draft';
 import { useUpdateProfile } from '../account/useAccount';
 import { useWrite } from '../common/useWrite';
 import { useCardChoice } from '../payment/useCards';
@@ -17,9 +18,10 @@ import { sendWithQuote } from './useQuote';
 import { rememberTrip } from '../trip/useTrips';
 
 async function send(booking, quote) {
-  const { vehicleClass, passengers, luggage, skis, purpose, cardId } = booking;
-  const party = { vehicleClass, passengers, luggage, skis, purpose };
-  const request = { quoteId: quote.id, cardId, ...party, ...detailsToSend(booking, quote.airport) };
+  const { firstCarId } = booking;
+  const party = splitParty(booking).at(firstCarId ? -1 : 0);
+  const choices = choicesOf({ ...booking, ...party }, quote.airport);
+  const request = { quoteId: quote.id, ...choices, secondCarOf: firstCarId };
   try {
     return await bookTrip(request);
   } catch (error) {
@@ -36,11 +38,25 @@ async function send(booking, quote) {
 /** Books what `prepare` gives, unless that is null, and lays the trip over the home screen. */
 export function useBook(quoteQuery, prepare) {
   const navigation = useNavigation();
+  const bookCar = (booking) =>
+    sendWithQuote(quoteQuery, booking.vehicleClass, (quote) => send(booking, quote));
+  // The draft remembers it, so that another tap books only the car that is missing.
+  const firstCar = useWrite(bookCar, {
+    onSuccess: (trip) => {
+      if (!trip) return;
+      rememberTrip(trip);
+      updateDraft({ firstCarId: trip.id });
+    },
+  });
+
   async function book() {
     const booking = await prepare();
     if (!booking) return null;
-    return sendWithQuote(quoteQuery, booking.vehicleClass, (quote) => send(booking, quote));
+    if (!needsTwoCars(booking) || booking.firstCarId) return bookCar(booking);
+    const first = await firstCar.mutateAsync(booking);
+    return first && bookCar({ ...booking, firstCarId: first.id });
   }
+
   return useWrite(book, {
     onSuccess: (trip) => {
       if (!trip) return;

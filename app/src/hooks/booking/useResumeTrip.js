@@ -5,7 +5,7 @@ import { tripRoute } from '../../navigation/tripRoute';
 
 export const tripUnderWay = (trips) => trips?.find(({ status }) => UNDER_WAY.includes(status));
 
-/** Returns to a trip under way, once, when the app opens. Offline, the saved list decides. */
+/** Returns to the rider's own trip under way, once, when the app opens, also offline. */
 export function useResumeTrip({ data, isFetchedAfterMount, isFetching }) {
   const navigation = useNavigation();
   const decided = useRef(false);
@@ -13,7 +13,7 @@ export function useResumeTrip({ data, isFetchedAfterMount, isFetching }) {
   useEffect(() => {
     if (decided.current || !settled) return;
     decided.current = true;
-    const trip = tripUnderWay(data);
+    const trip = tripUnderWay(data?.filter(({ passenger }) => !passenger));
     if (trip && navigation.isFocused()) navigation.navigate(...tripRoute(trip, 'rider'));
   }, [data, navigation, settled]);
 }

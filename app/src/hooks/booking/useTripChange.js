@@ -5,17 +5,18 @@ import { rememberTrip } from '../trip/useTrips';
 
 const remember = (trip) => trip && rememberTrip(trip);
 
-/** Saves a flight number and a note and, given its `quoteQuery`, a new time. */
-export const useChangeTrip = (trip) =>
-  useWrite(
-    ({ details, quoteQuery }) =>
-      quoteQuery
-        ? sendWithQuote(quoteQuery, trip.vehicleClass, ({ id }) =>
-            changeTrip(trip.id, { ...details, quoteId: id }),
-          )
-        : changeTrip(trip.id, details),
-    { onSuccess: remember },
-  );
+/** Saves `fields` and the card of a `useCardChoice` and, given its `quoteQuery`, a new fare. */
+export function useChangeTrip(trip, payment) {
+  async function save({ fields, quoteQuery, vehicleClass }) {
+    const changes = { ...fields, cardId: await payment.obtainId() };
+    if (changes.cardId === trip.card?.id) delete changes.cardId;
+    if (!quoteQuery) return changeTrip(trip.id, changes);
+    return sendWithQuote(quoteQuery, vehicleClass, ({ id }) =>
+      changeTrip(trip.id, { ...changes, quoteId: id }),
+    );
+  }
+  return useWrite(save, { onSuccess: remember });
+}
 
 /** Holds the trip's fare on the card of a `useCardChoice`. */
 export const useChangeTripCard = (trip, payment) =>

@@ -1,88 +1,90 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isInLateWindow } from '#rules/cancellation.js';
-import { after, MINUTE } from '#rules/time.js';
+import { feeKeptAfter } from '#rules/booking.js';
 import { CancellationTerms } from '../../components/booking/CancellationTerms';
-import { FlightField, NoteField } from '../../components/booking/DetailFields';
-import { OfflineNotice, RouteNotices } from '../../components/booking/QuoteNotices';
+import { EndsBar } from '../../components/booking/EndsBar';
+import { PayerDetails } from '../../components/booking/PayerDetails';
+import { OfflineNotice } from '../../components/booking/QuoteNotices';
+import { TripChoices } from '../../components/booking/TripChoices';
 import { TripPending } from '../../components/booking/TripGate';
-import { ScheduleField } from '../../components/booking/WhenChoice';
 import {
   BottomBar,
   Button,
-  Card,
-  Chip,
-  ChipRow,
   ErrorNotice,
   Notice,
   Screen,
-  SkeletonCards,
   Text,
   ValueRow,
 } from '../../components/common';
 import { LeaveGuard } from '../../components/ui/LeaveGuard';
+import { useBooking } from '../../hooks/booking/useBooking';
 import { useDetailFields } from '../../hooks/booking/useDetailFields';
 import { useDraftQuote } from '../../hooks/booking/useDraftQuote';
+import { useFollowAirport } from '../../hooks/booking/useFollowAirport';
 import { useChangeTrip } from '../../hooks/booking/useTripChange';
-import { useTrip } from '../../hooks/trip/useTrips';
 import { wordProblem } from '../../hooks/common/useZodForm';
+import { useCardChoice } from '../../hooks/payment/useCards';
+import { useTrip } from '../../hooks/trip/useTrips';
 import { useOnline } from '../../lib/connection';
 import { serverNow } from '../../lib/serverClock';
 import { showBanner } from '../../store/banner';
-import { endsOf } from '../../utils/draft';
-import { formatMinutes, formatMoney } from '../../utils/format';
-import { detailsToSend } from '../../utils/tripDetails';
+import { resetDraft, updateDraft, useDraft } from '../../store/bookingDraft';
+import { changesTo, draftOfChange } from '../../utils/draftFromTrip';
+import { formatMoney } from '../../utils/format';
 
-const DELAYS_MIN = [30, 60, 120];
+/** While the journey is the booked one, its own class keeps its price and its car. */
+function asBooked(pricing, { vehicleClass, fare }) {
+  if (!pricing.quote) return pricing;
+  const quote = { ...pricing.quote, fares: { ...pricing.quote.fares, [vehicleClass]: fare } };
+  return { ...pricing, quote };
+}
 
-function NewTerms({ trip, quote }) {
+function NewFare({ trip, terms }) {
   const { t } = useTranslation();
-  const quotedFare = quote.fares[trip.vehicleClass].total;
-  const same = quotedFare === trip.quotedFare;
-  const movedLate = trip.movedLate || isInLateWindow(trip.scheduledFor, serverNow());
+  const same = terms?.quotedFare === trip.quotedFare;
   return (
     <>
-      <Card aria-live="polite">
-        {!same && <ValueRow label={t('change.oldFare')} value={formatMoney(trip.quotedFare)} />}
-        <ValueRow
-          strong
-          label={t(same ? 'change.sameFare' : 'change.newFare')}
-          value={formatMoney(quotedFare)}
-        />
-        {!same && (
-          <Text variant="small" color="textMuted">
-            {t('change.holdFollows')}
-          </Text>
-        )}
-      </Card>
-      <RouteNotices quote={quote} />
-      <CancellationTerms trip={{ scheduledFor: quote.scheduledFor, quotedFare, movedLate }} />
+      <ValueRow
+        strong
+        label={
+          same ? t('change.sameFare') : t('change.newFare', { was: formatMoney(trip.quotedFare) })
+        }
+        value={terms ? formatMoney(terms.quotedFare) : '–'}
+      />
+      {terms?.keptFee > 0 && (
+        <Text variant="small" color="warningText">
+          {t('change.keepsFee', { fee: formatMoney(terms.keptFee) })}
+        </Text>
+      )}
     </>
   );
 }
 
-function ChangeForm({ trip, navigation }) {
+function termsOf(trip, { scheduledFor, fares }, vehicleClass) {
+  const terms = { scheduledFor, quotedFare: fares[vehicleClass].total };
+  return { ...terms, keptFee: feeKeptAfter(trip, terms, serverNow()) };
+}
+
+function ChangeForm({ trip, booked, navigation }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const booked = {
-    time: trip.scheduledFor,
-    flightNumber: trip.flightNumber ?? '',
-    note: trip.note,
-  };
-  const [edits, setEdits] = useState({});
-  const values = { ...booked, ...edits };
-  const edit = (changes) => setEdits({ ...edits, ...changes });
-  const edited = Object.keys(booked).some((field) => values[field] !== booked[field]);
-  const moved = values.time !== booked.time;
+  const booking = useBooking();
+  const { vehicleClass } = booking;
+  const pricing = useDraftQuote(booking);
+  const { query, quote, lastQuote } = pricing;
+  useFollowAirport(booking, quote);
+  const { airport } = lastQuote ?? trip;
+  const details = useDetailFields(booking, airport, updateDraft);
+  const payment = useCardChoice(booking.cardId, (cardId) => updateDraft({ cardId }));
+  const change = useChangeTrip(trip, payment);
 
-  const { query, quote, loading, error, timeError } = useDraftQuote(
-    moved ? { ...endsOf(trip), timing: 'leave', time: values.time } : { timing: 'now' },
-  );
-  const details = useDetailFields(values, trip.airport, edit);
-  const change = useChangeTrip(trip);
+  const { journey, fields } = changesTo(booked, booking, airport);
+  const repriced = journey || vehicleClass !== booked.vehicleClass;
+  const otherCard = Boolean(payment.cards.data) && payment.card?.id !== booked.cardId;
+  const edited = journey || otherCard || Object.keys(fields).length > 0;
+  const terms = repriced && quote ? termsOf(trip, quote, vehicleClass) : null;
   const saved = Boolean(change.data);
   const tooLate = trip.status !== 'scheduled';
-  const fare = quote?.fares[trip.vehicleClass].total ?? trip.quotedFare;
 
   useEffect(() => {
     if (!saved) return;
@@ -90,9 +92,11 @@ function ChangeForm({ trip, navigation }) {
     navigation.popTo('Booked', { tripId: trip.id });
   }, [navigation, saved, t, trip.id]);
 
-  function save() {
-    if (!details.check()) return;
-    change.mutate({ details: detailsToSend(values, trip.airport), quoteQuery: moved && query });
+  const edit = (end, index) => navigation.navigate('Search', { end, index });
+
+  async function save() {
+    if (details.check() && (await payment.check()))
+      change.mutate({ fields, vehicleClass, quoteQuery: repriced && query });
   }
 
   const above = (
@@ -100,57 +104,54 @@ function ChangeForm({ trip, navigation }) {
       {tooLate && <Notice tone="warning">{wordProblem('too_late_to_change')}</Notice>}
       {change.data === null && <Notice tone="warning">{t('quote.priceChanged')}</Notice>}
       {online ? !tooLate && <ErrorNotice error={change.error} /> : <OfflineNotice />}
+      {repriced && <NewFare trip={trip} terms={terms} />}
     </>
   );
   const label =
-    fare === trip.quotedFare
-      ? t('controls.save')
-      : t('change.saveFor', { fare: formatMoney(fare) });
+    terms && terms.quotedFare !== trip.quotedFare
+      ? t('change.saveFor', { fare: formatMoney(terms.quotedFare) })
+      : t('controls.save');
 
   return (
     <Screen
       title={t('change.title')}
-      subtitle={t('home.tripTo', { place: trip.dropAddress })}
       footer={
         <BottomBar above={above}>
           <Button
             label={label}
             loading={change.isPending}
-            disabled={!edited || tooLate || !online || (moved && !quote)}
+            disabled={!edited || tooLate || !online || !payment.cards.data || (repriced && !quote)}
             onPress={save}
           />
         </BottomBar>
       }
     >
-      <ScheduleField
-        label={t('when.leave')}
-        value={values.time}
-        error={timeError}
-        onChange={(time) => edit({ time })}
+      <EndsBar booking={booking} onEdit={edit} />
+      <TripChoices
+        booking={booking}
+        pricing={journey ? pricing : asBooked(pricing, trip)}
+        airport={airport}
+        details={details}
+        onEdit={edit}
       />
-      <ChipRow wrap>
-        {DELAYS_MIN.map((minutes) => (
-          <Chip
-            key={minutes}
-            label={`+ ${formatMinutes(minutes)}`}
-            onPress={() =>
-              edit({ time: after(values.time ?? booked.time, minutes * MINUTE).toISOString() })
-            }
-          />
-        ))}
-      </ChipRow>
-      {loading && <SkeletonCards count={1} />}
-      <ErrorNotice error={error} onRetry={query.refetch} />
-      {quote && <NewTerms trip={trip} quote={quote} />}
-      {trip.airport && <FlightField {...details.flight} />}
-      <NoteField {...details.note} />
+      <PayerDetails payment={payment} />
+      {terms && <CancellationTerms trip={terms} />}
       <LeaveGuard when={edited && !saved && !tooLate} />
     </Screen>
   );
 }
 
+/** Lends the booking draft to the trip, so that the search and the options serve a change too. */
+function ChangeDraft({ query, navigation }) {
+  const [booked] = useState(() => draftOfChange(query.data));
+  const loaded = useDraft(({ changing }) => changing === booked.changing);
+  useEffect(() => resetDraft(booked), [booked]);
+  if (!loaded) return <TripPending query={query} />;
+  return <ChangeForm trip={query.data} booked={booked} navigation={navigation} />;
+}
+
 export function ChangeTripScreen({ navigation, route }) {
   const query = useTrip(route.params.tripId);
   if (!query.data) return <TripPending query={query} />;
-  return <ChangeForm trip={query.data} navigation={navigation} />;
+  return <ChangeDraft query={query} navigation={navigation} />;
 }

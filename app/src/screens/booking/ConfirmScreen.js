@@ -8,6 +8,7 @@ import { MapPage } from '../../components/booking/MapPage';
 import { PayerDetails } from '../../components/booking/PayerDetails';
 import {
   NewTermsNotices,
+  NoCarFree,
   NoDriverNear,
   OfflineNotice,
 } from '../../components/booking/QuoteNotices';
@@ -31,7 +32,8 @@ import { useDraftQuote } from '../../hooks/booking/useDraftQuote';
 import { useOnline } from '../../lib/connection';
 import { serverNow } from '../../lib/serverClock';
 import { updateDraft } from '../../store/bookingDraft';
-import { scheduledSoon } from '../../utils/draft';
+import { fareToBook } from '../../utils/draft';
+import { scheduledSoon } from '../../utils/draftTime';
 import { formatMoney } from '../../utils/format';
 
 function Summary({ booking, quote }) {
@@ -42,7 +44,7 @@ function Summary({ booking, quote }) {
       <ValueRow
         strong
         label={t('trip.fare')}
-        value={formatMoney(quote.fares[booking.vehicleClass].total)}
+        value={formatMoney(fareToBook({ ...booking, firstCarId: null }, quote))}
       />
     </TripTable>
   );
@@ -53,15 +55,15 @@ export function ConfirmScreen({ navigation }) {
   const page = useRef(null);
   const online = useOnline();
   const booking = useBooking();
-  const { pickup, drop, vehicleClass } = booking;
+  const { pickup, stops, drop, vehicleClass } = booking;
   const { query, quote, loading, error, timeError } = useDraftQuote(booking);
-  const fare = quote?.fares[vehicleClass].total;
+  const fare = quote && fareToBook(booking, quote);
 
   const { book, payment, contactForm } = useCheckout(booking, query);
 
-  function schedule() {
+  function retime(timing) {
     navigation.goBack();
-    updateDraft(scheduledSoon(serverNow()));
+    updateDraft(timing);
   }
 
   // A first booking has fields to fill, which go first. They stay put once they are saved.
@@ -72,6 +74,11 @@ export function ConfirmScreen({ navigation }) {
   const above = (
     <>
       <NewTermsNotices quote={quote} vehicleClass={vehicleClass} />
+      {booking.firstCarId && !book.isPending && (
+        <Notice tone="warning" title={t('twoCars.half')}>
+          {t('twoCars.halfBody')}
+        </Notice>
+      )}
       {timeError && <Notice tone="danger">{timeError}</Notice>}
       <ErrorNotice error={error} onRetry={query.refetch} />
       {quote && online && (
@@ -95,7 +102,7 @@ export function ConfirmScreen({ navigation }) {
   return (
     <MapPage
       ref={page}
-      map={{ pickup, drop, route: quote?.routePolyline }}
+      map={{ pickup, stops, drop, route: quote?.routePolyline }}
       overMap={
         <Stack grow>
           {quote && <RouteFigures floating quote={quote} vehicleClass={vehicleClass} />}
@@ -117,8 +124,17 @@ export function ConfirmScreen({ navigation }) {
       <Text role="heading" variant="screenTitle">
         {t('confirm.title')}
       </Text>
-      {quote && <NoDriverNear quote={quote} vehicleClass={vehicleClass} onSchedule={schedule} />}
-      <RouteEnds compact from={pickup?.address} to={drop?.address} />
+      {quote && (
+        <>
+          <NoDriverNear
+            quote={quote}
+            vehicleClass={vehicleClass}
+            onSchedule={() => retime(scheduledSoon(serverNow(), booking))}
+          />
+          <NoCarFree quote={quote} booking={booking} onChoose={retime} />
+        </>
+      )}
+      <RouteEnds compact from={pickup?.address} stops={stops} to={drop?.address} />
       <Divider />
       {newcomer && details}
       {quote ? <Summary booking={booking} quote={quote} /> : loading && <SkeletonCards count={1} />}

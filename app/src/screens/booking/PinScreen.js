@@ -11,18 +11,19 @@ import { usePin } from '../../hooks/booking/usePin';
 import { useNearbyResorts } from '../../hooks/booking/useSuggestions';
 import { afterChoosing } from '../../navigation/afterChoosing';
 import { chooseEnd } from '../../store/bookingDraft';
-import { otherEnd } from '../../utils/draft';
+import { otherEnd, placeAt } from '../../utils/draft';
 
 export function PinScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { end } = route.params;
+  const { end, index } = route.params;
   const booking = useBooking();
-  const [start] = useState(booking[end] ?? booking[otherEnd(end)]);
+  const [place] = useState(booking.unsurePlace ?? placeAt(booking, route.params) ?? null);
+  const [start] = useState(place ?? booking[otherEnd(end)]);
   const resorts = useNearbyResorts();
-  const pin = usePin(start, booking[end]);
+  const pin = usePin(start, place);
 
   function confirm() {
-    chooseEnd(end, pin.place);
+    chooseEnd(end, pin.place, index);
     afterChoosing(navigation, route.params, booking);
   }
 
@@ -38,7 +39,11 @@ export function PinScreen({ navigation, route }) {
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
-        <MapView centrePin={end} focus={start ? [start] : resorts} {...pin.map} />
+        <MapView
+          centrePin={end === 'pickup' ? 'pickup' : 'drop'}
+          focus={start ? [start] : resorts}
+          {...pin.map}
+        />
         <MapTopBar style={styles.centred}>
           <StatusPill label={t(`search.${end}`)} />
         </MapTopBar>

@@ -15,40 +15,59 @@ import { useAddressSearch } from '../../hooks/booking/useAddressSearch';
 import { useBooking, useHere } from '../../hooks/booking/useBooking';
 import { useBottomInset } from '../../hooks/common/useBottomInset';
 import { afterChoosing, showFares } from '../../navigation/afterChoosing';
-import { chooseEnd, updateDraft } from '../../store/bookingDraft';
-import { otherEnd, swapped } from '../../utils/draft';
+import { chooseEnd, updateDraft, useDraft } from '../../store/bookingDraft';
+import { otherEnd, placeAt, swapped } from '../../utils/draft';
 
 const ENDS = ['pickup', 'drop'];
 
 export function PlaceSearchScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { end, only } = route.params;
+  const { end, index, only } = route.params;
+  const forStop = end === 'stop';
   const booking = useBooking();
   const here = useHere().place;
   const focused = useIsFocused();
   const paddingBottom = useBottomInset();
   const inputs = useRef({});
+  const beforeSwap = useRef(null);
   const [typed, setTyped] = useState({});
   const text = typed[end]?.trim() ?? '';
   const search = useAddressSearch(text, booking[otherEnd(end)] ?? here);
   const outside = text !== '' && search.data?.outsideArea;
-  const complete = ENDS.every((one) => booking[one] && typed[one] === undefined);
+  const complete = !forStop && ENDS.every((one) => booking[one] && typed[one] === undefined);
 
   useEffect(() => {
     if (focused) inputs.current[end].focus();
   }, [end, focused]);
 
-  function openPin() {
-    Keyboard.dismiss();
+  // Leaving without going on takes a swap back.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => updateDraft({ ...beforeSwap.current })),
+    [navigation],
+  );
+
+  function goOn() {
+    beforeSwap.current = null;
     setTyped({});
+  }
+
+  function openPin(unsurePlace) {
+    Keyboard.dismiss();
+    goOn();
+    updateDraft({ unsurePlace });
     navigation.navigate('Pin', route.params);
   }
 
   function pick(place) {
-    chooseEnd(end, place);
-    if (place?.confirmPin) return openPin();
-    setTyped({});
+    if (place?.confirmPin) return openPin(place);
+    goOn();
+    chooseEnd(end, place, index);
     return afterChoosing(navigation, { end, only }, booking);
+  }
+
+  function seeFares() {
+    goOn();
+    showFares(navigation);
   }
 
   function pickFirst() {
@@ -58,28 +77,29 @@ export function PlaceSearchScreen({ navigation, route }) {
 
   function swap() {
     setTyped({});
+    beforeSwap.current ??= useDraft.getState();
     updateDraft(swapped(booking));
   }
 
-  const footer = (outside || (complete && !only)) && (
+  const footer = ((outside && !forStop) || (complete && !only)) && (
     <BottomBar>
-      <Button
-        label={t('search.seeFares')}
-        disabled={!complete}
-        onPress={() => showFares(navigation)}
-      />
+      <Button label={t('search.seeFares')} disabled={!complete} onPress={seeFares} />
     </BottomBar>
   );
 
   return (
-    <RisingPage title={t('search.title')} footer={footer} onClose={navigation.goBack}>
-      <EndFields onSwap={booking.pickup && booking.drop ? swap : undefined}>
-        {ENDS.map((one) => (
+    <RisingPage
+      title={t(forStop ? 'stops.add' : 'search.title')}
+      footer={footer}
+      onClose={navigation.goBack}
+    >
+      <EndFields onSwap={!forStop && booking.pickup && booking.drop ? swap : undefined}>
+        {(forStop ? [end] : ENDS).map((one) => (
           <EndField
             key={one}
             ref={(input) => void (inputs.current[one] = input)}
             end={one}
-            place={booking[one]}
+            place={placeAt(booking, { end: one, index })}
             typed={typed[one]}
             active={one === end}
             onType={(value) => setTyped({ ...typed, [one]: value })}
@@ -100,7 +120,7 @@ export function PlaceSearchScreen({ navigation, route }) {
             // With no pickup chosen, the booking follows the rider's position.
             <Chip icon={LocateFixed} label={t('search.here')} onPress={() => pick(null)} />
           )}
-          <Chip icon={MapPinned} label={t('search.onMap')} onPress={openPin} />
+          <Chip icon={MapPinned} label={t('search.onMap')} onPress={() => openPin(null)} />
         </ChipRow>
         {text === '' && <PlaceShortcuts end={end} onPick={pick} />}
       </ScrollView>

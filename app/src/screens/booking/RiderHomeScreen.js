@@ -25,9 +25,9 @@ import { useNearbyResorts, useSuggestions } from '../../hooks/booking/useSuggest
 import { useTrips } from '../../hooks/trip/useTrips';
 import { serverNow } from '../../lib/serverClock';
 import { tripRoute } from '../../navigation/tripRoute';
-import { dropCopiedDraft, startDraft, updateDraft, useDraft } from '../../store/bookingDraft';
+import { leaveDraft, startDraft, updateDraft, useDraft } from '../../store/bookingDraft';
 import { useUser } from '../../store/session';
-import { scheduledSoon } from '../../utils/draft';
+import { scheduledSoon } from '../../utils/draftTime';
 
 const HEIGHTS = { frame: 36, shortcuts: 192, twoRecents: 148 };
 const RESTING_SHARE = 0.55;
@@ -59,7 +59,7 @@ export function RiderHomeScreen({ navigation }) {
   const resorts = useNearbyResorts(pickup);
   const recents = useSuggestions().data?.recents ?? [];
   const [shortcutsHeight, measureShortcuts] = useHeight(HEIGHTS.shortcuts);
-  useFocusEffect(dropCopiedDraft);
+  useFocusEffect(leaveDraft);
   useLocateOnFocus();
   useResumeTrip(upcoming);
 

@@ -1,27 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FlightField, NoteField } from '../../components/booking/DetailFields';
+import { needsTwoCars } from '#rules/party.js';
 import { EndsBar } from '../../components/booking/EndsBar';
-import { PartyOptions, PurposeChoice } from '../../components/booking/PartyOptions';
-import {
-  MeetingPoint,
-  NoDriverNear,
-  OfflineNotice,
-  QuoteError,
-  RouteNotices,
-} from '../../components/booking/QuoteNotices';
-import { RouteFigures } from '../../components/booking/RouteFigures';
-import { VehicleChoice } from '../../components/booking/VehicleChoice';
-import { WhenChoice } from '../../components/booking/WhenChoice';
-import {
-  BottomBar,
-  Button,
-  KeyboardFrame,
-  Notice,
-  Stack,
-  Text,
-  ValueRow,
-} from '../../components/common';
+import { OfflineNotice } from '../../components/booking/QuoteNotices';
+import { TripChoices } from '../../components/booking/TripChoices';
+import { BottomBar, Button, KeyboardFrame, Notice, ValueRow } from '../../components/common';
 import { MapView } from '../../components/map';
 import { MapSheet } from '../../components/ui/MapSheet';
 import { MapTopBar } from '../../components/ui/MapTopBar';
@@ -29,12 +12,12 @@ import { useBooking, useHere } from '../../hooks/booking/useBooking';
 import { useCards } from '../../hooks/payment/useCards';
 import { useDetailFields } from '../../hooks/booking/useDetailFields';
 import { useDraftQuote } from '../../hooks/booking/useDraftQuote';
+import { useFollowAirport } from '../../hooks/booking/useFollowAirport';
 import { useKeyboardShown } from '../../hooks/common/useKeyboardShown';
 import { useMapInsets } from '../../hooks/map/useMapInsets';
 import { useOnline } from '../../lib/connection';
-import { serverNow } from '../../lib/serverClock';
 import { updateDraft } from '../../store/bookingDraft';
-import { scheduledSoon } from '../../utils/draft';
+import { fareToBook } from '../../utils/draft';
 import { formatMoney } from '../../utils/format';
 
 const SNAP_POINTS = { usual: ['60%'], typing: ['100%'] };
@@ -57,24 +40,28 @@ export function TripOptionsScreen({ navigation }) {
   const online = useOnline();
   const snapPoints = useKeyboardShown() ? SNAP_POINTS.typing : SNAP_POINTS.usual;
   const booking = useBooking();
-  const { query, quote, lastQuote, loading, error, timeError } = useDraftQuote(booking);
+  const pricing = useDraftQuote(booking);
+  const { quote, lastQuote, loading } = pricing;
+  useFollowAirport(booking, quote);
   const airport = lastQuote?.airport;
   const details = useDetailFields(booking, airport, updateDraft);
   // Loaded now, so that Book is ready as soon as the next screen is.
   useCards();
-  const { pickup, drop, vehicleClass } = booking;
-  const edit = (end) => navigation.navigate('Search', { end });
+  const { pickup, stops, drop, vehicleClass } = booking;
+  const edit = (end, index) => navigation.navigate('Search', { end, index });
 
   function proceed() {
     if (details.check()) navigation.navigate('Confirm');
   }
 
-  // Planning around a flight pushes the fares out of view.
-  const fare = quote?.scheduledFor && airport?.end === 'drop' && (
+  // A flight, stops or a large party push the fares out of view.
+  const hidesFares =
+    (booking.timing !== 'now' && airport) || stops.length > 0 || needsTwoCars(booking);
+  const fare = hidesFares && (
     <ValueRow
       strong
-      label={t(`vehicleClass.${vehicleClass}`)}
-      value={formatMoney(quote.fares[vehicleClass].total)}
+      label={t(needsTwoCars(booking) ? 'twoCars.title' : `vehicleClass.${vehicleClass}`)}
+      value={quote ? formatMoney(fareToBook(booking, quote)) : '–'}
     />
   );
   const footer = (
@@ -92,43 +79,26 @@ export function TripOptionsScreen({ navigation }) {
   return (
     <KeyboardFrame>
       <View style={styles.screen}>
-        <MapView pickup={pickup} drop={drop} route={lastQuote?.routePolyline} insets={insets} />
+        <MapView
+          pickup={pickup}
+          stops={stops}
+          drop={drop}
+          route={lastQuote?.routePolyline}
+          insets={insets}
+        />
         <MapTopBar onLayout={onTopLayout}>
           <EndsBar booking={booking} onEdit={edit} />
         </MapTopBar>
         <MapSheet snapPoints={snapPoints} footer={footer} onHeight={onSheetHeight}>
-          <Stack>
-            {!pickup && <MissingPickup onEdit={edit} />}
-            <QuoteError error={error} onRetry={query.refetch} onEdit={edit} />
-            {(quote || loading) && <RouteFigures quote={quote} vehicleClass={vehicleClass} />}
-            <WhenChoice booking={booking} quote={quote} lastQuote={lastQuote} error={timeError} />
-            <VehicleChoice booking={booking} quote={quote} loading={loading} />
-            {airport && (
-              <FlightField
-                {...details.flight}
-                onSubmitEditing={() => quote && online && proceed()}
-              />
-            )}
-            {quote && (
-              <>
-                <NoDriverNear
-                  quote={quote}
-                  vehicleClass={vehicleClass}
-                  onSchedule={() => updateDraft(scheduledSoon(serverNow()))}
-                />
-                <RouteNotices quote={quote} />
-              </>
-            )}
-            {lastQuote?.approximate && (
-              <Text variant="small" color="textMuted">
-                {t('quote.approximate')}
-              </Text>
-            )}
-            <MeetingPoint airport={airport} />
-            <PartyOptions booking={booking} />
-          </Stack>
-          <NoteField {...details.note} />
-          <PurposeChoice value={booking.purpose ?? lastQuote?.purpose ?? null} />
+          {!pickup && <MissingPickup onEdit={edit} />}
+          <TripChoices
+            booking={booking}
+            pricing={pricing}
+            airport={airport}
+            details={details}
+            onEdit={edit}
+            onSubmit={() => quote && online && proceed()}
+          />
         </MapSheet>
       </View>
     </KeyboardFrame>

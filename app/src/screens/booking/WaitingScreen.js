@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { mapOfTrip } from '../../components/booking/MapPage';
 import { cardName } from '../../components/booking/PaymentCards';
 import { SearchClock, SearchProgress } from '../../components/booking/SearchProgress';
+import { TravellerRows } from '../../components/booking/TravellerRows';
 import { TripGate } from '../../components/booking/TripGate';
 import { VehicleArt } from '../../components/booking/VehicleArt';
 import {
@@ -109,7 +110,8 @@ function Waiting({ trip, navigation }) {
         {search ? <SearchProgress search={search} /> : <NoDriver />}
         {search && <HeldFare trip={trip} />}
         <Divider />
-        <RouteEnds compact from={trip.pickupAddress} to={trip.dropAddress} />
+        <RouteEnds compact from={trip.pickupAddress} stops={trip.stops} to={trip.dropAddress} />
+        <TravellerRows trip={trip} />
       </MapSheet>
       <CancelTripDialog
         trip={trip}
