@@ -1,16 +1,20 @@
 import { cardForm, groupCardNumber, groupExpiry } from '../../src/utils/cardInput';
-import { detailsToSend, flightProblem } from '../../src/utils/tripDetails';
+import { flightOf } from '../../src/utils/draft';
+import { flightProblem } from '../../src/utils/tripDetails';
 
-test.each(['LX1234', 'u2 1234', 'ba-7'])('%s raises no complaint at any letter', (flight) => {
-  for (let length = 0; length <= flight.length; length++)
-    expect(flightProblem(flight.slice(0, length), { finished: false })).toBeNull();
-  expect(flightProblem(flight, { finished: true })).toBeNull();
-});
+test.each(['LX1234', 'u2 1234', 'ba-7', 'EZY8467'])(
+  '%s raises no complaint at any letter',
+  (flight) => {
+    for (let length = 0; length <= flight.length; length++)
+      expect(flightProblem(flight.slice(0, length), { finished: false })).toBeNull();
+    expect(flightProblem(flight, { finished: true })).toBeNull();
+  },
+);
 
 test.each([
   ['ABC', false, 'invalid_flight_number'],
   ['LX12345', false, 'invalid_flight_number'],
-  ['EZY1', false, 'invalid_flight_number.three_letters'],
+  ['XYZ1', false, 'invalid_flight_number.three_letters'],
   ['LX', true, 'invalid_flight_number'],
   [' ', true, 'invalid_flight_number.missing'],
 ])('the flight "%s" (finished: %s) is %s', (typed, finished, problem) => {
@@ -18,7 +22,7 @@ test.each([
 });
 
 test('a flight number stays out of a trip with no airport', () => {
-  expect(detailsToSend({ flightNumber: 'ABCDE', note: '' }, null)).toEqual({ note: '' });
+  expect(flightOf({ flightNumber: 'ABCDE' }, null)).toEqual({});
 });
 
 test('a pasted card number is grouped in fours', () => {

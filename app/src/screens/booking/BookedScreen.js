@@ -25,6 +25,7 @@ import {
   Stack,
   ValueRow,
 } from '../../components/common';
+import { TripIncidents } from '../../components/incidents/TripIncidents';
 import { CancelTripDialog } from '../../components/trip/CancelTripDialog';
 import { RouteEnds } from '../../components/trip/RouteEnds';
 import { useBookAgain } from '../../hooks/booking/useBookAgain';
@@ -65,6 +66,7 @@ function Booked({ trip, navigation }) {
     >
       <StandingHeading trip={trip} />
       {trip.needsCard && <CardNeeded trip={trip} onChoose={() => setDialog('card')} />}
+      <TripIncidents trip={trip} />
       <DriverStanding trip={trip} />
       <RouteEnds from={trip.pickupAddress} stops={trip.stops} to={trip.dropAddress} />
       <MeetingPoint airport={trip.airport} />

@@ -22,6 +22,7 @@ import {
   Text,
 } from '../../components/common';
 import { MapView } from '../../components/map';
+import { TripIncidents } from '../../components/incidents/TripIncidents';
 import { CancelTripDialog } from '../../components/trip/CancelTripDialog';
 import { RouteEnds } from '../../components/trip/RouteEnds';
 import { MapSheet } from '../../components/ui/MapSheet';
@@ -108,6 +109,7 @@ function Waiting({ trip, navigation }) {
       </MapTopBar>
       <MapSheet footer={footer} onHeight={onSheetHeight}>
         {search ? <SearchProgress search={search} /> : <NoDriver />}
+        <TripIncidents trip={trip} />
         {search && <HeldFare trip={trip} />}
         <Divider />
         <RouteEnds compact from={trip.pickupAddress} stops={trip.stops} to={trip.dropAddress} />
