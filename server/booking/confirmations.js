@@ -37,7 +37,7 @@ function newsFor(trip, reader, digest, told) {
 async function linkFor(service, trip, reader) {
   const { publicUrl } = service.settings;
   if (!publicUrl || !reader || trip.endedAt) return {};
-  if (reader === 'rider') return { url: `${publicUrl}/booked/${trip.id}` };
+  if (reader === 'rider') return { url: `${publicUrl}/app/booked/${trip.id}` };
   const { token, path } = await shareTrip(service, trip);
   return { url: publicUrl + path, hash: hashSecret(token) };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { needsTwoCars } from '#rules/party.js';
+import { needsTwoCars, splitParty } from '#rules/party.js';
 import { contactDetails } from '#rules/schemas/account.js';
 import { hasEnded } from '#rules/tripStates.js';
 import { i18n } from '../../i18n';
