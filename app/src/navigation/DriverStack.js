@@ -1,5 +1,8 @@
 import CarFront from 'lucide-react-native/icons/car-front';
+import Route from 'lucide-react-native/icons/route';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { ReceiptScreen } from '../screens/account/ReceiptScreen';
+import { RiddenTripsScreen } from '../screens/account/RiddenTripsScreen';
 import { accountMenu, accountScreens } from './accountScreens';
 import { DriverOverlay, driverScreens } from './driverScreens';
 import { liveScreens } from './liveScreens';
@@ -10,6 +13,8 @@ const SCREENS = [
   ...driverScreens,
   ...liveScreens.filter(({ name }) => name === 'Chat'),
   ...supportScreens,
+  { name: 'Trips', component: RiddenTripsScreen, path: 'trips' },
+  { name: 'Receipt', component: ReceiptScreen, path: 'receipt/:tripId' },
   ...accountScreens,
 ];
 
@@ -17,6 +22,7 @@ const MENU = [
   { name: 'DriverHome', icon: CarFront },
   { name: 'Earnings', icon: Wallet },
   ...supportMenu,
+  { name: 'Trips', icon: Route, title: 'trips.ridden.title' },
   ...accountMenu,
 ];
 

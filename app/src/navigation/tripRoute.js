@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { WITH_DRIVER } from '#rules/tripStates.js';
+import { useSession } from '../store/session';
 
 const RIDER_SCREENS = {
   scheduled: 'Booked',
@@ -17,7 +18,10 @@ function screenFor(status, role) {
 }
 
 /** The arguments of `navigate` that show this trip, as it now stands, to this role. */
-export const tripRoute = (trip, role) => [screenFor(trip.status, role), { tripId: trip.id }];
+export function tripRoute(trip, role) {
+  const rodeIt = role === 'driver' && trip.riderId === useSession.getState().user?.id;
+  return [rodeIt ? 'Receipt' : screenFor(trip.status, role), { tripId: trip.id }];
+}
 
 /** Replaces the rider's screen when the trip has moved on to another. */
 export function useFollowTrip(trip) {

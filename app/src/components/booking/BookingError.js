@@ -36,6 +36,7 @@ export function BookingError({ error, payment, onRetry, onMended }) {
   return action ? (
     <Notice tone="danger" action={action}>
       {error.message}
+      {error.code === 'trip_active' && ` ${t('forGuest.instead')}`}
     </Notice>
   ) : (
     <ErrorNotice error={error} />
