@@ -121,19 +121,24 @@ function latestStart(map, points, arriveBy, spareMinOf) {
 
 /**
  * Finds {@link Way}s on which each stretch is open while the car is on it. A point's `stayMin` is
- * spent there. `drafts` are road orders to count as if they had been given.
+ * spent there.
  */
-export async function readWays(service, drafts = []) {
-  const now = service.clock.now();
-  const orders = [...(await ordersEndingAfter(service, now)), ...drafts];
+export function waysUnder(roads, orders, now) {
   const spans = {};
   const spansOf = (stretchId) => (spans[stretchId] ??= closedSpans(stretchId, orders, now));
-  const map = { roads: service.region.roads, spansOf, now };
+  const map = { roads, spansOf, now };
   return {
     through: (points, leaveAt) => routeThrough(map, points, leaveAt),
     /** `{ leaveAt, way }`, on a round five minutes, with `spareMinOf(way)` minutes in hand. */
     latestStart: (points, arriveBy, spareMinOf) => latestStart(map, points, arriveBy, spareMinOf),
   };
+}
+
+/** The ways under the present road orders. `drafts` count as if they had been given too. */
+export async function readWays(service, drafts = []) {
+  const now = service.clock.now();
+  const orders = await ordersEndingAfter(service, now);
+  return waysUnder(service.region.roads, [...orders, ...drafts], now);
 }
 
 /** The closure, if any, that keeps a way off the `stretches` of the route that was quoted. */

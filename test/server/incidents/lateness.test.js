@@ -161,3 +161,29 @@ test('a late flight restarts the wait of a driver who is already there', async (
   await driver.driveTo(trip, 'arrived');
   assert.equal((await delay(rider, trip, '11:30')).waiting.until, iso('12:30'));
 });
+
+test('the rider hears at once of a car that will be late, and any cancellation is then free', async () => {
+  for (const who of ['rider', 'operator']) {
+    const scene = await assignedTrip(world, { from: GENEVA_AIRPORT, scheduledFor: at('10:40') });
+    await scene.tap('driver_en_route');
+    assert.match(
+      String(await newsOf(scene.rider, 'car_late')),
+      /^[^:]*11:\d\d instead of 10:40[^:]*cancel for free.$/,
+    );
+    const { cancelledBy, cancelFee, cancelReasonCode } = await scene[who].post(
+      `${scene.url}/cancel`,
+    );
+    assert.deepEqual([cancelledBy, cancelFee, cancelReasonCode], ['system', 0, 'late_car']);
+  }
+});
+
+test('a trip for now is free to cancel once its car is 15 minutes behind its promise', async () => {
+  const [rider, driver] = [await world.rider(), await world.driver({ at: CLUSES })];
+  const trip = await world.book(rider);
+  await driver.driveTo(await driver.accept(), 'driver_en_route');
+  await stayOnlineUntil(world, driver, at('10:05'));
+  await refused(rider.post(`/trips/${trip.id}/cancel`, { acceptedFee: 0 }), 'fee_changed');
+  await stayOnlineUntil(world, driver, at('10:18'));
+  assert.equal((await rider.post(`/trips/${trip.id}/cancel`)).cancelFee, 0);
+  assert.ok((await newsOf(rider, 'car_late')).length > 0);
+});

@@ -1,17 +1,25 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { EN_ROUTE_FEE, LATE_WINDOW, lateFeeOn, riderCancellationFee } from '#rules/cancellation.js';
-import { after, SECOND } from '#rules/time.js';
+import {
+  EN_ROUTE_FEE,
+  freeUntil,
+  lateFeeOn,
+  ourFailure,
+  riderCancellationFee,
+} from '#rules/cancellation.js';
+import { SECOND } from '#rules/time.js';
 import { useNow } from '../../hooks/common/useNow';
 import { formatDateTime, formatMoney } from '../../utils/format';
 import { Notice } from '../common';
 
 function termsOf(trip, now) {
+  const failure = ourFailure(trip, now);
+  if (failure) return { kind: failure, fee: 0 };
   if (!trip.scheduledFor) return { kind: 'now', fee: EN_ROUTE_FEE };
-  const fee = lateFeeOn(trip.quotedFare);
-  if (riderCancellationFee(trip, now).amount === 0)
-    return { kind: 'ahead', fee, until: formatDateTime(after(trip.scheduledFor, -LATE_WINDOW)) };
-  return { kind: trip.movedLate ? 'moved' : 'late', fee, due: true };
+  const { amount } = riderCancellationFee(trip, now);
+  if (amount > 0)
+    return { kind: amount === trip.keptFee ? 'moved' : 'late', fee: amount, due: true };
+  return { kind: 'ahead', fee: lateFeeOn(trip.quotedFare), until: formatDateTime(freeUntil(trip)) };
 }
 
 /** What cancelling this very trip would cost, and from when. `due` once it is no longer free. */
@@ -19,8 +27,8 @@ export function useCancellationTerms(trip) {
   const { t } = useTranslation();
   const { kind, fee, until, due } = termsOf(trip, useNow(5 * SECOND));
   const values = { fee: formatMoney(fee), until };
-  const title = t(due ? 'terms.due' : 'terms.free', values);
-  return { due, title, body: t(`terms.${kind}`, values) };
+  const title = t(due ? 'cancellation.terms.due' : 'cancellation.terms.free', values);
+  return { due, title, body: t(`cancellation.terms.${kind}`, values) };
 }
 
 export function CancellationTerms({ trip }) {
