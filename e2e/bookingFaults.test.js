@@ -146,6 +146,7 @@ test('a late suggestion never replaces a newer one', async () => {
 test('when the answer to Book is lost, trying again gives the same trip and one hold', async () => {
   const { rider, page } = await openHome(world);
   await goToConfirm(page);
+  await holdBack(page, '**/requests/*');
   await loseNextAnswer(page);
   await tap(page, BOOK);
   await see(page, 'It is safe to try again');
@@ -160,6 +161,7 @@ test('a change made after a lost answer books no second trip, and the rider is t
   await chooseChalet(page);
   await tap(page, 'Schedule', 'tab');
   await tap(page, 'Continue');
+  const answerLookUps = await holdBack(page, '**/requests/*');
   await loseNextAnswer(page);
   await tap(page, BOOK);
   await see(page, 'It is safe to try again');
@@ -167,6 +169,7 @@ test('a change made after a lost answer books no second trip, and the rider is t
   await tap(page, /^Van/, 'radio');
   await tap(page, 'Continue');
   await tap(page, BOOK);
+  answerLookUps();
   await see(page, 'Your first try had gone through');
   assert.equal((await assertOneTripAndOneHold(rider)).vehicleClass, 'sedan');
 });

@@ -73,9 +73,11 @@ test("the day after a lost answer, the same place is booked anew, not yesterday'
   await goToConfirm(page);
   const regainSignal = await loseAnswerTo(page, '**/trips', () => tap(page, BOOK));
   const [yesterdays] = await upcomingOf(rider);
-  await page.reload();
+  await page.goto('about:blank');
   await world.advance(24 * 3600);
   await regainSignal();
+  await page.goto(world.webUrl);
+  await see(page, 'It went through');
   await goToConfirm(page);
   await tap(page, BOOK);
   await see(page, 'Finding a driver');
@@ -146,7 +148,7 @@ test('a newcomer reads the privacy notice, saves a name alone and downloads thei
   await see(page, refusalText('invalid_phone', 'en'));
   await tap(page, 'Français', 'tab');
   await see(page, refusalText('invalid_phone', 'fr'));
-  await fill(page, 'Numéro de téléphone', '');
+  await fill(page, 'Téléphone', '');
   await tap(page, 'Enregistrer');
   await page
     .getByRole('status')
@@ -157,4 +159,23 @@ test('a newcomer reads the privacy notice, saves a name alone and downloads thei
   const download = page.waitForEvent('download');
   await tap(page, 'Télécharger mes données');
   assert.match(readFileSync(await (await download).path(), 'utf8'), /Camille Roux/);
+});
+
+test('the backup code signs the owner in after a stranger has asked for every code', async () => {
+  const email = 'owner@example.com';
+  for (let round = 0; round < 12; round += 1) {
+    await world.api.try('POST', '/auth/code', { email });
+  }
+  const page = await world.open(null);
+  await fill(page, 'E-mail address', email);
+  await tap(page, 'Continue');
+  await see(page, 'Enter your code');
+  const { text } = (await world.api.get(`/stand-in/mail?email=${email}`)).mail.at(-1);
+  const [code, backupCode] = text.match(/\d[\d-]{5,}/g);
+  await fill(page, 'Sign-in code', code === '000000' ? '111111' : '000000');
+  await tap(page, 'Use the backup code');
+  await fill(page, 'Backup code', backupCode.slice(0, 12));
+  await shot(page, 'backup-code');
+  await fill(page, 'Backup code', backupCode);
+  await see(page, 'How will you use the app?');
 });

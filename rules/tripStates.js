@@ -22,7 +22,8 @@ export const UNDER_WAY = ['searching', ...WITH_DRIVER];
 /** The driver's four taps, in order. */
 export const DRIVER_STEPS = ['driver_en_route', 'arrived', 'in_progress', 'completed'];
 
-export const canMove = (from, to) => MOVES[from].includes(to);
+/** An installed app may meet a status that is newer than it. */
+export const canMove = (from, to) => MOVES[from]?.includes(to) ?? false;
 
 export const hasEnded = (status) => ENDED.includes(status);
 

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { APP, installIfNeeded, modifiedAt, prepareWithNpm, ROOT } from './install.js';
 
 const WEB = path.join(ROOT, 'web');
@@ -31,10 +31,7 @@ function compress(folder) {
   for (const file of filesIn(folder).filter((name) => COMPRESSIBLE.test(name))) {
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
-    writeFileSync(
-      `${file}.br`,
-      brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
-    );
+    writeFileSync(`${file}.br`, brotliCompressSync(content));
   }
 }
 

@@ -94,7 +94,7 @@ test('a second tap does not close the dialog that the first opened', () => {
   screen.rerender(<Dialog visible title="Sure?" onClose={onClose} />);
   tapAfter(
     200,
-    screen.root.find(({ type, props }) => type === 'View' && props.tabIndex === -1),
+    screen.UNSAFE_root.find(({ type, props }) => type === 'View' && props.tabIndex === -1),
   );
   expect(onClose).not.toHaveBeenCalled();
 });

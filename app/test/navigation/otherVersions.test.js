@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { appVersion } from '../../src/config/env';
 import { useOutdated } from '../../src/lib/connection';
@@ -31,7 +31,14 @@ const outbox = Object.keys(firstRelease.driver).filter((key) => key.startsWith('
 const { tripId } = JSON.parse(firstRelease.driver[outbox[0]]);
 const STORED_AT = Number(outbox[0].split(':').pop());
 
-const see = (text) => screen.findAllByText(text);
+async function see(text) {
+  await act(() => jest.advanceTimersByTimeAsync(1500));
+  // A sheet draws nothing until it has been measured.
+  const layout = { width: 390, height: 780, x: 0, y: 0 };
+  const views = screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.onLayout);
+  for (const view of views) fireEvent(view, 'layout', { nativeEvent: { layout }, persist() {} });
+  return screen.findAllByText(text);
+}
 const go = (...route) => act(() => rootNavigation.navigate(...route));
 
 /** Starts today's app, with no signal, on what was stored. `edit` changes the stored text. */
@@ -55,8 +62,10 @@ afterEach(async () => {
 
 test("a rider's session, trips and places of the first release open with no signal", async () => {
   await openStored('rider');
-  await screen.findByText('Chalet', { includeHiddenElements: true });
+  await see('Marc is on the way');
   await see(/AB-123-CD/);
+  go('SavedPlaces');
+  await see('Chalet');
   const cache = Object.entries(firstRelease.rider).find(([key]) => key.startsWith('cache:'))[1];
   const trips = JSON.parse(cache)
     .clientState.queries.flatMap(({ state }) => state.data.pages ?? [])

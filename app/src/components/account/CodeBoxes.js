@@ -24,7 +24,7 @@ export function CodeBoxes({ label, value, onChange, invalid }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         value={value}
-        onChangeText={(typed) => onChange(typed.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={onChange}
         style={[StyleSheet.absoluteFill, styles.field]}
       />
     </View>

@@ -19,7 +19,12 @@ export function useBaseStyle() {
   const { data } = useQuery({
     queryKey: ['mapStyle', language],
     // Not through our client: a map that fails must not put the whole app offline.
-    queryFn: async () => (await axios(`${apiUrl}/map/style.json?language=${language}`)).data,
+    queryFn: async () =>
+      (
+        await axios(
+          `${apiUrl}/map/style.json?language=${language}&base=${encodeURIComponent(apiUrl)}`,
+        )
+      ).data,
     staleTime: Infinity,
     placeholderData: (other) => other,
     refetchInterval: (query) => !query.state.data && RETRY_MS,

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { keepUnused, queryClient, refetch } from '../../lib/queryClient';
+import { keepUnused, queryClient, refetch, refetchWhere } from '../../lib/queryClient';
 import { staleOn } from '../../lib/staleness';
 import { postCancellation, fetchTrip, fetchTrips, rateTrip } from '../../services/trips';
-import { usePollInterval } from '../../services/socket';
+import { usePollInterval, useSocketConnected } from '../../services/socket';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useWrite } from '../common/useWrite';
 
@@ -21,7 +21,9 @@ export function rememberTrip(trip) {
   queryClient.cancelQueries({ queryKey: tripKey(trip.id), exact: true });
   queryClient.setQueryData(tripKey(trip.id), trip);
   refetch(tripKey(trip.id));
-  refetch(tripListsKey);
+  // The socket tells of the same change, and has usually started the read already.
+  const toldBySocket = useSocketConnected.getState();
+  refetchWhere({ queryKey: tripListsKey, ...(toldBySocket && { fetchStatus: 'idle' }) });
 }
 
 const listedTrip = (id) =>

@@ -1,18 +1,20 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CODE_LENGTH, CODE_LIFE } from '#rules/limits.js';
+import { BACKUP_CODE_LENGTH, CODE_LENGTH, CODE_LIFE } from '#rules/limits.js';
 import { MINUTE } from '#rules/time.js';
 import { CodeBoxes } from '../../components/account/CodeBoxes';
-import { Button, ErrorNotice, Notice, Screen, Stack, Text } from '../../components/common';
+import { Button, ErrorNotice, Input, Notice, Screen, Stack, Text } from '../../components/common';
 import { useRequestCode, useVerifyCode } from '../../hooks/account/useAccount';
 import { preloadHome } from '../../navigation/loadAreas';
 import { formatCountdown } from '../../utils/format';
 
 const RESEND_AFTER_S = 30;
+const TOO_MANY_TRIES = 429;
 
 export function CodeScreen({ route }) {
   const { t } = useTranslation();
-  const { email } = route.params;
+  const { email, notice } = route.params;
+  const [backup, setBackup] = useState(false);
   const [code, setCode] = useState('');
   const [wait, setWait] = useState(RESEND_AFTER_S);
   const verify = useVerifyCode(email);
@@ -25,13 +27,21 @@ export function CodeScreen({ route }) {
   }, []);
 
   // A wrong code is cleared for the next try. One that never reached the server is kept.
-  const check = (digits) =>
-    verify.mutate(digits, { onError: (error) => error.refused && setCode('') });
+  function onError({ refused, status }) {
+    if (refused) setCode('');
+    if (status === TOO_MANY_TRIES) setBackup(true);
+  }
+  const check = (digits) => verify.mutate(digits, { onError });
 
-  function type(digits) {
+  function type(text) {
+    const typed = text.replace(/\D/g, '');
+    const isBackup = backup || typed.length === BACKUP_CODE_LENGTH;
+    const length = isBackup ? BACKUP_CODE_LENGTH : CODE_LENGTH;
+    const digits = typed.slice(0, length);
     if (verify.isPending || digits === code) return;
+    setBackup(isBackup);
     setCode(digits);
-    if (digits.length === CODE_LENGTH) check(digits);
+    if (digits.length === length) check(digits);
     else verify.reset();
   }
 
@@ -49,12 +59,24 @@ export function CodeScreen({ route }) {
         </Text>
         <Text color="textMuted">{t('code.sentTo', { email, minutes: CODE_LIFE / MINUTE })}</Text>
       </Stack>
-      <CodeBoxes
-        label={t('code.label')}
-        value={code}
-        onChange={type}
-        invalid={Boolean(verify.error?.refused)}
-      />
+      {backup ? (
+        <Input
+          autoFocus
+          inputMode="numeric"
+          label={t('code.backup')}
+          hint={t('code.backupHint')}
+          value={code.match(/.{1,5}/g)?.join('-') ?? ''}
+          onChangeText={type}
+        />
+      ) : (
+        <CodeBoxes
+          label={t('code.label')}
+          value={code}
+          onChange={type}
+          invalid={Boolean(verify.error?.refused)}
+        />
+      )}
+      {notice && verify.isIdle && resend.isIdle && <Notice>{notice}</Notice>}
       <ErrorNotice error={verify.error ?? resend.error} />
       {resend.isSuccess && verify.isIdle && <Notice tone="success">{t('code.sentAgain')}</Notice>}
       <Button
@@ -71,6 +93,17 @@ export function CodeScreen({ route }) {
         loading={resend.isPending}
         onPress={sendAgain}
       />
+      {(backup || verify.error?.refused) && (
+        <Button
+          small
+          variant="ghost"
+          label={backup ? t('code.useShort') : t('code.useBackup')}
+          onPress={() => {
+            setCode('');
+            setBackup(!backup);
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -49,7 +49,11 @@ export function WelcomeScreen({ navigation }) {
 
   function submit() {
     const email = typed.trim().toLowerCase();
-    request.mutate(email, { onSuccess: () => navigation.navigate('Code', { email }) });
+    request.mutate(email, {
+      onSuccess: () => navigation.navigate('Code', { email }),
+      onError: ({ body, message }) =>
+        body?.codeInInbox && navigation.navigate('Code', { email, notice: message }),
+    });
   }
 
   function type(text) {

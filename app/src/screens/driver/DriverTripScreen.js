@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import { useTranslation } from 'react-i18next';
-import { hasEnded } from '#rules/tripStates.js';
+import { hasEnded, TRIP_STATUSES } from '#rules/tripStates.js';
 import { Divider, IconButton, Notice, QueryState, Screen, ValueRow } from '../../components/common';
 import { DriverActions } from '../../components/driver/DriverActions';
 import { DriverMap } from '../../components/driver/DriverMap';
@@ -22,6 +22,7 @@ import { StepButton } from '../../components/driver/StepButton';
 import { TripOutcome } from '../../components/driver/TripOutcome';
 import { RouteEnds } from '../../components/trip/RouteEnds';
 import { UnreadMessage } from '../../components/live/UnreadMessage';
+import { TripOutline } from '../../components/trip/TripOutline';
 import { useDriverTrip } from '../../hooks/driver/useDriving';
 import { useLeg } from '../../hooks/driver/useLeg';
 import { formatMoney } from '../../utils/format';
@@ -88,6 +89,7 @@ export function DriverTripScreen({ route }) {
   // A trip that is searching again was assigned ahead, and released while its driver was offline.
   const taken = query.error?.status === 404 || ['searching', 'no_driver'].includes(trip?.status);
   if (taken) return <TripOutcome />;
+  if (trip && !TRIP_STATUSES.includes(trip.status)) return <TripOutline query={query} />;
   if (trip) return hasEnded(trip.status) ? <TripOutcome trip={trip} /> : <Driving trip={trip} />;
   return (
     <Screen>
