@@ -95,8 +95,8 @@ test('the flight ABCDE is rejected, and with LX1234 the booking goes through', a
   await page.keyboard.type('ABCDE');
   await see(page, 'A flight number is 2 letters or digits');
   await tap(page, 'Continue');
-  await fill(page, 'Flight number', 'EZY1234');
-  await see(page, 'U21234 for EZY1234');
+  await fill(page, 'Flight number', 'XYZ1234');
+  await see(page, 'LX1234 for SWR1234');
   await fill(page, 'Flight number', 'LX1234');
   await tap(page, 'Continue');
   await tap(page, BOOK);

@@ -64,7 +64,7 @@ test("a phone on London's time schedules in Alpine time, and says so", async () 
   const [trip] = await upcomingOf(rider);
   assert.deepEqual([trip.scheduledFor, trip.night], [iso('2027-02-13T22:00+01:00'), true]);
   await tap(page, 'Done');
-  await button(page, /Sat 13 Feb, 22:00.*To Chamonix/).waitFor();
+  await button(page, /Sat 13 Feb, 22:00 \(Alpine time\).*To Chamonix/).waitFor();
 });
 
 test('given the time to be at the airport, the pickup is proposed with its margins', async () => {
@@ -73,6 +73,12 @@ test('given the time to be at the airport, the pickup is proposed with its margi
   await fill(page, 'Flight number', 'LX1234');
   await tap(page, 'Schedule', 'tab');
   await tap(page, /^Plan around my flight/, 'switch');
+  await setClockField(page, 'Be at the airport by', { time: '11:00' });
+  await see(page, 'The earliest arrival is');
+  await tap(page, /^Choose: Today/);
+  await see(page, /^Pickup: Today, 10:35/);
+  await setClockField(page, 'Be at the airport by', { day: '2027-02-13', time: '07:30' });
+  await see(page, 'At that hour, the night rate applies.');
   await setClockField(page, 'Be at the airport by', { day: '2027-02-13', time: '12:00' });
   await see(page, /on the road.*for snow.*for the border.*for Saturday traffic/);
   const proposed = (await textOn(page, /^Pickup: Sat 13 Feb/).innerText()).slice(-5);
@@ -85,12 +91,12 @@ test('given the time to be at the airport, the pickup is proposed with its margi
   assert.ok(minutesAllowed > trip.durationMin + 15);
 });
 
-test('a late flight moves the pickup: the new fare shows first, and the hold follows it', async () => {
+test('a trip moved into the night shows its new fare first, and the hold follows it', async () => {
   const { trip, page, reread } = await openBooked('2027-02-11T21:30:00+01:00');
   await see(page, 'Where your driver meets you');
   await tap(page, /^Change the trip/);
-  await tap(page, /^\+ 1\sh$/);
-  await see(page, 'New fare');
+  await setClockField(page, 'Pickup time', { time: '22:30' });
+  await see(page, 'The night rate applies');
   await fill(page, 'Flight number', 'ba 738');
   assert.equal((await reread()).payment.held, trip.quotedFare);
   const shown = await button(page, /^Save · /).innerText();
@@ -108,7 +114,7 @@ test('a trip moved in its last two hours warns that it keeps the fee, and cancel
   const fee = euros(trip.quotedFare / 2).replace('.5', '.50');
   await tap(page, /^Change the trip/);
   await setClockField(page, 'Pickup time', { time: '16:00' });
-  await see(page, 'it keeps the fee of half the fare');
+  await see(page, `keeps its cancellation fee of ${fee}`);
   await tap(page, 'Save');
   await see(page, 'Today, 16:00');
   await see(page, `Cancelling costs ${fee}`);
@@ -130,13 +136,15 @@ test('the return of an airport transfer is proposed a week later, with a new fli
   await page.getByRole('button', { name: 'Done' }).waitFor();
   const [, back] = await upcomingOf(rider);
   assert.deepEqual([back.pickupAddress, back.dropAddress], ['Megève', 'Geneva airport']);
+  assert.equal(back.scheduledFor, iso('2027-02-20T10:00+01:00'));
 });
 
 test('a driver assigned ahead shows on the booked trip', async () => {
   const { trip, page } = await openBooked('2027-02-10T18:00:00+01:00');
   const driver = await world.driver({ name: 'Marc Favre', at: COMBLOUX });
   await (await world.operator()).post(`/trips/${trip.id}/assign`, { driverId: driver.id });
-  await see(page, 'Marc Favre will drive you');
+  await see(page, 'Your driver has confirmed');
+  await see(page, 'Marc Favre');
   await see(page, 'AB-123-CD');
 });
 

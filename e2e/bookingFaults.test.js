@@ -243,7 +243,7 @@ test('a route that is refused says why, and leads back to the search', async () 
   await tap(page, 'Chalet');
   await see(page, 'The pickup and the drop-off are the same place.');
   assert.ok(await button(page, 'Continue').isDisabled());
-  await tap(page, 'Change the route');
+  await tap(page, 'Change the drop-off');
   await searchFor(page, 'Drop-off', 'megeve', /^Megève/);
   await seeFares(page);
 });
