@@ -66,7 +66,7 @@ for (const look of [...LOOKS, ['desktop', { width: 1280, height: 800 }]]) {
     const { operator, upcoming } = await busyRider();
     await world.driver({ approved: false, name: 'Jean-Baptiste Dupraz' });
     await tour(operator, look, [
-      ['board', '/', 'Anne-Charlotte'],
+      ['board', '/?view=list', 'Anne-Charlotte'],
       ['board-trip', `/app/board/${upcoming.id}`, 'LX1234'],
       ['inbox', '/app/inbox', 'Ski boots'],
       ['approvals', '/app/approvals', 'VTC-0001'],

@@ -101,8 +101,10 @@ const findQuote = async ({ db }, riderId, id) =>
   );
 
 /** The part of a quote that changes while its price holds. */
-export const readCars = async (service, riderId, id, party) =>
-  carsFor(service, await findQuote(service, riderId, id), party);
+export async function readCars(service, user, id, party) {
+  const riderId = party.tripId ? (await findTrip(service, party.tripId, user)).riderId : user.id;
+  return carsFor(service, await findQuote(service, riderId, id), party);
+}
 
 /** The rider's quote, if its price still holds, its time can still be booked and its roads are open. */
 export async function redeemQuote(service, riderId, id, changed) {

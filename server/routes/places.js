@@ -72,7 +72,12 @@ export default async function placeRoutes(app, { service }) {
 
   app.get(
     '/suggestions',
-    route({ access, summary: 'Shortcuts for Home', query: nearQuery, reply: suggestionsReply }),
+    route({
+      access: ['rider', 'operator'],
+      summary: 'Shortcuts for Home',
+      query: nearQuery,
+      reply: suggestionsReply,
+    }),
     ({ user, query, language }) => suggest(service, user.id, { near: nearOf(query), language }),
   );
 

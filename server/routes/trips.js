@@ -33,13 +33,13 @@ export default async function tripRoutes(app, { service }) {
   app.get(
     '/quotes/:id/cars',
     route({
-      access: rider,
+      access: riderOrOperator,
       summary: 'Whether a car is free for a quote, as things now stand',
       params: byId,
       query: bookings.carsQuery,
       reply: carsReply,
     }),
-    ({ user, params, query }) => readCars(service, user.id, params.id, query),
+    ({ user, params, query }) => readCars(service, user, params.id, query),
   );
 
   app.post(

@@ -18,11 +18,13 @@ import { ClosuresScreen } from '../screens/operator/ClosuresScreen';
 import { DriverFileScreen, DriversScreen } from '../screens/operator/DriversScreen';
 import { InboxScreen } from '../screens/operator/InboxScreen';
 import { accountMenu, accountScreens } from './accountScreens';
+import { bookingScreens } from './bookingScreens';
 import { SignedInStack } from './SignedInStack';
 
 const SCREENS = [
   { name: 'Board', component: BoardScreen },
   { name: 'BoardTrip', component: BoardTripScreen, path: 'board/:tripId' },
+  ...bookingScreens.filter(({ name }) => ['ChangeTrip', 'Search', 'Pin'].includes(name)),
   { name: 'Chat', component: ChatScreen, path: 'chat/:tripId' },
   { name: 'Alerts', component: AlertsScreen, path: 'alerts' },
   { name: 'Inbox', component: InboxScreen, path: 'inbox' },

@@ -16,6 +16,7 @@ jest.mock('../../src/services/socket', () => ({
 const EMPTY = {
   trips: [],
   threads: [],
+  alerts: [],
   drivers: [],
   places: [],
   cards: [],
@@ -57,6 +58,8 @@ test.each([
   ['rider', 'Saved places', 'No saved places yet', RiderStack],
   ['rider', 'Support', 'How can we help?', RiderStack],
   ['rider', 'Profile', 'Delete my account', RiderStack],
+  ['operator', 'Alerts', 'Nothing needs you', OperatorStack],
+  ['operator', 'Drivers', 'No approved drivers', OperatorStack],
   ['operator', 'Support inbox', 'No conversations', OperatorStack],
   ['operator', 'Driver approvals', 'No applications waiting', OperatorStack],
   ['operator', 'Road closures', 'No road matches', OperatorStack],

@@ -8,7 +8,7 @@ export default {
   'GET /map/tiles/:z/:x/:y.pbf': [EVERYONE],
   'GET /addresses': [SIGNED_IN, { q: 'meg' }],
   'GET /addresses/reverse': [SIGNED_IN, { lat: 45.9, lng: 6.6 }],
-  'GET /suggestions': [RIDERS],
+  'GET /suggestions': [[...RIDERS, 'operator']],
   'GET /places': [RIDERS],
   'POST /places': [RIDERS, { label: 'Chalet', ...CHAMONIX }],
   'PATCH /places/:id': [RIDER, { label: 'Chalet' }],

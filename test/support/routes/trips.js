@@ -3,7 +3,11 @@ import { CHAMONIX, MEGEVE } from '../spots.js';
 
 export default {
   'POST /quotes': [RIDERS, { pickup: MEGEVE, drop: CHAMONIX }],
-  'GET /quotes/:id/cars': [RIDER, { passengers: 2 }, ({ booking }) => booking.quoteId],
+  'GET /quotes/:id/cars': [
+    ['rider', 'operator'],
+    ({ ids }) => ({ passengers: 2, tripId: ids.trips }),
+    ({ booking }) => booking.quoteId,
+  ],
   'POST /trips': [RIDER, ({ booking }) => booking],
   'GET /trips': [SIGNED_IN],
   'GET /trips/:id': [PARTIES],

@@ -1,18 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomBar, Button, Dialog, IconButton, Row, Stack } from '../common';
-import { TRIP_DIALOGS } from './tripDialogs';
+import { TRIP_DIALOGS, TripDialog } from './tripDialogs';
 
 const IN_THE_BAR = 2;
 
 /** All that an operator may do to the trip as it stands. */
 export function TripActions({ trip }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [open, setOpen] = useState(null);
   const close = () => setOpen(null);
   const names = Object.keys(TRIP_DIALOGS).filter((name) => TRIP_DIALOGS[name].applies(trip));
-  const Body = TRIP_DIALOGS[open]?.Body;
+
+  function start(name) {
+    const { screen } = TRIP_DIALOGS[name];
+    setOpen(screen ? null : name);
+    if (screen) navigation.navigate(screen, { tripId: trip.id });
+  }
 
   function button(name) {
     const outline = TRIP_DIALOGS[name].danger ? 'dangerOutline' : 'outline';
@@ -22,7 +29,7 @@ export function TripActions({ trip }) {
         small
         label={t(`operate.${name === 'assign' && trip.driverId ? 'reassign' : name}`)}
         variant={name === 'assign' ? 'filled' : outline}
-        onPress={() => setOpen(name)}
+        onPress={() => start(name)}
         style={{ flexGrow: 1, flexShrink: 1 }}
       />
     );
@@ -47,7 +54,9 @@ export function TripActions({ trip }) {
       <Dialog visible={open === 'more'} title={t('operate.more')} onClose={close}>
         <Stack gap="sm">{names.slice(IN_THE_BAR).map(button)}</Stack>
       </Dialog>
-      {Body && <Body trip={trip} onClose={close} />}
+      {TRIP_DIALOGS[open] && (
+        <TripDialog name={open} tripId={trip.id} trip={trip} onClose={close} />
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useTripFile } from '../../hooks/operator/useOperations';
 import { driverName, driverText } from '../../utils/desk';
 import { formatDateTime } from '../../utils/format';
-import { partyText } from '../../utils/tripDetails';
+import { childSeatsText, partyText } from '../../utils/tripDetails';
 import { AlertCard } from '../alerts/AlertCard';
 import { useRemedies } from '../alerts/useRemedies';
 import {
@@ -16,6 +16,9 @@ import {
   Text,
   ValueRow,
 } from '../common';
+import { ClosureNotice } from '../incidents/ClosureNotice';
+import { NoShowButton } from '../incidents/NoShowButton';
+import { WaitingClock } from '../incidents/WaitingClock';
 import { ChatButton } from '../live/ChatButton';
 import { GivenRating } from '../trip/RatingCard';
 import { TripCharges } from '../trip/TripCharges';
@@ -65,6 +68,7 @@ function Booking({ trip }) {
   const { t } = useTranslation();
   const rows = [
     [t('tripFile.party'), partyText(trip)],
+    [t('tripFile.childSeats'), childSeatsText(trip.childSeats)],
     [t('trip.flight'), trip.flightNumber],
     [t('tripFile.landsAt'), when(trip.landsAt)],
     [t('tripFile.leaveAt'), when(trip.leaveAt)],
@@ -108,6 +112,9 @@ export function TripFile({ tripId, onClose }) {
                   <AlertCard key={alert.id} alert={alert} remedies={remediesOf(alert)} />
                 ),
             )}
+            <ClosureNotice trip={trip} />
+            <WaitingClock trip={trip} />
+            <NoShowButton trip={trip} />
             <TripRouteCard trip={trip}>
               <Divider />
               <Booking trip={trip} />

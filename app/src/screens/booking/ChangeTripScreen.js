@@ -13,6 +13,7 @@ import {
   ErrorNotice,
   Notice,
   Screen,
+  SwitchRow,
   Text,
   ValueRow,
 } from '../../components/common';
@@ -29,6 +30,7 @@ import { useOnline } from '../../lib/connection';
 import { serverNow } from '../../lib/serverClock';
 import { showBanner } from '../../store/banner';
 import { resetDraft, updateDraft, useDraft } from '../../store/bookingDraft';
+import { useUser } from '../../store/session';
 import { changesTo, draftOfChange } from '../../utils/draftFromTrip';
 import { formatMoney } from '../../utils/format';
 
@@ -60,12 +62,18 @@ function NewFare({ trip, terms }) {
   );
 }
 
-function termsOf(trip, { scheduledFor, fares }, vehicleClass) {
+function termsOf(trip, { scheduledFor, fares }, vehicleClass, free) {
   const terms = { scheduledFor, quotedFare: fares[vehicleClass].total };
+  if (free)
+    return {
+      ...terms,
+      quotedFare: Math.min(terms.quotedFare, trip.quotedFare),
+      keptFee: trip.keptFee,
+    };
   return { ...terms, keptFee: feeKeptAfter(trip, terms, serverNow()) };
 }
 
-function ChangeForm({ trip, booked, navigation }) {
+function ChangeForm({ trip, booked, navigation, payment, free, onSaved, children }) {
   const { t } = useTranslation();
   const online = useOnline();
   const booking = useBooking();
@@ -75,28 +83,29 @@ function ChangeForm({ trip, booked, navigation }) {
   useFollowAirport(booking, quote);
   const { airport } = lastQuote ?? trip;
   const details = useDetailFields(booking, airport, updateDraft);
-  const payment = useCardChoice(booking.cardId, (cardId) => updateDraft({ cardId }));
   const change = useChangeTrip(trip, payment);
 
   const { journey, fields } = changesTo(booked, booking, airport);
   const repriced = journey || vehicleClass !== booked.vehicleClass;
   const otherCard = Boolean(payment.cards.data) && payment.card?.id !== booked.cardId;
   const edited = journey || otherCard || Object.keys(fields).length > 0;
-  const terms = repriced && quote ? termsOf(trip, quote, vehicleClass) : null;
+  const terms = repriced && quote ? termsOf(trip, quote, vehicleClass, free) : null;
   const saved = Boolean(change.data);
   const tooLate = trip.status !== 'scheduled';
 
-  useEffect(() => {
-    if (!saved) return;
+  const leave = useEffectEvent(() => {
     showBanner({ title: t('change.saved'), tone: 'success' });
-    navigation.popTo('Booked', { tripId: trip.id });
-  }, [navigation, saved, t, trip.id]);
+    onSaved();
+  });
+  useEffect(() => {
+    if (saved) leave();
+  }, [saved]);
 
   const edit = (end, index) => navigation.navigate('Search', { end, index });
 
   async function save() {
     if (details.check() && (await payment.check()))
-      change.mutate({ fields, vehicleClass, quoteQuery: repriced && query });
+      change.mutate({ fields: { ...fields, free }, vehicleClass, quoteQuery: repriced && query });
   }
 
   const above = (
@@ -134,10 +143,38 @@ function ChangeForm({ trip, booked, navigation }) {
         details={details}
         onEdit={edit}
       />
-      <PayerDetails payment={payment} />
+      {children}
       {terms && <CancellationTerms trip={terms} />}
       <LeaveGuard when={edited && !saved && !tooLate} />
     </Screen>
+  );
+}
+
+function OwnChange(props) {
+  const payment = useCardChoice(useBooking().cardId, (cardId) => updateDraft({ cardId }));
+  const showTrip = () => props.navigation.popTo('Booked', { tripId: props.trip.id });
+  return (
+    <ChangeForm {...props} payment={payment} onSaved={showTrip}>
+      <PayerDetails payment={payment} />
+    </ChangeForm>
+  );
+}
+
+/** An operator may waive a rise in the fare, and has no choice of card. */
+function OperatorChange(props) {
+  const { t } = useTranslation();
+  const [free, setFree] = useState(false);
+  const card = { id: props.booked.cardId };
+  const payment = { card, cards: { data: [card] }, check: () => true, obtainId: () => undefined };
+  return (
+    <ChangeForm {...props} payment={payment} free={free} onSaved={props.navigation.goBack}>
+      <SwitchRow
+        label={t('operate.free')}
+        hint={t('operate.freeHint')}
+        value={free}
+        onChange={setFree}
+      />
+    </ChangeForm>
   );
 }
 
@@ -146,8 +183,9 @@ function ChangeDraft({ query, navigation }) {
   const [booked] = useState(() => draftOfChange(query.data));
   const loaded = useDraft(({ changing }) => changing === booked.changing);
   useEffect(() => resetDraft(booked), [booked]);
+  const Change = useUser().role === 'operator' ? OperatorChange : OwnChange;
   if (!loaded) return <TripPending query={query} />;
-  return <ChangeForm trip={query.data} booked={booked} navigation={navigation} />;
+  return <Change trip={query.data} booked={booked} navigation={navigation} />;
 }
 
 export function ChangeTripScreen({ navigation, route }) {
