@@ -11,12 +11,8 @@ const REASONS = {
   road_closed: { en: 'A road on the way was closed', fr: 'Une route de l’itinéraire était fermée' },
 };
 
-export const GIVE_UP_REASONS = [
-  'rider_absent',
-  'road_blocked',
-  'vehicle_problem',
-  'too_much_luggage',
-];
+/** An absent rider is a no-show, and no reason to send another driver. */
+export const GIVE_UP_REASONS = ['road_blocked', 'vehicle_problem', 'too_much_luggage'];
 
 // Older trips hold a preset's words, in the driver's language.
 const CODES = new Map(

@@ -66,8 +66,8 @@ function checkDelay(service, trip, scheduledFor) {
   if (!airportMet(service, trip)) throw new Refusal('not_a_flight');
   const booked = bookedFor(trip);
   const details = (language) => ({ booked: timeText(booked, language) });
-  if (scheduledFor < booked || scheduledFor < service.clock.now())
-    throw new Refusal('invalid_delay', details);
+  const goesBackInTime = scheduledFor < trip.scheduledFor && scheduledFor < service.clock.now();
+  if (scheduledFor < booked || goesBackInTime) throw new Refusal('invalid_delay', details);
   if (scheduledFor - booked > MAX_FLIGHT_DELAY)
     throw new Refusal('invalid_delay.too_long', details);
 }

@@ -31,8 +31,9 @@ export async function metresAway(service, trip, status, { at, since }) {
   const metresTo = distanceFromPlace(trip, status);
   const fixes = await knownPositions(service, trip);
   if (since && fixes.some((fix) => fix.at >= since && metresTo(fix) <= NEAR_TAP_M)) return null;
-  const last = fixes.findLast((fix) => fix.at <= at) ?? fixes[0];
-  if (!last) return null;
-  const reachM = (CRUISING_SPEED * Math.abs(at - last.at)) / SECOND;
-  return metresTo(last) > NEAR_TAP_M + reachM ? Math.round(metresTo(last)) : null;
+  const isOutOfReach = (fix) =>
+    fix && metresTo(fix) > NEAR_TAP_M + (CRUISING_SPEED * Math.abs(at - fix.at)) / SECOND;
+  const around = [fixes.findLast((fix) => fix.at <= at), fixes.find((fix) => fix.at > at)];
+  const far = around.find(isOutOfReach);
+  return far ? Math.round(metresTo(far)) : null;
 }

@@ -21,9 +21,3 @@ export const refundTrip = (id, refund) =>
     `/trips/${id}/refunds`,
     refund,
   );
-
-export const fetchStretches = async () => (await api.get('/stretches')).stretches;
-export const giveRoadOrder = (order) =>
-  write.post(i18n.t('action.giveRoadOrder'), '/road-orders', order);
-export const withdrawRoadOrder = (id) =>
-  write.delete(i18n.t('action.withdrawRoadOrder'), `/road-orders/${id}`);
