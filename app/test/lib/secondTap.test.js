@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button, Dialog, Stepper, SwitchRow } from '../../src/components/common';
 import { guardWholeScreen } from '../../src/lib/secondTap';
 
@@ -89,14 +90,20 @@ test('a button whose label changes on a slow answer must be seen before it count
 
 test('a second tap does not close the dialog that the first opened', () => {
   const onClose = jest.fn();
-  render(<Button label="Cancel trip" />);
-  tapAfter(0, button());
-  screen.rerender(<Dialog visible title="Sure?" onClose={onClose} />);
-  tapAfter(
-    200,
-    screen.UNSAFE_root.find(({ type, props }) => type === 'View' && props.tabIndex === -1),
+  const page = (asking) => (
+    <View>
+      <Button label="Cancel trip" />
+      <Dialog visible={asking} title="Sure?" onClose={onClose} />
+    </View>
   );
+  render(page(false));
+  tapAfter(0, button());
+  screen.rerender(page(true));
+  const scrim = screen.getByTestId('scrim', { includeHiddenElements: true });
+  tapAfter(200, scrim);
   expect(onClose).not.toHaveBeenCalled();
+  tapAfter(500, scrim);
+  expect(onClose).toHaveBeenCalled();
 });
 
 test('what opens by itself is not hit by a finger that was already falling', () => {

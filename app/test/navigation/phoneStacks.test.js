@@ -6,7 +6,6 @@ import { OperatorStack } from '../../src/navigation/OperatorStack';
 import { RiderStack } from '../../src/navigation/RiderStack';
 import { startSession } from '../../src/store/session';
 
-jest.mock('../../src/lib/notifications', () => require('../../src/lib/notifications.web'));
 jest.mock('../../src/services/socket', () => ({
   ...jest.requireActual('../../src/services/socket'),
   keepSocketOpen: () => {},

@@ -15,7 +15,15 @@ import { Text } from './Text';
 
 function Scrim({ onPress }) {
   const press = useGuardedPress(() => onPress?.());
-  return <Pressable aria-hidden tabIndex={-1} onPress={press} style={StyleSheet.absoluteFill} />;
+  return (
+    <Pressable
+      aria-hidden
+      testID="scrim"
+      tabIndex={-1}
+      onPress={press}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 /** `covered` hides it from screen readers while another dialog lies over it. */
