@@ -8,6 +8,10 @@ const REASONS = {
     en: 'The car was more than 15 minutes late',
     fr: 'La voiture avait plus de 15 minutes de retard',
   },
+  no_card: {
+    en: 'The bank would not hold the fare on the card',
+    fr: 'La banque n’a pas réservé le prix sur la carte',
+  },
   road_closed: { en: 'A road on the way was closed', fr: 'Une route de l’itinéraire était fermée' },
 };
 

@@ -1,5 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Euro from 'lucide-react-native/icons/euro';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Route from 'lucide-react-native/icons/route';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
@@ -17,6 +18,7 @@ import { BoardTripScreen } from '../screens/operator/BoardTripScreen';
 import { ClosuresScreen } from '../screens/operator/ClosuresScreen';
 import { DriverFileScreen, DriversScreen } from '../screens/operator/DriversScreen';
 import { InboxScreen } from '../screens/operator/InboxScreen';
+import { ReportsScreen } from '../screens/operator/ReportsScreen';
 import { accountMenu, accountScreens } from './accountScreens';
 import { bookingScreens } from './bookingScreens';
 import { SignedInStack } from './SignedInStack';
@@ -34,6 +36,7 @@ const SCREENS = [
   { name: 'DriverFile', component: DriverFileScreen, path: 'drivers/:driverId' },
   { name: 'Approvals', component: ApprovalsScreen, path: 'approvals' },
   { name: 'Closures', component: ClosuresScreen, path: 'closures' },
+  { name: 'Reports', component: ReportsScreen, path: 'takings' },
   ...accountScreens,
 ];
 
@@ -45,6 +48,7 @@ const MENU = [
   { name: 'Drivers', icon: Users },
   { name: 'Approvals', icon: BadgeCheck, useCount: useApplicationCount },
   { name: 'Closures', icon: TrafficCone },
+  { name: 'Reports', icon: Euro, title: 'reports.title' },
   ...accountMenu,
 ];
 

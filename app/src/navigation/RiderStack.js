@@ -1,6 +1,7 @@
 import CarFront from 'lucide-react-native/icons/car-front';
 import Route from 'lucide-react-native/icons/route';
 import Star from 'lucide-react-native/icons/star';
+import { BankDialog } from '../components/payment/BankDialog';
 import { useTripReminders } from '../hooks/trip/useTripReminders';
 import { ReceiptScreen } from '../screens/account/ReceiptScreen';
 import { SavedPlacesScreen } from '../screens/account/SavedPlacesScreen';
@@ -31,9 +32,11 @@ const MENU = [
   ...accountMenu,
 ];
 
-function Reminders() {
+function RiderOverlay() {
   useTripReminders();
-  return null;
+  return <BankDialog />;
 }
 
-export const RiderStack = () => <SignedInStack screens={SCREENS} menu={MENU} Overlay={Reminders} />;
+export const RiderStack = () => (
+  <SignedInStack screens={SCREENS} menu={MENU} Overlay={RiderOverlay} />
+);

@@ -1,5 +1,6 @@
 import { i18n } from '../i18n';
 import { api } from '../lib/api';
+import { throughBank } from '../lib/bank';
 import { write } from '../lib/write';
 
 export const searchAddresses = (q, near, signal) =>
@@ -14,13 +15,8 @@ export const fetchSuggestions = (near) =>
 export const requestQuote = (request) => api.post('/quotes', request);
 export const fetchCars = (quoteId, params) => api.get(`/quotes/${quoteId}/cars`, { params });
 
-export const bookTrip = (booking) => write.post(i18n.t('action.bookTrip'), '/trips', booking);
+export const bookTrip = (booking) =>
+  throughBank(() => write.post(i18n.t('action.bookTrip'), '/trips', booking));
 
 export const changeTrip = (id, changes) =>
-  write.patch(i18n.t('action.changeTrip'), `/trips/${id}`, changes);
-export const changeTripCard = (id, cardId) =>
-  write.post(i18n.t('action.changeTripCard'), `/trips/${id}/card`, { cardId });
-
-export const fetchCards = async () => (await api.get('/cards')).cards;
-export const addCard = (card) => write.post(i18n.t('action.addCard'), '/cards', card);
-export const removeCard = (id) => write.delete(i18n.t('action.removeCard'), `/cards/${id}`);
+  throughBank(() => write.patch(i18n.t('action.changeTrip'), `/trips/${id}`, changes));

@@ -15,9 +15,11 @@ import {
 import { useDataExport } from '../../hooks/account/useDataExport';
 import { useUser } from '../../store/session';
 import { ConfirmDialog, ErrorNotice, ListRow, Stack } from '../common';
+import { BillingRow } from '../payment/BillingRow';
+import { DeletionDebtNotice } from '../payment/DebtNotices';
 
 /** A row that asks before it acts. `texts` names its title, question, explanation and button. */
-function ConfirmedRow({ texts, mutation, icon, danger }) {
+function ConfirmedRow({ texts, mutation, icon, danger, children }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   function ask() {
@@ -42,7 +44,9 @@ function ConfirmedRow({ texts, mutation, icon, danger }) {
         error={mutation.error}
         onConfirm={() => mutation.mutate()}
         onClose={() => setAsking(false)}
-      />
+      >
+        {children}
+      </ConfirmDialog>
     </>
   );
 }
@@ -56,6 +60,7 @@ export function AccountActions({ onApply }) {
   const dataExport = useDataExport();
   return (
     <Stack gap="xs">
+      {role === 'rider' && <BillingRow />}
       {role !== 'operator' && (
         <ListRow
           chevron
@@ -77,7 +82,9 @@ export function AccountActions({ onApply }) {
       />
       <ErrorNotice error={dataExport.error} />
       <ConfirmedRow texts="profile.signOut" icon={LogOut} mutation={signOut} />
-      <ConfirmedRow danger texts="profile.delete" icon={Trash} mutation={eraseAccount} />
+      <ConfirmedRow danger texts="profile.delete" icon={Trash} mutation={eraseAccount}>
+        <DeletionDebtNotice />
+      </ConfirmedRow>
     </Stack>
   );
 }

@@ -1,29 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCardChoice } from '../../hooks/payment/useCards';
-import { useChangeTripCard } from '../../hooks/booking/useTripChange';
+import { holdOnCard } from '../../services/payments';
 import { formatMoney } from '../../utils/format';
-import { ConfirmDialog } from '../common';
-import { PaymentCards } from './PaymentCards';
+import { CardDialog } from '../payment/CardDialog';
 
-/** Asks for another card when the bank has declined to renew a trip's hold. */
+/** Holds a trip's fare again, with the rider present, when the bank would not renew it. */
 export function NewCardDialog({ trip, onClose }) {
   const { t } = useTranslation();
-  const [cardId, setCardId] = useState(null);
-  const payment = useCardChoice(cardId, setCardId);
-  const change = useChangeTripCard(trip, payment);
   return (
-    <ConfirmDialog
-      visible
-      title={t('booked.chooseCard')}
-      confirmLabel={t('booked.hold', { fare: formatMoney(trip.quotedFare) })}
-      loading={change.isPending}
-      disabled={!payment.cards.data}
-      error={change.error}
-      onConfirm={() => change.mutate(undefined, { onSuccess: (done) => done && onClose() })}
+    <CardDialog
+      trip={trip}
+      send={holdOnCard}
+      title={t('hold.chooseCard')}
+      confirmLabel={t('hold.confirm', { amount: formatMoney(trip.quotedFare) })}
       onClose={onClose}
-    >
-      <PaymentCards payment={payment} />
-    </ConfirmDialog>
+    />
   );
 }

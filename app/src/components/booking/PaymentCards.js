@@ -1,4 +1,6 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
@@ -15,6 +17,7 @@ import {
   ConfirmDialog,
   IconButton,
   ListRow,
+  Notice,
   QueryState,
   Row,
   Skeleton,
@@ -28,6 +31,8 @@ export const cardName = ({ brand, last4 }, t) =>
 function SavedCard({ card, selected, onChoose, onRemove }) {
   const { t } = useTranslation();
   const expired = cardExpired(card, serverNow());
+  const expiry = t(expired ? 'card.expired' : 'card.expires', { date: cardExpiry(card) });
+  const usualTone = selected ? 'brand' : 'neutral';
   return (
     <Row gap="xs">
       <Card
@@ -39,20 +44,18 @@ function SavedCard({ card, selected, onChoose, onRemove }) {
         style={styles.card}
       >
         <ListRow
-          icon={CreditCard}
-          tone={selected ? 'brand' : 'neutral'}
+          icon={card.declined ? CircleAlert : CreditCard}
+          tone={card.declined ? 'danger' : usualTone}
           title={cardName(card, t)}
-          subtitle={t(expired ? 'card.expired' : 'card.expires', { date: cardExpiry(card) })}
+          subtitle={card.declined && !expired ? t('card.declined') : expiry}
         />
       </Card>
-      {!selected && (
-        <IconButton
-          icon={Trash2}
-          variant="plain"
-          label={t('card.remove', { card: cardName(card, t) })}
-          onPress={onRemove}
-        />
-      )}
+      <IconButton
+        icon={Trash2}
+        variant="plain"
+        label={t('card.remove', { card: cardName(card, t) })}
+        onPress={onRemove}
+      />
     </Row>
   );
 }
@@ -74,6 +77,16 @@ function RemoveCardDialog({ card, onClose }) {
   );
 }
 
+function NewCard({ payment: { cardPage, form }, autoFocus }) {
+  const { t } = useTranslation();
+  if (!cardPage) return <CardFields form={form} autoFocus={autoFocus} />;
+  return (
+    <Notice icon={Lock} title={t('card.new')}>
+      {t('card.onBankPage')}
+    </Notice>
+  );
+}
+
 /** The saved cards and the form for a new one, for a `useCardChoice`. */
 export function PaymentCards({ payment }) {
   const { t } = useTranslation();
@@ -89,7 +102,7 @@ export function PaymentCards({ payment }) {
                   key={card.id}
                   card={card}
                   selected={card.id === payment.card?.id}
-                  onChoose={() => payment.choose(card.id)}
+                  onChoose={() => payment.choose(card)}
                   onRemove={() => setRemoving(card)}
                 />
               ))}
@@ -104,7 +117,7 @@ export function PaymentCards({ payment }) {
               onPress={payment.typeNew}
             />
           ) : (
-            <CardFields form={payment.form} autoFocus={cards.length > 0} />
+            <NewCard payment={payment} autoFocus={cards.length > 0} />
           )}
           {removing && <RemoveCardDialog card={removing} onClose={() => setRemoving(null)} />}
         </Stack>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
+import { holdOutcome } from '../../utils/money';
 import { RebookBar } from '../booking/RebookBar';
 import { Card, EmptyState, ListRow, Notice, Screen } from '../common';
 import { RouteEnds } from '../trip/RouteEnds';
@@ -18,7 +19,7 @@ export function CancelledForRider({ trip }) {
         title={t(`live.cancelled.by.${trip.cancelledBy}`)}
         body={trip.cancelReason && t('live.cancelled.reason', { reason: trip.cancelReason })}
       />
-      <Notice tone="success">{t('live.cancelled.free')}</Notice>
+      <Notice tone="success">{holdOutcome(trip)}</Notice>
       <Card>
         <RouteEnds from={trip.pickupAddress} to={trip.dropAddress} />
       </Card>

@@ -1,18 +1,11 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { rating } from '#rules/schemas/trip.js';
-import { useRateTrip } from '../../hooks/trip/useTrips';
-import { useZodForm } from '../../hooks/common/useZodForm';
-import { Button, Card, ErrorNotice, Field, Text } from '../common';
+import { Button, Card, Field, Text } from '../common';
 import { LeaveGuard } from '../ui/LeaveGuard';
 import { Section } from '../ui/Section';
 import { Stars } from './Stars';
 
-function RatingForm({ trip }) {
+function RatingForm({ trip, form: { control, stars, rate, send } }) {
   const { t } = useTranslation();
-  const form = useZodForm(rating, { stars: 0, comment: '' });
-  const { field: stars } = useController({ control: form.control, name: 'stars' });
-  const rate = useRateTrip(trip.id);
   const name = trip.driver?.name;
   return (
     <Card>
@@ -24,16 +17,16 @@ function RatingForm({ trip }) {
         <>
           <Field
             multiline
-            control={form.control}
+            control={control}
             name="comment"
             label={t('rating.comment')}
             placeholder={t('controls.optional')}
           />
-          <ErrorNotice error={rate.error} />
           <Button
+            variant="outline"
             label={t('rating.send')}
             loading={rate.isPending}
-            onPress={form.handleSubmit((given) => rate.mutate(given))}
+            onPress={() => send()}
           />
         </>
       )}
@@ -51,12 +44,12 @@ export function GivenRating({ title, rating: { stars, comment } }) {
   );
 }
 
-/** A trip is rated once, after which its rating is only shown. */
-export function RatingCard({ trip }) {
+/** A trip is rated once, after which its rating is only shown. `form` is a `useRatingForm`. */
+export function RatingCard({ trip, form }) {
   const { t } = useTranslation();
   return trip.rating ? (
     <GivenRating title={t('rating.yours')} rating={trip.rating} />
   ) : (
-    <RatingForm trip={trip} />
+    <RatingForm trip={trip} form={form} />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { netPriceOf } from '#rules/payments.js';
 import { tripFacts } from '#rules/tripFacts.js';
 import { spacing } from '../../constants';
 import { formatKm, formatMoney } from '../../utils/format';
@@ -8,14 +9,10 @@ import { Card, Row, Text, Touchable } from '../common';
 import { RouteEnds } from './RouteEnds';
 import { StatusBadge } from './StatusBadge';
 
-/** What the trip costs or has cost: one that never ran costs its cancellation fee alone. */
-export const priceOf = ({ status, cancelFee, finalFare, quotedFare }) =>
-  status === 'cancelled' || status === 'no_driver' ? cancelFee : (finalFare ?? quotedFare);
-
 /** `children` sit under the part that is tapped, so they may hold buttons of their own. */
 export function TripCard({ trip, onPress, selected, caption, children }) {
   const { t } = useTranslation();
-  const price = priceOf(trip);
+  const price = netPriceOf(trip);
   const { at, distanceKm } = tripFacts(trip);
   const details = [
     t(`vehicleClass.${trip.vehicleClass}`),

@@ -1,25 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { VAT_PERCENT } from '#rules/fares.js';
-import { formatCalendarDate, formatKm, formatMoney } from '../../utils/format';
+import { moneyOf } from '#rules/payments.js';
+import { useUser } from '../../store/session';
+import { formatCalendarDate, formatKm, formatMoney, formatNumber } from '../../utils/format';
+import { formatExactMoney as exact, holdOutcome } from '../../utils/money';
 import { Divider, Notice, Stack, Text, ValueRow } from '../common';
+import { UnpaidNotice } from '../payment/DebtNotices';
+import { Invoices } from '../payment/Invoices';
 import { FareLines } from './FareLines';
-
-const exact = (cents) => formatMoney(cents, { exact: true });
 
 function Price({ trip }) {
   const { t } = useTranslation();
-  if (trip.cancelFee > 0) {
-    return (
-      <Stack gap="xs">
-        <ValueRow strong label={t('receipt.cancellationFee')} value={exact(trip.cancelFee)} />
-        <Text variant="small" color="textMuted">
-          {t(`cancellation.because.${trip.cancelFeeReason}`)}
-        </Text>
-      </Stack>
-    );
-  }
+  if (trip.cancelFee > 0)
+    return <ValueRow strong label={t('receipt.cancellationFee')} value={exact(trip.cancelFee)} />;
   if (trip.status === 'cancelled' || trip.status === 'no_driver') {
-    return <Text color="textMuted">{t('receipt.nothingToPay')}</Text>;
+    return <Text color="textMuted">{holdOutcome(trip)}</Text>;
   }
   return (
     <>
@@ -37,41 +32,64 @@ function Price({ trip }) {
   );
 }
 
-/** How a trip's price is made up, and what became of the money. */
+/** Only a refund that the bank has made counts against the total. Operators also get its reason. */
+function Refund({ refund: { amount, status = 'succeeded', reason, createdAt } }) {
+  const { t } = useTranslation();
+  const isOperator = useUser().role === 'operator';
+  const date = formatCalendarDate(createdAt);
+  return (
+    <Stack gap="xs">
+      {status === 'succeeded' ? (
+        <ValueRow
+          label={t('receipt.refund', { date })}
+          value={exact(-amount)}
+          color="successText"
+        />
+      ) : (
+        <Notice
+          tone={status === 'failed' ? 'warning' : 'neutral'}
+          title={t(`receipt.refundState.${status}`, { amount: exact(amount) })}
+        >
+          {t(`receipt.refundWhy.${status}`, { date })}
+        </Notice>
+      )}
+      {isOperator && reason ? (
+        <Text variant="small" color="textMuted">
+          {reason}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+/** How a trip's price is made up, what became of the money, and its papers. */
 export function TripCharges({ trip }) {
   const { t } = useTranslation();
-  const { held, charged, owed } = trip.payment;
+  const { held, charged, refunded, owed, writtenOff } = moneyOf(trip);
   const card = trip.card ? ` ····\u00A0${trip.card.last4}` : '';
+  const percent = formatNumber(trip.vatPercent ?? VAT_PERCENT);
   return (
     <>
       <Price trip={trip} />
-      {held + charged + owed > 0 && (
+      {held + charged + owed + writtenOff > 0 && (
         <Stack gap="sm">
           <Divider />
           {held > 0 && <ValueRow label={t('receipt.held') + card} value={exact(held)} />}
           {charged > 0 && <ValueRow label={t('receipt.charged') + card} value={exact(charged)} />}
-          {trip.refunds.map(({ id, amount, reason, createdAt }) => (
-            <Stack key={id} gap="none">
-              <ValueRow
-                label={t('receipt.refund', { date: formatCalendarDate(createdAt) })}
-                value={exact(-amount)}
-                color="successText"
-              />
-              <Text variant="small" color="textMuted">
-                {reason}
-              </Text>
-            </Stack>
+          {writtenOff > 0 && <ValueRow label={t('receipt.writtenOff')} value={exact(writtenOff)} />}
+          {trip.refunds.map((refund) => (
+            <Refund key={refund.id + refund.status} refund={refund} />
           ))}
+          {refunded > 0 && (
+            <ValueRow strong label={t('receipt.net')} value={exact(charged - refunded)} />
+          )}
           {charged > 0 && (
-            <ValueRow label={t('receipt.vat', { percent: VAT_PERCENT })} value={exact(trip.vat)} />
+            <ValueRow label={t('receipt.vat', { percent })} value={exact(trip.vat)} />
           )}
-          {owed > 0 && (
-            <Notice tone="warning" title={t('receipt.owed', { amount: exact(owed) })}>
-              {t('receipt.owedWhy')}
-            </Notice>
-          )}
+          <UnpaidNotice trip={trip} />
         </Stack>
       )}
+      <Invoices trip={trip} />
     </>
   );
 }

@@ -1,5 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
-import { saveFile } from '../../lib/saveFile';
+import { useDownload } from '../common/useDownload';
 
-export const useDataExport = () =>
-  useMutation({ mutationFn: () => saveFile('/me/export', 'mountain-ride-data.json') });
+export const useDataExport = () => useDownload('/me/export', 'mountain-ride-data.json');

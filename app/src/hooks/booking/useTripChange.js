@@ -1,4 +1,4 @@
-import { changeTrip, changeTripCard } from '../../services/booking';
+import { changeTrip } from '../../services/booking';
 import { useWrite } from '../common/useWrite';
 import { sendWithQuote } from './useQuote';
 import { rememberTrip } from '../trip/useTrips';
@@ -17,11 +17,3 @@ export function useChangeTrip(trip, payment) {
   }
   return useWrite(save, { onSuccess: remember });
 }
-
-/** Holds the trip's fare on the card of a `useCardChoice`. */
-export const useChangeTripCard = (trip, payment) =>
-  useWrite(
-    async () =>
-      (await payment.check()) ? changeTripCard(trip.id, await payment.obtainId()) : null,
-    { onSuccess: remember },
-  );

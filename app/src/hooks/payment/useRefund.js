@@ -1,6 +1,6 @@
-import { refundTrip } from '../../services/operations';
+import { refundTrip } from '../../services/payments';
 import { useWrite } from '../common/useWrite';
-import { tripListsKey } from '../trip/useTrips';
+import { tripKey, tripListsKey } from '../trip/useTrips';
 
 export const useRefund = (id) =>
-  useWrite((refund) => refundTrip(id, refund), { stale: [tripListsKey] });
+  useWrite((refund) => refundTrip(id, refund), { stale: [tripKey(id), tripListsKey] });

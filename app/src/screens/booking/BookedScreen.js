@@ -4,11 +4,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NEW_CARD_DEADLINE_LEAD } from '#rules/limits.js';
-import { after } from '#rules/time.js';
 import { CancellationTerms } from '../../components/booking/CancellationTerms';
 import { mapOfTrip, MapPage } from '../../components/booking/MapPage';
-import { NewCardDialog } from '../../components/booking/NewCardDialog';
 import { cardName } from '../../components/booking/PaymentCards';
 import { MeetingPoint } from '../../components/booking/QuoteNotices';
 import { DriverStanding, StandingHeading } from '../../components/booking/Standing';
@@ -21,36 +18,21 @@ import {
   Divider,
   IconButton,
   ListRow,
-  Notice,
   Stack,
   ValueRow,
 } from '../../components/common';
 import { TripIncidents } from '../../components/incidents/TripIncidents';
+import { HoldNotice } from '../../components/payment/HoldNotice';
 import { CancelTripDialog } from '../../components/trip/CancelTripDialog';
 import { RouteEnds } from '../../components/trip/RouteEnds';
 import { useBookAgain } from '../../hooks/booking/useBookAgain';
 import { endsOf, isRoundTrip } from '../../utils/draft';
-import { formatDateTime, formatMoney } from '../../utils/format';
-
-function CardNeeded({ trip, onChoose }) {
-  const { t } = useTranslation();
-  const deadline = formatDateTime(after(trip.pickupAt, -NEW_CARD_DEADLINE_LEAD));
-  return (
-    <Notice
-      tone="danger"
-      title={t('booked.needsCard')}
-      action={{ label: t('booked.chooseCard'), onPress: onChoose }}
-    >
-      {t('booked.needsCardBody', { deadline })}
-    </Notice>
-  );
-}
+import { formatMoney } from '../../utils/format';
 
 function Booked({ trip, navigation }) {
   const { t } = useTranslation();
   const bookAgain = useBookAgain();
-  const [dialog, setDialog] = useState(null);
-  const close = () => setDialog(null);
+  const [cancelling, setCancelling] = useState(false);
   const tripId = trip.id;
   return (
     <MapPage
@@ -65,7 +47,7 @@ function Booked({ trip, navigation }) {
       }
     >
       <StandingHeading trip={trip} />
-      {trip.needsCard && <CardNeeded trip={trip} onChoose={() => setDialog('card')} />}
+      <HoldNotice trip={trip} />
       <TripIncidents trip={trip} />
       <DriverStanding trip={trip} />
       <RouteEnds from={trip.pickupAddress} stops={trip.stops} to={trip.dropAddress} />
@@ -103,10 +85,9 @@ function Booked({ trip, navigation }) {
       <Button
         variant="dangerOutline"
         label={t('waiting.cancel')}
-        onPress={() => setDialog('cancel')}
+        onPress={() => setCancelling(true)}
       />
-      <CancelTripDialog trip={trip} visible={dialog === 'cancel'} onClose={close} />
-      {dialog === 'card' && <NewCardDialog trip={trip} onClose={close} />}
+      <CancelTripDialog trip={trip} visible={cancelling} onClose={() => setCancelling(false)} />
     </MapPage>
   );
 }

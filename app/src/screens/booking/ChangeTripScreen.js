@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { feeKeptAfter } from '#rules/booking.js';
 import { CancellationTerms } from '../../components/booking/CancellationTerms';
@@ -151,7 +151,11 @@ function ChangeForm({ trip, booked, navigation, payment, free, onSaved, children
 }
 
 function OwnChange(props) {
-  const payment = useCardChoice(useBooking().cardId, (cardId) => updateDraft({ cardId }));
+  const payment = useCardChoice(
+    useBooking().cardId,
+    (cardId) => updateDraft({ cardId }),
+    props.trip.card?.id,
+  );
   const showTrip = () => props.navigation.popTo('Booked', { tripId: props.trip.id });
   return (
     <ChangeForm {...props} payment={payment} onSaved={showTrip}>

@@ -32,6 +32,7 @@ import { searchWash } from '../../constants/booking';
 import { useBookAgain } from '../../hooks/booking/useBookAgain';
 import { useMapInsets } from '../../hooks/map/useMapInsets';
 import { formatMoney } from '../../utils/format';
+import { holdOutcome } from '../../utils/money';
 
 function HeldFare({ trip }) {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ function HeldFare({ trip }) {
   );
 }
 
-function NoDriver() {
+function NoDriver({ trip }) {
   const { t } = useTranslation();
   return (
     <Row top role="alert">
@@ -63,7 +64,7 @@ function NoDriver() {
           {t('waiting.noDriver.title')}
         </Text>
         <Text variant="small" color="textMuted">
-          {t('waiting.noDriver.body')}
+          {holdOutcome(trip)} {t('waiting.noDriver.body')}
         </Text>
       </Stack>
     </Row>
@@ -108,7 +109,7 @@ function Waiting({ trip, navigation }) {
         </Row>
       </MapTopBar>
       <MapSheet footer={footer} onHeight={onSheetHeight}>
-        {search ? <SearchProgress search={search} /> : <NoDriver />}
+        {search ? <SearchProgress search={search} /> : <NoDriver trip={trip} />}
         <TripIncidents trip={trip} />
         {search && <HeldFare trip={trip} />}
         <Divider />

@@ -1,0 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
+import { saveFile } from '../../lib/saveFile';
+
+export const useDownload = (path, name) => useMutation({ mutationFn: () => saveFile(path, name) });
