@@ -1,4 +1,4 @@
-// Transit nodes: the few hundred vertices at the top of the hierarchy, through which every long way
+// Transit nodes: the thousand or so vertices at the top of the hierarchy, through which every long way
 // passes. A place reaches them by a handful of access nodes, and the ways between them are tabled.
 import { NO_LIMIT, UNREACHED, weightOf } from './search.js';
 

@@ -32,6 +32,7 @@ export class TravelTimes {
   #closureSets = 0;
   #buckets = new Int32Array(BUCKET_MASK + 1);
   #entries = new Int32Array(0);
+  #local = new Float64Array(0);
 
   constructor(sections, snapper, search) {
     this.#sections = sections;
@@ -54,12 +55,13 @@ export class TravelTimes {
       heading,
       closureSet,
       end,
+      offRoad: end.offRoad === true,
       // A bit for each edge that it lies on, folded into one word: most pairs share none.
       edgeBits: end.candidates.reduce((bits, { move }) => bits | (1 << (move >> 1)), 0),
       vertices,
       weights,
-      exitNodes: exits.map(({ node }) => node),
-      exitWeights: exits.map(({ weight }) => weight),
+      exitNodes: new Int16Array(exits.map(({ node }) => node)),
+      exitWeights: new Float64Array(exits.map(({ weight }) => weight)),
       fromTransit: isOrigin ? null : transit.weightsTo(access),
     };
   }
@@ -103,7 +105,7 @@ export class TravelTimes {
   /** Sets `best` to the weight of each origin's best way to a place that passes no transit node. */
   #findLocalWays(origins, { vertices, weights }, best) {
     const entries = this.#entries;
-    best.fill(Infinity);
+    for (let i = 0; i < origins.length; i++) best[i] = Infinity;
     for (let i = 0; i < vertices.length; i++) {
       for (let at = this.#buckets[vertices[i] & BUCKET_MASK]; at > 0; at = entries[at + NEXT]) {
         if (entries[at] !== vertices[i]) continue;
@@ -114,33 +116,34 @@ export class TravelTimes {
     }
   }
 
-  #seconds(from, to, localWeight) {
-    const { exitNodes, exitWeights } = from;
-    const { fromTransit } = to;
-    let best = localWeight;
-    for (let i = 0; i < exitNodes.length; i++) {
-      const weight = exitWeights[i] + fromTransit[exitNodes[i]];
-      if (weight < best) best = weight;
+  #fillColumn(seconds, column, width, origins, to) {
+    const { fromTransit, edgeBits } = to;
+    const local = this.#local;
+    this.#findLocalWays(origins, to, local);
+    for (let row = 0; row < origins.length; row++) {
+      const from = origins[row];
+      const { exitNodes, exitWeights } = from;
+      let best = local[row];
+      for (let i = 0; i < exitNodes.length; i++) {
+        const weight = exitWeights[i] + fromTransit[exitNodes[i]];
+        if (weight < best) best = weight;
+      }
+      let time = best < Infinity ? timeOf(best) : Infinity;
+      if (from.edgeBits & edgeBits) {
+        const along = wayAlongOneMove(this.#sections, from.end, to.end, costOf(best), 0);
+        if (along) time = along.time;
+      }
+      seconds[row * width + column] =
+        to.offRoad && time < Infinity ? withOffRoad(from.end, to.end, time).seconds : time / 1000;
     }
-    const along =
-      from.edgeBits & to.edgeBits
-        ? wayAlongOneMove(this.#sections, from.end, to.end, costOf(best), 0)
-        : null;
-    if (!along && best === Infinity) return Infinity;
-    return withOffRoad(from.end, to.end, along ? along.time : timeOf(best)).seconds;
   }
 
   #fill(seconds, fromPoints, toPoints, closures) {
     const origins = fromPoints.map((point) => this.#placeAt(point, AWAY, closures));
     const destinations = toPoints.map((point) => this.#placeAt(point, TOWARD, closures));
-    const local = origins.map(() => Infinity);
+    if (this.#local.length < origins.length) this.#local = new Float64Array(origins.length);
     this.#fillBuckets(origins);
-    destinations.forEach((to, j) => {
-      this.#findLocalWays(origins, to, local);
-      for (let i = 0; i < origins.length; i++) {
-        seconds[i * destinations.length + j] = this.#seconds(origins[i], to, local[i]);
-      }
-    });
+    destinations.forEach((to, j) => this.#fillColumn(seconds, j, destinations.length, origins, to));
     this.#emptyBuckets(origins);
     return seconds;
   }
@@ -154,8 +157,9 @@ export class TravelTimes {
       transit: new TransitTable(this.#transitNodes, this.#search, closed),
     };
     this.#closures.set(name, closures);
+    const one = new Float64Array(1);
     return {
-      between: (from, to) => this.#fill([Infinity], [from], [to], closures)[0],
+      between: (from, to) => this.#fill(one, [from], [to], closures)[0],
       table: (from, to = from) =>
         this.#fill(new Float64Array(from.length * to.length), from, to, closures),
     };
