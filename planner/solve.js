@@ -36,8 +36,8 @@ const usualIterations = ({ trips }) =>
 /** Past this, a stage has nothing left to find in a small part. */
 const enoughIterations = ({ trips }) => 20 * trips.length ** 2;
 
-/** Large parts need more than their share of the trips. */
-const effortFor = ({ trips }) => trips.length ** 1.5;
+/** A small part gets more than its share of the trips: it goes first, on code not yet optimised. */
+const effortFor = ({ trips }) => trips.length + 15;
 
 /** `spent(more)` and `end` are in iterations or in milliseconds. Only the first is repeatable. */
 function createBudget({ seconds, iterations }) {

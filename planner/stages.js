@@ -63,7 +63,7 @@ const polish = (annealing, ...rest) =>
 const descend = (...args) => improveFrom(2, ...args);
 
 export const STAGES = [
-  { share: 0.65, run: replan },
+  { share: 0.75, run: replan },
   { share: 0.35, run: serve },
   { share: 0.45, run: rescue },
   { share: 0.85, run: polish },
