@@ -1,8 +1,12 @@
+import closeWithGrace from 'close-with-grace';
 import { openRegion } from '#region/index.js';
+import { SECOND } from '#rules/time.js';
 import { buildApp } from '../wiring/app.js';
 import { createService } from '../wiring/service.js';
 import { SetupError } from '../base/setupError.js';
 import { progressDisplay } from './progress.js';
+
+const SHUTDOWN_DEADLINE = 15 * SECOND;
 
 export async function loadRegion({ regionDir, regionCacheDir }) {
   const progress = progressDisplay('Building the region');
@@ -28,17 +32,14 @@ export async function listen(settings) {
   }
   service.jobs.start();
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      await service.close();
-      service.log.info('stopped');
-      process.exit(0);
-    });
-  }
+  // Past the deadline, or at a second signal, the process ends at once, which loses nothing.
+  closeWithGrace({ delay: SHUTDOWN_DEADLINE, logger: service.log }, async ({ err }) => {
+    if (err) service.log.error({ err }, 'stopping on an error');
+    await service.close();
+    service.log.info('stopped');
+  });
   const host = ['0.0.0.0', '::'].includes(settings.host) ? '127.0.0.1' : settings.host;
-  return {
-    service,
-    app,
-    url: `http://${host.includes(':') ? `[${host}]` : host}:${app.server.address().port}`,
-  };
+  const url = `http://${host.includes(':') ? `[${host}]` : host}:${app.server.address().port}`;
+  if (settings.mode !== 'production') settings.publicUrl ??= url;
+  return { service, app, url };
 }

@@ -15,9 +15,9 @@ async function roomsFor(service, { token, shareToken }) {
 
 export async function attachSocket(app, service) {
   const { io } = service.live;
-  if (service.pool) {
+  if (service.relayPool) {
     const errorHandler = (err) => service.log.warn({ err }, 'socket relay failed');
-    service.live.relayThrough(createAdapter(service.pool, { errorHandler }));
+    service.live.relayThrough(createAdapter(service.relayPool, { errorHandler }));
   }
   io.use((socket, admit) =>
     roomsFor(service, socket.handshake.auth).then(

@@ -52,3 +52,10 @@ test('a crowd goes in overlapping batches, yet each key’s items go singly and 
   assert.deepEqual(await Promise.all(answers), serials);
   assert.ok(overlaps > 0);
 });
+
+test('a batch that hangs holds up only its own calls', async () => {
+  const echo = batched((items) => (items.includes('lost') ? new Promise(() => {}) : items));
+  echo('lost');
+  await sleep(10);
+  assert.equal(await echo('next'), 'next');
+});
