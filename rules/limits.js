@@ -17,6 +17,7 @@ export const MAX_UPCOMING_TRIPS = 100;
 export const PAGE_SIZE = 20;
 
 export const CODE_LENGTH = 6;
+export const BACKUP_CODE_LENGTH = 20;
 export const CODE_LIFE = 10 * MINUTE;
 export const CODE_TRIES = 5;
 export const QUOTE_LIFE = 10 * MINUTE;

@@ -20,8 +20,24 @@ export default {
   },
   rate_limited: {
     status: 429,
-    en: 'Too many requests. Please wait a moment and try again.',
-    fr: 'Trop de demandes. Patientez un instant, puis réessayez.',
+    en: ({ minutes }) => `Too many requests. Please try again in ${minutes} min.`,
+    fr: ({ minutes }) => `Trop de demandes. Réessayez dans ${minutes} min.`,
+  },
+  'rate_limited.codes': {
+    en: ({ minutes }) =>
+      `We have just sent a code: use the latest e-mail, or ask for another in ${minutes} min.`,
+    fr: ({ minutes }) =>
+      `Un code vient de partir : utilisez le dernier e-mail, ou redemandez-en un dans ${minutes} min.`,
+  },
+  'rate_limited.guesses': {
+    en: ({ minutes }) =>
+      `Too many wrong codes. Use the backup code in the e-mail, or try again in ${minutes} min.`,
+    fr: ({ minutes }) =>
+      `Trop de codes erronés. Utilisez le code de secours de l’e-mail, ou réessayez dans ${minutes} min.`,
+  },
+  'invalid_email.rejected': {
+    en: 'That address does not take e-mail. Please check it.',
+    fr: 'Cette adresse ne reçoit pas d’e-mails. Merci de la vérifier.',
   },
   not_found: {
     status: 404,

@@ -17,7 +17,11 @@ export const phone = text(40).transform((typed, check) => {
 export const contactDetails = z.object({ name: personName, phone });
 
 export const profileChange = contactDetails
-  .extend({ language: z.enum(LANGUAGES), pushToken: requiredText(1000).nullable() })
+  .extend({
+    language: z.enum(LANGUAGES),
+    pushToken: requiredText(1000).nullable(),
+    pushPlatform: z.enum(['ios', 'android']).nullable(),
+  })
   .partial();
 
 export const vehicle = z.object({

@@ -5,10 +5,16 @@ import { z } from 'zod';
 /** PostgreSQL can store neither NUL nor half of a surrogate pair. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+/** Marks that come along with pasted text and show nothing, such as a zero-width space. */
+const INVISIBLE = /[\p{Cf}\u115f\u1160\u2800\u3164\uffa0]|\u034f|[\ufe00-\ufe0f]/gu;
+
+export const withoutInvisible = (value) => value.replace(INVISIBLE, '');
+
+// Beside letters those marks stay, since emoji and some scripts are spelt with them.
 export const text = (max, tooLong = 'too_long') =>
   z
     .string()
-    .trim()
+    .overwrite((value) => (withoutInvisible(value).trim() ? value.trim() : ''))
     .max(max, tooLong)
     .refine((value) => !UNSTORABLE.test(value), 'unreadable_text');
 
@@ -19,7 +25,7 @@ export const squeezed = () =>
   z
     .string()
     .max(64, 'too_long')
-    .overwrite((value) => value.replace(/[\s.\u2010-\u2015\u200b-]/g, ''));
+    .overwrite((value) => withoutInvisible(value).replace(/[\s.\u2010-\u2015-]/g, ''));
 
 export const id = z.uuid();
 export const cents = z.int().min(0).max(100_000_000);

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { deleteRowsWith, rowsWith } from '../db/rows.js';
 import { userRoom } from '../realtime/live.js';
-import { sessions, signInCodes, users, vehicles } from './tables.js';
+import { codeLetters, sessions, users, vehicles } from './tables.js';
 import { readUser } from './users.js';
 
 export const collect = async (service, { id }) => ({
@@ -12,7 +12,7 @@ export const collect = async (service, { id }) => ({
 export async function erase(tx, { id, email }) {
   await deleteRowsWith(tx, sessions.userId, id);
   await deleteRowsWith(tx, vehicles.driverId, id);
-  await deleteRowsWith(tx, signInCodes.email, email);
+  await deleteRowsWith(tx, codeLetters.email, email);
   tx.afterCommit(({ live }) => live.disconnect(userRoom(id)));
   await tx.db
     .update(users)
@@ -22,7 +22,6 @@ export async function erase(tx, { id, email }) {
       phone: '',
       driverStatus: null,
       licenceNumber: null,
-      pushToken: null,
       paymentCustomerId: null,
       deletedAt: tx.clock.now(),
     })

@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigserial,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { LANGUAGES, VEHICLE_CLASSES } from '#rules/limits.js';
 import { instant, isOneOf, primaryId } from '../db/columns.js';
 import { wordsOf } from '../db/words.js';
@@ -22,7 +32,7 @@ export const users = pgTable(
     // See rules/papers.js.
     papers: jsonb().notNull().default({}),
     language: text().notNull(),
-    pushToken: text().unique(),
+    pushToken: text().unique(), // DROP
     paymentCustomerId: text(),
     simulated: boolean().notNull().default(false),
     // Running totals, so that showing a driver's rating does not read all their trips.
@@ -67,11 +77,37 @@ export const sessions = pgTable(
   {
     tokenHash: text().primaryKey(),
     userId: userId().notNull(),
+    pushToken: text(),
+    pushPlatform: text(),
     createdAt: instant().notNull().defaultNow(),
   },
-  (t) => [index('sessions_user').on(t.userId), index('sessions_age').on(t.createdAt)],
+  (t) => [
+    index('sessions_user').on(t.userId),
+    index('sessions_push_token').on(t.pushToken),
+    index('sessions_age').on(t.createdAt),
+  ],
 );
 
+/** One row for each e-mail with a sign-in code. It has no hashes until it has been sent. */
+export const codeLetters = pgTable(
+  'code_letters',
+  {
+    id: bigserial({ mode: 'number' }).primaryKey(),
+    email: text().notNull(),
+    // A hash of the network that asked for it.
+    source: text().notNull(),
+    codeHash: text(),
+    backupHash: text(),
+    // The wrong tries, each as `{ source, at }`.
+    misses: jsonb().notNull().default([]),
+    spent: boolean().notNull().default(false),
+    sentAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [index('code_letters_email').on(t.email)],
+);
+
+// DROP
 export const signInCodes = pgTable('sign_in_codes', {
   email: text().primaryKey(),
   codeHash: text(),

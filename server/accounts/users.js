@@ -1,7 +1,6 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
-import { inTransaction } from '../db/transaction.js';
+import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
 import { found } from '../base/refusal.js';
-import { users, vehicles } from './tables.js';
+import { sessions, users, vehicles } from './tables.js';
 
 const isAccount = (id) => and(eq(users.id, id), isNull(users.deletedAt));
 
@@ -10,8 +9,17 @@ export const selectUsers = ({ db }) =>
 
 export const withVehicle = (row) => ({ ...row.users, vehicle: row.vehicles });
 
-export const readUser = async (service, id) =>
-  withVehicle(found(await selectUsers(service).where(isAccount(id))));
+/** The user with their vehicle, and the push token of their newest device. */
+export async function readUser(service, id) {
+  const user = withVehicle(found(await selectUsers(service).where(isAccount(id))));
+  const [device] = await service.db
+    .select({ pushToken: sessions.pushToken })
+    .from(sessions)
+    .where(and(eq(sessions.userId, id), isNotNull(sessions.pushToken)))
+    .orderBy(desc(sessions.createdAt))
+    .limit(1);
+  return { ...user, pushToken: device?.pushToken ?? null };
+}
 
 /** Whatever depends on a person being free, or still having an account, takes this lock first. */
 export const lockUser = async ({ db }, id) =>
@@ -29,28 +37,9 @@ export async function ensureUser({ db, clock }, { email, language }) {
 }
 
 export async function updateProfile(service, id, changes) {
-  const { pushToken } = changes;
-  await inTransaction(service, async (tx) => {
-    if (pushToken) {
-      // A phone speaks for the account that signed in on it last.
-      await tx.db
-        .update(users)
-        .set({ pushToken: null })
-        .where(and(eq(users.pushToken, pushToken), ne(users.id, id)));
-      tx.afterCommit(() => void registerToken(service, pushToken));
-    }
-    await tx.db
-      .update(users)
-      .set({ id, ...changes })
-      .where(isAccount(id));
-  });
+  await service.db
+    .update(users)
+    .set({ id, ...changes })
+    .where(isAccount(id));
   return readUser(service, id);
-}
-
-async function registerToken({ pushSender, log }, token) {
-  try {
-    await pushSender.register(token);
-  } catch (err) {
-    log.warn({ err }, 'the push sender refused a token');
-  }
 }

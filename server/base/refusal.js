@@ -1,4 +1,5 @@
 import { refusalCode, refusalStatus, refusalText } from '#rules/refusals/index.js';
+import { MINUTE } from '#rules/time.js';
 
 /**
  * A "no" for the user. `details` fills in the text, and may be a function of the reader's language;
@@ -20,6 +21,10 @@ export class Refusal extends Error {
     });
   }
 }
+
+/** A limit says when it ends. */
+export const limitedUntil = (key, retryAt, now, extras) =>
+  new Refusal(key, { minutes: Math.ceil((retryAt - now) / MINUTE) }, { retryAt, ...extras });
 
 /** The first row of a query. Somebody else's record answers as one that does not exist. */
 export function found([row]) {

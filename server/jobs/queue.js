@@ -52,16 +52,16 @@ export function claimDue({ db, clock }, limit) {
 }
 
 /** Ends a run. If the job was scheduled anew meanwhile, the sooner of the two wishes stands. */
-export async function finish({ db }, job, { againAt, failures }) {
+export async function finish({ db }, job, { againAt, ...failing }) {
   const untouched = eq(jobs.stamp, job.stamp);
   if (!againAt) return void (await db.delete(jobs).where(and(isJob(job), untouched)));
   const runAt = sql`case when ${untouched} then ${againAt.toISOString()}::timestamptz else ${noLaterThan(againAt)} end`;
   await db
     .insert(jobs)
-    .values({ kind: job.kind, subject: job.subject, runAt: againAt, failures })
+    .values({ kind: job.kind, subject: job.subject, runAt: againAt, ...failing })
     .onConflictDoUpdate({
       target: [jobs.kind, jobs.subject],
-      set: { runAt, failures, stamp: newStamp },
+      set: { runAt, ...failing, stamp: newStamp },
     });
 }
 

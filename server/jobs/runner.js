@@ -1,4 +1,5 @@
-import { setImmediate as yieldToRequests, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import pTimeout from 'p-timeout';
 import { after, HOUR, MINUTE, SECOND } from '#rules/time.js';
 import { claimDue, finish } from './queue.js';
 
@@ -11,7 +12,7 @@ const REQUEST_PATIENCE = 3 * SECOND;
 const retryDelay = (failures) => Math.min(2 ** failures * SECOND, HOUR);
 
 /** Runs the deadlines in the jobs table. Any number of instances may run one each. */
-export function createJobRunner(service, { handlers, chores }) {
+export function createJobRunner(service, { handlers, chores, onOutcome }) {
   const running = new Set();
   const timers = [];
 
@@ -25,13 +26,18 @@ export function createJobRunner(service, { handlers, chores }) {
 
   async function run(job) {
     const outcome = await handlers[job.kind].run(service, job.subject, job).then(
-      (againAt) => ({ againAt, failures: 0 }),
+      (againAt) => ({ againAt, failures: 0, failingSince: null }),
       (err) => {
         service.log.warn({ err, job: job.kind, subject: job.subject }, 'job will be retried');
         const againAt = after(service.clock.now(), retryDelay(job.failures));
-        return { againAt, failures: job.failures + 1 };
+        return {
+          againAt,
+          failures: job.failures + 1,
+          failingSince: job.failingSince ?? service.clock.now(),
+        };
       },
     );
+    await onOutcome(service, job, outcome);
     await finish(service, job, outcome);
   }
 
@@ -57,9 +63,7 @@ export function createJobRunner(service, { handlers, chores }) {
     async runNow(job) {
       const done = track(run(job));
       if (handlers[job.kind].background) return;
-      const patience = new AbortController();
-      await Promise.race([done, sleep(REQUEST_PATIENCE, null, patience).catch(() => {})]);
-      patience.abort();
+      await pTimeout(done, { milliseconds: REQUEST_PATIENCE, message: false });
     },
 
     /** Answers once everything that is due has been done. */

@@ -8,6 +8,7 @@ export const jobs = pgTable(
     subject: uuid().notNull(),
     runAt: instant().notNull(),
     failures: integer().notNull().default(0),
+    failingSince: instant(),
     // Changes whenever the job is scheduled or claimed, so that a run can tell if it is the last word.
     stamp: uuid().notNull().defaultRandom(),
   },

@@ -11,12 +11,15 @@ import { asOutside } from '../db/outside.js';
  */
 
 const SMTP_TIMEOUT = 8 * SECOND;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 const LETTERS_REMEMBERED = 20_000;
 
 async function smtpMailer({ smtpUrl, mailFrom }) {
   const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: smtpUrl,
+    // Without this, a server that offers no STARTTLS would get the password and the codes in clear.
+    requireTLS: !LOOPBACK.test(new URL(smtpUrl).hostname),
     connectionTimeout: SMTP_TIMEOUT,
     greetingTimeout: SMTP_TIMEOUT,
     socketTimeout: SMTP_TIMEOUT,
@@ -32,8 +35,12 @@ async function smtpMailer({ smtpUrl, mailFrom }) {
 }
 
 const terminalMailer = () => ({
-  send: ({ to, subject, code }) =>
-    console.log(code ? `Sign-in code for ${to}: ${code}` : `E-mail for ${to}: ${subject}`),
+  send: ({ to, subject, code, backupCode }) =>
+    console.log(
+      code
+        ? `Sign-in code for ${to}: ${code} (backup code ${backupCode})`
+        : `E-mail for ${to}: ${subject}`,
+    ),
 });
 
 function rememberingMailer() {

@@ -8,7 +8,6 @@ import { notifications } from './tables.js';
 import { NOTIFICATION_TEXTS } from './texts/index.js';
 import { mailUnlessSeen } from './unseenMail.js';
 
-const RETRIES = 3;
 const LISTED = 100;
 const KEPT_FOR = 120 * DAY;
 
@@ -49,23 +48,6 @@ export async function notify(tx, userId, key, { trip, threadId, details }) {
   if (urgent) await mailUnlessSeen(tx, userId);
 }
 
-export async function deliverNotification({ db, pushSender, log }, id, { failures }) {
-  const [row] = await db
-    .select()
-    .from(notifications)
-    .innerJoin(users, eq(users.id, notifications.userId))
-    .where(eq(notifications.id, id));
-  if (!row) return;
-  const { userId, title, body, type, tripId, threadId } = row.notifications;
-  const data = { id, type, tripId, threadId };
-  try {
-    await pushSender.send(userId, title, body, data, row.users.pushToken);
-  } catch (err) {
-    if (failures < RETRIES) throw err;
-    log.error({ err, notificationId: id }, 'a push was given up');
-  }
-}
-
 export const listNotifications = ({ db }, userId) =>
   db
     .select()
@@ -76,3 +58,5 @@ export const listNotifications = ({ db }, userId) =>
 
 export const forgetOldNotifications = ({ db, clock }) =>
   db.delete(notifications).where(lt(notifications.createdAt, after(clock.now(), -KEPT_FOR)));
+
+export { deliverNotification } from './push.js';

@@ -3,15 +3,22 @@ import { profileChange } from '#rules/schemas/account.js';
 import { codeCheck, codeRequest } from '#rules/schemas/signIn.js';
 import { inTransaction } from '../db/transaction.js';
 import { bearerToken } from '../http/authenticate.js';
-import { EXPORT_LIMIT, SIGN_IN_LIMIT } from '../http/rateLimits.js';
+import { EXPORT_LIMIT, networkOf, SIGN_IN_LIMIT } from '../http/rateLimits.js';
 import { ANYONE, route } from '../http/route.js';
 import { goOffline } from '../dispatch/offline.js';
+import { savePushToken } from '../notifications/push.js';
 import { deleteAccount } from '../people/deletion.js';
 import { userReply } from '../accounts/replies.js';
 import { exportPersonalData } from '../people/export.js';
 import { closeSession } from '../accounts/sessions.js';
 import { sendCode, signIn } from '../accounts/signIn.js';
 import { readUser, updateProfile } from '../accounts/users.js';
+
+const attemptOf = (request) => ({
+  ...request.body,
+  language: request.language,
+  network: networkOf(request),
+});
 
 export default async function accountRoutes(app, { service }) {
   const signInStep = { access: 'public', rateLimit: SIGN_IN_LIMIT };
@@ -20,7 +27,7 @@ export default async function accountRoutes(app, { service }) {
   app.post(
     '/auth/code',
     route({ ...signInStep, summary: 'Mail a sign-in code', body: codeRequest }),
-    ({ body, language }) => sendCode(service, { ...body, language }),
+    (request) => sendCode(service, attemptOf(request)),
   );
 
   app.post(
@@ -31,15 +38,14 @@ export default async function accountRoutes(app, { service }) {
       body: codeCheck,
       reply: z.object({ token: z.string(), user: userReply, isNew: z.boolean() }),
     }),
-    ({ body, language }) => signIn(service, { ...body, language }),
+    (request) => signIn(service, attemptOf(request)),
   );
 
   app.post(
     '/auth/sign-out',
-    route({ access: ANYONE, summary: 'End this session, and forget the push token' }),
+    route({ access: ANYONE, summary: 'End this session, and forget its push token' }),
     (request) =>
       inTransaction(service, async (tx) => {
-        await updateProfile(tx, request.user.id, { pushToken: null });
         await goOffline(tx, request.user.id);
         await closeSession(tx, bearerToken(request));
       }),
@@ -52,7 +58,12 @@ export default async function accountRoutes(app, { service }) {
   app.patch(
     '/me',
     route({ ...ownAccount, summary: 'Change the profile', body: profileChange }),
-    ({ user, body }) => updateProfile(service, user.id, body),
+    async (request) => {
+      const { pushToken, pushPlatform, ...profile } = request.body;
+      if (pushToken !== undefined)
+        await savePushToken(service, bearerToken(request), { pushToken, pushPlatform });
+      return updateProfile(service, request.user.id, profile);
+    },
   );
 
   app.delete('/me', route({ ...ownAccount, summary: 'Delete the account' }), ({ user }) =>

@@ -30,13 +30,22 @@ export default async function mapRoutes(app, { service }) {
   app.get(
     '/map/style.json',
     open('The style of the base map, for MapLibre and Mapbox', {
-      query: z.object({ language: z.enum(['fr', 'en']).optional() }),
+      query: z.object({
+        language: z.enum(['fr', 'en']).optional(),
+        base: z
+          .url({ protocol: /^https?$/ })
+          .max(300)
+          .optional()
+          .describe(
+            'The address by which the client reaches this server, which a proxy may hide from it',
+          ),
+      }),
     }),
     async (request, reply) => {
       // It repeats the address by which it was asked for, so no shared cache may keep it.
       reply.header('cache-control', 'private, max-age=300');
       return tiles.style({
-        baseUrl: `${request.protocol}://${request.host}`,
+        baseUrl: request.query.base ?? `${request.protocol}://${request.host}`,
         language: request.query.language ?? request.language,
       });
     },

@@ -5,6 +5,9 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { SECOND } from '#rules/time.js';
+import { refuseOldApps } from '../http/appVersion.js';
+import { createMetrics } from '../monitoring/metrics.js';
 import { requireAccess } from '../http/authenticate.js';
 import { answerError } from '../http/errors.js';
 import { makeRepeatsSafe } from '../http/idempotency.js';
@@ -69,11 +72,21 @@ export async function buildApp(service, { onRoute } = {}) {
     done();
   });
 
+  const metrics = createMetrics(service);
+  app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    metrics.calls.observe(
+      { method, route: routeOptions.url ?? 'none', status: statusCode },
+      elapsedTime / SECOND,
+    );
+    done();
+  });
+
+  refuseOldApps(app, settings);
   requireAccess(app, service);
   if (settings.mode === 'stand-in') addStandIn(app, service);
-  else await limitRates(app);
+  else await limitRates(app, service);
   makeRepeatsSafe(app, service);
-  await app.register(autoload, { dir: ROUTES, options: { service } });
+  await app.register(autoload, { dir: ROUTES, options: { service, metrics } });
   await attachSocket(app, service);
   return app;
 }

@@ -4,6 +4,7 @@ import { openDatabase } from '../db/open.js';
 import { createJobRunner } from '../jobs/runner.js';
 import { createLog } from '../base/log.js';
 import { fillMissingCompany } from '../trips/snapshot.js';
+import { watchFailures } from '../monitoring/failingJobs.js';
 import { CHORES, HANDLERS } from './jobs.js';
 import { loadGateway, loadPushSender } from './plugIns.js';
 import { REACTIONS } from './reactions.js';
@@ -11,7 +12,7 @@ import { createLive } from '../realtime/live.js';
 
 /** Everything that the server's functions work with. They take it as their first argument. */
 export async function createService(settings, { region, log = createLog(settings.logLevel) }) {
-  const { db, pool, close } = await openDatabase({
+  const { close, ...database } = await openDatabase({
     url: settings.databaseUrl,
     folder: settings.dataDir,
     log,
@@ -21,8 +22,7 @@ export async function createService(settings, { region, log = createLog(settings
     settings,
     region,
     log,
-    db,
-    pool,
+    ...database,
     clock: createClock(),
     reactions: REACTIONS,
     live: createLive(settings),
@@ -38,7 +38,11 @@ export async function createService(settings, { region, log = createLog(settings
   // Jobs need roads. A one-off command, which loads none, leaves them to the running instances.
   if (region) {
     await fillMissingCompany(service);
-    service.jobs = createJobRunner(service, { handlers: HANDLERS, chores: CHORES });
+    service.jobs = createJobRunner(service, {
+      handlers: HANDLERS,
+      chores: CHORES,
+      onOutcome: watchFailures,
+    });
     service.onClose(service.jobs.stop);
   }
   return service;

@@ -1,3 +1,15 @@
+CREATE TABLE "code_letters" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"source" text NOT NULL,
+	"code_hash" text,
+	"backup_hash" text,
+	"misses" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"spent" boolean DEFAULT false NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "alerts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" text NOT NULL,
@@ -42,7 +54,10 @@ DROP INDEX "payments_request";--> statement-breakpoint
 DROP INDEX "refunds_request";--> statement-breakpoint
 DROP INDEX "trips_to_review";--> statement-breakpoint
 DROP INDEX "trips_one_now_per_rider";--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "push_token" text;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "push_platform" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "papers" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "jobs" ADD COLUMN "failing_since" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "seen" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "urgent" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "mailed_at" timestamp (3) with time zone;--> statement-breakpoint
@@ -78,6 +93,7 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_driver_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "confirmations" ADD CONSTRAINT "confirmations_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "code_letters_email" ON "code_letters" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_one_per_cause" ON "alerts" USING btree ("kind","subject") WHERE "alerts"."cause_gone_at" is null;--> statement-breakpoint
 CREATE INDEX "alerts_open" ON "alerts" USING btree ("rank","due_at","id") WHERE "alerts"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "alerts_closed" ON "alerts" USING btree ("closed_at","id");--> statement-breakpoint
@@ -85,6 +101,7 @@ CREATE INDEX "alerts_trip" ON "alerts" USING btree ("trip_id");--> statement-bre
 CREATE INDEX "alerts_driver" ON "alerts" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "requests_age" ON "requests" USING btree ("created_at");--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_copy_to_id_users_id_fk" FOREIGN KEY ("copy_to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_push_token" ON "sessions" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "users_operators" ON "users" USING btree ("id") WHERE "users"."role" = 'operator';--> statement-breakpoint
 CREATE INDEX "users_words" ON "users" USING gin (to_tsvector('simple', regexp_replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce("name", ''), nfkd)), '[\u0300-\u036f]', '', 'g'), 'œ', 'oe'), 'æ', 'ae'), 'ß', 'ss'), 'ø', 'o'), 'ł', 'l'), '[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+', ' ', 'g')));--> statement-breakpoint
 CREATE INDEX "notifications_unseen" ON "notifications" USING btree ("trip_id") WHERE not "notifications"."seen";--> statement-breakpoint

@@ -74,7 +74,9 @@ test('production names everything that it cannot reach at once', async () => {
 test('local mode mails the code when it has an SMTP server', async (t) => {
   const mail = await startMailServer(t);
   const mailer = await createMailer({ smtpUrl: mail.url, mailFrom: COMPANY.MAIL_FROM });
-  await mailer.send(codeLetter('ana@example.com', '012345', 'fr'));
+  await mailer.send(
+    codeLetter('ana@example.com', { code: '012345', backupCode: '1'.repeat(20) }, 'fr'),
+  );
   assert.match(mail.letters[0].content, /Subject: 012345 est votre code/);
 });
 
