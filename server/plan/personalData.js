@@ -1,0 +1,16 @@
+import { deleteRowsWith, rowsWith } from '../db/rows.js';
+import { replanDriver } from './drivers.js';
+import { daysOff, reservations, shifts, usualWeeks } from './tables.js';
+
+export const collect = async (service, { id }) => ({
+  shifts: await rowsWith(service, shifts.driverId, id),
+  usualWeek: await rowsWith(service, usualWeeks.driverId, id),
+  daysOff: await rowsWith(service, daysOff.driverId, id),
+  reservations: await rowsWith(service, reservations.driverId, id),
+});
+
+/** A base is often a home. */
+export async function erase(tx, { id, role }) {
+  for (const table of [shifts, usualWeeks, daysOff]) await deleteRowsWith(tx, table.driverId, id);
+  if (role === 'driver') await replanDriver(tx, id, { all: true });
+}

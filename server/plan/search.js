@@ -1,0 +1,72 @@
+import { hash } from 'node:crypto';
+import { ON_TIME_MIN } from '#rules/day.js';
+import { WATCHED_MIN } from './conditions.js';
+import { mayTake } from './eligibility.js';
+import { doubtAt, problemOf, rescueLateness, wasPromised } from './problem.js';
+import { isAbandoned, isWaiting, ownLegs, ownUnplaced } from './troubles.js';
+
+/** While a trip of the coming hours is in danger, the search tries again this often. */
+export const RETRY_MIN = 10;
+
+const inDanger = (plan) =>
+  ownLegs(plan).filter((held) => {
+    const isLate = held.leg.late > ON_TIME_MIN - doubtAt(plan, held.trip.at);
+    return isWaiting(held) && (isLate || isAbandoned(held, plan.now));
+  });
+
+/** Changes when a search could find something that the last one did not. */
+export function stateOf(plan) {
+  const troubled = [...ownUnplaced(plan), ...inDanger(plan).map(({ trip }) => trip)];
+  const isPressing = troubled.some(({ at }) => at - plan.now <= WATCHED_MIN);
+  const isMovable = ({ hold }) => hold !== 'confirmed';
+  const line = ({ id, at }) => [id, at];
+  const state = [
+    troubled.map(line),
+    isPressing && [Math.floor(plan.now / RETRY_MIN), plan.pace],
+    plan.days.map(({ hours, trips, isUp, driver }) => [
+      hours?.id,
+      driver.approved,
+      isPressing && isUp,
+      (troubled.length > 0 && !isPressing ? trips : trips.filter(isMovable)).map(line),
+    ]),
+  ];
+  return hash('sha1', JSON.stringify(state));
+}
+
+async function search(service, plan, unplaced, isRescue) {
+  const { days, entries, problem } = await problemOf(plan, unplaced, isRescue);
+  const { shiftOf } = await service.planner.solve(problem, { seed: plan.now });
+  const moves = [];
+  for (const [i, held] of entries.entries()) {
+    const day = days[shiftOf[i]];
+    const isAbsent = held.day && isAbandoned(held, plan.now);
+    // An absent driver may yet turn up for a trip that nobody else can take.
+    if (day === held.day || (!day && isAbsent)) continue;
+    // One promise is not broken to keep another.
+    if (!day && held.trip.hold === 'confirmed') return [];
+    const ending = isAbsent ? 'absent' : 'moved';
+    moves.push({ trip: held.trip, day, ending: day ? ending : 'unfit' });
+  }
+  return moves;
+}
+
+const placeable = (plan) =>
+  ownUnplaced(plan).filter((trip) => plan.days.some((day) => mayTake(day, trip)));
+
+const hasChoice = ({ days }) => days.filter(({ hours }) => hours).length > 1;
+
+/** The moves to the best plan that the search finds within the rules. */
+export async function improve(service, plan) {
+  const unplaced = placeable(plan);
+  const isOpen = (held) => isWaiting(held) && held.trip.hold !== 'confirmed';
+  const mayMove = hasChoice(plan) && (ownLegs(plan).some(isOpen) || inDanger(plan).length > 0);
+  return unplaced.length > 0 || mayMove ? search(service, plan, unplaced, false) : [];
+}
+
+/** The moves that save what can be saved of the promised trips which that left late or lost. */
+export async function rescue(service, plan) {
+  const mayBeLate = (trip) => rescueLateness(plan, trip) > 0;
+  const lost = placeable(plan).filter((trip) => wasPromised(trip) && mayBeLate(trip));
+  const mayMove = hasChoice(plan) && inDanger(plan).some(({ trip }) => mayBeLate(trip));
+  return lost.length > 0 || mayMove ? search(service, plan, lost, true) : [];
+}
