@@ -1,20 +1,36 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
+import { OFFER_LIFE } from '#rules/limits.js';
+import { after } from '#rules/time.js';
 import { findTrip } from '../trips/access.js';
 import { recordEvent } from '../trips/events.js';
 import { trips } from '../trips/tables.js';
 import { offerIsOpen, offers } from './tables.js';
 import { wakeSearchesNear } from './wake.js';
 
-/** The offers that these drivers can still answer, with what their cards show. */
-export async function pendingOffersOf({ db, clock }, driverIds) {
-  const rows = await db
+/** The offers that these drivers can still answer, as `{ offer, trip }`. */
+export const openOffersOf = ({ db, clock }, driverIds) =>
+  db
     .select({ offer: offers, trip: trips })
     .from(offers)
     .innerJoin(trips, eq(trips.id, offers.tripId))
     .where(
       and(inArray(offers.driverId, driverIds), offerIsOpen, gt(offers.expiresAt, clock.now())),
     );
-  return rows.map(({ offer, trip }) => ({ ...trip, ...offer, fare: trip.quotedFare }));
+
+/** The same as their cards show them, for the drivers' phones. This starts an early offer's 30 seconds. */
+export async function pendingOffersOf(service, driverIds) {
+  const rows = await openOffersOf(service, driverIds);
+  const expiresAt = after(service.clock.now(), OFFER_LIFE);
+  for (const { offer } of rows.filter(({ offer }) => offer.early && offer.expiresAt > expiresAt)) {
+    await service.db.update(offers).set({ expiresAt }).where(eq(offers.id, offer.id));
+    Object.assign(offer, { expiresAt });
+  }
+  return rows.map(({ offer, trip }) => ({
+    ...trip,
+    ...offer,
+    ...(offer.early && { sentAt: after(offer.expiresAt, -OFFER_LIFE) }),
+    fare: trip.quotedFare,
+  }));
 }
 
 /** Ends the open offer that matches, if there is one, and answers it. */
@@ -28,9 +44,9 @@ export async function closeOffer(tx, matching, response) {
   return offer;
 }
 
-/** Takes back a trip's open offer, which frees its driver for another. */
-export async function withdrawOfferFor(tx, tripId) {
-  const offer = await closeOffer(tx, eq(offers.tripId, tripId), 'expired');
+/** Takes back the open offer that matches, which frees its driver for another. */
+export async function withdrawOffer(tx, matching) {
+  const offer = await closeOffer(tx, matching, 'expired');
   if (offer) tx.afterCommit((service) => wakeSearchesNear(service, offer.driverId));
   return offer;
 }

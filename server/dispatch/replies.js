@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { driverCardReply } from '../accounts/replies.js';
 import { tripRecordReply } from '../trips/replies.js';
 
 export const offerReply = tripRecordReply
@@ -17,6 +16,10 @@ export const offerReply = tripRecordReply
     passengers: true,
     luggage: true,
     skis: true,
+    childSeats: true,
+    note: true,
+    stops: true,
+    stayMin: true,
   })
   .extend({
     tripId: z.string(),
@@ -25,7 +28,3 @@ export const offerReply = tripRecordReply
     etaMin: z.number(),
     fare: z.number(),
   });
-
-export const candidateReply = driverCardReply
-  .omit({ rating: true })
-  .extend({ online: z.boolean(), etaMin: z.number().nullable() });

@@ -1,16 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { MAX_OFFERS, OFFER_LIFE } from '#rules/limits.js';
 import { after, SECOND } from '#rules/time.js';
-import { users } from '../accounts/tables.js';
 import { inTransaction } from '../db/transaction.js';
 import { lockTrip } from '../trips/access.js';
-import { recordEvent } from '../trips/events.js';
 import { moveTrip } from '../trips/move.js';
-import { staysPunctual } from './diary.js';
-import { isFree, isListening, mayBeOffered, selectCars, suitsTrip } from './fleet.js';
-import { withdrawOfferFor } from './offers.js';
-import { findFreeDriver, minutesOf } from './soonest.js';
-import { offers } from './tables.js';
+import { trips } from '../trips/tables.js';
+import { mayBeOffered } from './fleet.js';
+import { lapseOffer, makeOffer } from './offering.js';
+import { releaseIfDue } from './release.js';
+import { findFreeDriver } from './soonest.js';
+import { isOfSearch, offerIsOpen, offers } from './tables.js';
 
 /** With nobody to ask, the search looks again this often, for cars that have come into reach. */
 const LOOK_AGAIN = 5 * SECOND;
@@ -23,57 +22,44 @@ const sooner = (a, b) => (a < b ? a : b);
 async function review(tx, tripId) {
   const trip = await lockTrip(tx, tripId);
   const now = tx.clock.now();
+  // A release that starts a search has this job run again.
+  if (trip.status === 'scheduled') return { againAt: (await releaseIfDue(tx, trip)).againAt };
   if (trip.status !== 'searching') return {};
   if (now >= trip.searchEndsAt) {
     await moveTrip(tx, trip, 'no_driver');
     return {};
   }
 
-  const made = await tx.db.select().from(offers).where(eq(offers.tripId, tripId));
+  const made = await tx.db
+    .select({ id: offers.id, response: offers.response, expiresAt: offers.expiresAt, early: offers.early })
+    .from(offers)
+    .innerJoin(trips, eq(trips.id, offers.tripId))
+    .where(and(eq(offers.tripId, tripId), or(isOfSearch, offerIsOpen)));
   const open = made.find(({ response }) => response === 'pending');
-  if (open?.expiresAt > now) return { againAt: open.expiresAt };
-  if (open) {
-    await withdrawOfferFor(tx, tripId);
-    await recordEvent(tx, trip, 'offer_lapsed', { data: { driverId: open.driverId } });
-  }
+  // An early offer that is still waiting for its phone has the first turn, and no more.
+  const firstTurnEndsAt = after(trip.statusAt, OFFER_LIFE);
+  const openUntil = open?.early ? sooner(open.expiresAt, firstTurnEndsAt) : open?.expiresAt;
+  if (openUntil > now) return { againAt: openUntil };
+  if (open) await lapseOffer(tx, trip, eq(offers.id, open.id));
   // After the last offer the trip stays open to the operator, until its time ends.
-  return made.length < MAX_OFFERS ? { trip } : { againAt: trip.searchEndsAt };
+  return made.filter(({ early }) => !early).length < MAX_OFFERS ? { trip } : { againAt: trip.searchEndsAt };
 }
 
-/** The look-up was slow and unlocked, so both the trip and the driver are checked again. */
-async function makeOffer(tx, tripId, { driverId, seconds }) {
-  const { db } = tx;
+/** The look-up was slow and unlocked, so the trip is checked again. */
+async function offerTo(tx, tripId, car) {
   const { trip, againAt } = await review(tx, tripId);
   if (!trip) return { againAt };
-  const now = tx.clock.now();
-  const isDriver = eq(users.id, driverId);
-  await db.select({ id: users.id }).from(users).where(isDriver).for('no key update');
-  const [car] = await selectCars(
-    tx,
-    isDriver,
-    suitsTrip(trip),
-    isListening(now),
-    isFree(db),
-    mayBeOffered(db, tripId),
-  );
-  if (!car || !(await staysPunctual(tx, { driverId, seconds }, trip))) return { trip };
-
-  const expiresAt = sooner(after(now, OFFER_LIFE), trip.searchEndsAt);
-  await db
-    .insert(offers)
-    .values({ tripId, driverId, etaMin: minutesOf(seconds), sentAt: now, expiresAt });
-  tx.afterCommit(({ live }) => live.toUser(driverId, 'offers'));
-  await recordEvent(tx, trip, 'offered', { data: { driverId } });
-  return { againAt: expiresAt };
+  const expiresAt = sooner(after(tx.clock.now(), OFFER_LIFE), trip.searchEndsAt);
+  return (await makeOffer(tx, trip, car, { expiresAt })) ? { againAt: expiresAt } : { trip };
 }
 
-/** The `dispatch` job: one step of a trip's search. */
+/** The `dispatch` job: a scheduled trip's release, or one step of a search. */
 export async function dispatchStep(service, tripId) {
   let { trip, againAt } = await inTransaction(service, (tx) => review(tx, tripId));
   for (let lost = 0; trip && lost < RACES_LOST; lost += 1) {
     const car = await findFreeDriver(service, trip, mayBeOffered(service.db, tripId));
     if (!car) break;
-    ({ trip, againAt } = await inTransaction(service, (tx) => makeOffer(tx, tripId, car)));
+    ({ trip, againAt } = await inTransaction(service, (tx) => offerTo(tx, tripId, car)));
   }
   return trip ? sooner(after(service.clock.now(), LOOK_AGAIN), trip.searchEndsAt) : againAt;
 }

@@ -3,8 +3,8 @@ import { metresBetween } from '#rules/geo.js';
 import { users } from '../accounts/tables.js';
 import { closedStretchesAt } from '../roads/closures.js';
 import { pickupOf } from '../trips/journey.js';
-import { staysPunctual } from './diary.js';
-import { isFree, isListening, isWithinBox, selectCars, suitsTrip } from './fleet.js';
+import { didNotGiveUp, isFree, isListening, isWithinBox, selectCars, suitsTrip } from './fleet.js';
+import { staysPunctual } from './punctuality.js';
 
 /** No car closes the straight-line distance faster than this. */
 const TOP_SPEED = 130 / 3.6;
@@ -26,7 +26,7 @@ export async function findSoonest(
   const now = service.clock.now();
   const pickup = pickupOf(trip);
   const closed = await closedStretchesAt(service, now);
-  const wanted = [suitsTrip(trip), isListening(now), ...conditions];
+  const wanted = [suitsTrip(trip, now), didNotGiveUp(trip, now), isListening(now), ...conditions];
   const timed = new Set();
   let best = null;
   const reachM = () => (best?.seconds ?? limitS) * TOP_SPEED;
@@ -59,7 +59,7 @@ export async function findFreeDriver(service, trip, ...conditions) {
     findSoonest(service, trip, {
       limitS: service.settings.dispatchReachMin * 60,
       conditions: [isFree(service.db), eq(users.simulated, simulated), ...conditions],
-      accepts: (car) => staysPunctual(service, car, trip),
+      accepts: ({ driverId }) => staysPunctual(service, driverId, trip),
     });
   return (await among(false)) ?? (service.settings.simulatedDrivers ? among(true) : null);
 }

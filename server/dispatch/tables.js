@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { check, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, check, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { SEARCH_LIFE } from '#rules/limits.js';
 import { userId } from '../accounts/tables.js';
 import { instant, isOneOf, primaryId } from '../db/columns.js';
-import { tripId } from '../trips/tables.js';
+import { tripId, trips } from '../trips/tables.js';
 
 export const OFFER_RESPONSES = ['pending', 'accepted', 'declined', 'expired'];
 
@@ -15,6 +16,8 @@ export const offers = pgTable(
     etaMin: integer().notNull(),
     sentAt: instant().notNull(),
     expiresAt: instant().notNull(),
+    // Made while the trip was still scheduled, and so not one of its search's five.
+    early: boolean().notNull().default(false),
     response: text().notNull().default('pending'),
   },
   (t) => [
@@ -28,6 +31,10 @@ export const offers = pgTable(
       .where(sql`${t.response} = 'pending'`),
   ],
 );
+
+/** The offers of a trip's present search. One that was given up has had a search before. */
+export const isOfSearch = sql`not ${offers.early}
+  and ${offers.sentAt} >= ${trips.searchEndsAt} - ${SEARCH_LIFE} * interval '1 millisecond'`;
 
 /** Written out, not bound, so that the planner can use the partial indexes. */
 export const offerIsOpen = sql`${offers.response} = 'pending'`;

@@ -1,10 +1,10 @@
-import { count, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { SEARCH_LIFE } from '#rules/limits.js';
 import { after } from '#rules/time.js';
 import { readByTrip } from '../db/rows.js';
-import { timesToLeave } from './diary.js';
-import { offerIsOpen, offers } from './tables.js';
+import { trips as allTrips } from '../trips/tables.js';
+import { isOfSearch, offerIsOpen, offers } from './tables.js';
 
 export const fields = {
   search: z
@@ -15,7 +15,6 @@ export const fields = {
       offerOpen: z.boolean(),
     })
     .nullable(),
-  leaveAt: z.date().nullable(),
 };
 
 const isSearching = ({ status }) => status === 'searching';
@@ -24,12 +23,12 @@ const countOffers = ({ db }, ids) =>
   db
     .select({ tripId: offers.tripId, offersMade: count(), offerOpen: sql`bool_or(${offerIsOpen})` })
     .from(offers)
-    .where(inArray(offers.tripId, ids))
+    .innerJoin(allTrips, eq(allTrips.id, offers.tripId))
+    .where(and(inArray(offers.tripId, ids), isOfSearch))
     .groupBy(offers.tripId);
 
 export async function read(service, user, trips) {
   const offered = await readByTrip(trips.filter(isSearching), (ids) => countOffers(service, ids));
-  const leaveAt = await timesToLeave(service, user.role === 'rider' ? [] : trips);
   const searchOf = ({ id, searchEndsAt }) => ({
     offersMade: 0,
     offerOpen: false,
@@ -37,8 +36,5 @@ export async function read(service, user, trips) {
     startedAt: after(searchEndsAt, -SEARCH_LIFE),
     endsAt: searchEndsAt,
   });
-  return (trip) => ({
-    search: isSearching(trip) ? searchOf(trip) : null,
-    leaveAt: leaveAt.get(trip.id) ?? null,
-  });
+  return (trip) => ({ search: isSearching(trip) ? searchOf(trip) : null });
 }

@@ -1,12 +1,14 @@
 import { and, eq, lte, notExists, or, sql } from 'drizzle-orm';
 import { MAX_OFFERS } from '#rules/limits.js';
 import { vehicles } from '../accounts/tables.js';
+import { rowsWith } from '../db/rows.js';
 import { inTransaction } from '../db/transaction.js';
 import { schedule } from '../jobs/queue.js';
+import { jobs } from '../jobs/tables.js';
 import { presence } from '../tracking/tables.js';
 import { tripIsOpen } from '../trips/open.js';
 import { trips } from '../trips/tables.js';
-import { offerIsOpen, offers } from './tables.js';
+import { isOfSearch, offerIsOpen, offers } from './tables.js';
 
 const SEARCHES_WOKEN = 3;
 
@@ -36,7 +38,7 @@ export async function wakeSearchesNear(service, driverId) {
             .from(offers)
             .where(and(ofTrip, or(offerIsOpen, eq(offers.driverId, driverId)))),
         ),
-        sql`${db.$count(offers, ofTrip)} < ${MAX_OFFERS}`,
+        sql`${db.$count(offers, and(ofTrip, isOfSearch))} < ${MAX_OFFERS}`,
       ),
     )
     .orderBy(
@@ -45,4 +47,11 @@ export async function wakeSearchesNear(service, driverId) {
     )
     .limit(SEARCHES_WOKEN);
   for (const { id } of waiting) await inTransaction(service, (tx) => schedule(tx, 'dispatch', id));
+}
+
+/** The same, and the trips that wait for an early offer look too, which they do only while woken. */
+export async function wakeWorkFor(service, driverIds) {
+  for (const id of driverIds) await wakeSearchesNear(service, id);
+  for (const { kind, subject } of await rowsWith(service, jobs.kind, 'early_offers'))
+    await inTransaction(service, (tx) => schedule(tx, kind, subject));
 }

@@ -49,7 +49,7 @@ function mayDrive({ driverStatus, vehicle, papers }, trip) {
  * After a change to a driver's status, car or papers: the scheduled trips that they may no longer
  * drive, or `all` of them, go back to the plan, which also looks again at what their shifts can take.
  */
-export async function replanDriver(tx, driverId, { by, all = false } = {}) {
+export async function reviewDriver(tx, driverId, { by, all = false } = {}) {
   const [driver] = await readPeople(tx, [driverId]);
   const locked = await lockTrips(tx, idsOf(await selectHeld(tx, driverId)));
   const stillHeld = idsOf(await selectHeld(tx, driverId));

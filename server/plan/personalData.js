@@ -1,5 +1,5 @@
 import { deleteRowsWith, rowsWith } from '../db/rows.js';
-import { replanDriver } from './drivers.js';
+import { reviewDriver } from './drivers.js';
 import { daysOff, reservations, shifts, usualWeeks } from './tables.js';
 
 export const collect = async (service, { id }) => ({
@@ -12,5 +12,5 @@ export const collect = async (service, { id }) => ({
 /** A base is often a home. */
 export async function erase(tx, { id, role }) {
   for (const table of [shifts, usualWeeks, daysOff]) await deleteRowsWith(tx, table.driverId, id);
-  if (role === 'driver') await replanDriver(tx, id, { all: true });
+  if (role === 'driver') await reviewDriver(tx, id, { all: true });
 }

@@ -1,7 +1,10 @@
 import { sum } from 'd3-array';
+import { RELEASE_LEAD } from '#rules/limits.js';
 import { ASK_LEAD_MIN } from '#rules/shifts.js';
+import { after } from '#rules/time.js';
 import { rowsWith } from '../db/rows.js';
 import { inTransaction } from '../db/transaction.js';
+import { schedule } from '../jobs/queue.js';
 import { QUICK_DAY_TRIPS, reviewNow, reviewSoon } from './agenda.js';
 import { askDrivers } from './asking.js';
 import { commitMoves } from './commit.js';
@@ -34,7 +37,12 @@ async function placeAtOnce(service, record, isNew) {
 export async function findPlace(tx, trip, { isNew = false } = {}) {
   await reviewSoon(tx, dateOf(trip.pickupAt));
   // A one-off command has no roads, and leaves it to the review.
-  if (tx.region) tx.afterCommit((service) => placeAtOnce(service, trip, isNew), `place ${trip.id}`);
+  if (!tx.region) return;
+  tx.afterCommit(async (service) => {
+    await placeAtOnce(service, trip, isNew);
+    if (trip.pickupAt <= after(service.clock.now(), RELEASE_LEAD))
+      await inTransaction(service, (tx) => schedule(tx, 'dispatch', trip.id));
+  }, `place ${trip.id}`);
 }
 
 /** Takes a locked trip from its driver, gives it back to the plan, and answers it. */

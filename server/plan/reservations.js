@@ -25,17 +25,17 @@ export const addReservation = (tx, trip, fields) =>
  * Takes a scheduled trip from whoever holds it, also once they have set off, and answers the trip.
  * Finding it another place is the caller's business.
  */
-export async function takeBack(tx, trip, ending, { by } = {}) {
+export async function takeBack(tx, trip, ending, { by, data: why } = {}) {
+  const dataFor = ({ driverId }) => ({ driverId, reason: ending, ...why });
   if (WITH_DRIVER.includes(trip.status)) {
     const { driverId } = trip;
     await addReservation(tx, trip, { driverId, status: ending, endedAt: tx.clock.now() });
-    await recordEvent(tx, trip, 'reservation_ended', { by, data: { driverId, reason: ending } });
+    await recordEvent(tx, trip, 'reservation_ended', { by, data: dataFor(trip) });
     return moveTrip(tx, trip, 'scheduled', { by, driverId: null });
   }
   const closed = await closeReservation(tx, trip, ending);
   if (!closed) return trip;
-  const data = { driverId: closed.driverId, reason: ending };
-  return updateTrip(tx, trip, 'reservation_ended', { by, data, driverId: null });
+  return updateTrip(tx, trip, 'reservation_ended', { by, data: dataFor(closed), driverId: null });
 }
 
 /** Makes a scheduled trip a locked driver's, by an operator's word or their own. */

@@ -1,16 +1,20 @@
 import { byId } from '#rules/schemas/fields.js';
-import { assignment } from '#rules/schemas/trip.js';
+import { assignment, unassignment } from '#rules/schemas/shift.js';
 import { listOf, route } from '../http/route.js';
 import { answeringTrip } from '../views/answering.js';
 import { tripReply } from '../views/trips.js';
 import { acceptOffer, declineOffer } from '../dispatch/answer.js';
-import { assignDriver, listCandidates } from '../dispatch/assign.js';
+import { assignDriver } from '../dispatch/assign.js';
+import { unassignDriver } from '../dispatch/handBack.js';
 import { pendingOffersOf } from '../dispatch/offers.js';
-import { candidateReply, offerReply } from '../dispatch/replies.js';
+import { offerReply } from '../dispatch/replies.js';
+import { tripActions } from '../http/tripAction.js';
+import { listCandidates } from '../plan/candidates.js';
+import { candidatesReply } from '../plan/replies.js';
 
 export default async function dispatchRoutes(app, { service }) {
   const driver = { access: ['driver'], params: byId };
-  const operator = { access: ['operator'], params: byId };
+  const action = tripActions(service);
 
   app.get(
     '/offers',
@@ -33,18 +37,17 @@ export default async function dispatchRoutes(app, { service }) {
   app.get(
     '/trips/:id/candidates',
     route({
-      ...operator,
-      summary: 'Drivers by road time',
-      reply: listOf('drivers', candidateReply),
+      access: ['operator'],
+      params: byId,
+      summary: 'How a trip would fit each driver',
+      reply: candidatesReply,
     }),
-    async ({ user, params }) => ({ drivers: await listCandidates(service, user, params.id) }),
+    ({ user, params }) => listCandidates(service, user, params.id),
   );
 
+  app.post('/trips/:id/assign', action(['operator'], 'Assign or reassign', assignment, assignDriver));
   app.post(
-    '/trips/:id/assign',
-    route({ ...operator, summary: 'Assign or reassign', body: assignment, reply: tripReply }),
-    answeringTrip(service, ({ user, params, body }) =>
-      assignDriver(service, user, params.id, body),
-    ),
+    '/trips/:id/unassign',
+    action(['operator'], 'Give a scheduled trip back to the plan', unassignment, unassignDriver),
   );
 }
