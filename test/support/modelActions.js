@@ -6,6 +6,7 @@ import { lockTrip } from '#server/trips/access.js';
 import { moveTrip } from '#server/trips/move.js';
 import { trips } from '#server/trips/tables.js';
 import { DECLINING_CARD } from './people.js';
+import { planActions } from './planActions.js';
 import { CHAMONIX, CLUSES, COMBLOUX, MEGEVE } from './spots.js';
 
 const SPOTS = [MEGEVE, COMBLOUX, CHAMONIX, CLUSES];
@@ -56,7 +57,7 @@ export async function createActions(world, { pick, chance, between }) {
 
   async function book() {
     const rider = pick(riders);
-    const scheduledFor = chance(0.3) ? world.in(pick(LEADS_S)) : undefined;
+    const scheduledFor = chance(0.45) ? world.in(pick(LEADS_S)) : undefined;
     const body = await world.bookingFor(rider, {
       pickup: pick(SPOTS),
       drop: pick(SPOTS),
@@ -115,6 +116,7 @@ export async function createActions(world, { pick, chance, between }) {
 
   const weighted = [
     [8, book],
+    ...planActions({ world, operator, drivers, spots: SPOTS, onTrip }, { pick, chance }),
     [10, answerOffer],
     [16, tap],
     [2, completeAfterDetour],

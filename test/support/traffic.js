@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { after, HOUR, MINUTE } from '#rules/time.js';
 import { hasEnded, nextDriverStep } from '#rules/tripStates.js';
 import { createClient, createPeople } from './people.js';
 import { COMBLOUX } from './spots.js';
@@ -7,6 +8,8 @@ import { COMBLOUX } from './spots.js';
 const [RIDERS, DRIVERS] = [8, 12];
 const PAUSE_MS = 400;
 const MAX_TRIES = 300;
+/** The clock is real, so drivers set off long before a booked time, and a rider with no car gives up. */
+const LEADS_MIN = [45, 180, 320];
 
 /** Riders and drivers who keep going as the app does: a call with no answer is sent again, anywhere. */
 export async function startTraffic(instances, { pick, chance }) {
@@ -29,20 +32,36 @@ export async function startTraffic(instances, { pick, chance }) {
 
   async function ride(rider) {
     while (booking) {
-      let trip = await rider.post('/trips', await bookingFor(rider), {
+      const scheduledFor = chance(0.4) ? after(Date.now(), pick(LEADS_MIN) * MINUTE) : undefined;
+      let trip = await rider.post('/trips', await bookingFor(rider, { scheduledFor }), {
         'idempotency-key': randomUUID(),
       });
       confirmed.add(trip.id);
       while (!hasEnded(trip.status)) {
         await sleep(PAUSE_MS);
-        if (chance(0.03)) await rider.try('POST', `/trips/${trip.id}/cancel`);
+        if (chance(trip.standing?.startsWith('no_') ? 0.3 : 0.03)) await rider.try('POST', `/trips/${trip.id}/cancel`);
         trip = await rider.get(`/trips/${trip.id}`);
       }
     }
   }
 
+  async function renewShift(driver) {
+    for (const { id } of (await driver.get('/shifts')).shifts) await driver.try('DELETE', `/shifts/${id}`);
+    const shift = { from: new Date(), to: after(Date.now(), 12 * HOUR), base: COMBLOUX };
+    await driver.try('POST', '/shifts', shift, { 'idempotency-key': randomUUID() });
+  }
+
+  async function answerReservations(driver) {
+    for (const { id, status } of (await driver.get('/reservations')).reservations) {
+      if (status === 'proposed')
+        await driver.try('POST', `/reservations/${id}/${chance(0.8) ? 'confirm' : 'decline'}`);
+    }
+  }
+
   async function drive(driver) {
+    await renewShift(driver);
     while (driving) {
+      if (chance(0.02)) await renewShift(driver);
       await sleep(PAUSE_MS);
       const { offers } = await driver.post('/presence', {
         online: true,
@@ -52,7 +71,9 @@ export async function startTraffic(instances, { pick, chance }) {
       });
       if (offers[0])
         await driver.try('POST', `/offers/${offers[0].id}/${chance(0.9) ? 'accept' : 'decline'}`);
-      const [trip] = (await driver.get('/trips?when=upcoming')).trips;
+      if (chance(0.5)) await answerReservations(driver);
+      const { trips } = await driver.get('/trips?when=upcoming');
+      const trip = trips.find(({ status }) => status !== 'scheduled') ?? (chance(0.3) && trips[0]);
       if (trip)
         await driver.try('POST', `/trips/${trip.id}/status`, {
           status: nextDriverStep(trip.status),

@@ -70,6 +70,22 @@ describe('two server processes on one PostgreSQL', { skip: skipWithoutPostgres }
     await database.drop();
   });
 
+  inRounds('two bookings for the only car: the plan gives it to one', async (round) => {
+    const hourOfRound = (hour) => new Date(Date.now() + (24 * (round + 1) + hour) * 3_600_000);
+    await spare.post('/shifts', { from: hourOfRound(0), to: hourOfRound(4), base: COMBLOUX });
+    const options = { scheduledFor: hourOfRound(1) };
+    const bodies = [await one.bookingFor(rider, options), await one.bookingFor(rider, options)];
+    const answers = await race(
+      round,
+      () => rider.post('/trips', bodies[0]),
+      () => onTwo(rider).post('/trips', bodies[1]),
+    );
+    const standings = async () =>
+      (await Promise.all(answers.map((trip) => reread(rider, trip)))).map(({ standing }) => standing);
+    await eventually(async () => (await standings()).includes('planned'));
+    assert.deepEqual((await standings()).sort(), ['no_car', 'planned']);
+  });
+
   inRounds(
     'accept against cancel: the trip ends cancelled, and a late driver is told',
     async (round) => {
