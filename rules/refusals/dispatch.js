@@ -18,4 +18,8 @@ export default {
     en: 'This driver is not approved, or the vehicle does not fit the trip.',
     fr: 'Ce chauffeur n’est pas validé, ou son véhicule ne convient pas à la course.',
   },
+  'driver_unsuitable.no_road': {
+    en: 'No open road leads this driver to the pickup.',
+    fr: 'Aucune route ouverte ne mène ce chauffeur au point de départ.',
+  },
 };

@@ -5,6 +5,7 @@ import dispatch from './dispatch.js';
 import fields from './fields.js';
 import incidents from './incidents.js';
 import payments from './payments.js';
+import plan from './plan.js';
 import requests from './requests.js';
 import trips from './trips.js';
 
@@ -17,6 +18,7 @@ const REFUSALS = {
   ...fields,
   ...incidents,
   ...payments,
+  ...plan,
   ...requests,
   ...trips,
 };

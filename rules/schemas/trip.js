@@ -23,13 +23,6 @@ export const cancellation = z.object({
   reason: requiredText(MAX_NOTE_LENGTH, 'note_too_long').nullish(),
 });
 
-export const assignment = z.object({
-  driverId: id,
-  currentDriverId: id
-    .nullish()
-    .describe('The driver last seen on the trip, or null: refused if that changed'),
-});
-
 export const cardChoice = z.object({ cardId: id });
 
 export const rating = z.object({ stars: z.int().min(1).max(5), comment: note.nullish() });

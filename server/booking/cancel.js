@@ -4,6 +4,7 @@ import { canMove } from '#rules/tripStates.js';
 import { Refusal } from '../base/refusal.js';
 import { moneyText } from '../base/wording.js';
 import { inTransaction } from '../db/transaction.js';
+import { giveUpTrip } from '../dispatch/handBack.js';
 import { lockTrip } from '../trips/access.js';
 import { moveTrip, refusalFor } from '../trips/move.js';
 
@@ -28,6 +29,8 @@ export const cancelTrip = (service, user, id, { acceptedFee, reason }) =>
   inTransaction(service, async (tx) => {
     const trip = await lockTrip(tx, id, user);
     if (!canMove(trip.status, 'cancelled')) throw refusalFor(trip);
+    if (user.role === 'driver' && trip.scheduledFor)
+      return giveUpTrip(tx, trip, user, reasonCode(reason));
     const cancellation = cancellationBy(user.role, trip, tx.clock.now(), reason);
     const fee = cancellation.cancelFee;
     if (fee > (acceptedFee ?? Infinity))

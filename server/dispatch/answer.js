@@ -30,7 +30,8 @@ export const acceptOffer = (service, driver, id) =>
     await lockUser(tx, driverId);
     const inTime = and(eq(offers.id, id), gt(offers.expiresAt, tx.clock.now()));
     if (!(await closeOffer(tx, inTime, 'accepted'))) throw new Refusal('offer_gone');
-    if (trip.status !== 'scheduled') return moveTrip(tx, trip, 'accepted', { by: driver, driverId });
+    if (trip.status !== 'scheduled')
+      return moveTrip(tx, trip, 'accepted', { by: driver, driverId });
     const fit = await lockFit(tx, trip, driverId);
     if (!fit.assignable || fit.displaced.length > 0) throw new Refusal('offer_gone');
     return reserve(tx, trip, driverId, { by: driver, exemption: exemptionFor(fit) });

@@ -59,7 +59,8 @@ export const assignDriver = (service, by, tripId, { driverId, currentDriverId, f
     const fit = await lockFit(tx, trip, driverId);
     checkFit(fit, force);
     const displaced = fit.displaced.length > 0 ? await lockUnchanged(tx, fit.displaced) : new Map();
-    if (!displaced || (!ahead && !(await takeDriver(tx, driverId)))) throw new Refusal('driver_busy');
+    if (!displaced || (!ahead && !(await takeDriver(tx, driverId))))
+      throw new Refusal('driver_busy');
     for (const other of displaced.values()) await returnToPlan(tx, other, 'unfit', { by });
     return ahead
       ? reserve(tx, trip, driverId, { by, exemption: exemptionFor(fit) })

@@ -32,7 +32,8 @@ async function lapseEarlyOffers(service) {
 const offerEarly = (service, trip, car) =>
   inTransaction(service, async (tx) => {
     const locked = (await lockUnchanged(tx, [trip]))?.get(trip.id);
-    if (!locked || (await tx.db.$count(offers, and(eq(offers.tripId, trip.id), offerIsOpen)))) return;
+    if (!locked || (await tx.db.$count(offers, and(eq(offers.tripId, trip.id), offerIsOpen))))
+      return;
     await makeOffer(tx, locked, car, { early: true, expiresAt: after(tx.clock.now(), DELIVERY) });
   });
 
@@ -44,7 +45,9 @@ export async function offerEarlyTrips(service, subject) {
   const { db, clock, settings } = service;
   const onOffer = await lapseEarlyOffers(service);
   const plan = await readPlan(service, spanOf(dateOfSubject(subject)));
-  const due = wantingCars(plan).filter(({ trip }) => trip.at - plan.now <= earlyOfferLeadMin(settings));
+  const due = wantingCars(plan).filter(
+    ({ trip }) => trip.at - plan.now <= earlyOfferLeadMin(settings),
+  );
   const [anyCar] = await selectCars(service, isListening(clock.now()), isFree(db)).limit(1);
   const spokenFor = [];
   for (const { trip, toBeat } of anyCar ? due : []) {
@@ -60,5 +63,7 @@ export async function offerEarlyTrips(service, subject) {
   if (onOffer.length > 0) return after(clock.now(), OFFER_LIFE);
   if (due.length === 0) return;
   // With nobody listening, it sleeps until a driver comes online: see wake.js.
-  return anyCar ? after(clock.now(), MINUTE) : toInstant(Math.max(due.at(-1).trip.at, plan.now + 5));
+  return anyCar
+    ? after(clock.now(), MINUTE)
+    : toInstant(Math.max(due.at(-1).trip.at, plan.now + 5));
 }

@@ -37,7 +37,8 @@ function awaitsAnswer({ trip: { hold, reservation, record } }, now) {
   const hasLapsed = record.ended.some(
     ({ status, endedAt }) => status === 'lapsed' && endedAt >= reservation.givenAt,
   );
-  const answerBy = (hold === 'proposed' && reservation.answerBy) || reservation.givenAt + JUST_NOW_MIN;
+  const answerBy =
+    (hold === 'proposed' && reservation.answerBy) || reservation.givenAt + JUST_NOW_MIN;
   return !hasLapsed && now < answerBy;
 }
 

@@ -31,7 +31,12 @@ async function review(tx, tripId) {
   }
 
   const made = await tx.db
-    .select({ id: offers.id, response: offers.response, expiresAt: offers.expiresAt, early: offers.early })
+    .select({
+      id: offers.id,
+      response: offers.response,
+      expiresAt: offers.expiresAt,
+      early: offers.early,
+    })
     .from(offers)
     .innerJoin(trips, eq(trips.id, offers.tripId))
     .where(and(eq(offers.tripId, tripId), or(isOfSearch, offerIsOpen)));
@@ -42,7 +47,9 @@ async function review(tx, tripId) {
   if (openUntil > now) return { againAt: openUntil };
   if (open) await lapseOffer(tx, trip, eq(offers.id, open.id));
   // After the last offer the trip stays open to the operator, until its time ends.
-  return made.filter(({ early }) => !early).length < MAX_OFFERS ? { trip } : { againAt: trip.searchEndsAt };
+  return made.filter(({ early }) => !early).length < MAX_OFFERS
+    ? { trip }
+    : { againAt: trip.searchEndsAt };
 }
 
 /** The look-up was slow and unlocked, so the trip is checked again. */

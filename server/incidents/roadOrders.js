@@ -6,6 +6,7 @@ import { found, Refusal } from '../base/refusal.js';
 import { insertOnce } from '../db/insertOnce.js';
 import { inTransaction } from '../db/transaction.js';
 import { schedule } from '../jobs/queue.js';
+import { reviewDays } from '../plan/agenda.js';
 import { listStretches } from '../roads/closures.js';
 import { roadOrders } from '../roads/tables.js';
 import { readWays } from '../roads/ways.js';
@@ -34,6 +35,8 @@ function checkOrder({ clock }, { stretchId, until }) {
 async function followOrder(tx, order) {
   const hit = await tx.db.select({ id: trips.id }).from(trips).where(mayBeHitBy(order));
   for (const { id } of hit) await schedule(tx, 'roads', id);
+  // After those trips have been judged, so that the plan knows which are cut off.
+  await reviewDays(tx, { from: order.from, to: order.until }, { atOnce: false });
   tx.afterCommit(({ live }) => live.toOperators('roads'));
 }
 

@@ -5,15 +5,17 @@ import { Refusal } from '../base/refusal.js';
 import { deleteRowsWith } from '../db/rows.js';
 import { inTransaction } from '../db/transaction.js';
 import { goOffline } from '../dispatch/offline.js';
+import { reviewDriver } from '../plan/drivers.js';
 import { userRoom } from '../realtime/live.js';
 import { refuseIfTripOpen } from '../trips/open.js';
 import { reviewPapers } from './papers.js';
 
 /** Every change to what a person may do goes through here, so that all that depends on it follows. */
-export async function changeStanding(tx, id, changes) {
+export async function changeStanding(tx, id, changes, by) {
   await tx.db.update(users).set(changes).where(eq(users.id, id));
   const user = await readUser(tx, id);
   if (user.driverStatus !== 'approved') await goOffline(tx, id);
+  await reviewDriver(tx, id, { by });
   await reviewPapers(tx, user);
   tx.afterCommit(({ live }) => {
     live.toUser(id, 'account');

@@ -32,7 +32,7 @@ export async function reviewAround(tx, { pickupAt }) {
 }
 
 /** Has the plan looked at again for every date with trips between two instants. */
-export async function reviewDays(tx, { from, to }) {
+export async function reviewDays(tx, { from, to }, { atOnce = true } = {}) {
   const date = sql`(${trips.pickupAt} at time zone 'Europe/Paris')::date::text`;
   const dates = await tx.db
     .select({ date, size: count() })
@@ -41,5 +41,8 @@ export async function reviewDays(tx, { from, to }) {
     .groupBy(date)
     .orderBy(date);
   for (const [i, { date, size }] of dates.entries())
-    await (i < DATES_AT_ONCE && size <= QUICK_DAY_TRIPS ? reviewNow : reviewSoon)(tx, date);
+    await (atOnce && i < DATES_AT_ONCE && size <= QUICK_DAY_TRIPS ? reviewNow : reviewSoon)(
+      tx,
+      date,
+    );
 }

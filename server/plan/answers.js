@@ -34,7 +34,10 @@ async function lockOwn(tx, driver, ids) {
     tx,
     (await read()).map(({ tripId }) => tripId),
   );
-  return (await read()).map((own) => ({ ...own, trip: locked.find(({ id }) => id === own.tripId) }));
+  return (await read()).map((own) => ({
+    ...own,
+    trip: locked.find(({ id }) => id === own.tripId),
+  }));
 }
 
 /** Answers the reservation as confirmed, or null if it has gone. A late answer counts while it lasts. */

@@ -50,7 +50,10 @@ export async function listCandidates(service, operator, tripId) {
   const record = { ...stored, ended: all.filter(({ endedAt }) => endedAt) };
   const holderId = stored.driverId ?? all.find(({ endedAt }) => !endedAt)?.driverId;
   const at = toMinute(record.pickupAt);
-  const span = { from: at - DAY_MIN / 4, to: at + record.durationMin + record.stayMin + DAY_MIN / 4 };
+  const span = {
+    from: at - DAY_MIN / 4,
+    to: at + record.durationMin + record.stayMin + DAY_MIN / 4,
+  };
   const plan = await readPlan(service, { ...span, wholeFleet: true });
   const days = afterMoves(plan.days, [{ trip: record }]);
 

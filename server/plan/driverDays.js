@@ -33,5 +33,8 @@ export async function readDriverDays(service, reader, driverId) {
     .filter(({ isBusy, cutOff }) => isBusy || cutOff.length > 0)
     .map(viewDay);
   const legs = days.flatMap((day) => day.legs);
-  return { days, next: legs.find(({ status, leaveAt }) => status === 'confirmed' && leaveAt) ?? null };
+  return {
+    days,
+    next: legs.find(({ status, leaveAt }) => status === 'confirmed' && leaveAt) ?? null,
+  };
 }

@@ -6,7 +6,9 @@ const IMMINENT_MIN = 3 * 60;
 
 export const hasEnded = ({ record }, driver, endings) =>
   Boolean(
-    record.ended?.some(({ driverId, status }) => driverId === driver.id && endings.includes(status)),
+    record.ended?.some(
+      ({ driverId, status }) => driverId === driver.id && endings.includes(status),
+    ),
   );
 
 /** Whether the plan may put a trip in a day, if there is room. */

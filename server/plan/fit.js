@@ -72,7 +72,14 @@ export function fitOf(diary, record, conditions) {
     const clash = place.leg.empty < Infinity && firstClash(days, place, lateBefore);
     if (!clash) {
       const reason = flawOf(place, displaced, delays);
-      return { reason, assignable: !REFUSED.includes(reason), upgrade, displaced, delays, ...place };
+      return {
+        reason,
+        assignable: !REFUSED.includes(reason),
+        upgrade,
+        displaced,
+        delays,
+        ...place,
+      };
     }
     displaced.push(clash.trip);
     others = others.filter(({ id }) => id !== clash.trip.id);

@@ -15,3 +15,10 @@ export function createPlanner() {
     reviews: new Map(),
   };
 }
+
+const planners = new WeakMap();
+
+export function plannerOf({ clock }) {
+  if (!planners.has(clock)) planners.set(clock, createPlanner());
+  return planners.get(clock);
+}

@@ -61,7 +61,10 @@ async function timeTable(plan, { origins, goals }) {
     for (const columns of blocksOf(reached)) {
       for (const rows of rowBlocks) {
         times.table(pointsOf(rows), pointsOf(columns)).forEach((seconds, cell) => {
-          const [from, to] = [rows[Math.floor(cell / columns.length)], columns[cell % columns.length]];
+          const [from, to] = [
+            rows[Math.floor(cell / columns.length)],
+            columns[cell % columns.length],
+          ];
           minutes[from.index * size + to.index] =
             seconds === Infinity && to.point.kind === 'base'
               ? plan.travel(from.point, to.point, to.at)

@@ -65,7 +65,10 @@ function doubtAbout(held, now) {
   const { day, trip } = held;
   const because = (ending, times = [trip.at]) => ({ ending, times });
   if (!isWaiting(held))
-    return because(minutesStalled(held, now) ? 'removed' : 'moved', timesWorthTurningFor(held, now));
+    return because(
+      minutesStalled(held, now) ? 'removed' : 'moved',
+      timesWorthTurningFor(held, now),
+    );
   if (isAbandoned(held, now)) return because('absent');
   if (isUnanswered(held, now)) return because('lapsed');
   const isOverworked =

@@ -44,6 +44,3 @@ export async function reserve(tx, trip, driverId, { by, exemption }) {
   await addReservation(tx, trip, { driverId, status: 'confirmed', exemption });
   return updateTrip(tx, trip, 'reserved', { by, data: { driverId }, driverId });
 }
-
-/** A trip that was released waits again. Its driver keeps it as a reservation, if it still fits. */
-export const standDown = (tx, trip, { by } = {}) => moveTrip(tx, trip, 'scheduled', { by });

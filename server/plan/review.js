@@ -15,8 +15,15 @@ import { removeMisfits, replaceDrivers } from './repairs.js';
 import { improve, rescue, RETRY_MIN, stateOf } from './search.js';
 import { readPlan } from './snapshot.js';
 import { LONGEST_DEAD_ZONE_MIN, NOTICE_MIN } from './timetable.js';
-import { earlyOfferLeadMin, isBeforePickup, ownLegs, ownUnplaced, wantingCars } from './troubles.js';
+import {
+  earlyOfferLeadMin,
+  isBeforePickup,
+  ownLegs,
+  ownUnplaced,
+  wantingCars,
+} from './troubles.js';
 import { tellTroubles, WARNING_LEAD_MIN } from './watch.js';
+import { plannerOf } from './planner.js';
 
 /** A trip that is this far past its time has had its alerts, and is the operator's. */
 const WATCHED_AFTER_MIN = 3 * 60;
@@ -65,7 +72,7 @@ function nextLook(plan, offerLeadMin) {
 
 /** Mends what it can of a date, tells what it cannot, and answers when to look again. */
 async function review(service, date) {
-  const { searched } = service.planner;
+  const { searched } = plannerOf(service);
   const span = spanOf(date);
   let plan = await readPlan(service, span);
   let isSettled = true;
@@ -94,7 +101,7 @@ async function review(service, date) {
 
 /** The `plan` job. A date that is asked for while this instance reviews it is reviewed once more. */
 export async function reviewDate(service, subject) {
-  const { reviews } = service.planner;
+  const { reviews } = plannerOf(service);
   const date = dateOfSubject(subject);
   const isUnderWay = reviews.has(date);
   reviews.set(date, true);

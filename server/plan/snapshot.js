@@ -5,6 +5,7 @@ import { daysOf } from './days.js';
 import { dayTripOf } from './dayTrip.js';
 import { readDiaries } from './diaries.js';
 import { DAY_MIN, spanOf, toMinute } from './minutes.js';
+import { plannerOf } from './planner.js';
 
 /**
  * @typedef {object} Plan The days around a span of minutes, with the conditions (conditions.js) that
@@ -89,7 +90,7 @@ async function refresh(service, known, revisions) {
  * depends on the cars' positions may be a minute old.
  */
 export async function cachedPlan(service, date) {
-  const { plans } = service.planner;
+  const { plans } = plannerOf(service);
   const known = plans.get(date);
   const stamps = await readStamps(service, known?.total);
   const now = toMinute(service.clock.now());

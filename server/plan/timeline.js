@@ -62,5 +62,11 @@ export async function readTimeline(service, date) {
   const unplanned = plan.unplaced.filter((trip) => isOwnTrip(plan, trip)).map(tripLineOf);
   const placed = drivers.flatMap(({ legs }) => legs.map(({ trip }) => trip));
   await addRiderNames(service, [...placed, ...unplanned]);
-  return { date, ...spanBetween(plan.from, plan.to), pace: plan.paceAt(plan.from), drivers, unplanned };
+  return {
+    date,
+    ...spanBetween(plan.from, plan.to),
+    pace: plan.paceAt(plan.from),
+    drivers,
+    unplanned,
+  };
 }

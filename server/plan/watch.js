@@ -108,7 +108,9 @@ async function warnRiders(service, plan) {
     // One who booked later than this was told then, unless they have lost a driver since.
     .filter(
       ({ at, record, reservation }) =>
-        toMinute(record.createdAt) < at - WARNING_LEAD_MIN || reservation || record.ended.length > 0,
+        toMinute(record.createdAt) < at - WARNING_LEAD_MIN ||
+        reservation ||
+        record.ended.length > 0,
     );
   if (lacking.length === 0) return;
   const lastNews = await service.db

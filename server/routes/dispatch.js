@@ -45,7 +45,10 @@ export default async function dispatchRoutes(app, { service }) {
     ({ user, params }) => listCandidates(service, user, params.id),
   );
 
-  app.post('/trips/:id/assign', action(['operator'], 'Assign or reassign', assignment, assignDriver));
+  app.post(
+    '/trips/:id/assign',
+    action(['operator'], 'Assign or reassign', assignment, assignDriver),
+  );
   app.post(
     '/trips/:id/unassign',
     action(['operator'], 'Give a scheduled trip back to the plan', unassignment, unassignDriver),

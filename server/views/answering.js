@@ -1,7 +1,7 @@
 import { and, eq, exists, or } from 'drizzle-orm';
 import { found } from '../base/refusal.js';
 import { offerIsOpen, offers } from '../dispatch/tables.js';
-import { tripsSeenBy } from '../trips/access.js';
+import { findTrip, tripsSeenBy } from '../trips/access.js';
 import { trips } from '../trips/tables.js';
 import { viewTrips } from './trips.js';
 
@@ -25,5 +25,8 @@ export const readTrip = async (service, user, id) =>
   (await viewTrips(service, user, [await findVisibleTrip(service, user, id)]))[0];
 
 /** A route handler that acts, then answers the trip as it stands after the work that this caused. */
-export const answeringTrip = (service, act) => async (request) =>
-  readTrip(service, request.user, (await act(request)).id);
+export const answeringTrip = (service, act) => async (request) => {
+  // It is not looked up as the user's: a driver who has just given it up no longer holds it.
+  const trip = await findTrip(service, (await act(request)).id);
+  return (await viewTrips(service, request.user, [trip]))[0];
+};

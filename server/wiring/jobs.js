@@ -2,9 +2,12 @@ import { forgetOldRequests } from '../idempotency/requests.js';
 import { forgetOldSessions } from '../accounts/sessions.js';
 import { forgetOldCodes } from '../accounts/signIn.js';
 import { escalateAlert } from '../alerts/alerts.js';
+import { offerEarlyTrips } from '../dispatch/earlyOffers.js';
 import { dispatchStep } from '../dispatch/search.js';
 import { deliverNotification, forgetOldNotifications } from '../notifications/notify.js';
 import { watchPapers } from '../people/papers.js';
+import { reviewDate } from '../plan/review.js';
+import { extendRota } from '../plan/shifts.js';
 import { watchThread } from '../support/threads.js';
 import { mailUnseenNews } from '../notifications/unseenMail.js';
 import { roadsStep } from '../incidents/closedRoads.js';
@@ -20,6 +23,9 @@ import { scheduledStep } from '../booking/scheduled.js';
  */
 export const HANDLERS = {
   dispatch: { run: dispatchStep },
+  early_offers: { run: offerEarlyTrips },
+  plan: { run: reviewDate },
+  rota: { run: extendRota },
   scheduled: { run: scheduledStep },
   settle: { run: settle },
   alert: { run: escalateAlert },

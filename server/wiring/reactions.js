@@ -1,6 +1,15 @@
 import { alertOnLowRating, clears } from '../alerts/reactions.js';
 import { watchDeadlines } from '../booking/scheduled.js';
-import { offerDriverMore, search, withdrawOffer } from '../dispatch/reactions.js';
+import {
+  alertOnFailedSearch,
+  offerDriverMore,
+  protectReservation,
+  releaseIfOverdue,
+  search,
+  watchRelease,
+  withdrawOutdatedOffer,
+  withdrawTripOffer,
+} from '../dispatch/reactions.js';
 import { tellOfClosure, watchRoads } from '../incidents/closedRoads.js';
 import { tellOfLateness } from '../incidents/lateCars.js';
 import { tellDriverOfDelay, watchFlight } from '../incidents/lateFlights.js';
@@ -21,6 +30,18 @@ import {
   tellRider,
 } from '../notifications/reactions.js';
 import { settleUp } from '../payments/settle.js';
+import {
+  enterPlan,
+  forgetTrip,
+  introduceDriver,
+  leavePlan,
+  noteArrival,
+  noteFormerDriver,
+  noteNewDriver,
+  replan,
+  replanChanged,
+  watchCar,
+} from '../plan/reactions.js';
 
 /**
  * Every event of a trip, and what it causes, in order and in the same transaction. A reaction takes
@@ -28,34 +49,46 @@ import { settleUp } from '../payments/settle.js';
  */
 export const REACTIONS = {
   // Moves, named after the status that they lead to
-  scheduled: [watchDeadlines, clears('distant_tap')],
-  searching: [search],
-  accepted: [withdrawOffer, tellRider('driver_assigned'), clears('distant_tap')],
-  driver_en_route: [],
-  arrived: [tellOfArrival, watchWaiting],
-  in_progress: [watchFlight, retires('car_late', 'waiting_ending')],
-  completed: [settleUp, tellRider('trip_completed'), offerDriverMore, closeIncidents],
+  scheduled: [watchDeadlines, watchRelease, enterPlan, clears('distant_tap')],
+  searching: [leavePlan, search],
+  accepted: [withdrawTripOffer, watchCar, tellRider('driver_assigned'), clears('distant_tap')],
+  driver_en_route: [watchCar],
+  arrived: [noteArrival, tellOfArrival, watchWaiting],
+  in_progress: [noteArrival, watchFlight, retires('car_late', 'waiting_ending')],
+  completed: [forgetTrip, settleUp, tellRider('trip_completed'), offerDriverMore, closeIncidents],
   cancelled: [
-    withdrawOffer,
+    withdrawTripOffer,
+    forgetTrip,
     settleUp,
     tellOfCancellation,
     tellDriver('trip_cancelled'),
     offerDriverMore,
     closeIncidents,
   ],
-  no_driver: [withdrawOffer, settleUp, tellRider('no_driver'), closeIncidents],
+  no_driver: [
+    withdrawTripOffer,
+    forgetTrip,
+    alertOnFailedSearch,
+    settleUp,
+    tellRider('no_driver'),
+    closeIncidents,
+  ],
 
   // Who drives
   offered: [tellOfferedDriver('offer')],
   offer_declined: [search],
   offer_lapsed: [],
   offer_withdrawn: [search],
-  reserved: [],
-  driver_given: [tellNewDriver('assignment')],
-  driver_removed: [tellFormerDriver('unassigned'), offerDriverMore],
+  reservation_proposed: [protectReservation],
+  reserved: [withdrawTripOffer, protectReservation, introduceDriver, watchCar, releaseIfOverdue],
+  reservation_ended: [retires('reservation_proposed')],
+  no_driver_yet: [tellRider('no_driver_yet')],
+  missed: [],
+  driver_given: [noteNewDriver, tellNewDriver('assignment')],
+  driver_removed: [noteFormerDriver, tellFormerDriver('unassigned'), offerDriverMore],
 
   // The booking
-  changed: [watchDeadlines, tellDriver('trip_changed'), watchRoads],
+  changed: [watchDeadlines, watchRelease, withdrawOutdatedOffer, replanChanged, watchRoads],
   reminded: [tellRider('reminder')],
   rated: [alertOnLowRating],
 
@@ -74,15 +107,24 @@ export const REACTIONS = {
     retires('car_late', 'waiting_ending', 'flight_delayed'),
     tellRider('flight_delayed'),
     tellDriverOfDelay,
+    watchRelease,
+    withdrawOutdatedOffer,
+    replan,
   ],
   expected_time_changed: [tellOfLateness, watchRoads],
   lateness_told: [],
-  road_closed: [retires('road_closed', 'road_reopened'), tellOfClosure],
+  road_closed: [
+    retires('road_closed', 'road_reopened'),
+    tellOfClosure,
+    withdrawOutdatedOffer,
+    replan,
+  ],
   road_reopened: [
     clears('closed_road'),
     retires('road_closed'),
     tellRider('road_reopened'),
     tellDriver('road_reopened'),
+    replan,
   ],
   waiting_ending: [warnWaitedRider],
 
@@ -94,5 +136,5 @@ export const REACTIONS = {
   contradicted: [alertsOfDriver('trace_contradicts')],
   tap_too_late: [],
   tap_after_end: [alertsOfDriver('unrecorded_ride')],
-  recorded_as_driven: [withdrawOffer, clears('unrecorded_ride'), tellDriverOfRecording],
+  recorded_as_driven: [withdrawTripOffer, clears('unrecorded_ride'), tellDriverOfRecording],
 };

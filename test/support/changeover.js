@@ -50,7 +50,13 @@ function servesAll({ roads }, transfers, vans, slowness) {
   }));
   const trips = transfers.map(({ at, isArrival }, i) => {
     const [from, to] = [2 * i, 2 * i + 1];
-    return { ...van, from, to, at, busy: minutes[from * places.length + to] + (isArrival ? 15 : 10) };
+    return {
+      ...van,
+      from,
+      to,
+      at,
+      busy: minutes[from * places.length + to] + (isArrival ? 15 : 10),
+    };
   });
   return solve({ shifts, trips, minutes, buffer: 0 }).unserved.length === 0;
 }

@@ -29,7 +29,11 @@ export function planActions({ world, operator, drivers, spots, onTrip }, { pick,
 
   const isAhead = (trip) => trip.scheduledFor && !trip.endedAt;
   const lookAround = (trip, url, rider, driver) =>
-    Promise.all([operator.get(`${url}/candidates`), operator.get('/timeline'), driver.get('/me/days')]);
+    Promise.all([
+      operator.get(`${url}/candidates`),
+      operator.get('/timeline'),
+      driver.get('/me/days'),
+    ]);
 
   return [
     [4, addShift],

@@ -46,7 +46,9 @@ async function countOutcomes(bookings) {
   const told = news.flatMap(({ notifications }) => notifications.map(({ type }) => type));
   const lateMinutes = trips
     .filter(({ status }) => status === 'completed')
-    .map(({ arrivedAt, scheduledFor }) => (Date.parse(arrivedAt) - Date.parse(scheduledFor)) / MINUTE);
+    .map(
+      ({ arrivedAt, scheduledFor }) => (Date.parse(arrivedAt) - Date.parse(scheduledFor)) / MINUTE,
+    );
   const late = lateMinutes.filter((minutes) => minutes > ON_TIME_MIN);
   return {
     onTime: lateMinutes.length - late.length,
@@ -82,7 +84,9 @@ export async function playDay(world, { transfers, vans, slowness, random }, opti
       if (now <= toldAt && toldAt < now + stepMin)
         await rider.post(`/trips/${id}/delay`, { scheduledFor });
     }
-    const working = drivers.filter(({ from, to, isBusy }) => (from <= now && now <= to) || isBusy());
+    const working = drivers.filter(
+      ({ from, to, isBusy }) => (from <= now && now <= to) || isBusy(),
+    );
     await Promise.all(working.map((driver) => driver.step()));
   }
   return countOutcomes(bookings);

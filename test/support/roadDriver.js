@@ -19,7 +19,8 @@ export function driveBetween(roads, from, to, { closed = [], evenSpeed = false }
   const marks = [{ metres: 0, seconds: 0 }];
   for (let metres = MARKS_APART_M; !evenSpeed && metres < path.lengthM; metres += MARKS_APART_M) {
     const seconds = route.durationS - times.between(carAt(path, metres), to);
-    if (seconds > marks.at(-1).seconds && seconds < route.durationS) marks.push({ metres, seconds });
+    if (seconds > marks.at(-1).seconds && seconds < route.durationS)
+      marks.push({ metres, seconds });
   }
   marks.push({ metres: path.lengthM, seconds: route.durationS });
   function at(seconds) {

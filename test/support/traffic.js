@@ -39,14 +39,16 @@ export async function startTraffic(instances, { pick, chance }) {
       confirmed.add(trip.id);
       while (!hasEnded(trip.status)) {
         await sleep(PAUSE_MS);
-        if (chance(trip.standing?.startsWith('no_') ? 0.3 : 0.03)) await rider.try('POST', `/trips/${trip.id}/cancel`);
+        if (chance(trip.standing?.startsWith('no_') ? 0.3 : 0.03))
+          await rider.try('POST', `/trips/${trip.id}/cancel`);
         trip = await rider.get(`/trips/${trip.id}`);
       }
     }
   }
 
   async function renewShift(driver) {
-    for (const { id } of (await driver.get('/shifts')).shifts) await driver.try('DELETE', `/shifts/${id}`);
+    for (const { id } of (await driver.get('/shifts')).shifts)
+      await driver.try('DELETE', `/shifts/${id}`);
     const shift = { from: new Date(), to: after(Date.now(), 12 * HOUR), base: COMBLOUX };
     await driver.try('POST', '/shifts', shift, { 'idempotency-key': randomUUID() });
   }

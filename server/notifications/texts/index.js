@@ -3,6 +3,7 @@ import dispatch from './dispatch.js';
 import drivers from './drivers.js';
 import incidents from './incidents.js';
 import payments from './payments.js';
+import plan from './plan.js';
 import support from './support.js';
 import trips from './trips.js';
 
@@ -16,6 +17,7 @@ export const NOTIFICATION_TEXTS = {
   ...drivers,
   ...incidents,
   ...payments,
+  ...plan,
   ...support,
   ...trips,
 };

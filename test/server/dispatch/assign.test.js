@@ -196,7 +196,11 @@ test('a trip for now displaces a confirmed one only by force, with the consequen
 test('the list says where each driver will be, and who gets a trip that is taken off', async () => {
   const busy = await onShift(ANNECY, 14);
   await bookOn(14, '09:00');
-  const { operator, trip } = await desk({ pickup: CHAMONIX, drop: MEGEVE, scheduledFor: on(14, '11:00') });
+  const { operator, trip } = await desk({
+    pickup: CHAMONIX,
+    drop: MEGEVE,
+    scheduledFor: on(14, '11:00'),
+  });
   const [spare, early] = [await onShift(ANNECY, 14), await onShift(MEGEVE, 14, { to: '11:30' })];
   const off = await world.driver();
   const { drivers, ifRemoved } = await operator.get(`/trips/${trip.id}/candidates`);
@@ -222,7 +226,11 @@ test('the timeline has every driver, their trips done and to come, and those wit
   await bookOn(14, '00:30');
   const { drivers, unplanned } = await operator.get('/timeline?date=2027-01-13');
   assert.deepEqual(
-    drivers.map(({ name, shifts, legs }) => [name, shifts.length, legs.map(({ status }) => status)]),
+    drivers.map(({ name, shifts, legs }) => [
+      name,
+      shifts.length,
+      legs.map(({ status }) => status),
+    ]),
     [
       ['Anne', 1, ['done', 'proposed']],
       ['Zoé', 0, []],

@@ -81,7 +81,9 @@ describe('two server processes on one PostgreSQL', { skip: skipWithoutPostgres }
       () => onTwo(rider).post('/trips', bodies[1]),
     );
     const standings = async () =>
-      (await Promise.all(answers.map((trip) => reread(rider, trip)))).map(({ standing }) => standing);
+      (await Promise.all(answers.map((trip) => reread(rider, trip)))).map(
+        ({ standing }) => standing,
+      );
     await eventually(async () => (await standings()).includes('planned'));
     assert.deepEqual((await standings()).sort(), ['no_car', 'planned']);
   });

@@ -13,10 +13,18 @@ const put = async (client, url, body) => (await client.try('PUT', url, body)).bo
 const everyDay = (from, to) => [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, from, to }));
 const shiftOn = ({ shifts }, date) => shifts.find((shift) => shift.date === date);
 const quoteOn = async (day, time) =>
-  (await world.rider()).post('/quotes', { pickup: MEGEVE, drop: CHAMONIX, scheduledFor: on(day, time) });
+  (await world.rider()).post('/quotes', {
+    pickup: MEGEVE,
+    drop: CHAMONIX,
+    scheduledFor: on(day, time),
+  });
 
 test('a shift lasts at most 13 hours, is 11 from the next, and is a driver’s own or an operator’s to enter', async () => {
-  const [driver, other, operator] = [await onShift(MEGEVE, 20), await world.driver(), await world.operator()];
+  const [driver, other, operator] = [
+    await onShift(MEGEVE, 20),
+    await world.driver(),
+    await world.operator(),
+  ];
   const shift = (from, to, more) => ({ from: on(21, from), to: on(21, to), base: MEGEVE, ...more });
   await refused(driver.post('/shifts', shift('06:00', '19:01')), 'shift_too_long');
   await refused(driver.post('/shifts', shift('05:59', '12:00')), 'shift_too_close');
@@ -29,12 +37,20 @@ test('a shift lasts at most 13 hours, is 11 from the next, and is a driver’s o
 
 test('a usual week keeps Alpine hours through the spring change, and stays ahead of the bookings', async () => {
   const driver = await world.driver();
-  const rota = await put(driver, '/shifts/week', { base: MEGEVE, days: everyDay('07:00', '18:00') });
+  const rota = await put(driver, '/shifts/week', {
+    base: MEGEVE,
+    days: everyDay('07:00', '18:00'),
+  });
   assert.equal(shiftOn(rota, '2027-03-27').from, '2027-03-27T06:00:00.000Z');
   assert.equal(shiftOn(rota, '2027-03-28').from, '2027-03-28T05:00:00.000Z');
   await world.advance(60 * 86_400);
-  assert.ok(minutesBetween(world.now(), (await driver.get('/shifts')).shifts.at(-1).to) > 90 * 24 * 60);
-  const tooLong = await put(driver, '/shifts/week', { base: MEGEVE, days: everyDay('20:00', '10:00') });
+  assert.ok(
+    minutesBetween(world.now(), (await driver.get('/shifts')).shifts.at(-1).to) > 90 * 24 * 60,
+  );
+  const tooLong = await put(driver, '/shifts/week', {
+    base: MEGEVE,
+    days: everyDay('20:00', '10:00'),
+  });
   assert.equal(tooLong.code, 'shift_too_long');
 });
 
@@ -42,12 +58,27 @@ test('exceptions and days off outlast a new week, which gives way to their rest'
   const driver = await world.driver();
   await put(driver, '/shifts/week', { base: MEGEVE, days: everyDay('07:00', '18:00') });
   await put(driver, '/shifts/day', { date: '2027-01-18', until: '2027-01-19', kind: 'off' });
-  await put(driver, '/shifts/day', { date: '2027-01-21', kind: 'hours', from: '12:00', to: '23:00' });
-  const rota = await put(driver, '/shifts/week', { base: ANNECY, days: everyDay('06:00', '18:00') });
-  assert.deepEqual([rota.daysOff, shiftOn(rota, '2027-01-19')], [['2027-01-18', '2027-01-19'], undefined]);
+  await put(driver, '/shifts/day', {
+    date: '2027-01-21',
+    kind: 'hours',
+    from: '12:00',
+    to: '23:00',
+  });
+  const rota = await put(driver, '/shifts/week', {
+    base: ANNECY,
+    days: everyDay('06:00', '18:00'),
+  });
+  assert.deepEqual(
+    [rota.daysOff, shiftOn(rota, '2027-01-19')],
+    [['2027-01-18', '2027-01-19'], undefined],
+  );
   assert.equal(shiftOn(rota, '2027-01-21').to, on(21, '23:00').toISOString());
   assert.equal(shiftOn(rota, '2027-01-22').from, on(22, '10:00').toISOString());
-  const usual = await put(driver, '/shifts/day', { date: '2027-01-19', until: '2027-01-21', kind: 'usual' });
+  const usual = await put(driver, '/shifts/day', {
+    date: '2027-01-19',
+    until: '2027-01-21',
+    kind: 'usual',
+  });
   for (const day of [19, 21, 22])
     assert.equal(shiftOn(usual, `2027-01-${day}`).from, on(day, '06:00').toISOString());
 });
@@ -63,10 +94,18 @@ test('a trip has its place from the booking, is proposed 72 hours before, and sh
   assert.deepEqual(await notificationsOf(driver), ['reservation_proposed']);
 
   const ids = (await driver.held()).map(({ id }) => id);
-  const { reservations, gone } = await driver.post('/reservations/confirm', { ids: [...ids, first.id] });
-  assert.deepEqual([reservations.map(({ status }) => status), gone], [['confirmed', 'confirmed'], [first.id]]);
+  const { reservations, gone } = await driver.post('/reservations/confirm', {
+    ids: [...ids, first.id],
+  });
+  assert.deepEqual(
+    [reservations.map(({ status }) => status), gone],
+    [['confirmed', 'confirmed'], [first.id]],
+  );
   const { standing, status, driver: card } = await first.now();
-  assert.deepEqual([standing, status, card.name, card.vehicle.plate], ['confirmed', 'scheduled', 'Léa', 'AB-123-CD']);
+  assert.deepEqual(
+    [standing, status, card.name, card.vehicle.plate],
+    ['confirmed', 'scheduled', 'Léa', 'AB-123-CD'],
+  );
   assert.deepEqual(await notificationsOf(first.rider), ['driver_confirmed']);
 
   const { next, days } = await driver.get('/me/days');
@@ -160,7 +199,11 @@ test('a driver whom nobody can replace may still answer late, and the rider is t
 });
 
 test('a driver who gives up a trip seven weeks ahead does not cancel the booking', async () => {
-  const [operator, driver, rider] = [await world.operator(), await world.driver(), await world.rider()];
+  const [operator, driver, rider] = [
+    await world.operator(),
+    await world.driver(),
+    await world.rider(),
+  ];
   const { id } = await world.book(rider, { scheduledFor: world.in(49 * 86_400) });
   await operator.post(`/trips/${id}/assign`, { driverId: driver.id });
   const answer = await driver.post(`/trips/${id}/cancel`, { reason: 'A wedding' });
@@ -171,8 +214,15 @@ test('a driver who gives up a trip seven weeks ahead does not cancel the booking
 const LOSSES = {
   'a shift that is removed': (driver) => driver.delete(`/shifts/${driver.shift.id}`),
   'a shift that is cut short': (driver) =>
-    put(driver, '/shifts/day', { date: '2027-01-15', kind: 'hours', from: '06:00', to: '13:00', base: COMBLOUX }),
-  'a suspension': async ({ id }) => (await world.operator()).post(`/drivers/${id}/suspension`, { suspended: true }),
+    put(driver, '/shifts/day', {
+      date: '2027-01-15',
+      kind: 'hours',
+      from: '06:00',
+      to: '13:00',
+      base: COMBLOUX,
+    }),
+  'a suspension': async ({ id }) =>
+    (await world.operator()).post(`/drivers/${id}/suspension`, { suspended: true }),
   'papers that expire first': (driver) => driver.patch('/me/papers', { insurance: '2027-01-14' }),
 };
 
@@ -190,7 +240,11 @@ test('a changed trip keeps its driver while it fits, and displaces no other', as
   const driver = await onShift(MEGEVE, 15);
   const [first, second] = [await bookOn(15, '08:00'), await bookOn(15, '14:00')];
   const moveTo = async (time) => {
-    const quote = await first.rider.post('/quotes', { pickup: MEGEVE, drop: CHAMONIX, scheduledFor: on(15, time) });
+    const quote = await first.rider.post('/quotes', {
+      pickup: MEGEVE,
+      drop: CHAMONIX,
+      scheduledFor: on(15, time),
+    });
     return first.rider.patch(`/trips/${first.id}`, { quoteId: quote.id });
   };
   assert.equal((await moveTo('09:00')).standing, 'planned');
@@ -202,7 +256,12 @@ test('the stays of a trip with stops keep its car', async () => {
   await onShift(MEGEVE, 30);
   const rider = await world.rider();
   const stops = [{ ...CHAMONIX, stayMin: 240 }];
-  const quote = await rider.post('/quotes', { pickup: MEGEVE, drop: MEGEVE, stops, scheduledFor: on(30, '08:00') });
+  const quote = await rider.post('/quotes', {
+    pickup: MEGEVE,
+    drop: MEGEVE,
+    stops,
+    scheduledFor: on(30, '08:00'),
+  });
   await world.book(rider, { quoteId: quote.id });
   const availableAt = async (time) => (await quoteOn(30, time)).fares.sedan.available;
   assert.deepEqual([await availableAt('12:00'), await availableAt('14:00')], [false, true]);

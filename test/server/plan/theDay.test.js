@@ -2,11 +2,26 @@ import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { assertConsistent } from '../../support/invariants.js';
 import { makeChangeover } from '../../support/changeover.js';
-import { minutesBetween, MOUTIERS, on, planning, tripIdsOf, VAL_THORENS } from '../../support/planning.js';
+import {
+  minutesBetween,
+  MOUTIERS,
+  on,
+  planning,
+  tripIdsOf,
+  VAL_THORENS,
+} from '../../support/planning.js';
 import { playDay } from '../../support/playDay.js';
 import { createRoadDriver } from '../../support/roadDriver.js';
 import { notificationsOf, useWorld } from '../../support/sharedWorld.js';
-import { ANNECY, CHAMONIX, CLUSES, COMBLOUX, FLAINE, GENEVA_AIRPORT, MEGEVE } from '../../support/spots.js';
+import {
+  ANNECY,
+  CHAMONIX,
+  CLUSES,
+  COMBLOUX,
+  FLAINE,
+  GENEVA_AIRPORT,
+  MEGEVE,
+} from '../../support/spots.js';
 
 const world = useWorld();
 const { onShift, bookOn, waitUntil, alertsOn } = planning(world);
@@ -20,7 +35,11 @@ test('a driver who is still finishing the trip before keeps the next one', async
   const driver = await world.driver({ at: MOUTIERS });
   const up = await bookOn(14, '07:05', { pickup: MOUTIERS, drop: VAL_THORENS });
   const downAt = new Date(+on(14, '07:13') + up.durationMin * 60_000);
-  const down = await bookOn(14, '08:00', { pickup: VAL_THORENS, drop: MOUTIERS, scheduledFor: downAt });
+  const down = await bookOn(14, '08:00', {
+    pickup: VAL_THORENS,
+    drop: MOUTIERS,
+    scheduledFor: downAt,
+  });
   for (const trip of [up, down]) await assign(trip, driver);
   const car = createRoadDriver(world, driver, { base: MOUTIERS });
   await world.setClock(on(14, '06:40'));
@@ -106,14 +125,19 @@ test('a trip for now is offered only if it endangers no place in the plan', asyn
   assert.equal(await driver.offer(), undefined);
   const short = await world.book(await world.rider(), { drop: COMBLOUX });
   const { id, promisedAt, expectedAt } = await driver.accept();
-  assert.deepEqual([id, promisedAt, expectedAt], [short.id, ...Array(2).fill(world.now().toISOString())]);
+  assert.deepEqual(
+    [id, promisedAt, expectedAt],
+    [short.id, ...Array(2).fill(world.now().toISOString())],
+  );
 });
 
 test('a driver who gives up a trip for now is not offered its rebooking', async () => {
   const [near, far] = [await world.driver({ at: MEGEVE }), await world.driver({ at: CHAMONIX })];
   const rider = await world.rider();
   await world.book(rider);
-  const givenUp = await near.post(`/trips/${(await near.accept()).id}/cancel`, { reason: 'A puncture' });
+  const givenUp = await near.post(`/trips/${(await near.accept()).id}/cancel`, {
+    reason: 'A puncture',
+  });
   assert.deepEqual([givenUp.status, givenUp.cancelFee], ['cancelled', 0]);
   const again = await world.book(rider);
   assert.deepEqual([await near.offer(), (await far.offer()).tripId], [undefined, again.id]);
@@ -123,7 +147,10 @@ test('a driver who gives up a trip for now is not offered its rebooking', async 
 
 for (const anotherCanCome of [true, false]) {
   test(`a scheduled trip that is given up on the way ${anotherCanCome ? 'goes to another driver' : 'ends for free when none can come'}`, async () => {
-    const [driver, other] = [await world.driver({ at: COMBLOUX }), await world.driver({ at: MEGEVE })];
+    const [driver, other] = [
+      await world.driver({ at: COMBLOUX }),
+      await world.driver({ at: MEGEVE }),
+    ];
     const trip = await bookOn(13, '10:40');
     await driver.driveTo(await assign(trip, driver), 'driver_en_route');
     await waitUntil(on(13, '10:28'), anotherCanCome ? [driver, other] : [driver]);
@@ -132,7 +159,10 @@ for (const anotherCanCome of [true, false]) {
     if (anotherCanCome) return assert.equal((await other.accept()).status, 'accepted');
     await world.advance(300);
     const { status, payment } = await trip.now();
-    assert.deepEqual([status, payment.charged, await alertsOn(trip)], ['no_driver', 0, ['search_failed']]);
+    assert.deepEqual(
+      [status, payment.charged, await alertsOn(trip)],
+      ['no_driver', 0, ['search_failed']],
+    );
   });
 }
 
@@ -178,14 +208,21 @@ test('a driver who takes a trip for now and does not move is raised', async () =
 test('a late flight keeps its driver if it can, and otherwise the plan makes room', async () => {
   const driver = await onShift(ANNECY, 14);
   const fromAirport = { pickup: GENEVA_AIRPORT, drop: ANNECY };
-  const [flight, later] = [await bookOn(14, '09:00', fromAirport), await bookOn(14, '12:00', fromAirport)];
+  const [flight, later] = [
+    await bookOn(14, '09:00', fromAirport),
+    await bookOn(14, '12:00', fromAirport),
+  ];
   await driver.confirm();
   const spare = await onShift(CLUSES, 14);
-  const delayTo = (time) => flight.rider.post(`/trips/${flight.id}/delay`, { scheduledFor: on(14, time) });
+  const delayTo = (time) =>
+    flight.rider.post(`/trips/${flight.id}/delay`, { scheduledFor: on(14, time) });
   assert.equal((await delayTo('09:40')).driverId, driver.id);
   await delayTo('11:30');
   const held = [await tripIdsOf(driver), await tripIdsOf(spare)];
-  assert.deepEqual(held.map(({ length }) => length), [1, 1]);
+  assert.deepEqual(
+    held.map(({ length }) => length),
+    [1, 1],
+  );
   assert.deepEqual(new Set(held.flat()), new Set([flight.id, later.id]));
 });
 
@@ -194,7 +231,12 @@ test('no car is sent on a trip that a closure cuts off, until the road opens', a
   const trip = await bookOn(13, '11:00', { pickup: CLUSES, drop: FLAINE });
   await driver.confirm();
   const operator = await world.operator();
-  const storm = { stretchId: 'flaine-road', state: 'closed', from: world.now(), until: on(13, '20:00') };
+  const storm = {
+    stretchId: 'flaine-road',
+    state: 'closed',
+    from: world.now(),
+    until: on(13, '20:00'),
+  };
   const order = await operator.post('/road-orders', storm);
   await waitUntil(on(13, '10:50'), [driver]);
   assert.deepEqual([(await trip.now()).status, await nextOf(driver)], ['scheduled', null]);
@@ -218,6 +260,10 @@ test('after an outage, a trip whose time is long past is ended for free and rais
 
 test('a small Saturday in snow, with a driver absent and two flights late, needs no operator', async () => {
   const day = makeChangeover(world.service.region, 1, { count: 10, slowness: 1.25 });
-  const { onTime, lost } = await playDay(world, day, { busiestAbsent: true, lateFlights: 2, stepMin: 4 });
+  const { onTime, lost } = await playDay(world, day, {
+    busiestAbsent: true,
+    lateFlights: 2,
+    stepMin: 4,
+  });
   assert.deepEqual({ onTime, lost }, { onTime: 10, lost: 0 });
 });

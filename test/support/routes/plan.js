@@ -34,7 +34,11 @@ export default {
   'DELETE /shifts/:id': [STAFF, undefined, shift],
   'PUT /shifts/week': [
     STAFF,
-    (scene) => ({ ...ofDriver(scene), base: COMBLOUX, days: [{ weekday: 6, from: '06:00', to: '18:00' }] }),
+    (scene) => ({
+      ...ofDriver(scene),
+      base: COMBLOUX,
+      days: [{ weekday: 6, from: '06:00', to: '18:00' }],
+    }),
   ],
   'PUT /shifts/day': [STAFF, (scene) => ({ ...ofDriver(scene), date: '2027-01-23', kind: 'off' })],
   'GET /reservations': [DRIVERS],
