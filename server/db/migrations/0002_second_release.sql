@@ -50,6 +50,59 @@ CREATE TABLE "requests" (
 	CONSTRAINT "requests_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "days_off" (
+	"driver_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "days_off_driver_id_date_pk" PRIMARY KEY("driver_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "diary_revisions" (
+	"driver_id" uuid PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "fleet_pace" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"pace" double precision NOT NULL,
+	"measured_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"exemption" text,
+	"given_at" timestamp (3) with time zone NOT NULL,
+	"answer_by" timestamp (3) with time zone,
+	"driver_woken" boolean DEFAULT false NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	CONSTRAINT "reservations_status" CHECK ("reservations"."status" in ('planned', 'proposed', 'confirmed', 'declined', 'given_up', 'removed', 'lapsed', 'absent', 'kept', 'moved', 'unfit', 'changed', 'cancelled')),
+	CONSTRAINT "reservations_end_dated" CHECK (("reservations"."ended_at" is null) = ("reservations"."status" in ('planned', 'proposed', 'confirmed'))),
+	CONSTRAINT "reservations_exemption" CHECK ("reservations"."exemption" in ('chosen', 'rescue'))
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"from" timestamp (3) with time zone NOT NULL,
+	"to" timestamp (3) with time zone NOT NULL,
+	"base" jsonb NOT NULL,
+	"usual" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "shifts_length" CHECK ("shifts"."to" > "shifts"."from" and "shifts"."to" - "shifts"."from" <= interval '24 hours')
+);
+--> statement-breakpoint
+CREATE TABLE "car_sightings" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"sighting" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "usual_weeks" (
+	"driver_id" uuid PRIMARY KEY NOT NULL,
+	"base" jsonb NOT NULL,
+	"days" jsonb NOT NULL
+);
+--> statement-breakpoint
 DROP INDEX "payments_request";--> statement-breakpoint
 DROP INDEX "refunds_request";--> statement-breakpoint
 DROP INDEX "trips_to_review";--> statement-breakpoint
@@ -57,6 +110,7 @@ DROP INDEX "trips_one_now_per_rider";--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "push_token" text;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "push_platform" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "papers" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "trip_offers" ADD COLUMN "early" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "jobs" ADD COLUMN "failing_since" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "seen" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "urgent" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -93,6 +147,13 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_driver_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "confirmations" ADD CONSTRAINT "confirmations_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "days_off" ADD CONSTRAINT "days_off_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_revisions" ADD CONSTRAINT "diary_revisions_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "car_sightings" ADD CONSTRAINT "car_sightings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "usual_weeks" ADD CONSTRAINT "usual_weeks_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "code_letters_email" ON "code_letters" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_one_per_cause" ON "alerts" USING btree ("kind","subject") WHERE "alerts"."cause_gone_at" is null;--> statement-breakpoint
 CREATE INDEX "alerts_open" ON "alerts" USING btree ("rank","due_at","id") WHERE "alerts"."closed_at" is null;--> statement-breakpoint
@@ -100,6 +161,11 @@ CREATE INDEX "alerts_closed" ON "alerts" USING btree ("closed_at","id");--> stat
 CREATE INDEX "alerts_trip" ON "alerts" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "alerts_driver" ON "alerts" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "requests_age" ON "requests" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "reservations_one_per_trip" ON "reservations" USING btree ("trip_id") WHERE "reservations"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "reservations_trip" ON "reservations" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "reservations_driver" ON "reservations" USING btree ("driver_id","ended_at");--> statement-breakpoint
+CREATE INDEX "shifts_start" ON "shifts" USING btree ("from");--> statement-breakpoint
+CREATE INDEX "shifts_driver" ON "shifts" USING btree ("driver_id","from");--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_copy_to_id_users_id_fk" FOREIGN KEY ("copy_to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_push_token" ON "sessions" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "users_operators" ON "users" USING btree ("id") WHERE "users"."role" = 'operator';--> statement-breakpoint
