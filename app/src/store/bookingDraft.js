@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { samePoint, withStopAt } from '../utils/draft';
+import { isRoundTrip, samePoint, withStopAt } from '../utils/draft';
 import { onSignOut } from './session';
 
 /** Only what the rider has chosen is kept here. `useBooking` fills the rest with guesses. */
@@ -54,10 +54,13 @@ export function leaveDraft() {
 }
 
 /** `end` is `pickup`, `drop`, or `stop` with its `index`. */
-export function chooseEnd(end, place, index) {
-  if (end === 'stop') updateDraft(({ stops }) => ({ stops: withStopAt(stops, index, place) }));
-  else updateDraft({ [end]: place, ...(end === 'pickup' && { namedPickup: place }) });
-}
+export const chooseEnd = (end, place, index) =>
+  updateDraft((draft) => {
+    if (end === 'stop') return { stops: withStopAt(draft.stops, index, place) };
+    if (end === 'drop') return { drop: place };
+    const comesBack = place && draft.stops.length > 0 && isRoundTrip(draft);
+    return { pickup: place, namedPickup: place, ...(comesBack && { drop: place }) };
+  });
 
 export const keepTyped = (form, values) =>
   useDraft.setState(({ typed }) => ({ typed: { ...typed, [form]: values } }));

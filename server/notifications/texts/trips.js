@@ -12,8 +12,12 @@ export default {
     fr: ['Votre course est dans une heure', 'Départ : {when}.'],
   },
   trip_changed: {
-    en: ['Your rider changed a trip', 'Pickup: {when}.'],
-    fr: ['Votre client a modifié une course', 'Départ : {when}.'],
+    en: ['A trip has changed', 'Pickup: {when}.'],
+    fr: ['Une course a été modifiée', 'Départ : {when}.'],
+  },
+  'trip_changed.by_us': {
+    en: ['We have changed your trip', 'Pickup: {when}. Open it for the details.'],
+    fr: ['Nous avons modifié votre course', 'Départ : {when}. Ouvrez-la pour le détail.'],
   },
   trip_cancelled: {
     urgent: true,

@@ -47,25 +47,28 @@ export function EndField({ end, place, typed, active, onType, ...props }) {
   );
 }
 
-export function EndFields({ onSwap, children }) {
+export function EndFields({ swappable, onSwap, children }) {
   const { t } = useTranslation();
   return (
-    <Row gap="xs" style={styles.fields}>
+    <Row gap="xs" style={[styles.fields, swappable && styles.besideSwap]}>
       <Stack gap="sm" grow>
         {children}
       </Stack>
-      <IconButton
-        icon={ArrowUpDown}
-        variant="plain"
-        label={t('search.swap')}
-        disabled={!onSwap}
-        onPress={onSwap}
-      />
+      {swappable && (
+        <IconButton
+          icon={ArrowUpDown}
+          variant="plain"
+          label={t('search.swap')}
+          disabled={!onSwap}
+          onPress={onSwap}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingBottom: spacing.md },
+  fields: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  besideSwap: { paddingRight: spacing.xs },
   clear: { marginRight: -spacing.md },
 });

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, shadows, sizes, spacing } from '../../constants';
 import { updateDraft } from '../../store/bookingDraft';
 import { shortName, swapped } from '../../utils/draft';
-import { column, IconButton, Row, Text, Touchable } from '../common';
+import { column, IconButton, Row, Stack, Text, Touchable } from '../common';
 import { EndDot } from './EndDot';
 
-function End({ end, place, onEdit }) {
+function End({ end, place, stops = [], onEdit }) {
   const { t } = useTranslation();
   const label = t(`search.${end}`);
   return (
@@ -17,9 +17,17 @@ function End({ end, place, onEdit }) {
       style={styles.end}
     >
       <EndDot end={end} />
-      <Text variant="smallStrong" color={place ? 'text' : 'textFaint'} numberOfLines={2}>
-        {place ? shortName(place) : label}
-      </Text>
+      <Stack gap="none" grow>
+        {' '}
+        <Text variant="smallStrong" color={place ? 'text' : 'textFaint'} numberOfLines={2}>
+          {place ? shortName(place) : label}
+        </Text>
+        {stops.length > 0 && (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {t('stops.via', { places: stops.map(shortName).join(', ') })}
+          </Text>
+        )}
+      </Stack>
     </Touchable>
   );
 }
@@ -37,7 +45,7 @@ export function EndsBar({ booking, onEdit }) {
         disabled={!booking.pickup || !booking.drop}
         onPress={() => updateDraft(swapped(booking))}
       />
-      <End end="drop" place={booking.drop} onEdit={onEdit} />
+      <End end="drop" place={booking.drop} stops={booking.stops} onEdit={onEdit} />
     </Row>
   );
 }

@@ -89,11 +89,11 @@ export function PlaceSearchScreen({ navigation, route }) {
 
   return (
     <RisingPage
-      title={t(forStop ? 'stops.add' : 'search.title')}
+      title={t(forStop ? 'stops.numbered' : 'search.title', { number: index + 1 })}
       footer={footer}
       onClose={navigation.goBack}
     >
-      <EndFields onSwap={!forStop && booking.pickup && booking.drop ? swap : undefined}>
+      <EndFields swappable={!forStop} onSwap={booking.pickup && booking.drop ? swap : undefined}>
         {(forStop ? [end] : ENDS).map((one) => (
           <EndField
             key={one}
