@@ -73,6 +73,7 @@ export const tripRecordReply = journeyReply.extend({
   cancelFee: number,
   cancelFeeReason: z.enum(['late', 'en_route']).nullable(),
   cancelReason: string.nullable(),
+  movedLate: boolean,
   keptFee: number,
   cutOff: boolean,
   expectedAt: date.nullable(),

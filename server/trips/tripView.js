@@ -36,6 +36,7 @@ export async function read(service, user, trips) {
       fare: { total: trip.finalFare ?? trip.quotedFare, lines: trip.fareLines },
       driven:
         trip.drivenKm === null ? null : { distanceKm: trip.drivenKm, durationMin: trip.drivenMin },
+      movedLate: trip.keptFee > 0,
       vatPercent: trip.vatPercent ?? VAT_PERCENT,
       company: trip.company ?? service.settings.company,
       rating: rating && isDriver ? { ...rating, comment: '' } : rating,

@@ -51,6 +51,19 @@ test('a trip in every status opens as it was shown, in the same session', async 
   await assertConsistent(world.service);
 });
 
+test('its ended trips keep the tariff, VAT rate, company and driver that they had', async (t) => {
+  const { settings } = world.service;
+  const { company } = settings;
+  t.after(() => Object.assign(settings, { company }));
+  settings.company = { ...company, name: 'New Owners' };
+  await driverOf('completed').patch('/me', { name: 'Another Name' });
+  const trip = await read('completed');
+  assert.deepEqual(
+    [trip.tariff.perKm, trip.vatPercent, trip.company.name, trip.driver.name],
+    [220, 10, company.name, release.trips.completed.view.driver.name],
+  );
+});
+
 test('so does all that lies round the trips', async () => {
   const [rider, operator] = [riderOf('completed'), as(release.operator)];
   assert.equal((await rider.get('/me')).pushToken, 'device-completed');
