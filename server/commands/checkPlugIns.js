@@ -1,23 +1,34 @@
 import { parseArgs } from 'node:util';
 import { pushContract } from '../notifications/contract.js';
 import { gatewayContract } from '../payments/contract.js';
-import { DECLINING_CARD } from '../payments/localGateway.js';
-import { loadGateway, loadPushSender } from '../wiring/plugIns.js';
+import { returnUrl } from '../payments/gateway.js';
+import { DECLINING_CARD } from '../payments/local/operations.js';
+import { loadGateway, loadPushSender, LOCAL_GATEWAYS } from '../wiring/plugIns.js';
 import { readSettings } from '../base/settings.js';
 import { SetupError } from '../base/setupError.js';
 
 const OPTIONS = {
   card: { type: 'string', default: '4242424242424242' },
   'declining-card': { type: 'string', default: DECLINING_CARD },
+  'challenged-card': { type: 'string' },
   'device-token': { type: 'string', default: 'test-device' },
 };
 
 export async function run(args) {
   const { values } = parseArgs({ args, options: OPTIONS });
-  const { paymentGateway, pushSender } = readSettings('local');
-  const cards = { goodNumber: values.card, decliningNumber: values['declining-card'] };
+  const service = { settings: readSettings('local') };
+  const { paymentGateway, pushSender } = service.settings;
+  const cards = {
+    good: values.card,
+    declining: values['declining-card'],
+    challenged: values['challenged-card'],
+  };
   const checks = Object.entries({
-    ...(paymentGateway !== 'local' && gatewayContract(await loadGateway(paymentGateway), cards)),
+    ...(!LOCAL_GATEWAYS.includes(paymentGateway) &&
+      gatewayContract(await loadGateway(paymentGateway, service), {
+        cards,
+        returnUrl: returnUrl(service),
+      })),
     ...(pushSender !== 'local' &&
       pushContract(await loadPushSender(pushSender), { deviceToken: values['device-token'] })),
   });

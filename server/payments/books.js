@@ -1,41 +1,66 @@
 // Pure readings of one trip's books: its `payment` row and its ledger `entries`, oldest first.
 
-const sum = (entries) => entries.reduce((total, { amount }) => total + amount, 0);
+export const sumOf = (entries) => entries.reduce((total, { amount }) => total + amount, 0);
 
-const succeeded = (entries, kind) =>
-  entries.filter((entry) => entry.kind === kind && entry.status === 'succeeded');
+export const entriesOf = ({ entries }, kind, status) =>
+  entries.filter((entry) => entry.kind === kind && entry.status === status);
 
-const childrenOf = (entries, parent) => entries.filter(({ parentId }) => parentId === parent.id);
+const childrenOf = ({ entries }, parent) =>
+  entries.filter(({ parentId }) => parentId === parent.id);
 
 /** A refused release still ends a hold for us: there is nothing left to try, and it will lapse. */
 const endsHold = ({ kind, status }) => kind === 'release' || status !== 'failed';
 
 /** Holds that can still be captured or released. */
-export const openHolds = ({ entries }) =>
-  succeeded(entries, 'hold').filter((hold) => !childrenOf(entries, hold).some(endsHold));
+export const openHolds = (books) =>
+  entriesOf(books, 'hold', 'succeeded').filter((hold) => !childrenOf(books, hold).some(endsHold));
 
 /** The open hold that stands behind the trip, if any. */
 export const tripHold = (books) => openHolds(books).find(({ id }) => id === books.payment.holdId);
 
-export function totalsOf({ payment, entries }) {
-  const hasEnded = (hold) =>
-    childrenOf(entries, hold).some((child) => child.status !== 'pending' && endsHold(child));
-  const held = sum(succeeded(entries, 'hold').filter((hold) => !hasEnded(hold)));
-  const charged = sum(succeeded(entries, 'capture'));
-  const owed = Math.max(0, (payment.due ?? 0) - charged - held);
-  return { held, charged, refunded: sum(succeeded(entries, 'refund')), owed };
+/** Holds that still weigh on the card: not lapsed, and not ended as far as the bank has said. */
+export const liveHolds = (books, now) =>
+  entriesOf(books, 'hold', 'succeeded').filter(
+    (hold) =>
+      hold.lapsesAt > now &&
+      !childrenOf(books, hold).some((child) => child.status !== 'pending' && endsHold(child)),
+  );
+
+/** Whether an entry is a step in taking what is due: a capture, or the hold made for one. */
+export const isCharge = ({ payment }, entry) =>
+  entry.kind === 'capture' || entry.id === payment.holdId;
+
+/** `charging`, `releasing` and `refunding` are what the bank has not confirmed yet. */
+export function totalsOf(books, now) {
+  const { payment, entries } = books;
+  const live = liveHolds(books, now);
+  const releasing = live.filter((hold) =>
+    childrenOf(books, hold).some(({ kind }) => kind === 'release'),
+  );
+  const cover = live.filter((hold) => hold.id === payment.holdId && !releasing.includes(hold));
+  const charged = sumOf(entriesOf(books, 'capture', 'succeeded'));
+  const pending = entries.filter(({ status }) => status === 'pending');
+  return {
+    held: sumOf(live),
+    charged,
+    refunded: sumOf(entriesOf(books, 'refund', 'succeeded')),
+    owed: Math.max(0, (payment.due ?? 0) - charged - payment.writtenOff - sumOf(cover)),
+    charging: sumOf(pending.filter((entry) => isCharge(books, entry))),
+    releasing: sumOf(releasing),
+    refunding: sumOf(entriesOf(books, 'refund', 'pending')),
+  };
 }
 
 /** Each capture with what is left of it. A refund that is still pending counts as given. */
-export const refundableCaptures = ({ entries }) =>
-  succeeded(entries, 'capture').map((capture) => ({
+export const refundableCaptures = (books) =>
+  entriesOf(books, 'capture', 'succeeded').map((capture) => ({
     id: capture.id,
     amount:
       capture.amount -
-      sum(childrenOf(entries, capture).filter(({ status }) => status !== 'failed')),
+      sumOf(childrenOf(books, capture).filter(({ status }) => status !== 'failed')),
   }));
 
-export const refundable = (books) => sum(refundableCaptures(books));
+export const refundable = (books) => sumOf(refundableCaptures(books));
 
 function releaseTime({ payment }, hold, now) {
   if (hold.id !== payment.holdId) return hold.reservedUntil ?? now;
@@ -47,11 +72,13 @@ function releaseTime({ payment }, hold, now) {
  * will need releasing later, or `{}`.
  */
 export function planSettlement(books, now) {
-  const { payment, entries } = books;
-  const unpaid = (payment.due ?? 0) - totalsOf(books).charged;
+  const { payment } = books;
+  const { charged, charging } = totalsOf(books, now);
+  // A charge with no verdict may have gone through, so no other starts beside it.
+  const unpaid = charging > 0 ? 0 : (payment.due ?? 0) - charged - payment.writtenOff;
 
   const hold = tripHold(books);
-  if (unpaid > 0 && hold && childrenOf(entries, hold).length === 0) {
+  if (unpaid > 0 && hold && childrenOf(books, hold).length === 0) {
     return { entry: { kind: 'capture', parentId: hold.id, amount: Math.min(unpaid, hold.amount) } };
   }
 

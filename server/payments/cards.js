@@ -1,45 +1,82 @@
+import { randomUUID } from 'node:crypto';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import { MAX_CARDS } from '#rules/limits.js';
 import { cardExpired } from '#rules/schemas/card.js';
 import { lockUser } from '../accounts/users.js';
-import { insertOnce } from '../db/insertOnce.js';
-import { inTransaction } from '../db/transaction.js';
 import { found, Refusal } from '../base/refusal.js';
-import { cards, payments } from './tables.js';
+import { insertOnce } from '../db/insertOnce.js';
+import { deleteRowsWith, rowsWith } from '../db/rows.js';
+import { inTransaction } from '../db/transaction.js';
+import { PAGE_EXPIRED, returnUrl, visitRefusal } from './gateway.js';
+import { cardPages, cards, payments } from './tables.js';
 
 const isCardOf = (userId, id) => and(eq(cards.id, id), eq(cards.userId, userId));
 
-export const listCards = ({ db }, userId) =>
-  db.select().from(cards).where(eq(cards.userId, userId)).orderBy(desc(cards.position));
+export const listCards = (service, userId) =>
+  rowsWith(service, cards.userId, userId).orderBy(desc(cards.position));
 
 export const findCard = async ({ db }, userId, id) =>
   found(await db.select().from(cards).where(isCardOf(userId, id)).for('key share'));
 
+function unavailable() {
+  // Not logged: a gateway's error may quote the card.
+  throw new Refusal('payment_unavailable');
+}
+
+async function checkRoom(service, userId) {
+  if ((await listCards(service, userId)).length >= MAX_CARDS)
+    throw new Refusal('limit_reached', { max: MAX_CARDS });
+}
+
+async function storeCard(tx, userId, { id, brand, token, last4, expMonth, expYear }) {
+  await lockUser(tx, userId);
+  await checkRoom(tx, userId);
+  return insertOnce(tx.db, cards, { id, userId, brand, token, last4, expMonth, expYear });
+}
+
 /** The number and the security code go to the gateway, and nowhere else. */
 export async function saveCard(service, userId, { id, ...card }) {
+  if (!service.gateway.saveCard) throw new Refusal('wrong_card_entry.number');
   if (cardExpired(card, service.clock.now())) throw new Refusal('card_expired');
-  const answer = await service.gateway.saveCard(card).catch(() => {
-    // Not logged: a gateway's error may quote the card.
-    throw new Refusal('payment_unavailable');
-  });
-  if (!answer.ok) throw new Refusal('card_declined', { reason: answer.reason });
+  const { ok, reason, brand, token } = await service.gateway.saveCard(card).catch(unavailable);
+  if (!ok) throw new Refusal('card_declined', { reason });
+  const saved = { ...card, id, brand, token, last4: card.number.slice(-4) };
+  return inTransaction(service, (tx) => storeCard(tx, userId, saved));
+}
 
-  return inTransaction(service, async (tx) => {
-    await lockUser(tx, userId);
-    if ((await listCards(tx, userId)).length >= MAX_CARDS)
-      throw new Refusal('limit_reached', { max: MAX_CARDS });
-    const { expMonth, expYear, number } = card;
-    const { brand, token } = answer;
-    return insertOnce(tx.db, cards, {
-      id,
-      userId,
-      brand,
-      token,
-      expMonth,
-      expYear,
-      last4: number.slice(-4),
-    });
+export const askAboutCardPage = ({ gateway }, { id: key, gatewayId: id }) =>
+  gateway.lookUp({ operation: 'openCardPage', key, id }).catch(unavailable);
+
+async function openCardPage(service, userId) {
+  await checkRoom(service, userId);
+  const key = randomUUID();
+  const { id: gatewayId = null, actionUrl } = await service.gateway
+    .openCardPage({ key, returnUrl: returnUrl(service) })
+    .catch(unavailable);
+  if (!actionUrl) unavailable();
+  const page = { id: key, gatewayId, actionUrl };
+  await service.db
+    .insert(cardPages)
+    .values({ ...page, userId })
+    .onConflictDoUpdate({ target: cardPages.userId, set: page });
+  return page;
+}
+
+/** Refuses with the gateway's own card page until that is filled in, and then answers the card. */
+export async function saveCardFromPage(service, userId) {
+  if (!service.gateway.openCardPage) throw new Refusal('wrong_card_entry.page');
+  const [page] = await rowsWith(service, cardPages.userId, userId);
+  const answer = page && (await askAboutCardPage(service, page));
+  if (!answer || answer.pending || answer.reason === PAGE_EXPIRED) {
+    const open = answer?.pending ? page : await openCardPage(service, userId);
+    throw visitRefusal('authentication_required.card', open);
+  }
+  const card = await inTransaction(service, async (tx) => {
+    await deleteRowsWith(tx, cardPages.id, page.id);
+    return answer.ok && storeCard(tx, userId, { ...answer, id: page.id });
   });
+  if (!card) throw new Refusal('card_declined', { reason: answer.reason });
+  return card;
 }
 
 export const removeCard = (service, userId, id) =>

@@ -1,8 +1,9 @@
 import { inArray } from 'drizzle-orm';
 import { deleteRowsWith, rowsWith } from '../db/rows.js';
 import { tripsRiddenBy } from '../trips/access.js';
+import { tryDebtsOnceMore } from './debts.js';
 import { cardReply } from './replies.js';
-import { cards, ledger, refunds } from './tables.js';
+import { cardPages, cards, ledger, refunds } from './tables.js';
 
 export async function collect(service, { id }) {
   const { tripId, kind, status, amount, createdAt } = ledger;
@@ -17,6 +18,8 @@ export async function collect(service, { id }) {
 }
 
 export async function erase(tx, { id }) {
+  await tryDebtsOnceMore(tx, id);
+  await deleteRowsWith(tx, cardPages.userId, id);
   await deleteRowsWith(tx, cards.userId, id);
   await tx.db
     .update(refunds)

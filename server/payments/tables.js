@@ -26,9 +26,21 @@ export const cards = pgTable(
     expMonth: integer().notNull(),
     expYear: integer().notNull(),
     token: text().notNull(),
+    // Whether the bank refused the last hold that was asked of it.
+    declined: boolean().notNull().default(false),
   },
   (t) => [index('cards_user').on(t.userId)],
 );
+
+/** The gateway's card page that a rider was last sent to. Its id is the call's key. */
+export const cardPages = pgTable('card_pages', {
+  id: primaryId(),
+  userId: userId().notNull().unique(),
+  gatewayId: text(),
+  actionUrl: text().notNull(),
+});
+
+export const HOLD_PROBLEMS = ['declined', 'challenged', 'unanswered'];
 
 const total = () => integer().notNull().default(0);
 
@@ -45,6 +57,8 @@ export const payments = pgTable(
     cardId: uuid().references(() => cards.id, { onDelete: 'set null' }),
     // The ledger's hold that stands behind the trip. Any other hold is given back.
     holdId: uuid(),
+    // Why that hold could not be renewed.
+    holdProblem: text(),
     // What the trip cost in the end: null until it ends.
     due: integer(),
     // Whether the card may still be asked for what the hold did not cover.
@@ -53,6 +67,13 @@ export const payments = pgTable(
     charged: total(),
     refunded: total(),
     owed: total(),
+    writtenOff: total(),
+    // The VAT of its invoices, less that of its credit notes: null until it has any.
+    vat: integer(),
+    // What has been asked of the bank, and not confirmed yet.
+    charging: total(),
+    releasing: total(),
+    refunding: total(),
   },
   (t) => [
     index('payments_rider').on(t.riderId),
@@ -60,6 +81,7 @@ export const payments = pgTable(
     index('payments_owed')
       .on(t.riderId)
       .where(sql`${t.owed} > 0`),
+    check('payments_hold_problem', isOneOf(t.holdProblem, HOLD_PROBLEMS)),
     check('payments_within_due', sql`${t.charged} <= coalesce(${t.due}, 0)`),
     check('payments_within_charged', sql`${t.refunded} <= ${t.charged}`),
   ],
@@ -73,6 +95,8 @@ export const refunds = pgTable(
     amount: integer().notNull(),
     reason: text().notNull(),
     operatorId: userId().notNull(),
+    // The bank did not answer at once, so the rider has seen it as on its way.
+    awaited: boolean().notNull().default(false),
     requestKey: text(), // DROP
     createdAt: instant().notNull(),
   },
@@ -100,6 +124,12 @@ export const ledger = pgTable(
     cardId: uuid(),
     // Kept only while the call is pending, so that it can be repeated after the card is removed.
     cardToken: text(),
+    riderPresent: boolean().notNull().default(false),
+    // The gateway has taken the call, and put off its verdict: for the rider, if there is a page.
+    deferred: boolean().notNull().default(false),
+    actionUrl: text(),
+    // Its verdict has not yet been told as an event of the trip.
+    unreported: boolean().notNull().default(false),
     gatewayId: text(),
     reason: text(),
     lapsesAt: instant(),
@@ -109,6 +139,9 @@ export const ledger = pgTable(
   },
   (t) => [
     index('ledger_trip').on(t.tripId),
+    index('ledger_deferred')
+      .on(t.cardId)
+      .where(sql`${t.deferred}`),
     uniqueIndex('ledger_hold_ends_once')
       .on(t.parentId)
       .where(sql`${t.kind} in ('capture', 'release') and ${t.status} <> 'failed'`),
@@ -130,5 +163,10 @@ export const localHolds = pgTable('local_gateway_holds', {
 
 export const localAnswers = pgTable('local_gateway_answers', {
   key: text().primaryKey(),
+  operation: text(),
+  request: jsonb(),
   answer: jsonb(),
+  decidesAt: instant(),
+  refusal: text(),
+  forgottenAt: instant(),
 });

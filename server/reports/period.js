@@ -1,0 +1,26 @@
+import { and, gte, lt, sql } from 'drizzle-orm';
+import { ON_TIME_MIN } from '#rules/day.js';
+import { VAT_PERCENT } from '#rules/fares.js';
+import { inAlps } from '#rules/time.js';
+import { payments } from '../payments/tables.js';
+import { trips } from '../trips/tables.js';
+
+// The totals and the CSV share these, so that one is the sum of the other.
+
+const alpineDay = (date) => inAlps(`${date}T12:00Z`).startOf('day');
+
+/** `from` and `to` are Alpine dates, both included. `since` leaves out the part already read. */
+export const isInPeriod = (column, { from, to }, since = alpineDay(from).toJSDate()) =>
+  and(gte(column, since), lt(column, alpineDay(to).plus({ days: 1 }).toJSDate()));
+
+const vatPercent = sql`coalesce(${trips.vatPercent}, ${VAT_PERCENT})::numeric`;
+
+/** As on the trip's papers or, while they are still to be issued, as its net takings hold. */
+export const tripVat = sql`coalesce(${payments.vat},
+  round((${payments.charged} - ${payments.refunded}) * ${vatPercent} / (100 + ${vatPercent}))::int)`;
+
+/** Null for a trip that had no time to keep, or whose car never came. */
+export const minutesLate = sql`ceil(extract(epoch from coalesce(${trips.reachedAt}, ${trips.arrivedAt})
+  - coalesce(${trips.scheduledFor}, ${trips.promisedAt})) / 60)::int`;
+
+export const wasOnTime = sql`${minutesLate} <= ${ON_TIME_MIN}`;
