@@ -5,7 +5,7 @@ import { lockUser } from '../accounts/users.js';
 import { Refusal } from '../base/refusal.js';
 import { findCard } from '../payments/cards.js';
 import { openPayment, withHold } from '../payments/holds.js';
-import { collectDebts } from '../payments/settle.js';
+import { collectDebts } from '../payments/debts.js';
 import { findTrip, lockTrip } from '../trips/access.js';
 import { journeyOf } from '../trips/journey.js';
 import { createTrip, refusalFor, updateTrip } from '../trips/move.js';

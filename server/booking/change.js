@@ -50,7 +50,8 @@ export async function changeTrip(service, user, id, { quoteId, cardId, ...reques
 }
 
 /** Holds the fare again, on the same card or another. */
-export async function changeWithHold(service, trip, cardId, { by }) {
+export async function changeCard(service, by, id, { cardId }) {
+  const trip = changeable(await findTrip(service, id, by));
   const card = await findCard(service, trip.riderId, cardId);
   const amount = trip.quotedFare;
   return withHold(service, { tripId: trip.id, card, amount }, async (tx, adoptHold) => {
@@ -60,6 +61,3 @@ export async function changeWithHold(service, trip, cardId, { by }) {
     return updateTrip(tx, locked, 'hold_renewed', { by, needsCard: false });
   });
 }
-
-export const changeCard = async (service, user, id, { cardId }) =>
-  changeWithHold(service, changeable(await findTrip(service, id, user)), cardId, { by: user });

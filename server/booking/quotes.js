@@ -5,7 +5,7 @@ import { QUOTE_LIFE, VEHICLE_CLASSES } from '#rules/limits.js';
 import { bookedMinutes, waypointsOf } from '#rules/stops.js';
 import { after, DAY, isNight, MINUTE } from '#rules/time.js';
 import { found, Refusal } from '../base/refusal.js';
-import { amountOwedBy } from '../payments/settle.js';
+import { amountOwedBy } from '../payments/debts.js';
 import { stretchName } from '../roads/closures.js';
 import { closureOn, readWays } from '../roads/ways.js';
 import { findTrip } from '../trips/access.js';

@@ -84,5 +84,3 @@ export async function settleUp(tx, { id: tripId, riderId, finalFare, cancelFee }
   await updatePayment(tx, tripId, { due, cardId, mayCharge: true, ...totals });
   await schedule(tx, 'settle', tripId);
 }
-
-export { amountOwedBy, collectDebts } from './debts.js';

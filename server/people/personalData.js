@@ -1,7 +1,9 @@
 import * as accounts from '../accounts/personalData.js';
 import * as alerts from '../alerts/personalData.js';
+import * as booking from '../booking/personalData.js';
 import * as dispatch from '../dispatch/personalData.js';
 import * as idempotency from '../idempotency/personalData.js';
+import * as invoices from '../invoices/personalData.js';
 import * as notifications from '../notifications/personalData.js';
 import * as payments from '../payments/personalData.js';
 import * as places from '../places/personalData.js';
@@ -19,6 +21,8 @@ export const SUBJECTS = [
   support,
   alerts,
   payments,
+  invoices,
+  booking,
   trips,
   places,
   notifications,

@@ -2,6 +2,7 @@ import { group } from 'd3-array';
 import { z } from 'zod';
 import * as dispatch from '../dispatch/tripView.js';
 import * as incidents from '../incidents/tripView.js';
+import * as invoices from '../invoices/tripView.js';
 import * as payments from '../payments/tripView.js';
 import * as plan from '../plan/tripView.js';
 import * as support from '../support/tripView.js';
@@ -12,7 +13,7 @@ import * as record from '../trips/tripView.js';
  * What each subject shows of a trip. A part declares its `fields`. Its `read(service, user, trips)`
  * makes a fixed number of queries for a whole page, and answers a function from a trip to their values.
  */
-const PARTS = [record, payments, plan, dispatch, support, incidents];
+const PARTS = [record, payments, invoices, plan, dispatch, support, incidents];
 
 export const tripReply = z.object(Object.assign({}, ...PARTS.map(({ fields }) => fields)));
 

@@ -12,8 +12,12 @@ import { watchThread } from '../support/threads.js';
 import { mailUnseenNews } from '../notifications/unseenMail.js';
 import { roadsStep } from '../incidents/closedRoads.js';
 import { waitingStep } from '../incidents/waiting.js';
+import { clearInvoiceBacklog } from '../invoices/backlog.js';
+import { mailInvoice, mailUnpaidReceipt } from '../invoices/receipts.js';
+import { keepHold } from '../payments/renewal.js';
 import { settle } from '../payments/settle.js';
 import { forgetOldTraces } from '../tracking/traces.js';
+import { sendConfirmations } from '../booking/confirmations.js';
 import { forgetOldQuotes } from '../booking/quotes.js';
 import { scheduledStep } from '../booking/scheduled.js';
 
@@ -28,12 +32,17 @@ export const HANDLERS = {
   rota: { run: extendRota },
   scheduled: { run: scheduledStep },
   settle: { run: settle },
+  hold: { run: keepHold },
+  invoice_mail: { run: mailInvoice, background: true },
+  unpaid_receipt: { run: mailUnpaidReceipt, background: true },
+  invoice_backlog: { run: clearInvoiceBacklog, background: true },
   alert: { run: escalateAlert },
   thread: { run: watchThread },
   papers: { run: watchPapers },
   roads: { run: roadsStep },
   waiting: { run: waitingStep },
   unseenMail: { run: mailUnseenNews, background: true },
+  confirmation: { run: sendConfirmations, background: true },
   push: { run: deliverNotification, background: true },
 };
 

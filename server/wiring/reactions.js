@@ -1,3 +1,4 @@
+import { confirmByMail } from '../booking/confirmations.js';
 import { alertOnLowRating, clears } from '../alerts/reactions.js';
 import { watchDeadlines } from '../booking/scheduled.js';
 import {
@@ -29,6 +30,11 @@ import {
   tellOfferedDriver,
   tellRider,
 } from '../notifications/reactions.js';
+import { catchUpOnInvoices } from '../invoices/backlog.js';
+import { issueAndMail } from '../invoices/issue.js';
+import { promiseReceipt } from '../invoices/receipts.js';
+import { retireDebtNews, tellRiderAmount, tellRiderRefundFailed } from '../payments/reactions.js';
+import { watchHold } from '../payments/renewal.js';
 import { settleUp } from '../payments/settle.js';
 import {
   enterPlan,
@@ -49,13 +55,28 @@ import {
  */
 export const REACTIONS = {
   // Moves, named after the status that they lead to
-  scheduled: [watchDeadlines, watchRelease, enterPlan, clears('distant_tap')],
-  searching: [leavePlan, search],
+  scheduled: [
+    watchDeadlines,
+    watchRelease,
+    enterPlan,
+    clears('distant_tap'),
+    confirmByMail,
+    watchHold,
+  ],
+  searching: [leavePlan, search, confirmByMail],
   accepted: [withdrawTripOffer, watchCar, tellRider('driver_assigned'), clears('distant_tap')],
   driver_en_route: [watchCar],
   arrived: [noteArrival, tellOfArrival, watchWaiting],
   in_progress: [noteArrival, watchFlight, retires('car_late', 'waiting_ending')],
-  completed: [forgetTrip, settleUp, tellRider('trip_completed'), offerDriverMore, closeIncidents],
+  completed: [
+    forgetTrip,
+    settleUp,
+    tellRider('trip_completed'),
+    offerDriverMore,
+    closeIncidents,
+    watchHold,
+    promiseReceipt,
+  ],
   cancelled: [
     withdrawTripOffer,
     forgetTrip,
@@ -64,6 +85,9 @@ export const REACTIONS = {
     tellDriver('trip_cancelled'),
     offerDriverMore,
     closeIncidents,
+    confirmByMail,
+    watchHold,
+    promiseReceipt,
   ],
   no_driver: [
     withdrawTripOffer,
@@ -72,6 +96,8 @@ export const REACTIONS = {
     settleUp,
     tellRider('no_driver'),
     closeIncidents,
+    confirmByMail,
+    watchHold,
   ],
 
   // Who drives
@@ -88,15 +114,37 @@ export const REACTIONS = {
   driver_removed: [noteFormerDriver, tellFormerDriver('unassigned'), offerDriverMore],
 
   // The booking
-  changed: [watchDeadlines, watchRelease, withdrawOutdatedOffer, replanChanged, watchRoads],
+  changed: [
+    tellRider('trip_changed.by_us'),
+    watchDeadlines,
+    watchRelease,
+    withdrawOutdatedOffer,
+    replanChanged,
+    watchRoads,
+    confirmByMail,
+    watchHold,
+  ],
   reminded: [tellRider('reminder')],
+  paired: [],
   rated: [alertOnLowRating],
 
   // Money
   bank_answered: [],
   card_needed: [tellRider('renewal_declined')],
-  hold_renewed: [],
-  refunded: [clears('trace_contradicts')],
+  confirmation_needed: [tellRider('renewal_challenged')],
+  renewal_unanswered: [],
+  hold_renewed: [watchHold],
+  charged: [retireDebtNews, catchUpOnInvoices, issueAndMail('invoice')],
+  charge_failed: [tellRiderAmount('payment_owed')],
+  written_off: [retireDebtNews],
+  refund_ordered: [],
+  refunded: [
+    tellRiderAmount('refunded'),
+    catchUpOnInvoices,
+    issueAndMail('credit_note'),
+    clears('trace_contradicts'),
+  ],
+  refund_failed: [tellRiderRefundFailed],
 
   // What went wrong
   delayed: [
@@ -110,6 +158,8 @@ export const REACTIONS = {
     watchRelease,
     withdrawOutdatedOffer,
     replan,
+    confirmByMail,
+    watchHold,
   ],
   expected_time_changed: [tellOfLateness, watchRoads],
   lateness_told: [],

@@ -19,6 +19,9 @@ const MOVES = `(select id, trip_id, type as status from trip_events where type i
 const ledgerSum = (kind) =>
   `(select coalesce(sum(amount), 0) from ledger l where l.trip_id = p.trip_id and kind = '${kind}' and status = 'succeeded')`;
 
+const paperSum = (kind) =>
+  `(select coalesce(sum(amount), 0) from invoices i where i.trip_id = p.trip_id and kind = '${kind}')`;
+
 /** Each query finds what must never exist. They restate the rules, and share no code with the server. */
 const ALWAYS = {
   ...PLAN_INVARIANTS,
@@ -53,8 +56,9 @@ const ALWAYS = {
   'a fee that the rider did not cause': `select id from trips where cancel_fee > 0 and cancelled_by is distinct from 'rider'`,
   'totals that differ from the ledger': `
     select trip_id from payments p where charged <> ${ledgerSum('capture')} or refunded <> ${ledgerSum('refund')}`,
+  'a gap in the numbers of invoices': `select kind from invoices group by kind having max(serial) <> count(*)`,
   'a hold at the gateway that the ledger does not know': `
-    select a.key from local_gateway_answers a where not exists (select from ledger where id = a.key::uuid)`,
+    select a.key from local_gateway_answers a where operation is distinct from 'openCardPage' and not exists (select from ledger where id = a.key::uuid)`,
 };
 
 /** These hold once the gateway answers again and every retry has been made. */
@@ -62,7 +66,11 @@ const AT_REST = {
   'a call still pending': `select id from ledger where status = 'pending'`,
   'money held for no open trip': `
     select trip_id from payments p where held > 0 and not exists (select from trips where id = p.trip_id and ended_at is null and quoted_fare = p.held)`,
-  'a sum neither charged nor owed': `select trip_id from payments where charged + owed <> due`,
+  'a sum neither charged, owed nor written off': `select trip_id from payments where charged + owed + written_off <> due`,
+  'money that moved without its paper': `
+    select trip_id from payments p where charged <> ${paperSum('invoice')} or refunded <> ${paperSum('credit_note')}`,
+  'a debt that no alert names': `
+    select trip_id from payments p where owed > 0 and not exists (select from alerts where trip_id = p.trip_id and kind = 'owed' and cause_gone_at is null)`,
 };
 
 async function assertNone({ db }, checks) {

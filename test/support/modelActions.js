@@ -13,7 +13,7 @@ const SPOTS = [MEGEVE, COMBLOUX, CHAMONIX, CLUSES];
 const LEADS_S = [1900, 4000, 9000, 60_000, 9 * 86_400];
 const SHORT_WAITS_S = [1, 5, 29, 31, 200];
 const LONG_WAITS_S = [1000, 1000, 7000, 7000, 100_000, 8 * 86_400];
-const FAULTS = ['fail', 'timeout', 'decline'];
+const FAULTS = ['fail', 'timeout', 'decline', 'late', 'late_decline'];
 
 async function several(count, make) {
   const made = [];
@@ -157,7 +157,7 @@ export async function createActions(world, { pick, chance, between }) {
         world.service.gateway.injectFaults((call) => {
           const fault = chance(rate) && pick(FAULTS);
           // No bank refuses to give a hold back.
-          return call === 'release' && fault === 'decline' ? 'fail' : fault;
+          return call === 'release' && /decline/.test(fault) ? 'fail' : fault;
         });
       },
     ],

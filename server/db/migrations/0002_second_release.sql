@@ -50,6 +50,49 @@ CREATE TABLE "requests" (
 	CONSTRAINT "requests_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "billing_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"company" text NOT NULL,
+	"address" text NOT NULL,
+	"vat_number" text,
+	"siren" text
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_counters" (
+	"kind" text PRIMARY KEY NOT NULL,
+	"serial" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"serial" integer NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"vat" integer NOT NULL,
+	"content" jsonb NOT NULL,
+	"buyer" jsonb,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invoices_kind" CHECK ("invoices"."kind" in ('invoice', 'credit_note')),
+	CONSTRAINT "invoices_amount" CHECK ("invoices"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "uninvoiced" (
+	"ledger_number" bigint PRIMARY KEY NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" integer NOT NULL,
+	"paid_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "card_pages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"gateway_id" text,
+	"action_url" text NOT NULL,
+	CONSTRAINT "card_pages_userId_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "days_off" (
 	"driver_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -115,6 +158,23 @@ ALTER TABLE "jobs" ADD COLUMN "failing_since" timestamp (3) with time zone;--> s
 ALTER TABLE "notifications" ADD COLUMN "seen" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "urgent" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "mailed_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cards" ADD COLUMN "declined" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "ledger" ADD COLUMN "rider_present" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "ledger" ADD COLUMN "deferred" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "ledger" ADD COLUMN "action_url" text;--> statement-breakpoint
+ALTER TABLE "ledger" ADD COLUMN "unreported" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "local_gateway_answers" ADD COLUMN "operation" text;--> statement-breakpoint
+ALTER TABLE "local_gateway_answers" ADD COLUMN "request" jsonb;--> statement-breakpoint
+ALTER TABLE "local_gateway_answers" ADD COLUMN "decides_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "local_gateway_answers" ADD COLUMN "refusal" text;--> statement-breakpoint
+ALTER TABLE "local_gateway_answers" ADD COLUMN "forgotten_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "hold_problem" text;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "written_off" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "vat" integer;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "charging" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "releasing" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "refunding" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "refunds" ADD COLUMN "awaited" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "from_support" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "copy_to_id" uuid;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "copy_read" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -147,6 +207,10 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_driver_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "confirmations" ADD CONSTRAINT "confirmations_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "billing_profiles" ADD CONSTRAINT "billing_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uninvoiced" ADD CONSTRAINT "uninvoiced_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_pages" ADD CONSTRAINT "card_pages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "days_off" ADD CONSTRAINT "days_off_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_revisions" ADD CONSTRAINT "diary_revisions_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -161,6 +225,10 @@ CREATE INDEX "alerts_closed" ON "alerts" USING btree ("closed_at","id");--> stat
 CREATE INDEX "alerts_trip" ON "alerts" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "alerts_driver" ON "alerts" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "requests_age" ON "requests" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_serial" ON "invoices" USING btree ("kind","serial");--> statement-breakpoint
+CREATE INDEX "invoices_trip" ON "invoices" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "invoices_issued" ON "invoices" USING btree ("issued_at");--> statement-breakpoint
+CREATE INDEX "uninvoiced_trip" ON "uninvoiced" USING btree ("trip_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reservations_one_per_trip" ON "reservations" USING btree ("trip_id") WHERE "reservations"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "reservations_trip" ON "reservations" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "reservations_driver" ON "reservations" USING btree ("driver_id","ended_at");--> statement-breakpoint
@@ -171,6 +239,7 @@ CREATE INDEX "sessions_push_token" ON "sessions" USING btree ("push_token");--> 
 CREATE INDEX "users_operators" ON "users" USING btree ("id") WHERE "users"."role" = 'operator';--> statement-breakpoint
 CREATE INDEX "users_words" ON "users" USING gin (to_tsvector('simple', regexp_replace(replace(replace(replace(replace(replace(regexp_replace(lower(normalize(coalesce("name", ''), nfkd)), '[\u0300-\u036f]', '', 'g'), 'œ', 'oe'), 'æ', 'ae'), 'ß', 'ss'), 'ø', 'o'), 'ł', 'l'), '[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+', ' ', 'g')));--> statement-breakpoint
 CREATE INDEX "notifications_unseen" ON "notifications" USING btree ("trip_id") WHERE not "notifications"."seen";--> statement-breakpoint
+CREATE INDEX "ledger_deferred" ON "ledger" USING btree ("card_id") WHERE "ledger"."deferred";--> statement-breakpoint
 CREATE INDEX "payments_rider" ON "payments" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "refunds_trip" ON "refunds" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "threads_waiting" ON "support_threads" USING btree ("waiting_since","id") WHERE "support_threads"."waiting_since" is not null;--> statement-breakpoint
@@ -186,6 +255,7 @@ ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_class" CHECK ("vehicles"."class"
 ALTER TABLE "trip_offers" ADD CONSTRAINT "offers_response" CHECK ("trip_offers"."response" in ('pending', 'accepted', 'declined', 'expired'));--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_kind" CHECK ("ledger"."kind" in ('hold', 'capture', 'release', 'refund'));--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_status" CHECK ("ledger"."status" in ('pending', 'succeeded', 'failed'));--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_hold_problem" CHECK ("payments"."hold_problem" in ('declined', 'challenged', 'unanswered'));--> statement-breakpoint
 ALTER TABLE "road_orders" ADD CONSTRAINT "road_orders_state" CHECK ("road_orders"."state" in ('closed', 'open'));--> statement-breakpoint
 ALTER TABLE "support_threads" ADD CONSTRAINT "threads_status" CHECK ("support_threads"."status" in ('open', 'closed'));--> statement-breakpoint
 ALTER TABLE "trip_events" ADD CONSTRAINT "trip_events_by" CHECK ("trip_events"."by" in ('rider', 'driver', 'operator', 'system'));--> statement-breakpoint
