@@ -1,3 +1,4 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Route from 'lucide-react-native/icons/route';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -6,11 +7,13 @@ import { RiddenTripsScreen } from '../screens/account/RiddenTripsScreen';
 import { accountMenu, accountScreens } from './accountScreens';
 import { DriverOverlay, driverScreens } from './driverScreens';
 import { liveScreens } from './liveScreens';
+import { shiftScreens } from './shiftScreens';
 import { SignedInStack } from './SignedInStack';
 import { supportMenu, supportScreens } from './supportScreens';
 
 const SCREENS = [
   ...driverScreens,
+  ...shiftScreens('shifts'),
   ...liveScreens.filter(({ name }) => name === 'Chat'),
   ...supportScreens,
   { name: 'Trips', component: RiddenTripsScreen, path: 'trips' },
@@ -20,6 +23,7 @@ const SCREENS = [
 
 const MENU = [
   { name: 'DriverHome', icon: CarFront },
+  { name: 'Shifts', icon: CalendarClock, title: 'shifts.title' },
   { name: 'Earnings', icon: Wallet },
   ...supportMenu,
   { name: 'Trips', icon: Route, title: 'trips.ridden.title' },

@@ -21,6 +21,7 @@ import { InboxScreen } from '../screens/operator/InboxScreen';
 import { ReportsScreen } from '../screens/operator/ReportsScreen';
 import { accountMenu, accountScreens } from './accountScreens';
 import { bookingScreens } from './bookingScreens';
+import { shiftScreens } from './shiftScreens';
 import { SignedInStack } from './SignedInStack';
 
 const SCREENS = [
@@ -34,6 +35,7 @@ const SCREENS = [
   { name: 'NewThread', component: NewThreadScreen },
   { name: 'Drivers', component: DriversScreen, path: 'drivers' },
   { name: 'DriverFile', component: DriverFileScreen, path: 'drivers/:driverId' },
+  ...shiftScreens('drivers/:driverId/shifts'),
   { name: 'Approvals', component: ApprovalsScreen, path: 'approvals' },
   { name: 'Closures', component: ClosuresScreen, path: 'closures' },
   { name: 'Reports', component: ReportsScreen, path: 'takings' },

@@ -1,6 +1,7 @@
 import { inAlps } from '#rules/time.js';
 import { WHOLE_REGION } from '../constants/map';
 import { i18n } from '../i18n';
+import { shortName } from './draft';
 
 /** About 50 km round the region's corners. */
 const REGION_MARGIN_DEGREES = 0.5;
@@ -11,6 +12,9 @@ export const isFarFromRegion = (point) =>
       point[axis] < WHOLE_REGION[0][axis] - REGION_MARGIN_DEGREES ||
       point[axis] > WHOLE_REGION[1][axis] + REGION_MARGIN_DEGREES,
   );
+
+export const wayText = ({ pickupAddress, dropAddress }) =>
+  [pickupAddress, dropAddress].map((address) => shortName({ address })).join(' → ');
 
 export const sameDay = (a, b) => inAlps(a).hasSame(inAlps(b), 'day');
 

@@ -1,17 +1,14 @@
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_SEARCH_LENGTH } from '#rules/limits.js';
 import { placeLabel } from '#rules/schemas/account.js';
 import { radius } from '../../constants';
-import { useAddressSearch } from '../../hooks/booking/useAddressSearch';
 import { usePin } from '../../hooks/booking/usePin';
 import { useAddPlace, useRemovePlace, useRenamePlace } from '../../hooks/account/usePlaces';
 import { useZodForm } from '../../hooks/common/useZodForm';
-import { SearchResults } from '../booking/SearchResults';
+import { AddressDialog } from '../booking/AddressDialog';
 import { UnderPin } from '../booking/UnderPin';
-import { Chip, ChipRow, ConfirmDialog, Dialog, Field, Input } from '../common';
+import { Chip, ChipRow, ConfirmDialog, Field } from '../common';
 import { MapView } from '../map';
 
 const USUAL_NAMES = ['home', 'chalet', 'work', 'hotel'];
@@ -79,7 +76,6 @@ export function AddPlaceDialog({ onClose }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [place, setPlace] = useState(null);
-  const search = useAddressSearch(text);
   const add = useAddPlace();
   if (place?.confirmPin)
     return <PinDialog start={place} onConfirm={setPlace} onClose={() => setPlace(null)} />;
@@ -88,20 +84,13 @@ export function AddPlaceDialog({ onClose }) {
       <NameDialog place={place} mutation={add} title={t('savedPlaces.nameIt')} onClose={onClose} />
     );
   return (
-    <Dialog visible title={t('savedPlaces.add')} onClose={onClose}>
-      <Input
-        autoFocus
-        icon={Search}
-        label={t('savedPlaces.address')}
-        maxLength={MAX_SEARCH_LENGTH}
-        autoCorrect={false}
-        value={text}
-        onChangeText={setText}
-      />
-      <View style={styles.results}>
-        {text.trim() !== '' && <SearchResults search={search} onPick={setPlace} />}
-      </View>
-    </Dialog>
+    <AddressDialog
+      title={t('savedPlaces.add')}
+      text={text}
+      onChangeText={setText}
+      onPick={setPlace}
+      onClose={onClose}
+    />
   );
 }
 
@@ -129,7 +118,5 @@ export function RemovePlaceDialog({ place, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  // Taller than any phone, so that the field does not move as the list grows and shrinks.
-  results: { minHeight: 720 },
   map: { height: 240, borderRadius: radius.lg, overflow: 'hidden' },
 });
