@@ -16,3 +16,14 @@ export function bearingBetween(a, b) {
   const east = (b.lng - a.lng) * Math.cos(((a.lat + b.lat) / 2) * RADIANS);
   return (Math.atan2(east, b.lat - a.lat) / RADIANS + 360) % 360;
 }
+
+export const rounded = (value, decimals) => Math.round(value * 10 ** decimals) / 10 ** decimals;
+
+/** A fix to 10 cm and a whole degree. No receiver knows better, and digits cost bytes. */
+export const roundedFix = (fix) => ({
+  ...fix,
+  lat: rounded(fix.lat, 6),
+  lng: rounded(fix.lng, 6),
+  heading: fix.heading && Math.ceil(fix.heading),
+  accuracy: fix.accuracy && Math.ceil(fix.accuracy),
+});

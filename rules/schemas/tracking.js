@@ -27,3 +27,7 @@ export const presencePost = fix
   });
 
 export const byShareToken = z.object({ token: z.string().max(100) });
+
+export const carQuery = z.object({
+  knownRoute: z.string().max(100).optional().describe('The `routeId` of a line not to send again'),
+});

@@ -44,6 +44,7 @@ async function stepAtPickup(tx, trip, { status, by, at, answer }) {
     at,
     data,
     awayAtArrival: isArrival && Boolean(distanceM),
+    awayAtStart: !isArrival && Boolean(distanceM),
     ...(isArrival && { reachedAt: null }),
   });
   if (distanceM) await recordEvent(tx, moved, 'distant_tap', { by, at, data });

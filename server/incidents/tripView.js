@@ -26,6 +26,7 @@ export const fields = {
   delayedFrom: z.date().nullable(),
   awayAtArrival: z.boolean(),
   reachedAt: z.date().nullable(),
+  awayAtStart: z.boolean().describe('"Start trip" was tapped far from the pickup'),
   waiting: z.object({ from: z.date(), until: z.date() }).nullable(),
   noShow: z.boolean(),
   cancelReason: z.string().nullable(),

@@ -1,6 +1,6 @@
 import polyline from '@mapbox/polyline';
 import { byId } from '#rules/schemas/fields.js';
-import { byShareToken, presencePost } from '#rules/schemas/tracking.js';
+import { byShareToken, carQuery, presencePost } from '#rules/schemas/tracking.js';
 import { batched } from '../db/batched.js';
 import { inTransaction } from '../db/transaction.js';
 import { pendingOffersOf, withdrawOffersOf } from '../dispatch/offers.js';
@@ -10,16 +10,19 @@ import { MESSAGE_LIMIT } from '../http/rateLimits.js';
 import { ANYONE, listOf, route } from '../http/route.js';
 import { Refusal } from '../base/refusal.js';
 import { findTrip } from '../trips/access.js';
-import { goalOf } from '../tracking/course.js';
 import { navigationFor } from '../tracking/navigation.js';
 import * as replies from '../tracking/replies.js';
-import { findSharedTrip, shareTrip } from '../tracking/share.js';
+import { findSharedTrip, shareTrip, stopSharing } from '../tracking/share.js';
+import { viewSharedTrip } from '../tracking/sharedView.js';
 import { readTrace } from '../tracking/traces.js';
 import { createTracker } from '../tracking/tracker.js';
 import { canBeFollowed, readPresence, watchCar } from '../tracking/watch.js';
 
 /** After an outage the whole fleet comes back at once. Searches look again by themselves anyway. */
 const WAKERS_AT_ONCE = 10;
+
+/** For a call made every few seconds. No browser shows its answer, which a page's headers would outweigh. */
+const frequent = (options) => ({ ...route(options), helmet: false });
 
 export default async function trackingRoutes(app, { service }) {
   const tracker = createTracker(service);
@@ -36,7 +39,7 @@ export default async function trackingRoutes(app, { service }) {
   app.post(
     '/presence',
     {
-      ...route({
+      ...frequent({
         access: ['driver'],
         summary: "A driver's position, with those saved while there was no signal",
         body: presencePost,
@@ -44,8 +47,6 @@ export default async function trackingRoutes(app, { service }) {
       }),
       // A line for each post would drown the log.
       logLevel: 'warn',
-      // No browser ever shows this answer, and its security headers would outweigh it fifty times.
-      helmet: false,
     },
     async ({ user, body }) => {
       const outcome = await tracker.post(user.id, body);
@@ -71,11 +72,17 @@ export default async function trackingRoutes(app, { service }) {
 
   app.get(
     '/trips/:id/driver',
-    route({ access: ANYONE, summary: 'Where the car is', params: byId, reply: replies.carReply }),
+    frequent({
+      access: ANYONE,
+      summary: 'Where the car is',
+      params: byId,
+      query: carQuery,
+      reply: replies.carReply,
+    }),
     async (request) => {
       const trip = await tripOf(request);
       if (!canBeFollowed(trip)) throw new Refusal('not_tracking');
-      return watchCar(service, tracker, trip);
+      return watchCar(service, tracker, trip, request.query.knownRoute);
     },
   );
 
@@ -121,20 +128,29 @@ export default async function trackingRoutes(app, { service }) {
     async (request) => shareTrip(service, await tripOf(request)),
   );
 
+  app.delete(
+    '/trips/:id/share',
+    route({ access: ['rider'], summary: 'Ends every link to the trip', params: byId }),
+    async (request) => stopSharing(service, await tripOf(request)),
+  );
+
   app.get(
     '/shared/:token',
-    route({
+    frequent({
       access: 'public',
       summary: 'What a shared link shows',
       params: byShareToken,
+      query: carQuery,
       reply: replies.sharedTripReply,
     }),
-    async ({ params }, reply) => {
+    async ({ params, query }, reply) => {
       const trip = await findSharedTrip(service, params.token);
       if (!trip) throw new Refusal('not_found');
       reply.header('cache-control', 'no-store');
-      const position = canBeFollowed(trip) ? await watchCar(service, tracker, trip) : null;
-      return { status: trip.status, position, goal: goalOf(trip) };
+      const car = canBeFollowed(trip)
+        ? await watchCar(service, tracker, trip, query.knownRoute)
+        : null;
+      return viewSharedTrip(service, trip, car);
     },
   );
 }

@@ -2,13 +2,23 @@ import { METRES_PER_DEGREE, metresBetween } from '#rules/geo.js';
 import { pointAt } from '#rules/path.js';
 import { TOP_SPEED } from './filters.js';
 
+// Map matching by beam search over one line. Each fix extends the kept guesses to every place that it
+// could stand for, as a step of Viterbi's algorithm does, and only the likeliest few live on.
+
+/**
+ * @typedef {object} Track Where a car is on its line.
+ * @property {number} at The time of the last fix that was matched, in epoch milliseconds.
+ * @property {number} alongM Where to draw it. This never goes back.
+ * @property {{ alongM: number, speed: number, cost: number }[]} guesses The beam, likeliest first.
+ */
+
 const NOISE_M = 10;
 /** A fix further than this from the line is not on it. */
 const ON_LINE_M = 50;
 /** Noise can put a fix on the hairpin above, but not this far from the car. */
 const BEYOND_NOISE_M = 150;
 const STEP_M = 4;
-const MAX_GUESSES = 16;
+const BEAM_WIDTH = 16;
 const GUESSES_APART_M = 12;
 /** For each unit of cost behind the best guess. */
 const FURTHER_APART_M = 1.5;
@@ -88,19 +98,19 @@ function windingCost(guess, place, seconds) {
 }
 
 /** A car keeps roughly its speed, unless it was silent for long, and does not reverse. */
-function paceCost(guess, place, seconds) {
+function speedCost(guess, place, seconds) {
   const movedM = place.alongM - guess.alongM;
   const speedChange = Math.max(LEAST_SPEED_CHANGE, Math.min(USUAL_PULL * seconds, USUAL_SPEED));
-  const offPaceM = Math.abs(movedM - guess.speed * seconds);
+  const unexpectedM = Math.abs(movedM - guess.speed * seconds);
   const reversing = Math.min(0, movedM) / NOISE_M;
-  return surpriseCost(offPaceM / (NOISE_M + speedChange * seconds)) + normalCost(reversing);
+  return surpriseCost(unexpectedM / (NOISE_M + speedChange * seconds)) + normalCost(reversing);
 }
 
 function bestGuessAt(place, earlier, seconds, isLeap) {
   let [from, cost] = [null, Infinity];
   for (const guess of earlier) {
     if (guess.cost >= cost) break;
-    let total = guess.cost + (isLeap ? 0 : paceCost(guess, place, seconds));
+    let total = guess.cost + (isLeap ? 0 : speedCost(guess, place, seconds));
     if (total < cost && !isLeap) total += windingCost(guess, place, seconds);
     if (total < cost) [from, cost] = [guess, total];
   }
@@ -114,7 +124,7 @@ function likeliest(guesses) {
   const kept = [];
   for (const { alongM, speed, cost } of guesses) {
     const behindBest = cost - guesses[0].cost;
-    if (kept.length === MAX_GUESSES || behindBest > HOPELESS) break;
+    if (kept.length === BEAM_WIDTH || behindBest > HOPELESS) break;
     const apartM = GUESSES_APART_M + FURTHER_APART_M * behindBest;
     if (kept.some((other) => Math.abs(other.alongM - alongM) < apartM)) continue;
     kept.push({ alongM: tenths(alongM), speed: tenths(speed), cost: tenths(behindBest) });

@@ -1,6 +1,6 @@
 import { carAt, decodePath } from '#rules/path.js';
+import { nextGoal, pickupOf } from '#rules/stops.js';
 import { closedStretchesAt } from '../roads/closures.js';
-import { endOf, goalOf, legOf } from './course.js';
 import { indexOfMost, metresOffPath } from './offPath.js';
 import { readPresence } from './watch.js';
 
@@ -37,15 +37,16 @@ function waypointsAround(roads, closed, from, to) {
   return waypointsBetween({ roads, closed, path }, 0, path.lengthM, 0);
 }
 
-/** What to hand to the driver's navigation app for the present leg. */
+/** What to hand to the driver's navigation app for the leg that their taps say they are on. */
 export async function navigationFor(service, trip) {
   const { roads, places } = service.region;
   const closed = await closedStretchesAt(service, service.clock.now());
   const { lat, lng } = await readPresence(service, trip.driverId);
-  const from = lat === null ? endOf(trip, 'pickup') : { lat, lng };
+  const from = lat === null ? pickupOf(trip) : { lat, lng };
+  const destination = nextGoal(trip);
   return {
-    destination: { address: trip[`${legOf(trip)}Address`], ...goalOf(trip) },
-    waypoints: waypointsAround(roads, closed, from, goalOf(trip)).map((point) => ({
+    destination,
+    waypoints: waypointsAround(roads, closed, from, destination).map((point) => ({
       address: places.communeAt(point).name,
       lat: point.lat,
       lng: point.lng,

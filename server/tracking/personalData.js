@@ -19,10 +19,10 @@ export async function erase({ db }, { id: userId }) {
     .update(presence)
     .set({
       routePolyline: null,
-      memory: sql`(${presence.memory}::jsonb - 'course')::json`,
+      carState: sql`(${presence.carState}::jsonb - 'activeRoute')::json`,
       version: sql`${presence.version} + 1`,
     })
-    .where(inArray(sql`(${presence.memory} -> 'course' ->> 'tripId')::uuid`, ridden));
+    .where(inArray(sql`(${presence.carState} -> 'activeRoute' ->> 'tripId')::uuid`, ridden));
   await db.delete(tripFixes).where(eq(tripFixes.driverId, userId));
   await db.delete(tripFixes).where(inArray(tripFixes.tripId, ridden));
   await db.delete(shareLinks).where(inArray(shareLinks.tripId, ridden));

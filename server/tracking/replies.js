@@ -9,14 +9,19 @@ const lastSeen = z.object({ lat: measure, lng: measure, updatedAt: z.date().null
 
 export const presenceReply = lastSeen.extend({ online: z.boolean() });
 
+const sharedDriver = driverCardReply.omit({ id: true });
+
 const sharedCar = lastSeen.extend({
-  ...driverCardReply.omit({ id: true }).shape,
+  ...sharedDriver.shape,
   heading: measure,
   stale: z.boolean().describe('The position is more than a minute old'),
-  etaMin: measure.describe('By road, to the goal of the leg'),
-  leg: z.enum(['pickup', 'drop']),
+  etaMin: measure.describe("To the goal of the leg, at the car's own pace"),
+  leg: z.enum(['pickup', 'stop', 'drop']),
+  stopIndex: z.number().optional().describe('Which stop, from 0'),
+  stayUntil: z.date().nullish().describe('While the car is at a stop: when the booked stay ends'),
+  endsAt: z.date().optional().describe('On a leg to a stop: when the whole trip should end'),
   routeId: z.string().nullable().describe('Changes whenever the line does'),
-  routePolyline: z.string().nullable(),
+  routePolyline: z.string().nullish().describe('Left out when `knownRoute` is the `routeId`'),
   alongM: measure.describe('Where to draw the car on the line; null when it is away from any road'),
   remainingM: measure,
   speed: z.number().describe('Metres a second along the line'),
@@ -25,8 +30,21 @@ const sharedCar = lastSeen.extend({
 
 export const carReply = sharedCar.extend({ tripId: z.string() });
 
+const wording = z.object({ en: z.string(), fr: z.string() });
+
 export const sharedTripReply = z.object({
   status: z.enum(TRIP_STATUSES),
+  scheduledFor: z.date().nullable(),
+  expectedAt: z.date().nullable(),
+  cutOff: z.boolean().describe('A closure leaves no road for the trip'),
+  awayAtArrival: z.boolean(),
+  awayAtStart: z.boolean(),
+  meetingPoint: z
+    .object({ name: wording, directions: wording, address: z.string() })
+    .partial()
+    .nullable()
+    .describe("Until the start: an airport's name and directions, or a passenger's address"),
+  driver: sharedDriver.nullable(),
   position: sharedCar.nullable(),
   goal: spot,
 });

@@ -10,13 +10,14 @@ const uuids = (ids) => sql`${`{${ids.join(',')}}`}::uuid[]`;
 export async function readDrivers({ db }, driverIds) {
   const { rows } = await db.execute(sql`
     select json_agg(driver) as drivers from (
-      select users.id, users.simulated, p.version, p.online, p.memory,
+      select users.id, users.simulated, p.version, p.online, p.car_state as "carState",
         date_part('epoch', p.heard_at) * 1000 as "heardAt",
         (select true from trip_offers o where o.driver_id = users.id and o.response = 'pending') as "hasOffer",
         (select true from trips where ${tripIsOpen} and status = 'searching' limit 1) as "anySearch",
         (select to_json(trip) from (
           select trips.id, status, rider_id as "riderId", pickup_lat as "pickupLat", pickup_lng as "pickupLng",
             drop_lat as "dropLat", drop_lng as "dropLng", date_part('epoch', accepted_at) * 1000 as "acceptedAt",
+            stops, duration_min as "durationMin", away_at_arrival as "awayAtArrival",
             (select true from share_links where trip_id = trips.id limit 1) as "isShared"
           from trips where trips.driver_id = users.id and ${tripHasDriver}
         ) trip) as trip
@@ -38,7 +39,7 @@ export const addDrivers = ({ db }, driverIds) =>
 /** The lines of these drivers' present routes, by route id. */
 export async function readPolylines({ db }, driverIds) {
   const { rows } = await db.execute(sql`
-    select memory -> 'course' ->> 'routeId' as id, route_polyline as line
+    select car_state -> 'activeRoute' ->> 'routeId' as id, route_polyline as line
     from driver_presence where driver_id = any(${uuids(driverIds)})`);
   return new Map(rows.map(({ id, line }) => [id, line]));
 }
@@ -53,10 +54,10 @@ export async function writeDrivers({ db }, changes, fixes) {
       update driver_presence p
       set online = c.online, lat = c.lat, lng = c.lng, heading = c.heading,
         updated_at = to_timestamp(c.at / 1000), heard_at = to_timestamp(c."heardAt" / 1000),
-        memory = c.memory, route_polyline = coalesce(c.polyline, p.route_polyline), version = p.version + 1
+        car_state = c."carState", route_polyline = coalesce(c.polyline, p.route_polyline), version = p.version + 1
       from json_to_recordset(${JSON.stringify(changes)}::text::json) as c (
         id uuid, version integer, online boolean, lat float8, lng float8, heading float8,
-        at float8, "heardAt" float8, memory json, polyline text)
+        at float8, "heardAt" float8, "carState" json, polyline text)
       where p.driver_id = any(${uuids(changes.map(({ id }) => id))})
         and p.driver_id = c.id and p.version = c.version
       returning p.driver_id

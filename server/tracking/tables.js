@@ -32,8 +32,9 @@ export const presence = pgTable(
     heardAt: instant().notNull(),
     latCell: cellOf('lat'),
     lngCell: cellOf('lng'),
-    // What one post leaves for the next, on whichever instance that lands: see car.js.
-    memory: json(),
+    memory: json(), // DROP
+    // See carState.js.
+    carState: json(),
     routePolyline: text(),
     // Every write raises it, so that one based on an older reading fails and is made again.
     version: integer().notNull().default(0),

@@ -3,9 +3,11 @@ import { metresBetween } from '#rules/geo.js';
 import { STALE_AFTER } from '#rules/limits.js';
 import { batched } from '../db/batched.js';
 import { closedStretchesAt } from '../roads/closures.js';
-import { jumpSlackM, readPost } from './car.js';
-import { isCourseOf, positionOf, steer } from './course.js';
+import { leadsTo, updateRoute } from './activeRoute.js';
+import { jumpSlackM, readPost } from './carState.js';
+import { goalOf, latestVisit } from './goal.js';
 import { packPath } from './packedPath.js';
+import { positionOf } from './position.js';
 import { relayPositions } from './relay.js';
 import { addDrivers, readDrivers, readPolylines, writeDrivers } from './store.js';
 import { recentTripsOf, tripOfFix } from './traces.js';
@@ -19,9 +21,9 @@ const ELSEWHERE_M = 1000;
 const hasBacklog = ({ post, driver }, now) =>
   post?.earlier?.length > 0 || (post?.at && now - driver.heardAt > STALE_AFTER);
 
-function becameAvailable({ online, heardAt, memory }, latest, now) {
-  if (!online || Math.abs(now - heardAt) > STALE_AFTER || !memory?.latest) return true;
-  return metresBetween(memory.latest, latest) > ELSEWHERE_M;
+function becameAvailable({ online, heardAt, carState }, latest, now) {
+  if (!online || Math.abs(now - heardAt) > STALE_AFTER || !carState?.latest) return true;
+  return metresBetween(carState.latest, latest) > ELSEWHERE_M;
 }
 
 /**
@@ -37,9 +39,9 @@ export function createTracker(service) {
   const relay = relayPositions(service);
 
   async function loadPaths(drivers) {
-    const missing = drivers.filter(({ memory, trip }) => {
-      const course = memory?.course;
-      return isCourseOf(course, trip) && course.routeId && !paths.has(course.routeId);
+    const missing = drivers.filter(({ carState, trip }) => {
+      const route = carState?.activeRoute;
+      return route?.tripId === trip.id && route.routeId && !paths.has(route.routeId);
     });
     if (missing.length === 0) return;
     const polylines = await readPolylines(
@@ -49,29 +51,42 @@ export function createTracker(service) {
     for (const [routeId, line] of polylines) if (routeId) paths.set(routeId, packPath(line));
   }
 
-  function steerCar({ trip, memory }, moved, closed) {
-    const { course, latest } = memory ?? {};
-    const known = { course, path: course?.routeId && paths.get(course.routeId), fix: latest };
-    const steered = steer({ roads: service.region.roads, closed, trip }, known, moved);
-    if (steered.polyline) paths.set(steered.course.routeId, steered.path);
-    return steered;
+  function routeTo(goal, { trip, fleetPace, carState }, moved, closed) {
+    const { activeRoute, latest } = carState ?? {};
+    const path = activeRoute?.routeId && paths.get(activeRoute.routeId);
+    const context = { roads: service.region.roads, closed, trip, goal, fleetPace };
+    const routed = updateRoute(context, { activeRoute, path, fix: latest }, moved);
+    if (routed.polyline) paths.set(routed.activeRoute.routeId, routed.path);
+    return routed;
+  }
+
+  /** Moves a car on along its trip. One that is seen to leave a stop is routed to what comes next. */
+  function followTrip(driver, latest, moved, closed) {
+    const { trip, carState } = driver;
+    const goal = goalOf(trip, carState);
+    const { activeRoute, polyline } = routeTo(goal, driver, moved, closed);
+    const visit = latestVisit(trip, goal, { activeRoute, latest, visit: carState?.visit });
+    const next = visit ? goalOf(trip, { visit }) : goal;
+    if (leadsTo(activeRoute, trip, next)) return { goal: next, visit, activeRoute, polyline };
+    return { goal: next, visit, ...routeTo(next, driver, moved, closed) };
   }
 
   /** What a post changes, and what to answer once that is stored. */
   function work({ driver, post }, { now, closed, recentTrips }) {
     const { id, version, trip } = driver;
     const slackM = jumpSlackM(service.settings, driver, post);
-    const { moved, trace, ...memory } = readPost(driver.memory ?? {}, post ?? {}, { now, slackM });
-    const { latest } = memory;
-    const { course, polyline } = trip && latest ? steerCar(driver, moved, closed) : {};
-    memory.course = course;
+    const read = readPost(driver.carState ?? {}, post ?? {}, { now, slackM });
+    const { clock, latest, doubted, moved, trace } = read;
+    const { goal, visit, activeRoute, polyline } =
+      trip && latest ? followTrip(driver, latest, moved, closed) : {};
+    const carState = { clock, latest, doubted, activeRoute, visit };
     const online = post ? post.online : driver.online;
     const fixes = [];
     for (const fix of trace) {
       const tripId = tripOfFix(fix, trip, recentTrips.get(id));
       if (tripId) fixes.push({ ...fix, tripId, driverId: id });
     }
-    const position = trip && positionOf(trip, memory, now);
+    const position = goal && positionOf(trip, goal, carState, now);
     return {
       change: {
         id,
@@ -82,9 +97,9 @@ export function createTracker(service) {
         heading: latest?.heading,
         at: latest?.at,
         heardAt: post ? now : driver.heardAt,
-        memory,
+        carState,
         // The line of a trip that is over is a trace too.
-        polyline: course ? polyline : '',
+        polyline: activeRoute ? polyline : '',
       },
       fixes,
       news: position && (moved.length > 0 || polyline) && { driverId: id, trip, position },

@@ -118,6 +118,8 @@ export const trips = pgTable(
     // "Arrived" was tapped away from the pickup. `reachedAt` is when the car then got there.
     awayAtArrival: boolean().notNull().default(false),
     reachedAt: instant(),
+    // "Start trip" was tapped far from the pickup.
+    awayAtStart: boolean().notNull().default(false),
     noShow: boolean().notNull().default(false),
     // When the car will be at the pickup and, for a trip for now, when it was first said to.
     expectedAt: instant(),

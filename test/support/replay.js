@@ -3,13 +3,10 @@ import Flatbush from 'flatbush';
 import { METRES_PER_DEGREE, metresBetween } from '#rules/geo.js';
 import { planGlide, poseAt } from '#rules/glide.js';
 import { FIX_INTERVAL } from '#rules/limits.js';
-import { readPost } from '#server/tracking/car.js';
-import { positionOf, steer } from '#server/tracking/course.js';
-import { JUMP_SLACK_M } from '#server/tracking/filters.js';
+import { followFixes } from './followFixes.js';
 import { driveAlong, fixesOf, GAP_MS } from './mountainDrive.js';
 import { seededRandom } from './random.js';
 
-const START = Date.UTC(2027, 1, 10, 9);
 const FRAME_MS = 33;
 /** The drawing is looked at this often, and frame by frame wherever it may have hopped. */
 const LOOK_MS = 15 * FRAME_MS;
@@ -41,29 +38,6 @@ function locator({ points, metres }) {
     const cost = ({ offM, alongM }) => offM + Math.abs(alongM - nearM) * 1e-6;
     return places.reduce((best, place) => (cost(place) < cost(best) ? place : best));
   };
-}
-
-/** What the rider's phone hears for each fix of a trip, and when. One fix came `earlier`. */
-function newsOf(roads, { points }, [earlier, ...fixes], random) {
-  const [{ lat: pickupLat, lng: pickupLng }, { lat: dropLat, lng: dropLng }] = [
-    points[0],
-    points.at(-1),
-  ];
-  const trip = { id: 'trip', status: 'in_progress', pickupLat, pickupLng, dropLat, dropLng };
-  const read = (memory, { ms, ...fix }) =>
-    readPost(memory, fix, { now: START + ms, slackM: JUMP_SLACK_M });
-  let known = { memory: read({}, earlier) };
-  return fixes.map((fix) => {
-    const { moved, ...memory } = read(known.memory, fix);
-    const before = { course: known.course, path: known.path, fix: known.memory.latest };
-    known = { memory, ...steer({ roads, closed: [], trip }, before, moved) };
-    const position = positionOf(
-      trip,
-      { latest: memory.latest, course: known.course },
-      START + fix.ms,
-    );
-    return { heardAt: fix.ms + random.between(100, 800), position, path: known.path };
-  });
 }
 
 /** The app's way of drawing the car. Any other has the same two functions. */
@@ -136,7 +110,10 @@ export function replayer(roads, path) {
     const { fixes, gapAt } = fixesOf(path, drive, random, { withHeading: seed % 2 === 0 });
     const joinsAt = joinsMidway ? Math.floor(random.between(1, 0.8 * fixes.length)) : 0;
     const posted = joinsMidway ? fixes.slice(joinsAt - 1) : [fixes[0], ...fixes];
-    const news = newsOf(roads, path, posted, random);
+    const news = followFixes(roads, path, posted).map((item) => ({
+      ...item,
+      heardAt: item.ms + random.between(100, 800),
+    }));
     return {
       reroutes: new Set(news.map(({ position }) => position.routeId)).size - 1,
       drawnBy: (drawer) =>

@@ -9,7 +9,15 @@ import { blurred, fixesAlong, moved, tripUnderWay } from '../../support/drives.j
 import { eventually } from '../../support/eventually.js';
 import { seededRandom } from '../../support/random.js';
 import { refused, useWorld } from '../../support/sharedWorld.js';
-import { BONNEVAL, CHAMONIX, CLUSES, COMBLOUX, MEGEVE, VAL_DISERE } from '../../support/spots.js';
+import {
+  BONNEVAL,
+  CHAMONIX,
+  CLUSES,
+  COMBLOUX,
+  GENEVA_AIRPORT,
+  MEGEVE,
+  VAL_DISERE,
+} from '../../support/spots.js';
 
 const world = useWorld();
 let listening;
@@ -34,7 +42,10 @@ async function connect(t, auth) {
 }
 
 test('the line leads to the pickup and then to the drop-off, as soon as each leg begins', async () => {
-  const { car, driver, trip } = await tripUnderWay(world, { at: COMBLOUX, status: 'accepted' });
+  const { car, report, driver, trip } = await tripUnderWay(world, {
+    at: COMBLOUX,
+    status: 'accepted',
+  });
   const goalOf = ({ routePolyline }) => decodePath(routePolyline).points.at(-1);
   const coming = await car();
   assert.deepEqual(
@@ -42,6 +53,8 @@ test('the line leads to the pickup and then to the drop-off, as soon as each leg
     ['pickup', false, 'Test Driver', 'AB-123-CD'],
   );
   assert.ok(coming.etaMin > 2 && metresBetween(goalOf(coming), MEGEVE) < 100);
+  await world.advance(600);
+  await report(moved(MEGEVE, 300));
   await driver.driveTo(trip, 'arrived');
   assert.equal((await car()).etaMin, 0);
   await driver.driveTo(trip, 'in_progress');
@@ -173,6 +186,59 @@ test('a link shows the car and nothing of the rider, and ends with the trip', as
   await refused(world.guest.get(`/shared/${token}`), 'not_found');
   await refused(rider.post(`/trips/${trip.id}/share`), 'trip_ended');
   assert.ok((await connect(t, { shareToken: token })).refusal);
+});
+
+test('"Stop sharing" ends every link and those who watch, and no later link revives them', async (t) => {
+  const { rider, trip, report } = await tripUnderWay(world, { at: COMBLOUX });
+  const share = () => rider.post(`/trips/${trip.id}/share`);
+  const links = [await share(), await share()];
+  const former = await connect(t, { shareToken: links[0].token });
+  for (let taps = 0; taps < 2; taps++)
+    assert.equal((await rider.try('DELETE', `/trips/${trip.id}/share`)).status, 204);
+  await eventually(() => former.socket.disconnected);
+
+  const later = await connect(t, { shareToken: (await share()).token });
+  await report(moved(COMBLOUX, -30));
+  await eventually(() => later.positions()[0]);
+  assert.deepEqual(former.positions(), []);
+  for (const { token } of links) {
+    await refused(world.guest.get(`/shared/${token}`), 'not_found');
+    assert.ok((await connect(t, { shareToken: token })).refusal);
+  }
+});
+
+test('ahead of the trip, a passenger’s link shows the time, the meeting point and the driver, but no car', async () => {
+  const [rider, driver] = [await world.rider(), await world.driver({ at: COMBLOUX })];
+  async function shareOf(booking) {
+    const trip = await world.book(rider, { scheduledFor: world.in(86_400), ...booking });
+    const { token } = await rider.post(`/trips/${trip.id}/share`);
+    return { trip, read: () => world.guest.get(`/shared/${token}`) };
+  }
+  const passenger = { name: 'Anaïs Müller', phone: '06 11 22 33 44' };
+  const { trip, read } = await shareOf({ passenger });
+  await (await world.operator()).post(`/trips/${trip.id}/assign`, { driverId: driver.id });
+  const shown = await read();
+  assert.deepEqual(
+    [shown.scheduledFor, shown.meetingPoint, shown.driver.vehicle.plate, shown.position],
+    [trip.scheduledFor, { address: MEGEVE.address }, 'AB-123-CD', null],
+  );
+  assert.doesNotMatch(JSON.stringify(shown), new RegExp(`Müller|11223344|${driver.id}`));
+
+  const landing = await (await shareOf({ passenger, pickup: GENEVA_AIRPORT })).read();
+  assert.match(landing.meetingPoint.directions.en, /arrivals hall/);
+  assert.equal((await (await shareOf({})).read()).meetingPoint, null);
+});
+
+test('a line that the caller holds is not sent again', async () => {
+  const { rider, trip, car } = await tripUnderWay(world, { at: COMBLOUX });
+  const { token } = await rider.post(`/trips/${trip.id}/share`);
+  const { routeId, routePolyline } = await car();
+  const linesFor = async (known) => [
+    (await rider.get(`/trips/${trip.id}/driver?knownRoute=${known}`)).routePolyline,
+    (await world.guest.get(`/shared/${token}?knownRoute=${known}`)).position.routePolyline,
+  ];
+  assert.deepEqual(await linesFor(routeId), [undefined, undefined]);
+  assert.deepEqual(await linesFor('another'), [routePolyline, routePolyline]);
 });
 
 test(

@@ -14,6 +14,7 @@ export default {
   'GET /trips/:id/driver': [PARTIES],
   'GET /trips/:id/navigation': [DRIVER],
   'POST /trips/:id/share': [RIDER],
+  'DELETE /trips/:id/share': [RIDER],
   'GET /trips/:id/trace': [OPERATOR],
   'GET /presence': [DRIVERS],
   'POST /presence': [DRIVERS, { online: true, ...fix, earlier: [fix] }],

@@ -2,6 +2,25 @@ import { SECOND } from '#rules/time.js';
 import { isNullIsland, isVague, JUMP_SLACK_M, reasonToDrop } from './filters.js';
 import { readPhoneClock } from './phoneClock.js';
 
+/**
+ * @typedef {object} Fix One reading of a phone's position. Times are epoch milliseconds.
+ * @property {number} lat
+ * @property {number} lng
+ * @property {number | null} heading
+ * @property {number} accuracy In metres, and 0 when not given.
+ * @property {number} at By our clock.
+ * @property {number} phoneAt By the phone's.
+ */
+
+/**
+ * @typedef {object} CarState What one post leaves for the next, on whichever instance that lands.
+ * @property {{ offset: number, phoneAt: number, heardAt: number }} [clock] See phoneClock.js.
+ * @property {Fix} [latest] The car's position.
+ * @property {Fix} [doubted] A jump that the next fix may yet confirm.
+ * @property {import('./activeRoute.js').ActiveRoute} [activeRoute]
+ * @property {import('./goal.js').Visit} [visit]
+ */
+
 /** Outside production, cars are also moved by hand, in coarse steps. */
 const BY_HAND_SLACK_M = 2000;
 const INSTANCE_SKEW = SECOND;
@@ -35,17 +54,17 @@ function datedFixes(post, clock, now) {
 }
 
 /**
- * Reads a post into what we remember of a car: `{ clock, latest, doubted }`. Also answers the fixes
- * that `moved` it, and those for its `trace`, which keeps the late and the doubtful: they are judged
- * when the whole drive is known.
+ * Reads a post into the `clock`, `latest` and `doubted` of a car's state. Also answers the fixes that
+ * `moved` it, and those for its `trace`, which keeps the late and the doubtful: they are judged when
+ * the whole drive is known.
  */
-export function readPost(remembered, post, { now, slackM }) {
-  // When our own clock has been set back, all that we remember would make each new fix look old.
-  const isFromTheFuture = remembered.latest?.at > now + INSTANCE_SKEW && post.lat != null;
-  const memory = isFromTheFuture ? {} : remembered;
-  const clock = post.at ? readPhoneClock(memory.clock, post, now) : memory.clock;
+export function readPost(stored, post, { now, slackM }) {
+  // When our own clock has been set back, all that we have stored would make each new fix look old.
+  const isFromTheFuture = stored.latest?.at > now + INSTANCE_SKEW && post.lat != null;
+  const state = isFromTheFuture ? {} : stored;
+  const clock = post.at ? readPhoneClock(state.clock, post, now) : state.clock;
   const fixes = datedFixes(post, clock, now);
-  let { latest, doubted } = memory;
+  let { latest, doubted } = state;
   const moved = [];
   for (const fix of fixes) {
     const reason = reasonToDrop(fix, { latest, doubted, slackM });
