@@ -5,7 +5,7 @@ import { batched } from '../db/batched.js';
 import { inTransaction } from '../db/transaction.js';
 import { pendingOffersOf, withdrawOffersOf } from '../dispatch/offers.js';
 import { offerReply } from '../dispatch/replies.js';
-import { wakeSearchesNear } from '../dispatch/wake.js';
+import { wakeWorkFor } from '../dispatch/wake.js';
 import { MESSAGE_LIMIT } from '../http/rateLimits.js';
 import { ANYONE, listOf, route } from '../http/route.js';
 import { Refusal } from '../base/refusal.js';
@@ -31,7 +31,7 @@ export default async function trackingRoutes(app, { service }) {
     return driverIds.map((id) => offers.filter(({ driverId }) => driverId === id));
   });
   const wakeSearchesFor = batched(async (driverIds) => {
-    for (const id of driverIds.slice(0, WAKERS_AT_ONCE)) await wakeSearchesNear(service, id);
+    await wakeWorkFor(service, driverIds.slice(0, WAKERS_AT_ONCE));
     return [];
   });
   const tripOf = ({ user, params }) => findTrip(service, params.id, user);

@@ -13,7 +13,8 @@ export async function readDrivers({ db }, driverIds) {
       select users.id, users.simulated, p.version, p.online, p.car_state as "carState",
         date_part('epoch', p.heard_at) * 1000 as "heardAt",
         (select true from trip_offers o where o.driver_id = users.id and o.response = 'pending') as "hasOffer",
-        (select true from trips where ${tripIsOpen} and status = 'searching' limit 1) as "anySearch",
+        (select true from trips where ${tripIsOpen} and status = 'searching'
+          union all select true from jobs where kind = 'early_offers' limit 1) as "anySearch",
         (select to_json(trip) from (
           select trips.id, status, rider_id as "riderId", pickup_lat as "pickupLat", pickup_lng as "pickupLng",
             drop_lat as "dropLat", drop_lng as "dropLng", date_part('epoch', accepted_at) * 1000 as "acceptedAt",

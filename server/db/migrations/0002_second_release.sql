@@ -179,6 +179,7 @@ ALTER TABLE "messages" ADD COLUMN "from_support" boolean DEFAULT false NOT NULL;
 ALTER TABLE "messages" ADD COLUMN "copy_to_id" uuid;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "copy_read" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "support_threads" ADD COLUMN "waiting_since" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "driver_presence" ADD COLUMN "car_state" json;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "stops" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "stay_min" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "trip_events" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
@@ -200,6 +201,7 @@ ALTER TABLE "trips" ADD COLUMN "closure" jsonb;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "delayed_from" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "away_at_arrival" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "reached_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "away_at_start" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "no_show" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "expected_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "promised_at" timestamp (3) with time zone;--> statement-breakpoint
