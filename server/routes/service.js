@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { ANYONE, route } from '../http/route.js';
+import { route } from '../http/route.js';
 
 const region = z.enum(['starter', 'streets']);
 
@@ -42,7 +42,7 @@ export default async function serviceRoutes(app, { service }) {
   app.get(
     '/service',
     route({
-      access: ANYONE,
+      access: 'public',
       summary: 'The company, and how this server runs',
       reply: serviceReply,
     }),

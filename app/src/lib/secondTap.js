@@ -28,7 +28,8 @@ function guard(spot, forMs) {
  */
 export function acceptTap(control, event, { weighty } = {}) {
   const { pageX: x, pageY: y, pointerType, detail } = event?.nativeEvent ?? {};
-  if (x === undefined || detail === 0) return true;
+  const pointed = Boolean(x || y) && detail !== 0;
+  if (!pointed) return true;
   const spot = guardedSpot();
   const samePlace = spot && Math.hypot(x - spot.x, y - spot.y) < spot.radius;
   if (samePlace && spot.control !== control) return false;

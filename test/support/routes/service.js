@@ -9,6 +9,6 @@ export default {
     EVERYONE,
     { name: 'TypeError', stack: '', screen: 'Home', platform: 'web', version: '0.2.0' },
   ],
-  'GET /service': [SIGNED_IN],
+  'GET /service': [EVERYONE],
   'GET /requests/:key': [SIGNED_IN],
 };
