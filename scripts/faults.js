@@ -1,13 +1,16 @@
-// Two instances on one PostgreSQL take bookings on loopback while they are killed and the database
-// is restarted. Afterwards nothing may be lost, stuck, doubled or out by a cent.
+// Two instances on one PostgreSQL take bookings on loopback while they are killed, the database is
+// restarted and its connections go silent.
+// Afterwards nothing may be lost, stuck, doubled or out by a cent.
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
+import pTimeout from 'p-timeout';
 import { io } from 'socket.io-client';
 import { createClock } from '#server/base/clock.js';
 import { openDatabase } from '#server/db/open.js';
 import { eventually } from '../test/support/eventually.js';
+import { startFlakyLink } from '../test/support/flakyLink.js';
 import { startInstance } from '../test/support/instance.js';
 import { assertConsistent, assertSettled } from '../test/support/invariants.js';
 import { createClient } from '../test/support/people.js';
@@ -16,13 +19,16 @@ import { seededRandom } from '../test/support/random.js';
 import { MEGEVE } from '../test/support/spots.js';
 import { startTraffic } from '../test/support/traffic.js';
 
-const [KILLS, DATABASE_RESTARTS] = [50, 5];
+const [KILLS, DATABASE_RESTARTS] = [50, 25];
 /** Longer than a search, which is the longest that a trip waits by itself. */
 const SETTLE_WITHIN_S = 400;
 
+const RECOVER_WITHIN_S = 15;
+
 const random = seededRandom(8);
 const postgres = await startPostgres();
-const start = () => startInstance({ DATABASE_URL: postgres.url });
+const link = await startFlakyLink(postgres.url);
+const start = () => startInstance({ DATABASE_URL: link.url });
 const instances = await Promise.all([start(), start()]);
 const books = {
   ...(await openDatabase({ url: postgres.url, log: { warn() {} } })),
@@ -51,6 +57,22 @@ async function assertRiderSeesDriverElsewhere() {
   await createClient(two.send, rider.token).post(`/trips/${trip.id}/cancel`);
 }
 
+/** Both instances must answer a signed-in user within a second, and go on doing so for 4 s. */
+async function assertRecovers(fault, token) {
+  const startedAt = performance.now();
+  const seconds = () => (performance.now() - startedAt) / 1000;
+  let failedUntil = 0;
+  while (seconds() < failedUntil + 4) {
+    const calls = instances.map(({ send }) => createClient(send, token).get('/me'));
+    await pTimeout(Promise.all(calls), { milliseconds: 1000 }).catch(
+      () => (failedUntil = seconds()),
+    );
+    assert.ok(failedUntil < RECOVER_WITHIN_S, `no recovery from ${fault}`);
+    await sleep(250);
+  }
+  console.log(`${fault}: answering again after ${failedUntil.toFixed(1)} s`);
+}
+
 try {
   const traffic = await startTraffic(instances, random);
   for (let kill = 1; kill <= KILLS; kill += 1) {
@@ -58,11 +80,20 @@ try {
     const victim = random.pick([0, 1]);
     await instances[victim].stop('SIGKILL');
     instances[victim] = await start();
-    if (kill % (KILLS / DATABASE_RESTARTS) === 0)
-      await postgres.restart(random.pick(['fast', 'immediate']));
     await eventually(() => assertConsistent(books).then(() => true), 10);
     console.log(`kill ${kill}: ${traffic.confirmed.size} bookings confirmed`);
   }
+
+  // From here on the same two processes must last.
+  const { token } = await instances[0].signIn();
+  for (let restart = 1; restart <= DATABASE_RESTARTS; restart += 1) {
+    await postgres.restart(random.pick(['fast', 'immediate']));
+    await assertRecovers(`restart ${restart}`, token);
+  }
+  link.silence(1);
+  await assertRecovers('one silent connection', token);
+  link.silence();
+  await assertRecovers('a failover', token);
 
   await traffic.stopBooking();
   const open = sql`select id from trips where ended_at is null`;
@@ -70,6 +101,8 @@ try {
   await traffic.stop();
   await assertRiderSeesDriverElsewhere();
   await eventually(() => assertSettled(books).then(() => true), SETTLE_WITHIN_S);
+  // A leaked connection would keep an instance from stopping by itself.
+  assert.deepEqual(await Promise.all(instances.map((instance) => instance.stop())), [0, 0]);
 
   const stored = await rows(sql`select id, status from trips where vehicle_class = 'sedan'`);
   assert.deepEqual(new Set(stored.map(({ id }) => id)), traffic.confirmed);
@@ -83,5 +116,6 @@ try {
   );
 } finally {
   await Promise.all([...instances.map((instance) => instance.stop('SIGKILL')), books.close()]);
+  link.close();
   await postgres.stop();
 }

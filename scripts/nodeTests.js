@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { QUICK_WASM } from '../test/support/quickWasm.js';
 import { ROOT, runOrExit } from './install.js';
 
 /** Runs every `*.test.js` under the folders. Node 20 has no globs, and would also run the fixtures. */
@@ -9,5 +10,5 @@ export function runNodeTests(folders, flags = []) {
       .filter((name) => name.endsWith('.test.js'))
       .map((name) => path.join(folder, name)),
   );
-  runOrExit(process.execPath, ['--test', '--test-reporter=spec', ...flags, ...files]);
+  runOrExit(process.execPath, [QUICK_WASM, '--test', '--test-reporter=spec', ...flags, ...files]);
 }

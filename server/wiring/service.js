@@ -15,6 +15,7 @@ export async function createService(settings, { region, log = createLog(settings
   const { close, ...database } = await openDatabase({
     url: settings.databaseUrl,
     folder: settings.dataDir,
+    cacheDir: settings.cacheDir,
     log,
   });
   const closers = [close];

@@ -4,17 +4,18 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { createPeople, overHttp } from './people.js';
+import { QUICK_WASM } from './quickWasm.js';
 
 const CLI = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
 
 const environment = (env) => ({ ...process.env, PORT: '0', REGION_DIR: 'starter', ...env });
 
 export const runCommand = (args, env) =>
-  promisify(execFile)(process.execPath, [CLI, ...args], { env: environment(env) });
+  promisify(execFile)(process.execPath, [QUICK_WASM, CLI, ...args], { env: environment(env) });
 
 /** A real server process, in local mode by default. `lines` is all that it has printed. */
 export async function startInstance(env, args = ['start', '--no-simulated-drivers'], cli = CLI) {
-  const child = spawn(process.execPath, [cli, ...args], { env: environment(env) });
+  const child = spawn(process.execPath, [QUICK_WASM, cli, ...args], { env: environment(env) });
   const lines = [];
   const output = createInterface({ input: child.stdout }).on('line', (line) => lines.push(line));
   createInterface({ input: child.stderr }).on('line', (line) => lines.push(line));

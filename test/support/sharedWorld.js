@@ -11,6 +11,14 @@ export async function tableNames({ db }) {
   return rows.map(({ tablename }) => tablename);
 }
 
+/** Far quicker than `truncate`, which makes new files. The replica role skips the foreign keys. */
+async function emptyTables(service) {
+  const deletes = (await tableNames(service)).map((name) => `delete from ${name};`).join(' ');
+  await service.db.execute(
+    sql.raw(`do $$ begin set local session_replication_role = replica; ${deletes} end $$`),
+  );
+}
+
 /** One world for a test file, since a database is slow to start. Each test finds it empty. */
 export function useWorld(options) {
   const world = {};
@@ -19,7 +27,7 @@ export function useWorld(options) {
     const { service } = world;
     service.gateway.injectFaults();
     await service.jobs.drain();
-    await service.db.execute(sql.raw(`truncate ${await tableNames(service)}`));
+    await emptyTables(service);
     service.mailer.sent.length = 0;
     service.clock.stopAt(START);
     Object.assign(world, createPeople(world.send));

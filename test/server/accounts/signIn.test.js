@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createMailer } from '#server/mail/mailer.js';
+import { startMailServer } from '../../support/mailServer.js';
 import { dumpDatabase, refused, useWorld } from '../../support/sharedWorld.js';
 
 const world = useWorld();
@@ -101,6 +103,25 @@ test('a send that fails counts for nothing, and leaves the earlier code good', a
     await refused(world.guest.post('/auth/code', { email }), 'mail_unavailable');
   send.mock.restore();
   assert.ok((await verify(code)).token);
+});
+
+test('an address that the mail server does not know is to be checked, not tried again', async (t) => {
+  const { url } = await startMailServer(t, [550, 451]);
+  const { send } = await createMailer({ smtpUrl: url, mailFrom: 'desk@example.com' });
+  t.mock.method(world.service.mailer, 'send', send);
+  t.mock.method(world.service.log, 'error', () => {});
+  await refused(world.guest.post('/auth/code', { email }), 'invalid_email');
+  await refused(world.guest.post('/auth/code', { email }), 'mail_unavailable');
+});
+
+test('nothing goes in clear to a mail server that is not known to be on loopback', async (t) => {
+  const { url, letters } = await startMailServer(t);
+  // The same server, by a spelling that we do not take for loopback.
+  const mailer = await createMailer({ smtpUrl: url.replace('127.0.0.1', '[::ffff:127.0.0.1]') });
+  await assert.rejects(mailer.send({ to: email, subject: 'Code', text: '012345' }), {
+    code: 'ETLS',
+  });
+  assert.deepEqual(letters, []);
 });
 
 test('an address is read as people paste it, and a name must show something', async () => {

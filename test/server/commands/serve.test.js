@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
 import { codeLetter } from '#server/accounts/codeLetter.js';
 import { createMailer } from '#server/mail/mailer.js';
 import { createTestDatabase, skipWithoutPostgres } from '../../support/database.js';
 import { eventually } from '../../support/eventually.js';
 import { plugIn, runCommand, startInstance } from '../../support/instance.js';
+import { startMailServer } from '../../support/mailServer.js';
 import { createClient, createPeople } from '../../support/people.js';
 import { freePort } from '../../support/postgresCluster.js';
 import { skipWithoutStreets, STREETS_DIR } from '../../support/region.js';
@@ -20,24 +18,6 @@ const COMPANY = {
   COMPANY_REGISTER_NUMBER: 'EVTC074000000',
   COMPANY_SIREN: '123 456 789',
 };
-
-async function startMailServer(t) {
-  const letters = [];
-  const server = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      letters.push({ to: envelope.rcptTo[0].address, content: await text(stream) });
-      done();
-    },
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => server.close());
-  const codeFor = (email) =>
-    /sign-in code is (\d{6})/.exec(letters.findLast(({ to }) => to === email).content)[1];
-  return { url: `smtp://127.0.0.1:${server.server.address().port}`, letters, codeFor };
-}
 
 const assertNamed = (command, names) =>
   assert.rejects(command, ({ code, stderr }) => {

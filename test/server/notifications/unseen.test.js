@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
 import { createMailer } from '#server/mail/mailer.js';
+import { startMailServer } from '../../support/mailServer.js';
 import { useWorld } from '../../support/sharedWorld.js';
 
 const world = useWorld();
@@ -55,27 +53,10 @@ test('an urgent alert that no operator has seen is e-mailed too', async () => {
 
 /** Has the service send through a mail server that answers each recipient with the next of `replies`. */
 async function useMailServer(t, replies) {
-  const received = [];
-  const server = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onRcptTo(address, session, done) {
-      const reply = replies.shift();
-      if (reply !== 'hang') done(reply && Object.assign(new Error('No'), { responseCode: reply }));
-    },
-    async onData(stream, session, done) {
-      received.push(await text(stream));
-      done();
-    },
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => server.close());
-  const smtpUrl = `smtp://127.0.0.1:${server.server.address().port}`;
+  const { url: smtpUrl, letters } = await startMailServer(t, replies);
   const { send } = await createMailer({ smtpUrl, mailFrom: 'desk@example.com' });
   t.mock.method(world.service.mailer, 'send', send);
-  return received;
+  return letters;
 }
 
 for (const [name, replies, letters] of [
@@ -88,6 +69,6 @@ for (const [name, replies, letters] of [
     await cancelledTrip(rider, operator);
     await world.advance(3600);
     assert.deepEqual([replies, received.length], [[], letters]);
-    for (const letter of received) assert.match(letter, /Subject: Trip cancelled/);
+    for (const { content } of received) assert.match(content, /Subject: Trip cancelled/);
   });
 }
