@@ -58,5 +58,3 @@ export const listNotifications = ({ db }, userId) =>
 
 export const forgetOldNotifications = ({ db, clock }) =>
   db.delete(notifications).where(lt(notifications.createdAt, after(clock.now(), -KEPT_FOR)));
-
-export { deliverNotification } from './push.js';

@@ -3,8 +3,10 @@ import { forgetOldSessions } from '../accounts/sessions.js';
 import { forgetOldCodes } from '../accounts/signIn.js';
 import { escalateAlert } from '../alerts/alerts.js';
 import { offerEarlyTrips } from '../dispatch/earlyOffers.js';
+import { vacuumEmbedded } from '../db/vacuum.js';
 import { dispatchStep } from '../dispatch/search.js';
-import { deliverNotification, forgetOldNotifications } from '../notifications/notify.js';
+import { deliverNotification } from '../notifications/push.js';
+import { forgetOldNotifications } from '../notifications/notify.js';
 import { watchPapers } from '../people/papers.js';
 import { reviewDate } from '../plan/review.js';
 import { extendRota } from '../plan/shifts.js';
@@ -48,6 +50,7 @@ export const HANDLERS = {
 
 /** Clean-ups that any instance may repeat. */
 export const CHORES = [
+  vacuumEmbedded,
   forgetOldTraces,
   forgetOldCodes,
   forgetOldSessions,
