@@ -37,8 +37,8 @@ export function createJobRunner(service, { handlers, chores, onOutcome }) {
         };
       },
     );
-    await onOutcome(service, job, outcome);
     await finish(service, job, outcome);
+    await onOutcome(service, job, outcome);
   }
 
   /** Starts what is due without waiting for it, so that a slow gateway delays no other deadline. */

@@ -162,7 +162,11 @@ test('each device gets a push with its platform, until the sender reports its to
   }));
   const rider = await world.rider({ email, pushToken: 'new', pushPlatform: 'ios' });
   await world.rider({ email, pushToken: 'old', pushPlatform: 'android' });
-  for (let trips = 0; trips < 2; trips += 1) await world.book(rider).then(() => world.advance(300));
+  const operator = await world.operator();
+  for (let trips = 0; trips < 2; trips += 1) {
+    await operator.post(`/trips/${(await world.book(rider)).id}/cancel`);
+    await world.service.jobs.drain();
+  }
   const sent = send.mock.calls.map(({ arguments: args }) => `${args[4]} ${args[5].platform}`);
   assert.deepEqual(sent.sort(), ['new ios', 'new ios', 'old android']);
 });
