@@ -10,7 +10,7 @@ export const fields = {
   payment: paymentReply,
   settlement: settlementReply,
   paymentIntentId: z.string().nullable(),
-  card: cardReply.nullable(),
+  card: cardReply.omit({ declined: true }).nullable(),
   needsCard: z.boolean(),
   holdProblem: z.enum(HOLD_PROBLEMS).nullable(),
   refunds: z.array(refundReply.omit({ operatorId: true }).partial({ reason: true })),

@@ -1,5 +1,4 @@
 import { and, gte, lt, sql } from 'drizzle-orm';
-import { ON_TIME_MIN } from '#rules/day.js';
 import { VAT_PERCENT } from '#rules/fares.js';
 import { inAlps } from '#rules/time.js';
 import { payments } from '../payments/tables.js';
@@ -18,9 +17,3 @@ const vatPercent = sql`coalesce(${trips.vatPercent}, ${VAT_PERCENT})::numeric`;
 /** As on the trip's papers or, while they are still to be issued, as its net takings hold. */
 export const tripVat = sql`coalesce(${payments.vat},
   round((${payments.charged} - ${payments.refunded}) * ${vatPercent} / (100 + ${vatPercent}))::int)`;
-
-/** Null for a trip that had no time to keep, or whose car never came. */
-export const minutesLate = sql`ceil(extract(epoch from coalesce(${trips.reachedAt}, ${trips.arrivedAt})
-  - coalesce(${trips.scheduledFor}, ${trips.promisedAt})) / 60)::int`;
-
-export const wasOnTime = sql`${minutesLate} <= ${ON_TIME_MIN}`;

@@ -3,8 +3,9 @@ import { and, count, desc, eq, gt, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables.js';
 import { invoices } from '../invoices/tables.js';
 import { payments } from '../payments/tables.js';
+import { minutesLate, wasOnTime } from '../trips/punctuality.js';
 import { trips } from '../trips/tables.js';
-import { isInPeriod, minutesLate, tripVat, wasOnTime } from './period.js';
+import { isInPeriod, tripVat } from './period.js';
 
 const MAX_DEBTS_LISTED = 200;
 

@@ -4,9 +4,10 @@ import Papa from 'papaparse';
 import { users } from '../accounts/tables.js';
 import { invoices } from '../invoices/tables.js';
 import { payments } from '../payments/tables.js';
+import { minutesLate } from '../trips/punctuality.js';
 import { trips } from '../trips/tables.js';
 import { COLUMNS } from './csvColumns.js';
-import { isInPeriod, minutesLate, tripVat } from './period.js';
+import { isInPeriod, tripVat } from './period.js';
 
 /** Few enough to be written between two other calls without their noticing. */
 const BATCH = 100;
