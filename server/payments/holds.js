@@ -90,8 +90,8 @@ async function obtainHold(service, request) {
     await updateEntry(service, hold.id, { reservedUntil: null });
     // A page that the rider left a while ago is no answer to what they ask now.
     if (entry.deferred && hold.reason === PAGE_EXPIRED) return obtainHold(service, request);
-  } else if (hold.deferred) {
-    const reservedUntil = after(service.clock.now(), LONG_RESERVATION);
+  } else if (hold.deferred || request.retryAfter) {
+    const reservedUntil = after(service.clock.now(), LONG_RESERVATION + (request.retryAfter ?? 0));
     await updateEntry(service, hold.id, { reservedUntil });
   }
   throw refusalFor(hold, request.riderPresent);
@@ -111,6 +111,7 @@ async function adoptHold(tx, { id, tripId, cardId, lapsesAt }) {
  * Holds `amount` on the `card` for `tripId`, then runs `work(tx, adopt)`, which calls `adopt()` to
  * make it the trip's hold. If `work` refuses, the hold goes back at once. With `once`, a trip that
  * already has a hold gets no second one. The bank may challenge only while `riderPresent`.
+ * A caller who will ask again says when, as `retryAfter`, and a hold with no verdict is kept for them.
  */
 export async function withHold(service, request, work) {
   const hold = await obtainHold(service, { riderPresent: true, ...request });

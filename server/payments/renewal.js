@@ -70,7 +70,8 @@ async function reviewHold(tx, tripId) {
 
 async function renew(service, { id: tripId, riderId, quotedFare: amount }, cardId) {
   const card = await findCard(service, riderId, cardId);
-  await withHold(service, { tripId, card, amount, riderPresent: false }, async (tx, adoptHold) => {
+  const request = { tripId, card, amount, riderPresent: false, retryAfter: RETRY_AFTER };
+  await withHold(service, request, async (tx, adoptHold) => {
     const trip = await lockTrip(tx, tripId);
     const { covered } = await readCover(tx, tripId, trip.pickupAt);
     // The trip has ended or changed while the bank was asked.

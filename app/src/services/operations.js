@@ -1,7 +1,6 @@
 import { i18n } from '../i18n';
 import { api } from '../lib/api';
 import { write } from '../lib/write';
-import { formatMoney } from '../utils/format';
 
 export const fetchBoard = (filters, cursor) =>
   api.get('/board', { params: { ...filters, cursor } });
@@ -15,9 +14,3 @@ export const postAssignment = (id, assignment) =>
   write.post(i18n.t('action.assignment'), `/trips/${id}/assign`, assignment);
 export const postCompletion = (id) =>
   write.post(i18n.t('action.completion'), `/trips/${id}/status`, { status: 'completed' });
-export const refundTrip = (id, refund) =>
-  write.post(
-    i18n.t('action.refund', { amount: formatMoney(refund.amount, { exact: true }) }),
-    `/trips/${id}/refunds`,
-    refund,
-  );

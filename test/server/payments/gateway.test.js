@@ -147,6 +147,15 @@ test('a hold whose verdict comes too late books nothing, and is given back', asy
   await assertSettled(world.service);
 });
 
+test('a renewal whose verdict comes later is taken up', async () => {
+  const rider = await world.rider();
+  const trip = await world.book(rider, { scheduledFor: world.in(10 * DAY) });
+  failCalls(world, 'authorise', 'late');
+  await world.advance(8 * DAY + 2 * HOUR);
+  const { holdProblem, payment } = await reread(rider, trip);
+  assert.deepEqual([holdProblem, payment.held], [null, trip.quotedFare]);
+});
+
 test('a card is marked as declined until the bank accepts it again', async () => {
   const [poor, rider] = [await world.rider({ card: DECLINING_CARD }), await world.rider()];
   const isDeclined = async (owner) => (await owner.get('/cards')).cards[0].declined;

@@ -6,7 +6,9 @@ const CUSTOMER_AND_STAFF = ['rider', 'operator'];
 /** A trip that is cancelled late, and so charged. */
 async function chargedTrip({ world, people: { rider } }) {
   const { id } = await world.book(rider, { scheduledFor: world.in(3600) });
-  return rider.post(`/trips/${id}/cancel`);
+  await rider.post(`/trips/${id}/cancel`);
+  await world.service.jobs.drain();
+  return rider.get(`/trips/${id}`);
 }
 
 export default {
