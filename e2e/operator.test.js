@@ -8,7 +8,7 @@ import { useWorld } from './support/world.js';
 
 const world = useWorld();
 
-const openDesk = async (path) =>
+const openDesk = async (path = '/?view=list') =>
   world.open(await world.operator(), { width: 1280, height: 860, path });
 const gone = (page, text) => textOn(page, text).waitFor({ state: 'hidden' });
 
@@ -22,7 +22,7 @@ test('a new trip appears on the board, and is assigned by road time, reassigned 
   await world.driver({ at: ANNECY, name: 'Far Driver' });
   const near = await world.driver({ at: COMBLOUX, name: 'Near Driver' });
   await tap(desk, 'Assign a driver');
-  await see(desk, / away/);
+  await see(desk, /from where the car is/);
   const listed = await desk.getByRole('radio').allInnerTexts();
   assert.deepEqual(
     listed.map((text) => /\w+ Driver/.exec(text)[0]),
@@ -30,12 +30,14 @@ test('a new trip appears on the board, and is assigned by road time, reassigned 
   );
   await tap(desk, /Far Driver/, 'radio');
   await tap(desk, 'Assign');
-  await see(desk, 'Waiting Rider · Far Driver');
+  await dialogClosed(desk);
+  await see(desk, 'Given to Far Driver');
 
   await tap(desk, 'Reassign');
   await tap(desk, /Near Driver/, 'radio');
   await tap(desk, 'Assign');
-  await see(desk, 'Waiting Rider · Near Driver');
+  await dialogClosed(desk);
+  await see(desk, 'Given to Near Driver');
   assert.equal((await rider.get(`/trips/${trip.id}`)).driverId, near.id);
 
   await tap(desk, 'Cancel trip');
@@ -84,7 +86,7 @@ test('a stuck trip is completed, then refunded in part and in full, never beyond
   await see(receipt, '-€12.50');
 });
 
-test('the board filters by class, text and flag', async () => {
+test('the board filters by class, text and alert', async () => {
   const scheduledFor = await inHours(world, 72);
   await world.book(await world.rider({ name: 'Sedan Rider' }), { scheduledFor });
   await world.book(await world.rider({ name: 'Van Rider' }), {
@@ -99,28 +101,29 @@ test('the board filters by class, text and flag', async () => {
   await see(desk, 'Van Rider');
 
   await tap(desk, 'Van', 'checkbox');
-  await fill(desk, 'Search trips', 'chamonix');
+  await fill(desk, 'Search trips', 'chamonix sedan');
   await gone(desk, 'Van Rider');
   await see(desk, 'Sedan Rider');
-  await tap(desk, 'Flagged', 'checkbox');
+  await tap(desk, 'With an alert', 'checkbox');
   await see(desk, 'No trips here');
 });
 
-test('a trip driven after its cancellation is flagged with its trace until it is checked', async () => {
+test('a trip driven after its cancellation is an alert that shows its trace until it is closed', async () => {
   const rider = await world.rider({ name: 'Cancelling Rider' });
   const { trip, driver } = await tripDrivenTo(world, rider, 'arrived');
   await rider.post(`/trips/${trip.id}/cancel`, { acceptedFee: 0 });
   await driver.try('POST', `/trips/${trip.id}/status`, { status: 'in_progress' });
 
-  const desk = await openDesk();
+  const desk = await openDesk('/app/alerts');
   const traceRead = desk.waitForResponse(
     (answer) => answer.url().endsWith('/trace') && answer.ok(),
   );
-  await tap(desk, 'Show');
   await tap(desk, /Cancelling Rider/);
   await traceRead;
-  await tap(desk, 'Mark as checked');
-  await gone(desk, 'Driven after cancellation');
+  await tap(desk, 'Close…');
+  await fill(desk, 'Note', 'A slip of the thumb');
+  await tap(desk, 'Close the alert');
+  await gone(desk, 'taps came in after');
 });
 
 test('closing a pass flags the trips booked over it, and withdrawing the order clears them', async () => {
@@ -139,11 +142,13 @@ test('closing a pass flags the trips booked over it, and withdrawing the order c
   await see(desk, 'Closed: Today, 10:00 – Tomorrow, 10:00');
 
   await tap(desk, 'Dispatch board');
+  await tap(desk, 'List', 'tab');
   await see(desk, 'Road closed');
   await tap(desk, 'Road closures');
   await tap(desk, 'Withdraw');
   await gone(desk, 'Summer storm');
   await tap(desk, 'Dispatch board');
+  await tap(desk, 'List', 'tab');
   await see(desk, 'Summer Rider');
   await gone(desk, 'Road closed');
 });

@@ -4,6 +4,7 @@ import { hasEnded, NOT_ENDED, TRIP_STATUSES } from '#rules/tripStates.js';
 import { alertIsOpen, alerts } from '../alerts/tables.js';
 import { pageBy } from '../db/paging.js';
 import { idsOf } from '../db/rows.js';
+import { inTransaction } from '../db/transaction.js';
 import { tripIsOpen } from '../trips/open.js';
 import { trips } from '../trips/tables.js';
 import { matchText } from './search.js';
@@ -36,21 +37,26 @@ const filtersOf = ({ db }, { status, vehicleClass, date, noDriver, flagged }) =>
  * choose, PostgreSQL takes a rare word for a common one and reads every trip, so each query here
  * leaves it one way only.
  */
-async function searchPage(service, text, scope, page) {
-  const matches = await matchText(service, text);
-  const inOrder = sql`order by ${sql.join(page.orderBy, sql`, `)}`;
-  const firstOf = async (source) =>
-    idsOf(
-      (await service.db.execute(sql`select id from ${source} ${inOrder} limit ${page.limit}`)).rows,
+const searchPage = (service, text, scope, page) =>
+  inTransaction(service, async (tx) => {
+    // With less memory, the index only tells which pages to read, and their trips are all tried.
+    await tx.db.execute(
+      sql`select set_config('work_mem', '64MB', true), set_config('jit', 'off', true)`,
     );
-  const near = await firstOf(
-    sql`(select * from trips where ${scope} ${inOrder} limit ${NEAR_TRIPS}) trips where ${matches}`,
-  );
-  if (near.length === page.limit) return near;
-  return firstOf(
-    sql`(select id, pickup_at, ended_at from trips where ${scope} and ${matches} offset 0) trips`,
-  );
-}
+    const matches = await matchText(tx, text);
+    const inOrder = sql`order by ${sql.join(page.orderBy, sql`, `)}`;
+    const firstOf = async (source) =>
+      idsOf(
+        (await tx.db.execute(sql`select id from ${source} ${inOrder} limit ${page.limit}`)).rows,
+      );
+    const near = await firstOf(
+      sql`(select * from trips where ${scope} ${inOrder} limit ${NEAR_TRIPS}) trips where ${matches}`,
+    );
+    if (near.length === page.limit) return near;
+    return firstOf(
+      sql`(select id, pickup_at, ended_at from trips where ${scope} and ${matches} offset 0) trips`,
+    );
+  });
 
 async function countOpenTrips({ db }) {
   const rows = await db

@@ -84,9 +84,8 @@ function matchReference(text) {
 export async function matchText(service, text) {
   const terms = (text.match(TERM) ?? []).filter((term) => /[\p{L}\p{N}]/u.test(term));
   if (terms.length === 0) return sql`false`;
-  const matches = await Promise.all(
-    terms.slice(0, MAX_TERMS).map((term) => matchTerm(service, term)),
-  );
+  const matches = [];
+  for (const term of terms.slice(0, MAX_TERMS)) matches.push(await matchTerm(service, term));
   const { data: flight } = flightNumber.safeParse(text);
   return or(and(...matches), matchReference(text), flight ? isWritten(flight) : undefined);
 }
