@@ -1,27 +1,26 @@
 import { and, count, eq, gt, isNotNull, sql } from 'drizzle-orm';
-import { ON_TIME_MIN } from '#rules/day.js';
 import { after, DAY } from '#rules/time.js';
 import { asDriverCard } from '../accounts/driverCard.js';
 import { readUser } from '../accounts/users.js';
 import { Refusal } from '../base/refusal.js';
 import { tripIsOpen } from '../trips/open.js';
+import { minutesLate, wasOnTime } from '../trips/punctuality.js';
 import { trips } from '../trips/tables.js';
 
 const PUNCTUALITY_DAYS = 90;
 
 async function readPunctuality({ db, clock }, driverId) {
-  const lateness = sql`${trips.arrivedAt} - coalesce(${trips.scheduledFor}, ${trips.promisedAt})`;
   const [counts] = await db
     .select({
       pickups: count(),
-      onTime: count(sql`nullif(${lateness} <= make_interval(mins => ${ON_TIME_MIN}), false)`),
+      onTime: count(sql`nullif(${wasOnTime}, false)`),
     })
     .from(trips)
     .where(
       and(
         eq(trips.driverId, driverId),
         gt(trips.endedAt, after(clock.now(), -PUNCTUALITY_DAYS * DAY)),
-        isNotNull(lateness),
+        isNotNull(minutesLate),
       ),
     );
   return { days: PUNCTUALITY_DAYS, ...counts };

@@ -1,5 +1,5 @@
 import { confirmByMail } from '../booking/confirmations.js';
-import { alertOnLowRating, clears } from '../alerts/reactions.js';
+import { alertOnLowRating, clearFailedSearches, clears } from '../alerts/reactions.js';
 import { watchDeadlines } from '../booking/scheduled.js';
 import {
   alertOnFailedSearch,
@@ -64,7 +64,13 @@ export const REACTIONS = {
     watchHold,
   ],
   searching: [leavePlan, search, confirmByMail],
-  accepted: [withdrawTripOffer, watchCar, tellRider('driver_assigned'), clears('distant_tap')],
+  accepted: [
+    clearFailedSearches,
+    withdrawTripOffer,
+    watchCar,
+    tellRider('driver_assigned'),
+    clears('distant_tap'),
+  ],
   driver_en_route: [watchCar],
   arrived: [noteArrival, tellOfArrival, watchWaiting],
   in_progress: [noteArrival, watchFlight, retires('car_late', 'waiting_ending')],

@@ -69,7 +69,9 @@ test('so does all that lies round the trips', async () => {
   assert.equal((await rider.get('/me')).pushToken, 'device-completed');
   assert.equal((await rider.get('/places')).places[0].label, 'Chalet');
   assert.equal((await rider.get('/cards')).cards[0].last4, '4242');
-  assert.equal((await rider.get('/threads')).threads[0].lastMessage, 'Found');
+  const [thread] = (await rider.get('/threads')).threads;
+  assert.deepEqual([thread.lastMessage, thread.awaitingReply], ['Found', false]);
+  assert.equal((await rider.get(`/threads/${thread.id}`)).messages.at(-1).fromSupport, true);
   assert.equal((await rider.get('/notifications')).notifications[0].type, 'support_reply');
   const { messages } = await riderOf('arrived').get(`${urlOf('arrived')}/messages`);
   assert.equal(messages[0].body, 'By the church');

@@ -149,3 +149,23 @@ test('the fleet shows each car, when it was heard, and no position once it is of
     ],
   );
 });
+
+test('a driver’s page counts their pickups on time', async () => {
+  const [operator, rider, driver] = [
+    await world.operator(),
+    await world.rider(),
+    await world.driver({ at: MEGEVE }),
+  ];
+  for (const delayS of [0, 1200]) {
+    await world.book(rider);
+    const trip = await driver.accept();
+    await world.advance(delayS);
+    await driver.ping();
+    await driver.driveTo(trip);
+  }
+  assert.deepEqual((await operator.get(`/drivers/${driver.id}`)).punctuality, {
+    days: 90,
+    pickups: 2,
+    onTime: 1,
+  });
+});
