@@ -89,6 +89,22 @@ test('so does all that lies round the trips', async () => {
   assert.ok((await world.guest.post('/auth/verify', release.signingIn)).token);
 });
 
+test('its charges and refunds get their papers, which are not mailed', async () => {
+  const { invoices, payment } = await read('completed');
+  assert.deepEqual(
+    invoices.map(({ kind, amount }) => [kind, amount]),
+    [
+      ['invoice', payment.charged],
+      ['credit_note', payment.refunded],
+    ],
+  );
+  assert.equal(
+    (await riderOf('completed').try('GET', `${urlOf('completed')}/invoice`)).status,
+    200,
+  );
+  assert.ok(!world.service.mailer.sent.some(({ text }) => text.includes(invoices[0].number)));
+});
+
 test('its flags have become alerts', async () => {
   const { alerts } = await as(release.operator).get('/alerts');
   for (const name of ['cancelled', 'owing'])

@@ -10,8 +10,6 @@ import { formatExactMoney } from '../../utils/money';
 import { parseAmount } from '../../utils/typedAmount';
 import { ConfirmDialog, Field, Notice } from '../common';
 
-export { refundableOn };
-
 const schema = refundSchema.extend({
   amount: z.string().transform(parseAmount).pipe(refundSchema.shape.amount),
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { meetsFlight } from '#rules/delays.js';
+import { moneyOf, refundableOn } from '#rules/payments.js';
 import { canMove } from '#rules/tripStates.js';
 import { useTripFile } from '../../hooks/operator/useOperations';
 import { Dialog, Notice, QueryState } from '../common';
@@ -10,7 +11,8 @@ import { RecordDrivenDialog } from '../incidents/RecordDrivenDialog';
 import { RefundRideDialog } from '../incidents/RefundRideDialog';
 import { AssignDialog, UnassignDialog } from './AssignDialog';
 import { CancelDialog, CompleteDialog } from './EndingDialogs';
-import { refundableOn, RefundDialog } from './RefundDialog';
+import { RefundDialog } from './RefundDialog';
+import { WriteOffDialog } from './WriteOffDialog';
 
 const hasNotStarted = ({ status }) => canMove(status, 'cancelled');
 
@@ -32,6 +34,12 @@ export const TRIP_DIALOGS = {
     applies: (trip) => trip.flags.includes('trace_contradicts') && refundableOn(trip) > 0,
   },
   refund: { Body: RefundDialog, applies: (trip) => refundableOn(trip) > 0 },
+  writeOff: {
+    Body: ({ trip, onClose }) => (
+      <WriteOffDialog tripId={trip.id} amount={trip.payment.owed} onClose={onClose} />
+    ),
+    applies: (trip) => trip.payment.owed > 0 && moneyOf(trip).charging === 0,
+  },
   cancel: { Body: CancelDialog, applies: hasNotStarted, danger: true },
 };
 
