@@ -6,7 +6,7 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 /** Night, scheduling and weeks use this zone, wherever the phone or the server is. */
-const ALPINE_ZONE = 'Europe/Paris';
+export const ALPINE_ZONE = 'Europe/Paris';
 
 /** `instant` (a Date, an ISO string or epoch milliseconds) moved by `ms`. */
 export const after = (instant, ms) => new Date(new Date(instant).getTime() + ms);

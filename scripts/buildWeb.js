@@ -11,6 +11,7 @@ const SOURCE_FILES = [
   'app/package-lock.json',
   'app/public/index.html',
   'app/public/notification-worker.js',
+  'app/scripts/buildSharedPage.js',
 ];
 const COMPRESSIBLE = /\.(m?js|css|html|ttf|json|svg)$/;
 const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };

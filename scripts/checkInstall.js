@@ -36,8 +36,10 @@ for (const [name, source] of Object.entries(SOURCES)) {
     );
     t.after(() => server.stop().then(() => rmSync(folder, { recursive: true })));
 
-    const [, bundle] = /src="([^"]+\.js)"/.exec(await (await fetch(server.url)).text());
-    assert.equal((await fetch(new URL(bundle, server.url))).status, 200);
+    for (const page of ['/', '/share/any']) {
+      const [, bundle] = /src="([^"]+\.js)"/.exec(await (await fetch(server.url + page)).text());
+      assert.equal((await fetch(new URL(bundle, server.url))).status, 200);
+    }
     const trip = await server.book(await server.rider());
     assert.equal(trip.payment.held, trip.quotedFare);
     assert.ok(existsSync(home));

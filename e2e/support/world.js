@@ -19,13 +19,22 @@ async function storageFor(person, apiUrl, language) {
   };
 }
 
+/** Errors and rejections that nothing caught, in any tab, and those that an error boundary reported. */
+function noteCrashes(context, crashes) {
+  context.on('weberror', (crash) => crashes.push(crash.error().stack || crash.error().message));
+  context.on('request', (request) => {
+    if (request.method() === 'POST' && request.url().endsWith('/crashes'))
+      crashes.push(request.postData());
+  });
+}
+
 /**
  * A stand-in server and a browser for one test file, with the people of test/support/people.js.
- * After each test its pages close, its drivers go offline, and an uncaught page error fails it.
+ * After each test its pages close, its drivers go offline, and any of its `crashes` fails it.
  */
 export function useWorld(env) {
-  const world = {};
   const [contexts, drivers, crashes] = [[], [], []];
+  const world = { crashes };
   let server;
   let browser;
 
@@ -56,13 +65,10 @@ export function useWorld(env) {
     const storage = await storageFor(person, world.url, options.language ?? 'en');
     const context = await openPhone(browser, storage, options);
     contexts.push(context);
+    noteCrashes(context, crashes);
     // Metro would reload the page whenever a file is saved.
     if (WEB_URL) await context.routeWebSocket(/\/(hot|message)$/, () => {});
     const page = await context.newPage();
-    page.on('pageerror', (error) => {
-      console.error(error);
-      crashes.push(error.message);
-    });
     page.on('console', (line) => {
       const ours = line.type() === 'error' && !/Failed to load|WebSocket/.test(line.text());
       if (ours) console.error(line.text().slice(0, 500));

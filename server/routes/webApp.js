@@ -3,8 +3,13 @@ import fastifyStatic from '@fastify/static';
 import { Refusal } from '../base/refusal.js';
 import { route } from '../http/route.js';
 
-const PAGES = ['/', '/app', '/app/*', '/share/*'];
-// Expo names these files after their content.
+const PAGES = {
+  '/': 'index.html',
+  '/app': 'index.html',
+  '/app/*': 'index.html',
+  '/share/*': 'share.html',
+};
+// These files are named after their content.
 const NEVER_CHANGES = /^(_expo\/static|assets)\//;
 
 /** Serves the exported web app, where it has been built. */
@@ -14,8 +19,8 @@ export default async function webAppRoutes(app, { service }) {
   await app.register(fastifyStatic, { root, serve: false, preCompressed: true });
 
   const options = () => route({ access: 'public', raw: true, hide: true });
-  for (const page of PAGES) {
-    app.get(page, options(), (request, reply) => reply.sendFile('index.html'));
+  for (const [page, file] of Object.entries(PAGES)) {
+    app.get(page, options(), (request, reply) => reply.sendFile(file));
   }
   app.get('/*', options(), (request, reply) => {
     const file = request.params['*'];

@@ -35,5 +35,7 @@ export const WHOLE_REGION = [
 ];
 
 export const CAMERA_MS = 800;
+/** Thirty frames a second look smooth at a car's pace on a map, for half the work. */
+export const GLIDE_FRAME_MS = 33;
 
 export const mapText = { credit: { fontSize: 10, lineHeight: 14 } };

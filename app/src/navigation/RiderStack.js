@@ -1,6 +1,7 @@
 import CarFront from 'lucide-react-native/icons/car-front';
 import Route from 'lucide-react-native/icons/route';
 import Star from 'lucide-react-native/icons/star';
+import { KeptMap } from '../components/map';
 import { BankDialog } from '../components/payment/BankDialog';
 import { useTripReminders } from '../hooks/trip/useTripReminders';
 import { ReceiptScreen } from '../screens/account/ReceiptScreen';
@@ -38,5 +39,8 @@ function RiderOverlay() {
 }
 
 export const RiderStack = () => (
-  <SignedInStack screens={SCREENS} menu={MENU} Overlay={RiderOverlay} />
+  <KeptMap>
+    {' '}
+    <SignedInStack screens={SCREENS} menu={MENU} Overlay={RiderOverlay} />
+  </KeptMap>
 );

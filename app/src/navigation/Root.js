@@ -1,6 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { Suspense, useMemo } from 'react';
-import { Platform } from 'react-native';
 import { LoadingState } from '../components/common';
 import { Recovery } from '../components/ui/Recovery';
 import { useLateSignOut } from '../hooks/account/useAccount';
@@ -20,16 +19,12 @@ const SIGN_IN_SCREENS = [
   { name: 'Privacy', component: PrivacyScreen, path: 'privacy' },
 ];
 
-const SharedTrip = lazyArea('SharedTripScreen');
 const NewAccountStack = lazyArea('NewAccountStack');
 const STACKS = {
   rider: lazyArea('RiderStack'),
   driver: lazyArea('DriverStack'),
   operator: lazyArea('OperatorStack'),
 };
-
-const shareToken =
-  Platform.OS === 'web' && window.location.pathname.match(/^\/share\/([^/]+)/)?.[1];
 
 function SignedOut() {
   useLateSignOut();
@@ -54,7 +49,6 @@ function Area() {
   const { user, choosingRole } = useSession();
   const outdated = useOutdated();
   if (outdated || (user && !STACKS[user.role])) return <OutdatedScreen />;
-  if (shareToken) return <SharedTrip token={shareToken} />;
   if (!user) return <SignedOut />;
   if (choosingRole) return <NewAccountStack />;
   return <Account key={user.id} id={user.id} role={user.role} />;

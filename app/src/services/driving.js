@@ -1,3 +1,4 @@
+import { roundedFix } from '#rules/geo.js';
 import { i18n } from '../i18n';
 import { api } from '../lib/api';
 import { write } from '../lib/write';
@@ -7,7 +8,8 @@ const NAVIGATION_TIMEOUT_MS = 3000;
 
 /** `fixes` come oldest first. Resolves to the open offers. */
 export async function postFixes(fixes, online) {
-  const body = { online, ...fixes.at(-1), earlier: fixes.slice(0, -1) };
+  const sent = fixes.map(roundedFix);
+  const body = { online, ...sent.at(-1), earlier: sent.slice(0, -1) };
   return (await api.post('/presence', body)).offers;
 }
 

@@ -1,14 +1,13 @@
-import { io } from 'socket.io-client';
 import { apiUrl } from '../config/env';
+import { i18n } from '../i18n';
 import { api } from '../lib/api';
+import { write } from '../lib/write';
 
-export const fetchDriverPosition = (tripId) => api.get(`/trips/${tripId}/driver`);
+export const fetchDriverPosition = (tripId, knownRoute) =>
+  api.get(`/trips/${tripId}/driver`, { params: { knownRoute } });
 
 export const createShareLink = async (tripId) =>
   apiUrl + (await api.post(`/trips/${tripId}/share`)).path;
 
-export const fetchSharedTrip = (token) => api.get(`/shared/${token}`);
-
-/** A socket that hears of one shared trip, and needs no account. */
-export const openSharedSocket = (shareToken) =>
-  io(apiUrl, { forceNew: true, transports: ['websocket'], auth: { shareToken } });
+export const endShareLinks = (tripId) =>
+  write.delete(i18n.t('share.stopping'), `/trips/${tripId}/share`);

@@ -2,8 +2,9 @@ import { DateTime } from 'luxon';
 import { inAlps } from '#rules/time.js';
 import { i18n } from '../i18n';
 import { serverNow } from '../lib/serverClock';
+import { NO_BREAK } from './minutes';
 
-const NO_BREAK = '\u00A0';
+export { formatMinutes } from './minutes';
 
 const locale = () => (i18n.language === 'fr' ? 'fr-FR' : 'en-GB');
 const alpine = (instant) => inAlps(instant).setLocale(locale());
@@ -20,13 +21,6 @@ export function formatMoney(cents, { exact = false } = {}) {
 export const formatNumber = (value) => value.toLocaleString(locale(), { maximumFractionDigits: 1 });
 
 export const formatKm = (km) => `${formatNumber(km)}${NO_BREAK}km`;
-
-export function formatMinutes(minutes) {
-  const whole = Math.round(minutes);
-  if (whole < 60) return `${whole}${NO_BREAK}min`;
-  const rest = whole % 60 === 0 ? [] : [String(whole % 60).padStart(2, '0')];
-  return [Math.floor(whole / 60), 'h', ...rest].join(NO_BREAK);
-}
 
 export function formatCountdown(seconds) {
   const whole = Math.max(0, Math.ceil(seconds));

@@ -50,10 +50,13 @@ test('while the socket pushes, the car moves on its line with no call', async ()
   expect(fetchDriverPosition).not.toHaveBeenCalled();
 });
 
-test('with the socket down, the position is read every 5 seconds', async () => {
-  await watch({ connected: false });
+test('with the socket down, the position is read every 5 seconds, without its line', async () => {
+  const shown = await watch({ connected: false });
+  fetchDriverPosition.mockResolvedValue(fix(5));
   await tick(20_100);
   expect(fetchDriverPosition).toHaveBeenCalledTimes(4);
+  expect(fetchDriverPosition).toHaveBeenLastCalledWith('trip', 'first');
+  expect(shown.current.data).toMatchObject({ alongM: 50, routePolyline: 'line' });
 });
 
 test('neither a late push nor a slow answer takes the car back in time', async () => {

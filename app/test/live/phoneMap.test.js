@@ -1,16 +1,21 @@
 import '@rnmapbox/maps/setup-jest';
 import { encode } from '@mapbox/polyline';
 import { Camera, MapView as NativeMap, MarkerView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { NativeModules } from 'react-native';
 import { metresBetween } from '#rules/geo.js';
 import { measurePath, pointAt } from '#rules/path.js';
 import { MapView } from '../../src/components/map/MapView';
 import { projector } from '../../src/components/map/projection';
+import { useGlide } from '../../src/components/map/useGlide';
+import { usePin } from '../../src/hooks/booking/usePin';
 import { i18n } from '../../src/i18n';
 
 jest.mock('../../src/config/mapbox', () => ({ MAPBOX_TOKEN: 'pk.test' }));
+jest.mock('../../src/hooks/booking/useAddressSearch', () => ({
+  useAddressAt: (point) => ({ data: point && { ...point, address: 'Under the pin' } }),
+}));
 jest.mock('../../src/hooks/map/useBaseStyle', () => ({
   useBaseStyle: () => ({ name: 'Our base map' }),
 }));
@@ -42,10 +47,10 @@ const tick = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const renders = jest.fn();
 let sent;
 
-async function show(props) {
+async function show(props, Shown = MapView) {
   const map = (now) => (
     <Profiler id="map" onRender={renders}>
-      <MapView {...now} />
+      <Shown {...now} />
     </Profiler>
   );
   render(map(props));
@@ -56,11 +61,24 @@ async function show(props) {
   return (changes) => screen.rerender(map({ ...props, ...changes }));
 }
 
-const drag = (to) =>
-  act(() => {
-    nativeMap().onCameraChanged({ gestures: { isGestureActive: true } });
-    nativeMap().onMapIdle({ properties: { center: [to.lng, to.lat], zoom: 14 } });
-  });
+const moveCamera = ({ lat, lng }, isGestureActive) =>
+  act(() =>
+    nativeMap().onCameraChanged({
+      gestures: { isGestureActive },
+      properties: { center: [lng, lat], zoom: 14 },
+    }),
+  );
+
+/**
+ * A drag on a weak signal, as Android tells it: the fling that ends it is no gesture any more, and
+ * `onMapIdle` never comes, since it waits for tiles.
+ */
+async function drag(to) {
+  moveCamera({ lat: to.lat - 0.01, lng: to.lng }, true);
+  await tick(16);
+  moveCamera(to, false);
+  await tick(300);
+}
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -118,10 +136,10 @@ test('a stale car fades, and a car that is gone leaves the map', async () => {
 
 test('the camera yields to a drag until the rider recentres', async () => {
   const change = await show({ route: ROUTE, pickup: PICKUP, car: carAt(0, 0) });
-  act(() => nativeMap().onCameraChanged({ gestures: { isGestureActive: false } }));
+  moveCamera(PICKUP, false);
   expect(screen.queryByRole('button')).toBeNull();
 
-  drag({ lat: 46, lng: 7 });
+  await drag({ lat: 46, lng: 7 });
   change({ car: carAt(600, 60) });
   expect(camera().centerCoordinate).toBeUndefined();
   fireEvent.press(screen.getByRole('button', { name: 'Recentre the map' }));
@@ -136,10 +154,37 @@ test('a tap and a drag under the centre pin each give their point', async () => 
   expect(onPress).toHaveBeenCalledWith({ lat: 45.5, lng: 6.5 });
 
   const middle = { lat: 46, lng: 7 };
-  drag(middle);
+  await drag(middle);
   const pixel = projector({ ...middle, zoom: 14 }, SIZE)(onCentreChange.mock.calls[0][0]);
   expect(pixel.x).toBeCloseTo(195);
   expect(pixel.y).toBeCloseTo(240);
+});
+
+test('from the first move of the pin, the point from before can no longer be confirmed', async () => {
+  const offered = jest.fn();
+  function Pinning() {
+    const pin = usePin(PICKUP);
+    offered(pin.place);
+    return <MapView centrePin="pickup" focus={[PICKUP]} {...pin.map} />;
+  }
+  await show({}, Pinning);
+  expect(offered.mock.lastCall[0]).toMatchObject(PICKUP);
+  moveCamera(CORNERS[1], true);
+  expect(offered).toHaveBeenLastCalledWith(null);
+  await drag(CORNERS[0]);
+  expect(metresBetween(offered.mock.lastCall[0], CORNERS[0])).toBeLessThan(1);
+});
+
+test('a frame that reaches the glide after its map has gone draws nothing', async () => {
+  const draw = jest.fn();
+  const { unmount } = renderHook(() => useGlide(carAt(120, 0), PATH, draw));
+  await tick(100);
+  // Without awaiting, the last frames stay on their way from the UI thread.
+  act(() => jest.advanceTimersByTime(100));
+  unmount();
+  draw.mockClear();
+  await tick(1000);
+  expect(draw).not.toHaveBeenCalled();
 });
 
 test('when Mapbox’s style fails, ours takes its place, with its credit', async () => {

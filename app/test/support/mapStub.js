@@ -8,6 +8,8 @@ export function MapView(props) {
   return <View testID="map" />;
 }
 
+export const KeptMap = ({ children }) => children;
+
 function record(props) {
   shown = props;
 }

@@ -31,6 +31,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-teleport', () => require('react-native-teleport/jest'));
 jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {

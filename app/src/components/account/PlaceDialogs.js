@@ -65,7 +65,7 @@ function PinDialog({ start, onConfirm, onClose }) {
       onClose={onClose}
     >
       <View style={styles.map}>
-        <MapView centrePin="drop" focus={[start]} {...pin.map} />
+        <MapView apart centrePin="drop" focus={[start]} {...pin.map} />
       </View>
       <UnderPin pin={pin} />
     </ConfirmDialog>

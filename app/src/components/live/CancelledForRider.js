@@ -21,7 +21,7 @@ export function CancelledForRider({ trip }) {
       />
       <Notice tone="success">{holdOutcome(trip)}</Notice>
       <Card>
-        <RouteEnds from={trip.pickupAddress} to={trip.dropAddress} />
+        <RouteEnds from={trip.pickupAddress} stops={trip.stops} to={trip.dropAddress} />
       </Card>
       <ListRow
         chevron

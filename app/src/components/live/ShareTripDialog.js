@@ -6,8 +6,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share, StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../constants';
-import { useShareLink } from '../../hooks/live/useShareLink';
-import { Button, Dialog, QueryState, Stack, Text } from '../common';
+import { useShareLink, useStopSharing } from '../../hooks/live/useShareLink';
+import { Button, Dialog, ErrorNotice, Notice, QueryState, Stack, Text } from '../common';
 
 /** Many desktop browsers have no share sheet. */
 const HAS_SHARE_SHEET = Platform.OS !== 'web' || Boolean(navigator.share);
@@ -35,12 +35,33 @@ function Link({ url }) {
   );
 }
 
+const NewLink = ({ tripId }) => (
+  <QueryState query={useShareLink(tripId)}>{(url) => <Link url={url} />}</QueryState>
+);
+
 export function ShareTripDialog({ tripId, onClose }) {
   const { t } = useTranslation();
+  const stop = useStopSharing(tripId);
   return (
     <Dialog visible title={t('share.title')} onClose={onClose}>
-      <Text color="textMuted">{t('share.explanation')}</Text>
-      <QueryState query={useShareLink(tripId)}>{(url) => <Link url={url} />}</QueryState>
+      {stop.isSuccess ? (
+        <>
+          <Notice tone="success">{t('share.stopped')}</Notice>
+          <Button variant="outline" icon={Share2} label={t('share.again')} onPress={stop.reset} />
+        </>
+      ) : (
+        <>
+          <Text color="textMuted">{t('share.explanation')}</Text>
+          <NewLink tripId={tripId} />
+          <ErrorNotice error={stop.error} />
+          <Button
+            variant="dangerQuiet"
+            label={t('share.stop')}
+            loading={stop.isPending}
+            onPress={() => stop.mutate()}
+          />
+        </>
+      )}
     </Dialog>
   );
 }

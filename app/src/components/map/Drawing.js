@@ -4,27 +4,13 @@ import Svg, { Path } from 'react-native-svg';
 import { stretchOf } from '#rules/glide.js';
 import { mapColors, mapSizes, STALE_OPACITY } from '../../constants/map';
 import { Car, Pin, UserDot } from './markers';
-import { projector } from './projection';
+import { outline, projector } from './projection';
 import { moveMarker, reshapeLine } from './redraw';
 import { useGlide } from './useGlide';
 
-/** Points closer than this on the screen add nothing to the line but work. */
-const FINEST_PX = 1.5;
 /** Larger than any marker. Its middle is the marker's point. */
 const BOX = 200;
 const STROKE = { d: '', fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
-
-function outline(pixels) {
-  let d = '';
-  let last = null;
-  for (const [index, pixel] of pixels.entries()) {
-    const isNear = last && Math.abs(pixel.x - last.x) + Math.abs(pixel.y - last.y) < FINEST_PX;
-    if (isNear && index < pixels.length - 1) continue;
-    d += `${last ? 'L' : 'M'}${pixel.x.toFixed(1)} ${pixel.y.toFixed(1)}`;
-    last = pixel;
-  }
-  return d;
-}
 
 /**
  * The line, the pins and the car, drawn over a base map or over nothing. It needs no tiles and no
@@ -42,7 +28,7 @@ export function Drawing({ ref, size, pins, markers, user, path, car }) {
     const points = {
       user,
       car: pose,
-      ...Object.fromEntries([...pins, ...markers].map((point) => [point.id ?? point.kind, point])),
+      ...Object.fromEntries([...pins, ...markers].map((point) => [point.id, point])),
     };
     for (const [name, marker] of Object.entries(views.current)) {
       if (marker && points[name]) moveMarker(marker, project(points[name]), points[name]);
@@ -82,7 +68,7 @@ export function Drawing({ ref, size, pins, markers, user, path, car }) {
       {markers.map(({ id, node }) => marker(id, node))}
       {user && marker('user', <UserDot />)}
       {car && marker('car', <Car />, car.stale && styles.stale)}
-      {pins.map((pin) => marker(pin.kind, <Pin {...pin} />, styles.standing))}
+      {pins.map((pin) => marker(pin.id, <Pin {...pin} />, styles.standing))}
     </View>
   );
 }

@@ -1,106 +1,21 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { stretchOf } from '#rules/glide.js';
-import { decodePath } from '#rules/path.js';
-import { sizes, spacing } from '../../constants';
-import { mapColors, mapSizes } from '../../constants/map';
-import { IconButton } from '../common';
-import { MapBody } from './MapBody';
-import { Pin } from './markers';
-import { useCamera } from './useCamera';
-
-/** The drawn car is a little behind its latest fix, and must stay in view too. */
-const TRAIL_M = 60;
-
-const placed = (point) => (Number.isFinite(point?.lat) ? point : null);
+import { use } from 'react';
+import { KeptMapContext, KeptMapSlot } from './KeptMap';
+import { MapCanvas } from './MapCanvas';
 
 /**
- * The app's one map, which fills its parent. Points are `{ lat, lng }`, and every prop is optional.
+ * The app's map, which fills its parent. Points are `{ lat, lng }`, and every prop is optional.
  *
- * - `pickup`, `drop`: pins, with an optional `label`. `user`: the blue dot.
+ * - `pickup`, `stops`, `drop`: pins, with an optional `label`. `user`: the blue dot.
  * - `route`: an encoded polyline. `car`: a position, which glides on the route if it has `alongM`.
  * - `markers`: `{ id, lat, lng, node }`, each node drawn with its middle on the point.
  * - `focus`: the points to keep in view, by default all that is drawn. The camera yields to the
  *   user until they recentre, or a pin or `focusKey` changes.
  * - `insets`: the pixels covered at the `top` and `bottom`.
  * - `centrePin`: a fixed `pickup` or `drop` pin, whose point `onCentreChange` gives after each drag.
+ *   `onDrag` tells that one has begun.
+ * - `apart`: in a dialog, where it must not take the kept map from the screen beneath.
  */
-export function MapView({
-  route,
-  markers = [],
-  focus,
-  focusKey,
-  centrePin,
-  interactive = true,
-  onPress,
-  onCentreChange,
-  onRecentre,
-  ...props
-}) {
-  const { t } = useTranslation();
-  const [size, setSize] = useState(null);
-  const path = useMemo(() => (route ? decodePath(route) : null), [route]);
-  const [user, car] = [placed(props.user), placed(props.car)];
-  const { top = 0, bottom = 0 } = props.insets ?? {};
-  // On a desktop the sheet is a column, and what stands on it keeps to its corners.
-  const beside = size && bottom > 0 ? Math.max(0, size.width - sizes.column) / 2 : 0;
-  const insets = { top, bottom, side: beside + spacing.lg };
-  const pins = ['drop', 'pickup']
-    .filter((kind) => placed(props[kind]))
-    .map((kind) => ({
-      kind,
-      lat: props[kind].lat,
-      lng: props[kind].lng,
-      label: props[kind].label,
-    }));
-
-  const lineAhead = () => (path ? stretchOf(path, (car?.alongM ?? 0) - TRAIL_M) : []);
-  const { pinAt, isTaken, recentre, ...lens } = useCamera({
-    points: (focus ?? [...pins, user, car, ...lineAhead()]).filter(placed),
-    subject: [focusKey, ...pins.flatMap(({ lat, lng }) => [lat, lng])].join(),
-    labelled: pins.some((pin) => pin.label),
-    size,
-    insets,
-    centrePin,
-    onCentreChange,
-  });
-
-  function measure({ nativeEvent: { layout } }) {
-    // On the web, a screen under another one measures nothing.
-    if (layout.height > 0) setSize({ width: layout.width, height: layout.height });
-  }
-  return (
-    <View testID="map" style={styles.map} onLayout={measure}>
-      {size && (
-        <MapBody
-          {...{ size, insets, pins, markers, user, path, car, interactive, onPress }}
-          {...lens}
-        />
-      )}
-      {size && centrePin && (
-        <View pointerEvents="none" style={[styles.centrePin, { bottom: size.height - pinAt.y }]}>
-          <Pin kind={centrePin} />
-        </View>
-      )}
-      {isTaken && (
-        <IconButton
-          icon={LocateFixed}
-          label={t('map.recentre')}
-          style={[styles.recentre, { bottom: bottom + spacing.md, right: insets.side }]}
-          onPress={() => {
-            recentre();
-            onRecentre?.();
-          }}
-        />
-      )}
-    </View>
-  );
+export function MapView({ apart, ...props }) {
+  const slots = use(KeptMapContext);
+  return slots && !apart ? <KeptMapSlot slots={slots} map={props} /> : <MapCanvas {...props} />;
 }
-
-const styles = StyleSheet.create({
-  map: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: mapColors.ground },
-  centrePin: { position: 'absolute', left: '50%', marginLeft: -mapSizes.pinLabel / 2 },
-  recentre: { position: 'absolute' },
-});

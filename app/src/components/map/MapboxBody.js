@@ -1,6 +1,7 @@
 import Mapbox, { Camera, FillLayer, MapView, MarkerView, ShapeSource } from '@rnmapbox/maps';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedCallback } from 'use-debounce';
 import { apiUrl } from '../../config/env';
 import { MAPBOX_TOKEN } from '../../config/mapbox';
 import { spacing } from '../../constants';
@@ -16,6 +17,9 @@ const MAPBOX_STYLE = 'mapbox://styles/mapbox/outdoors-v12';
 const LOGO_WIDTH = 92;
 const FOOT = { x: 0.5, y: 1 };
 const OVER_ALL = { allowOverlap: true, allowOverlapWithPuck: true, pointerEvents: 'none' };
+/** Android does not report these as gestures, so they would move the point under the pin unnoticed. */
+const NO_TAP_ZOOM = { doubleTapToZoomInEnabled: false, doubleTouchToZoomOutEnabled: false };
+const AT_REST_MS = 200;
 
 if (MAPBOX_TOKEN) Mapbox.setAccessToken(MAPBOX_TOKEN);
 
@@ -38,6 +42,23 @@ function useMapStyle() {
   };
 }
 
+/**
+ * Answers the listener of camera changes that tells when a drag begins and ends. It ends when they
+ * stop: `onMapIdle` would also wait for every tile.
+ */
+function useDrags(camera, { onGrab, onRelease }) {
+  const rest = useDebouncedCallback(onRelease, AT_REST_MS);
+  useEffect(() => {
+    if (camera) rest.cancel();
+  }, [camera, rest]);
+  return ({ gestures, properties: { center, zoom } }) => {
+    // With no camera of ours, a move is the user's: on Android a fling outlasts its gesture.
+    if (camera && !gestures.isGestureActive) return;
+    if (!rest.isPending()) onGrab();
+    rest({ lng: center[0], lat: center[1], zoom });
+  };
+}
+
 export function MapboxBody({
   camera,
   size,
@@ -53,21 +74,11 @@ export function MapboxBody({
   const { language } = useTranslation().i18n;
   const { isOurs, styleProps } = useMapStyle();
   const still = useReduceMotion();
-  const isHeld = useRef(false);
+  const noteMove = useDrags(camera, tell);
   const [opening] = useState(() => stopAt(camera));
 
   // Props, not calls: the camera is mounted only once the native view has been laid out.
   const stop = useMemo(() => camera && stopAt(camera), [camera]);
-
-  function noteMove({ gestures }) {
-    if (!gestures.isGestureActive) return;
-    isHeld.current = true;
-    if (camera) tell.onGrab();
-  }
-  function noteRest({ properties: { center, zoom } }) {
-    if (isHeld.current) tell.onRelease({ lng: center[0], lat: center[1], zoom });
-    isHeld.current = false;
-  }
 
   const bottom = insets.bottom + spacing.xl;
   return (
@@ -81,11 +92,11 @@ export function MapboxBody({
         zoomEnabled={interactive}
         rotateEnabled={false}
         pitchEnabled={false}
+        gestureSettings={NO_TAP_ZOOM}
         scaleBarEnabled={false}
         logoPosition={{ left: insets.side, bottom }}
         attributionPosition={{ left: insets.side + LOGO_WIDTH, bottom }}
         onCameraChanged={noteMove}
-        onMapIdle={noteRest}
         onPress={({ geometry: { coordinates } }) =>
           tell.onPress?.({ lng: coordinates[0], lat: coordinates[1] })
         }
@@ -115,7 +126,7 @@ export function MapboxBody({
           </MarkerView>
         )}
         {pins.map((pin) => (
-          <MarkerView key={pin.kind} coordinate={lngLat(pin)} anchor={FOOT} {...OVER_ALL}>
+          <MarkerView key={pin.id} coordinate={lngLat(pin)} anchor={FOOT} {...OVER_ALL}>
             <Pin {...pin} />
           </MarkerView>
         ))}

@@ -69,3 +69,19 @@ export function viewOf(points, size, padding, closest = zooms.street) {
 }
 
 export const lngLat = ({ lat, lng }) => [lng, lat];
+
+/** Points closer than this on the screen add nothing to the line but work. */
+const FINEST_PX = 1.5;
+
+/** A line of pixels as the `d` of an SVG path. */
+export function outline(pixels) {
+  let d = '';
+  let last = null;
+  for (const [index, pixel] of pixels.entries()) {
+    const isNear = last && Math.abs(pixel.x - last.x) + Math.abs(pixel.y - last.y) < FINEST_PX;
+    if (isNear && index < pixels.length - 1) continue;
+    d += `${last ? 'L' : 'M'}${pixel.x.toFixed(1)} ${pixel.y.toFixed(1)}`;
+    last = pixel;
+  }
+  return d;
+}

@@ -13,9 +13,11 @@ const MARGINS = {
  * Keeps `points` in the clear part of the map until the user moves it, and again once `subject`
  * changes or they recentre. `camera` is null while the map is theirs.
  */
-export function useCamera({ points, subject, size, insets, labelled, centrePin, onCentreChange }) {
+export function useCamera({ points, subject, size, insets, labelled, centrePin, ...tell }) {
   const [taken, setTaken] = useState(null);
+  const frame = [size?.width, size?.height, insets.top, insets.bottom].join();
   if (taken && taken.subject !== subject) setTaken(null);
+  else if (taken?.frame && taken.frame !== frame) setTaken({ ...taken, frame: null });
   const margin = MARGINS[centrePin ? 'centred' : labelled ? 'labelled' : 'plain'];
   const padding = {
     top: insets.top + margin.top,
@@ -28,7 +30,7 @@ export function useCamera({ points, subject, size, insets, labelled, centrePin, 
     if (!size) return null;
     if (!taken) return viewOf(points.length > 0 ? points : WHOLE_REGION, size, padding);
     // The chosen point stays under the pin when the sheet grows or shrinks.
-    return centrePin && taken.point ? viewOf([taken.point], size, padding, taken.zoom) : null;
+    return taken.point && !taken.frame ? viewOf([taken.point], size, padding, taken.zoom) : null;
   }
   const { lat, lng, zoom } = wantedView() ?? {};
   const camera = useMemo(() => (zoom ? { lat, lng, zoom } : null), [lat, lng, zoom]);
@@ -38,12 +40,15 @@ export function useCamera({ points, subject, size, insets, labelled, centrePin, 
     pinAt,
     isTaken: Boolean(taken),
     recentre: () => setTaken(null),
-    onGrab: () => setTaken({ subject }),
+    onGrab() {
+      setTaken({ subject });
+      tell.onDrag?.();
+    },
     onRelease(view) {
       if (!centrePin) return;
       const point = pointUnder(pinAt, view, size);
-      setTaken({ subject, point, zoom: view.zoom });
-      onCentreChange?.(point);
+      setTaken({ subject, point, zoom: view.zoom, frame });
+      tell.onCentreChange?.(point);
     },
   };
 }

@@ -2,9 +2,7 @@ import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { planGlide, poseAt } from '#rules/glide.js';
-
-/** Thirty frames a second look smooth at a car's pace on a map, for half the work. */
-const FRAME_MS = 33;
+import { GLIDE_FRAME_MS } from '../../constants/map';
 
 /**
  * Calls `draw(pose, glide)` at each frame of the car's way to its latest position, and `draw(null)`
@@ -19,13 +17,15 @@ export function useGlide(car, path, draw) {
   const latestDraw = useRef(draw);
   useLayoutEffect(() => {
     latestDraw.current = draw;
+    // A frame may still be on its way from the UI thread when the views that it would move have gone.
+    return () => void (latestDraw.current = null);
   });
 
   const drawAt = useCallback((time) => {
     const { glide, number } = running.current;
     if (!glide || time < number) return;
     running.current.share = time - number;
-    latestDraw.current(poseAt(glide, time - number), glide);
+    latestDraw.current?.(poseAt(glide, time - number), glide);
   }, []);
 
   useAnimatedReaction(
@@ -43,9 +43,9 @@ export function useGlide(car, path, draw) {
     const glide = lat === undefined ? null : planGlide(previous, share, position, path);
     const number = running.current.number + 2;
     running.current = { glide, number, share: 0 };
-    if (!glide) return void latestDraw.current(null);
+    if (!glide) return void latestDraw.current?.(null);
     drawAt(number);
-    framesPerGlide.set(Math.ceil(glide.duration / FRAME_MS));
+    framesPerGlide.set(Math.ceil(glide.duration / GLIDE_FRAME_MS));
     clock.set(number);
     clock.set(withTiming(number + 1, { duration: glide.duration, easing: Easing.linear }));
   }, [lat, lng, heading, alongM, speed, updatedAt, path, clock, framesPerGlide, drawAt]);

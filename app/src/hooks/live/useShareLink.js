@@ -1,10 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
-import { createShareLink } from '../../services/tracking';
+import { createShareLink, endShareLinks } from '../../services/tracking';
+import { useWrite } from '../common/useWrite';
 
-/** One link serves the whole trip, so it is asked for once. */
+/** A new link each time that one is shown, since sharing may have been stopped in between. */
 export const useShareLink = (tripId) =>
   useQuery({
     queryKey: ['shareLink', tripId],
     queryFn: () => createShareLink(tripId),
-    staleTime: Infinity,
+    staleTime: 'static',
+    gcTime: 0,
   });
+
+export const useStopSharing = (tripId) => useWrite(() => endShareLinks(tripId));

@@ -1,82 +1,75 @@
-import { useNavigation } from '@react-navigation/native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { goalOfPosition } from '#rules/arrival.js';
+import { nextGoal } from '#rules/stops.js';
 import { canMove, WITH_DRIVER } from '#rules/tripStates.js';
-import { IconButton, Notice, QueryState, Screen, Stack } from '../../components/common';
+import { Notice, QueryState, Screen, Stack } from '../../components/common';
 import { CancelTripDialog } from '../../components/trip/CancelTripDialog';
+import { TripIncidents } from '../../components/incidents/TripIncidents';
 import { Arrival } from '../../components/live/Arrival';
 import { CancelledForRider } from '../../components/live/CancelledForRider';
 import { DriverCard } from '../../components/live/DriverCard';
+import { LiveMap } from '../../components/live/LiveMap';
 import { ShareTripDialog } from '../../components/live/ShareTripDialog';
 import { TripActions } from '../../components/live/TripActions';
 import { TripDetails } from '../../components/live/TripDetails';
-import { TripFrame } from '../../components/live/TripFrame';
 import { UnreadMessage } from '../../components/live/UnreadMessage';
-import { SHEET_HANDLE } from '../../components/ui/MapSheet';
+import { MapSheet, SHEET_HANDLE } from '../../components/ui/MapSheet';
 import { useBottomInset } from '../../hooks/common/useBottomInset';
 import { useDriverPosition } from '../../hooks/live/useDriverPosition';
 import { useHeight } from '../../hooks/common/useHeight';
 import { useTrip } from '../../hooks/trip/useTrips';
 import { useFollowTrip } from '../../navigation/tripRoute';
-import { endsOf, shortName } from '../../utils/draft';
-import { givenName, legOf } from '../../utils/liveTrip';
 
 const USUAL_SUMMARY = 290;
 /** At rest the sheet shows the whole summary, unless that would leave too little of the map. */
-const MOST_AT_REST = 0.62;
+const MOST_AT_REST = 0.66;
 
 function Following({ trip }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [dialog, setDialog] = useState(null);
   const [summary, measureSummary] = useHeight(USUAL_SUMMARY);
   const { height } = useWindowDimensions();
   const atRest = Math.min(SHEET_HANDLE + summary + useBottomInset(), height * MOST_AT_REST);
 
-  const leg = legOf(trip.status);
-  const goal = endsOf(trip)[leg];
   const { data } = useDriverPosition(trip.id);
-  // The trip and the position are read apart, so one may reach the next leg before the other.
-  const position = data?.leg === leg ? data : data && { lat: data.lat, lng: data.lng };
+  const routedTo = goalOfPosition(trip, data);
+  const goal = routedTo ?? nextGoal(trip);
+  const position = routedTo ? data : data && { lat: data.lat, lng: data.lng };
   const close = () => setDialog(null);
 
   return (
-    <TripFrame
-      status={trip.status}
-      label={t(`live.status.${trip.status}`, { name: givenName(trip.driver.name) })}
-      position={position}
-      goal={{ ...goal, label: shortName(goal) }}
-      snapPoints={[Math.round(atRest), '88%']}
-      leading={
-        <IconButton icon={ChevronDown} label={t('live.minimise')} onPress={navigation.popToTop} />
-      }
-    >
-      <Stack onLayout={measureSummary}>
-        <Arrival status={trip.status} position={position} />
-        {trip.unreadMessages > 0 && <UnreadMessage trip={trip} />}
-        {trip.airport?.end === leg && leg === 'pickup' && (
-          <Notice icon={PlaneLanding} title={t('live.meetingPoint')}>
-            {trip.airport.meetingPoint}
-          </Notice>
-        )}
-        <DriverCard driver={trip.driver} />
-        <TripActions
-          trip={trip}
-          onShare={() => setDialog('share')}
-          onCancel={() => setDialog('cancel')}
-        />
-      </Stack>
-      <TripDetails trip={trip} />
+    <View style={styles.screen}>
+      {/* Pulled right up, the sheet leaves too little map to fit anything in, so the camera stays put. */}
+      <LiveMap trip={trip} goal={goal} position={position} bottom={atRest} />
+      <MapSheet snapPoints={[Math.round(atRest), '88%']}>
+        <Stack onLayout={measureSummary}>
+          <Arrival trip={trip} goal={goal} position={position} />
+          <TripIncidents trip={trip} />
+          {trip.unreadMessages > 0 && <UnreadMessage trip={trip} />}
+          <DriverCard driver={trip.driver} />
+          {trip.airport?.end === 'pickup' && goal.kind === 'pickup' && (
+            <Notice icon={PlaneLanding} title={t('live.meetingPoint')}>
+              {trip.airport.meetingPoint}
+            </Notice>
+          )}
+          <TripActions
+            trip={trip}
+            onShare={() => setDialog('share')}
+            onCancel={() => setDialog('cancel')}
+          />
+        </Stack>
+        <TripDetails trip={trip} />
+      </MapSheet>
       {dialog === 'share' && <ShareTripDialog tripId={trip.id} onClose={close} />}
       <CancelTripDialog
         trip={trip}
         visible={dialog === 'cancel' && canMove(trip.status, 'cancelled')}
         onClose={close}
       />
-    </TripFrame>
+    </View>
   );
 }
 
@@ -93,3 +86,5 @@ export function LiveTripScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
