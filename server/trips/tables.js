@@ -106,7 +106,7 @@ export const trips = pgTable(
     cancelFee: integer().notNull().default(0),
     cancelFeeReason: text(),
     cancelReason: text(),
-    movedLate: boolean().notNull().default(false),
+    movedLate: boolean().notNull().default(false), // DROP
     // The late-cancellation fee that the trip had when it was moved or made cheaper.
     keptFee: integer().notNull().default(0),
     // A closure leaves no way to drive it.

@@ -1,7 +1,7 @@
 import { scheduleRefusal } from '#rules/booking.js';
 import { bookedMinutes } from '#rules/stops.js';
 import { inAlps } from '#rules/time.js';
-import { choicesOf, endsOf, flightOf, quoteRequestOf, swapped } from './draft';
+import { choicesOf, endsOf, flightOf, isRoundTrip, quoteRequestOf, swapped } from './draft';
 import { airportKey, pickupTimeOf, roundUpTime } from './draftTime';
 
 const HOURS = { checkOut: 10, afternoon: 14, liftsShut: 17, night: 21 };
@@ -51,7 +51,7 @@ export function draftFromTrip(trip, { reverse = false, now }) {
   const isAhead = (time) => time && scheduleRefusal(time, now) !== 'too_soon';
   if (reverse) {
     const time = roundUpTime(returnTime(trip).toJSDate());
-    const back = swapped({ ...draft, stops: [] });
+    const back = swapped(isRoundTrip(draft) ? draft : { ...draft, stops: [] });
     return { ...draft, ...back, ...(isAhead(time) && { timing: 'leave', time }) };
   }
   if (trip.status === 'completed') return draft;

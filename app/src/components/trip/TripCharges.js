@@ -8,6 +8,7 @@ import { Divider, Notice, Stack, Text, ValueRow } from '../common';
 import { UnpaidNotice } from '../payment/DebtNotices';
 import { Invoices } from '../payment/Invoices';
 import { FareLines } from './FareLines';
+import { LongerStays } from './LongerStays';
 
 function Price({ trip }) {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ function Price({ trip }) {
           })}
         </Notice>
       )}
+      <LongerStays trip={trip} />
       <FareLines {...trip.fare} route={{ ...trip, ...trip.driven }} />
     </>
   );

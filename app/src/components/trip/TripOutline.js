@@ -12,7 +12,7 @@ export function TripOutline({ query }) {
         {(trip) => (
           <Card>
             <Text variant="strong">{formatDateTime(trip.pickupAt)}</Text>
-            <RouteEnds from={trip.pickupAddress} to={trip.dropAddress} />
+            <RouteEnds from={trip.pickupAddress} stops={trip.stops} to={trip.dropAddress} />
           </Card>
         )}
       </QueryState>
