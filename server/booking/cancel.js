@@ -5,6 +5,7 @@ import { Refusal } from '../base/refusal.js';
 import { moneyText } from '../base/wording.js';
 import { inTransaction } from '../db/transaction.js';
 import { giveUpTrip } from '../dispatch/handBack.js';
+import { refreshExpectedAt } from '../plan/expected.js';
 import { lockTrip } from '../trips/access.js';
 import { moveTrip, refusalFor } from '../trips/move.js';
 
@@ -27,11 +28,14 @@ export function cancellationBy(role, trip, now, reason) {
 /** The rider never pays more than `acceptedFee`. */
 export const cancelTrip = (service, user, id, { acceptedFee, reason }) =>
   inTransaction(service, async (tx) => {
-    const trip = await lockTrip(tx, id, user);
+    let trip = await lockTrip(tx, id, user);
     if (!canMove(trip.status, 'cancelled')) throw refusalFor(trip);
     if (user.role === 'driver' && trip.scheduledFor)
       return giveUpTrip(tx, trip, user, reasonCode(reason));
-    const cancellation = cancellationBy(user.role, trip, tx.clock.now(), reason);
+    const now = tx.clock.now();
+    // The car may have fallen behind since it was last looked at.
+    if (riderCancellationFee(trip, now).amount > 0) trip = await refreshExpectedAt(tx, trip);
+    const cancellation = cancellationBy(user.role, trip, now, reason);
     const fee = cancellation.cancelFee;
     if (fee > (acceptedFee ?? Infinity))
       throw new Refusal('fee_changed', (language) => ({ fee: moneyText(fee, language) }), { fee });

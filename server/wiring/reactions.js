@@ -59,6 +59,7 @@ export const REACTIONS = {
     watchDeadlines,
     watchRelease,
     enterPlan,
+    watchRoads,
     clears('distant_tap'),
     confirmByMail,
     watchHold,
