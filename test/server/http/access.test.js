@@ -12,6 +12,8 @@ const { routes, options } = recordRoutes();
 const world = useWorld(options);
 
 const ROLE_MATES = { otherRider: 'rider', otherDriver: 'driver' };
+/** Drivers may call these, for the trips that they once took as riders. */
+const FOR_PAST_RIDERS = ['GET /trips/:id/invoice', 'GET /invoices/:id'];
 const SHUT_OUT = ['signed_out', 'forbidden', 'not_found'];
 
 test('every route is in the table', () => {
@@ -24,7 +26,8 @@ for (const name of Object.keys(ROUTE_TABLE)) {
     const { allowed, send } = await sampleCall(name, scene);
     for (const who of Object.keys(scene.people).filter((person) => !allowed.includes(person))) {
       // Somebody else's record answers as one that does not exist.
-      const expected = who === 'guest' ? 401 : allowed.includes(ROLE_MATES[who]) ? 404 : 403;
+      const hasRole = allowed.includes(ROLE_MATES[who]) || FOR_PAST_RIDERS.includes(name);
+      const expected = who === 'guest' ? 401 : hasRole ? 404 : 403;
       assert.equal((await send(scene.people[who])).status, expected, who);
     }
     for (const who of allowed) {
