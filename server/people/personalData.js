@@ -7,6 +7,7 @@ import * as invoices from '../invoices/personalData.js';
 import * as notifications from '../notifications/personalData.js';
 import * as payments from '../payments/personalData.js';
 import * as places from '../places/personalData.js';
+import * as plan from '../plan/personalData.js';
 import * as support from '../support/personalData.js';
 import * as tracking from '../tracking/personalData.js';
 import * as trips from '../trips/personalData.js';
@@ -16,6 +17,7 @@ import * as trips from '../trips/personalData.js';
  * `collect(service, user)`, which answers its part of the export, and `erase(tx, user)`.
  */
 export const SUBJECTS = [
+  plan,
   dispatch,
   tracking,
   support,

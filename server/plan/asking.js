@@ -11,6 +11,8 @@ import { reservations } from './tables.js';
 
 /** A driver who has an unanswered request this recent is not notified of another, unless it is urgent. */
 const QUIET_MIN = 60;
+/** One who was asked during their rest has this long, once their shift has begun. */
+const FIRST_LOOK_MIN = 10;
 
 const isUnasked = ({ trip }) => trip.reservation.status === 'planned';
 
@@ -35,8 +37,9 @@ export async function askDriver(service, day, plan) {
   const restsAt = await readRest(service, day, plan);
   // Ahead of a shift, all of it is settled by when it starts.
   const dayStartsAt = day.isLive ? Infinity : day.legs[0].onlineBy;
+  const startedWorkAt = (day.hours?.from ?? now) + FIRST_LOOK_MIN;
   const deadlineOf = ({ onlineBy }) =>
-    answerDeadline(now, Math.min(onlineBy, dayStartsAt), restsAt);
+    answerDeadline(now, Math.max(Math.min(onlineBy, dayStartsAt), startedWorkAt), restsAt);
   const wasJustAsked = day.trips.some(
     ({ hold, reservation }) => hold === 'proposed' && now - reservation.givenAt < QUIET_MIN,
   );

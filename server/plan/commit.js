@@ -75,7 +75,8 @@ async function commitSet(tx, plan, moves) {
   }
   const places = moves
     .filter(({ day }) => day)
-    .map(({ trip, day }) => ({
+    .map(({ trip, day, reservationId }) => ({
+      id: reservationId,
       tripId: trip.id,
       driverId: day.driver.id,
       status: 'planned',

@@ -22,7 +22,7 @@ const TRIP_FIELDS = sql.raw(
   closure cutOff scheduledFor pickupAt expectedAt promisedAt awayAtArrival createdAt statusAt
   startedAt endedAt`
     .split(/\s+/)
-    .map((field) => `t.${toSnakeCase(field)} as "${field}"`)
+    .map((field) => `${toSnakeCase(field)} as "${field}"`)
     .join(),
 );
 
@@ -56,7 +56,7 @@ function statementFor({ from, to, driverIds, wholeFleet }, now) {
       select id, driver_id as "driverId", base, usual, ${minuteOf('"from"')} as "from", ${minuteOf('"to"')} as "to"
       from shifts where "from" ${around} and "from" < ${instantAt(last)} and "to" > ${instantAt(first)} and ${ofDrivers}
     ), near_trips as (
-      select ${TRIP_FIELDS}, coalesce(t.driver_id, r.driver_id) as "holderId",
+      select t.*, coalesce(t."driverId", r.driver_id) as "holderId",
         (select json_agg(json_build_object(
             'id', id, 'driverId', driver_id, 'status', status, 'exemption', exemption,
             'driverWoken', driver_woken, 'givenAt', ${minuteOf('given_at')},
@@ -64,13 +64,15 @@ function statementFor({ from, to, driverIds, wholeFleet }, now) {
           from reservations where trip_id = t.id) as reservations,
         case when t.status <> 'scheduled' then (select sighting from car_sightings where trip_id = t.id) end as sighting
       from (${unionOf(tripIds)}) wanted (id)
-      cross join lateral (select *, ${minuteOf('pickup_at')} as at from trips where id = wanted.id limit 1) t
+      cross join lateral (
+        select ${TRIP_FIELDS}, ${minuteOf('pickup_at')} as at, duration_min + stay_min as lasts
+        from trips where id = wanted.id limit 1) t
       left join lateral (select driver_id from reservations where trip_id = t.id and ended_at is null limit 1) r on true
-      where t.at < ${last} and t.at + t.duration_min + t.stay_min > ${first}
-        or t.ended_at is null and t.status not in ('scheduled', 'searching')
-        or t.pickup_at ${around} and exists (
-          select from near_shifts s where s."driverId" = coalesce(t.driver_id, r.driver_id)
-            and t.at between s."from" - t.duration_min - t.stay_min - ${NEAR_SHIFT_MIN} and s."to" + ${NEAR_SHIFT_MIN})
+      where t.at < ${last} and t.at + t.lasts > ${first}
+        or t."endedAt" is null and t.status not in ('scheduled', 'searching')
+        or t."pickupAt" ${around} and exists (
+          select from near_shifts s where s."driverId" = coalesce(t."driverId", r.driver_id)
+            and t.at between s."from" - t.lasts - ${NEAR_SHIFT_MIN} and s."to" + ${NEAR_SHIFT_MIN})
     ), drivers as (
       select u.id, u.name, u.simulated, u.papers, u.driver_status = 'approved' as approved,
         (select json_build_object('make', make, 'model', model, 'plate', plate, 'class', class,
@@ -81,7 +83,7 @@ function statementFor({ from, to, driverIds, wholeFleet }, now) {
         (select ${minuteOf('max(ended_at)')} from reservations
           where driver_id = u.id and ended_at ${around} and status = 'absent') as "lastAbsentAt"
       from (${unionOf(driverIdsWanted)}) wanted (id)
-      cross join lateral (select * from users where id = wanted.id limit 1) u
+      cross join lateral (select id, name, simulated, papers, driver_status from users where id = wanted.id limit 1) u
     )
     select (select json_agg(s order by "from") from near_shifts s) as shifts,
       (select json_agg(t order by "pickupAt", number) from near_trips t) as trips,

@@ -7,6 +7,7 @@ import { excluding, isGoodHome, mayTake } from './eligibility.js';
  * @property {object} trip
  * @property {?import('./days.js').Day} day Where it goes, or null to leave it without a place.
  * @property {string} [ending] How the reservation that it has ends. By default, as `moved`.
+ * @property {string} [reservationId] For the one that it gets.
  */
 
 /** With more shifts than this, making room is left to the search, which runs off the event loop. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sum } from 'd3-array';
 import { RELEASE_LEAD } from '#rules/limits.js';
 import { ASK_LEAD_MIN } from '#rules/shifts.js';
@@ -8,11 +9,12 @@ import { schedule } from '../jobs/queue.js';
 import { QUICK_DAY_TRIPS, reviewNow, reviewSoon } from './agenda.js';
 import { askDrivers } from './asking.js';
 import { commitMoves } from './commit.js';
+import { WATCHED_MIN } from './conditions.js';
 import { dayTripOf } from './dayTrip.js';
 import { movesToPlace } from './insertion.js';
 import { dateOf, toMinute } from './minutes.js';
 import { takeBack } from './reservations.js';
-import { cachedPlan, readPlanAround } from './snapshot.js';
+import { cachedPlan, readPlanAround, rememberPlace } from './snapshot.js';
 import { reservations } from './tables.js';
 
 /** Gives a trip the best place that there is without a search. The review of its date does the rest. */
@@ -22,13 +24,16 @@ async function placeAtOnce(service, record, isNew) {
   const date = dateOf(record.pickupAt);
   const plan = await cachedPlan(service, date);
   const trip = dayTripOf({ ...record, ended }, plan);
-  const moves = !record.cutOff && movesToPlace(plan, trip);
+  const moves =
+    !record.cutOff &&
+    movesToPlace(plan, trip)?.map((move) => ({ ...move, reservationId: randomUUID() }));
   const isPlaced = moves && (await commitMoves(service, plan, moves));
-  const isNear = trip.at - toMinute(service.clock.now()) <= ASK_LEAD_MIN;
-  if (!isNear && (isPlaced || plan.days.length === 0)) return;
+  if (isPlaced && moves.length === 1) rememberPlace(service, date, plan, moves[0]);
+  const leadMin = trip.at - toMinute(service.clock.now());
+  if (leadMin > ASK_LEAD_MIN && (isPlaced || plan.days.length === 0)) return;
   if (sum(plan.days, ({ trips }) => trips.length) <= QUICK_DAY_TRIPS)
     return inTransaction(service, (tx) => reviewNow(tx, date));
-  if (!isPlaced) return;
+  if (!isPlaced || leadMin > WATCHED_MIN) return;
   const driverIds = moves.map(({ day }) => day.driver.id);
   await askDrivers(service, await readPlanAround(service, driverIds, [record.pickupAt]));
 }

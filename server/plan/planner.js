@@ -15,10 +15,3 @@ export function createPlanner() {
     reviews: new Map(),
   };
 }
-
-const planners = new WeakMap();
-
-export function plannerOf({ clock }) {
-  if (!planners.has(clock)) planners.set(clock, createPlanner());
-  return planners.get(clock);
-}

@@ -23,7 +23,6 @@ import {
   wantingCars,
 } from './troubles.js';
 import { tellTroubles, WARNING_LEAD_MIN } from './watch.js';
-import { plannerOf } from './planner.js';
 
 /** A trip that is this far past its time has had its alerts, and is the operator's. */
 const WATCHED_AFTER_MIN = 3 * 60;
@@ -72,7 +71,7 @@ function nextLook(plan, offerLeadMin) {
 
 /** Mends what it can of a date, tells what it cannot, and answers when to look again. */
 async function review(service, date) {
-  const { searched } = plannerOf(service);
+  const { searched } = service.planner;
   const span = spanOf(date);
   let plan = await readPlan(service, span);
   let isSettled = true;
@@ -101,7 +100,7 @@ async function review(service, date) {
 
 /** The `plan` job. A date that is asked for while this instance reviews it is reviewed once more. */
 export async function reviewDate(service, subject) {
-  const { reviews } = plannerOf(service);
+  const { reviews } = service.planner;
   const date = dateOfSubject(subject);
   const isUnderWay = reviews.has(date);
   reviews.set(date, true);

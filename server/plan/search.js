@@ -4,7 +4,6 @@ import { WATCHED_MIN } from './conditions.js';
 import { mayTake } from './eligibility.js';
 import { doubtAt, problemOf, rescueLateness, wasPromised } from './problem.js';
 import { isAbandoned, isWaiting, ownLegs, ownUnplaced } from './troubles.js';
-import { plannerOf } from './planner.js';
 
 /** While a trip of the coming hours is in danger, the search tries again this often. */
 export const RETRY_MIN = 10;
@@ -36,7 +35,7 @@ export function stateOf(plan) {
 
 async function search(service, plan, unplaced, isRescue) {
   const { days, entries, problem } = await problemOf(plan, unplaced, isRescue);
-  const { shiftOf } = await plannerOf(service).solve(problem, { seed: plan.now });
+  const { shiftOf } = await service.planner.solve(problem, { seed: plan.now });
   const moves = [];
   for (const [i, held] of entries.entries()) {
     const day = days[shiftOf[i]];

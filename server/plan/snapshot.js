@@ -4,8 +4,8 @@ import { readConditions, WATCHED_MIN } from './conditions.js';
 import { daysOf } from './days.js';
 import { dayTripOf } from './dayTrip.js';
 import { readDiaries } from './diaries.js';
+import { afterMoves } from './insertion.js';
 import { DAY_MIN, spanOf, toMinute } from './minutes.js';
-import { plannerOf } from './planner.js';
 
 /**
  * @typedef {object} Plan The days around a span of minutes, with the conditions (conditions.js) that
@@ -90,7 +90,7 @@ async function refresh(service, known, revisions) {
  * depends on the cars' positions may be a minute old.
  */
 export async function cachedPlan(service, date) {
-  const { plans } = plannerOf(service);
+  const { plans } = service.planner;
   const known = plans.get(date);
   const stamps = await readStamps(service, known?.total);
   const now = toMinute(service.clock.now());
@@ -105,4 +105,22 @@ export async function cachedPlan(service, date) {
     : { ...(await readPlan(service, spanOf(date))), diaries: null, unplaced: null };
   plans.set(date, { ...stamps, revisions, plan });
   return plan;
+}
+
+/**
+ * Adds a place that has just been given to the cached `plan`, to save the next quote a reading. If
+ * anything else has changed its driver's diary meanwhile, the revisions will not agree.
+ */
+export function rememberPlace({ planner: { plans } }, date, plan, { trip, day, reservationId }) {
+  const known = plans.get(date);
+  const holderId = day.driver.id;
+  if (known?.plan !== plan || !known.revisions[holderId]) return;
+  const reservation = { id: reservationId, status: 'planned' };
+  const placed = { ...trip, reservation, record: { ...trip.record, holderId } };
+  plans.set(date, {
+    ...known,
+    total: known.total + 1,
+    revisions: { ...known.revisions, [holderId]: known.revisions[holderId] + 1 },
+    plan: { ...plan, days: afterMoves(plan.days, [{ trip: placed, day }]) },
+  });
 }

@@ -5,6 +5,7 @@ import { createJobRunner } from '../jobs/runner.js';
 import { createLog } from '../base/log.js';
 import { fillMissingCompany } from '../trips/snapshot.js';
 import { watchFailures } from '../monitoring/failingJobs.js';
+import { createPlanner } from '../plan/planner.js';
 import { CHORES, HANDLERS } from './jobs.js';
 import { loadGateway, loadPushSender } from './plugIns.js';
 import { REACTIONS } from './reactions.js';
@@ -45,6 +46,9 @@ export async function createService(settings, { region, log = createLog(settings
       onOutcome: watchFailures,
     });
     service.onClose(service.jobs.stop);
+    service.planner = createPlanner();
+    // Closed first, so that no job keeps the server waiting for a search.
+    service.onClose(service.planner.close);
   }
   return service;
 }

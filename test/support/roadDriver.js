@@ -4,6 +4,8 @@ import { MINUTE, SECOND } from '#rules/time.js';
 
 const MARKS_APART_M = 1500;
 const ALIGHTING = 5 * MINUTE;
+/** From this long before leaving, a driver reads the time to leave at every step. */
+const LOOKOUT = 15 * MINUTE;
 
 const markAfter = bisector(({ seconds }) => seconds).right;
 
@@ -42,6 +44,8 @@ export function createRoadDriver(world, client, { base, slowness = 1, ...driving
   let position = base;
   /** The trip in hand, the `drive` of its present step, and when that began. */
   let job = null;
+  let lookAgainAt = 0;
+  let heldIds;
 
   const now = () => +world.now();
   const driven = () => (now() - job.since) / SECOND / slowness;
@@ -60,6 +64,10 @@ export function createRoadDriver(world, client, { base, slowness = 1, ...driving
   async function setOffIfDue() {
     const { trips } = await client.get('/trips?when=upcoming');
     const next = trips.find(({ status }) => status !== 'scheduled') ?? trips[0];
+    lookAgainAt = Math.min(
+      now() + 30 * MINUTE,
+      next ? Date.parse(next.leaveAt) - LOOKOUT : Infinity,
+    );
     const isDue = next && (next.status !== 'scheduled' || Date.parse(next.leaveAt) <= now());
     const trip = isDue && (await tap(next, 'driver_en_route'));
     if (trip) startDrive(trip, 'pickup');
@@ -97,9 +105,10 @@ export function createRoadDriver(world, client, { base, slowness = 1, ...driving
       const { lat, lng, heading = 0 } = position;
       const { offers } = await client.post('/presence', { online: true, lat, lng, heading });
       for (const { id } of offers) await client.try('POST', `/offers/${id}/accept`);
-      await confirmAll(client);
+      const held = (await confirmAll(client)).map(({ id }) => id).join();
+      if (job || held !== heldIds || offers.length > 0) [lookAgainAt, heldIds] = [0, held];
       if (job) await carryOn();
-      if (!job) await setOffIfDue();
+      if (!job && !(now() < lookAgainAt)) await setOffIfDue();
     },
   };
 }
