@@ -79,7 +79,7 @@ function statementFor({ from, to, driverIds, wholeFleet }, now) {
             'seats', seats, 'winterEquipped', winter_equipped) from vehicles where driver_id = u.id) as vehicle,
         (select json_build_object('kind', 'position', 'online', online, 'lat', lat, 'lng', lng,
             'heading', nullif(heading, 0), 'at', date_part('epoch', updated_at) / 60,
-            'heardAt', ${minuteOf('heard_at')}) from driver_presence where driver_id = u.id) as car,
+            'heardAt', ${minuteOf('heard_at')}, 'pace', car_state -> 'activeRoute' -> 'pace') from driver_presence where driver_id = u.id) as car,
         (select ${minuteOf('max(ended_at)')} from reservations
           where driver_id = u.id and ended_at ${around} and status = 'absent') as "lastAbsentAt"
       from (${unionOf(driverIdsWanted)}) wanted (id)
