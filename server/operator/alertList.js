@@ -14,7 +14,7 @@ const MAX_LISTED = 500;
 const [drivers, riders, closers] = ['drivers', 'riders', 'closers'].map((name) =>
   alias(users, name),
 );
-const contact = ({ id, name, phone, email }) => ({ id, name, phone, email });
+const contact = ({ id, name, phone, email, role }) => ({ id, name, phone, email, role });
 
 /** Alerts with what an operator needs to act without opening anything else. */
 function selectAlerts({ db }) {

@@ -10,6 +10,7 @@ const contactReply = z.object({
   name: string,
   phone: string,
   email: string.nullable(),
+  role: string,
 });
 
 export const alertCountsReply = z.record(z.enum(URGENCIES), number);

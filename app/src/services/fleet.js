@@ -5,7 +5,6 @@ import { write } from '../lib/write';
 export const fetchFleet = async () => (await api.get('/fleet')).cars;
 export const fetchDrivers = (status, cursor) => api.get('/drivers', { params: { status, cursor } });
 export const fetchDriverFile = (id) => api.get(`/drivers/${id}`);
-export const fetchDriverDays = async (id) => (await api.get(`/drivers/${id}/days`)).days;
 
 export const decideApplication = (id, approved) =>
   write.post(i18n.t('action.decideApplication'), `/drivers/${id}/approval`, { approved });

@@ -1,4 +1,4 @@
-import { inAlps, MINUTE, SECOND } from '#rules/time.js';
+import { MINUTE, SECOND } from '#rules/time.js';
 import { i18n } from '../i18n';
 import { formatDateTime, formatMinutes } from './format';
 
@@ -6,8 +6,6 @@ const LONG_AGO_MIN = 12 * 60;
 
 /** An instant that lies within an Alpine day, given as `YYYY-MM-DD`. */
 export const middayOf = (date) => `${date}T12:00:00Z`;
-
-export const dateAfter = (date, days) => inAlps(middayOf(date)).plus({ days }).toISODate();
 
 /** The town of "12 rue du Mont, 74120 Megève", and the place itself for "Geneva Airport, Le Grand-Saconnex". */
 export const shortPlace = (address) =>

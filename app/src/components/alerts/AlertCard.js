@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { alertTitle } from '#rules/alerts.js';
 import { colors, sizes, spacing } from '../../constants';
+import { i18n } from '../../i18n';
 import { dotted, personName, routeText } from '../../utils/desk';
 import { formatDateTime } from '../../utils/format';
 import { spacedPhone } from '../../utils/phone';
@@ -9,6 +10,12 @@ import { Badge, Button, Card, IconDisc, Row, Stack, Text, Touchable } from '../c
 import { factsOf, lookOf } from './kinds';
 
 const TONES = { urgent: 'danger', soon: 'warning', later: 'neutral' };
+
+function contactText(person, role = person?.role) {
+  if (!person) return null;
+  const phone = spacedPhone(person.phone).replaceAll(' ', '\u00A0');
+  return `${personName(person)} (${i18n.t(`role.${role}`).toLowerCase()}) ${phone}`.trim();
+}
 
 function Outcome({ alert: { closedAt, closedByName, note } }) {
   const { t } = useTranslation();
@@ -21,17 +28,18 @@ function Outcome({ alert: { closedAt, closedByName, note } }) {
 
 /** In a list it says whom it is about, and `onOpen` shows its trip. `inLine` puts the buttons beside it. */
 export function AlertCard({ alert, remedies = [], listed, inLine, selected, onOpen }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { kind, urgency, trip, closedAt } = alert;
   const tone = closedAt ? 'neutral' : TONES[urgency];
-  const contact = (role) =>
-    alert[role] &&
-    `${t(`role.${role}`)} ${personName(alert[role])} ${spacedPhone(alert[role].phone).replaceAll(' ', '\u00A0')}`.trim();
   const subject = dotted(
     ...(listed && trip ? [formatDateTime(trip.pickupAt), routeText(trip), trip.flightNumber] : []),
     ...factsOf(alert),
   );
-  const people = listed && dotted(contact('rider'), contact('driver'));
+  const people =
+    listed &&
+    (alert.threadId
+      ? contactText(alert.rider)
+      : dotted(contactText(alert.rider, 'rider'), contactText(alert.driver, 'driver')));
   const Summary = onOpen ? Touchable : View;
 
   return (

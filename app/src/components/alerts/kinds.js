@@ -78,5 +78,5 @@ export function factsOf({ kind, key, data, threadSubject }) {
     .filter(([field]) => data[field] != null)
     .map(([field, format]) => i18n.t(`alerts.fact.${field}`, { value: format(data[field]) }));
   const paper = kind.startsWith('papers_') && key && i18n.t(`papers.name.${key}`);
-  return [paper, kind === 'job_failing' && key, threadSubject, ...figures];
+  return [paper, data.job, threadSubject, ...figures];
 }

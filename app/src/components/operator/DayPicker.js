@@ -1,8 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { dateAfter, middayOf } from '../../utils/desk';
-import { formatDay } from '../../utils/format';
+import { dateAfter, dateText } from '../../utils/shifts';
 import { ClockInput } from '../booking/ClockInput';
 import { IconButton, Row } from '../common';
 
@@ -15,7 +14,7 @@ export function DayPicker({ date, onChange, style }) {
       <ClockInput
         mode="date"
         label={t('board.date')}
-        text={formatDay(middayOf(date))}
+        text={dateText(date)}
         value={date}
         onChange={onChange}
       />

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDriverDays, useDriverFile } from '../../hooks/operator/useFleet';
-import { dotted, personName, routeText } from '../../utils/desk';
+import { useDays } from '../../hooks/driver/useDays';
+import { useRota } from '../../hooks/driver/useShifts';
+import { useDriverFile } from '../../hooks/operator/useFleet';
+import { dotted, personName, routeText, shortPlace } from '../../utils/desk';
 import { formatDateTime, formatNumber } from '../../utils/format';
+import { dateText, hoursOf, hoursText } from '../../utils/shifts';
 import {
   Badge,
   Button,
@@ -26,6 +29,7 @@ import { vehicleFacts } from './DriverLine';
 import { PaperRows } from './DriverPapers';
 
 const FIRST_TRIPS = 5;
+const NEXT_SHIFTS = 5;
 
 function Record({ driver: { rating, ratingCount, punctuality } }) {
   const { t } = useTranslation();
@@ -84,11 +88,40 @@ function ComingTrips({ legs }) {
   );
 }
 
+function Shifts({ driver }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const edit = () =>
+    navigation.navigate('Shifts', { driverId: driver.id, name: personName(driver) });
+  return (
+    <Section title={t('drivers.shifts')}>
+      <QueryState query={useRota(driver.id)}>
+        {({ shifts }) =>
+          shifts.length === 0 ? (
+            <Text color="textMuted">{t('drivers.noShifts')}</Text>
+          ) : (
+            shifts
+              .slice(0, NEXT_SHIFTS)
+              .map((shift) => (
+                <ValueRow
+                  key={shift.id}
+                  label={dateText(shift.date)}
+                  value={dotted(hoursText(hoursOf(shift)), shortPlace(shift.base.address))}
+                />
+              ))
+          )
+        }
+      </QueryState>
+      <Button small variant="outline" label={t('drivers.editShifts')} onPress={edit} />
+    </Section>
+  );
+}
+
 /** Everything about one driver, as a screen or beside the list. */
 export function DriverFile({ driverId, leading }) {
   const { t } = useTranslation();
   const query = useDriverFile(driverId);
-  const days = useDriverDays(driverId);
+  const days = useDays(driverId);
   const [{ Dialog }, setOpen] = useState({});
   const driver = query.data;
   const status = driver?.driverStatus;
@@ -121,9 +154,10 @@ export function DriverFile({ driverId, leading }) {
             </Card>
             <Section title={t('drivers.comingTrips')}>
               <QueryState query={days}>
-                {(all) => <ComingTrips legs={all.flatMap(({ legs }) => legs)} />}
+                {(all) => <ComingTrips legs={all.days.flatMap(({ legs }) => legs)} />}
               </QueryState>
             </Section>
+            <Shifts driver={driver} />
             <Section title={t('application.vehicle')}>
               <ListRow
                 title={dotted(t(`vehicleClass.${driver.vehicle.class}`), driver.vehicle.plate)}

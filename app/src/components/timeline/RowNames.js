@@ -19,7 +19,7 @@ export const DriverName = memo(function DriverName({ driver, height }) {
   const navigation = useNavigation();
   const wide = useWide();
   const presence = presenceOf(driver);
-  const car = `${t(`vehicleClass.${driver.vehicleClass}`)} ${driver.seats}`;
+  const car = driver.vehicleClass && `${t(`vehicleClass.${driver.vehicleClass}`)} ${driver.seats}`;
   return (
     <Touchable
       label={dotted(driverName(driver), car, t(`operate.${presence}`))}

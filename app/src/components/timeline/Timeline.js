@@ -33,7 +33,8 @@ function useScale(day, room, leastHour, zoom) {
 }
 
 function Chart({ size, day, lanes, zoom, picked, candidates, onPick, onMove }) {
-  const metrics = deskSizes.timeline[useWide() ? 'wide' : 'narrow'];
+  const wide = useWide();
+  const metrics = deskSizes.timeline[wide ? 'wide' : 'narrow'];
   const [room, setRoom] = useState(size.width - metrics.names);
   const scale = useScale(day, room, metrics.hour, zoom);
   const [scrollX] = useState(() => new Animated.Value(0));
@@ -47,7 +48,12 @@ function Chart({ size, day, lanes, zoom, picked, candidates, onPick, onMove }) {
   const showWhatMatters = useEffectEvent(() =>
     centreOn(pickedAt ?? (serverNow() < scale.to ? serverNow() : scale.from)),
   );
+  // A phone shows three hours, so it follows each pick. A desktop must not shift under the mouse.
+  const followed = !wide && pickedAt;
   useEffect(() => void showWhatMatters(), [zoom, room]);
+  useEffect(() => {
+    if (followed) showWhatMatters();
+  }, [followed]);
 
   const drivers = useMemo(() => inRowOrder(day.drivers), [day.drivers]);
   const fitOf = useMemo(

@@ -8,9 +8,7 @@ import { usePagedQuery } from '../common/usePagedQuery';
 import { useWrite } from '../common/useWrite';
 
 const driversKey = ['drivers'];
-const daysKey = [...driversKey, 'days'];
 staleOn(['account'], driversKey);
-staleOn(['plan', 'trip'], daysKey);
 
 export const useFleet = () =>
   useQuery({
@@ -33,13 +31,6 @@ export const useDriverFile = (id) =>
     queryKey: [...driversKey, 'file', id],
     queryFn: () => fleet.fetchDriverFile(id),
     staleTime: 0,
-    refetchInterval: usePollInterval(),
-  });
-
-export const useDriverDays = (id) =>
-  useQuery({
-    queryKey: [...daysKey, id],
-    queryFn: () => fleet.fetchDriverDays(id),
     refetchInterval: usePollInterval(),
   });
 
