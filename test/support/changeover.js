@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { solve } from '#planner/solve.js';
 import { RESORTS } from '#region/places/resorts.js';
 import { closedInSeason } from '#region/stretches/index.js';
@@ -37,7 +38,8 @@ function makeTransfers(region, count, { pick, chance, between }) {
   });
 }
 
-function servesAll({ roads }, transfers, vans, slowness) {
+/** How many transfers each van drives in a plan that serves them all, or null if none is found. */
+function loadsOf({ roads }, transfers, vans, slowness) {
   const places = [...transfers.flatMap(({ pickup, drop }) => [pickup, drop]), ...BASES];
   const seconds = roads.travelTimes({ closed: CLOSED }).table(places);
   const minutes = seconds.map((time) => Math.ceil((time * slowness) / 60));
@@ -58,25 +60,28 @@ function servesAll({ roads }, transfers, vans, slowness) {
       busy: minutes[from * places.length + to] + (isArrival ? 15 : 10),
     };
   });
-  return solve({ shifts, trips, minutes, buffer: 0 }).unserved.length === 0;
+  const { routes, unserved } = solve({ shifts, trips, minutes, buffer: 0 }, { iterations: 4000 });
+  return unserved.length === 0 ? routes.map(({ length }) => length) : null;
 }
 
 /**
- * `count` transfers, and `spare` vans more than the fewest that can serve them all on roads that take
+ * `count` transfers, and `spare` vans more than a fleet that needs every van to serve them on roads that take
  * `slowness` times the router's time. Times are minutes from midnight.
  */
 export function makeChangeover(region, seed, { count = 60, slowness = 1, spare = 2 } = {}) {
   const random = seededRandom(seed);
   const transfers = makeTransfers(region, count, random);
-  const fleet = Array.from({ length: 3 * count }, () => {
+  const fleet = Array.from({ length: count + 20 }, () => {
     const from = 60 * random.pick([3, 4, 5, 6, 8, 10, 11, 12]);
     return { base: random.pick(BASES), from, to: from + 13 * 60 };
   });
-  let [tooFew, enough] = [0, fleet.length - spare];
-  while (enough - tooFew > 1) {
-    const size = Math.floor((tooFew + enough) / 2);
-    if (servesAll(region, transfers, fleet.slice(0, size), slowness)) enough = size;
-    else tooFew = size;
+  const loads = loadsOf(region, transfers, fleet, slowness);
+  const leastUsedFirst = sort(fleet, (van) => loads[fleet.indexOf(van)]);
+  let needed = leastUsedFirst.filter((van) => loads[fleet.indexOf(van)] > 0);
+  for (const van of needed) {
+    const others = needed.filter((other) => other !== van);
+    if (loadsOf(region, transfers, others, slowness)) needed = others;
   }
-  return { transfers, vans: fleet.slice(0, enough + spare), slowness, random };
+  const spares = fleet.filter((van) => !needed.includes(van)).slice(0, spare);
+  return { transfers, vans: [...needed, ...spares], slowness, random };
 }
