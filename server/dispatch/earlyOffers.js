@@ -52,7 +52,7 @@ export async function offerEarlyTrips(service, subject) {
   const spokenFor = [];
   for (const { trip, toBeat } of anyCar ? due : []) {
     if (onOffer.includes(trip.id)) continue;
-    const others = notInArray(users.id, [...spokenFor, trip.record.holderId].filter(Boolean));
+    const others = notInArray(users.id, [...spokenFor, trip.record.driverId].filter(Boolean));
     const car = await findFreeDriver(service, trip.record, mayBeOffered(db, trip.id), others);
     if (!car || plan.now + car.seconds / 60 >= toBeat) continue;
     spokenFor.push(car.driverId);

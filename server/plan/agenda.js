@@ -1,9 +1,12 @@
-import { and, between, count, sql } from 'drizzle-orm';
-import { after, HOUR, SECOND } from '#rules/time.js';
+import { and, between, count, eq, lte, min, sql } from 'drizzle-orm';
+import { after, HOUR, MINUTE, SECOND } from '#rules/time.js';
+import { inTransaction } from '../db/transaction.js';
 import { schedule } from '../jobs/queue.js';
 import { tripIsOpen } from '../trips/open.js';
 import { trips } from '../trips/tables.js';
+import { WATCHED_MIN } from './conditions.js';
 import { dateOf } from './minutes.js';
+import { reservationIsLive, reservations } from './tables.js';
 
 // Each date with trips has one `plan` job: see review.js.
 
@@ -45,4 +48,15 @@ export async function reviewDays(tx, { from, to }, { atOnce = true } = {}) {
       tx,
       date,
     );
+}
+
+/** A driver has gone online or offline, which matters if they hold a trip of the coming hours. */
+export async function reviewNextTripOf(service, driverId) {
+  const isComing = lte(trips.pickupAt, after(service.clock.now(), WATCHED_MIN * MINUTE));
+  const [{ at }] = await service.db
+    .select({ at: min(trips.pickupAt) })
+    .from(reservations)
+    .innerJoin(trips, eq(trips.id, reservations.tripId))
+    .where(and(eq(reservations.driverId, driverId), reservationIsLive, isComing));
+  if (at) await inTransaction(service, (tx) => reviewSoon(tx, dateOf(at)));
 }

@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
+import { RELEASE_LEAD } from '#rules/limits.js';
 import { answerDeadline, ASK_LEAD_MIN, isResting } from '#rules/shifts.js';
+import { MINUTE } from '#rules/time.js';
 import { inTransaction } from '../db/transaction.js';
 import { notify } from '../notifications/notify.js';
 import { recordEvent } from '../trips/events.js';
@@ -38,8 +40,10 @@ export async function askDriver(service, day, plan) {
   // Ahead of a shift, all of it is settled by when it starts.
   const dayStartsAt = day.isLive ? Infinity : day.legs[0].onlineBy;
   const startedWorkAt = (day.hours?.from ?? now) + FIRST_LOOK_MIN;
-  const deadlineOf = ({ onlineBy }) =>
-    answerDeadline(now, Math.max(Math.min(onlineBy, dayStartsAt), startedWorkAt), restsAt);
+  const deadlineOf = ({ onlineBy, trip }) => {
+    const fair = Math.max(Math.min(onlineBy, dayStartsAt), startedWorkAt);
+    return answerDeadline(now, Math.min(fair, trip.at - RELEASE_LEAD / MINUTE), restsAt);
+  };
   const wasJustAsked = day.trips.some(
     ({ hold, reservation }) => hold === 'proposed' && now - reservation.givenAt < QUIET_MIN,
   );

@@ -16,7 +16,7 @@ const DRIFT_MIN = 2;
 const driversOf = ({ trip, day }) => [trip.record.holderId, day?.driver.id].filter(Boolean);
 
 /** Splits moves into sets that share no driver, so that each stands or falls alone. */
-function independentSets(moves) {
+export function independentSets(moves) {
   let sets = [];
   for (const move of moves) {
     const drivers = driversOf(move);

@@ -24,7 +24,7 @@ export function mayTake(day, trip) {
  */
 export function isGoodHome(day, trip, now) {
   if (!mayTake(day, trip) || day.driver.simulated) return false;
-  if (day.isUp) return true;
+  if (day.isUp) return !hasEnded(trip, day.driver, ['absent']);
   const shouldBeUp = day.hours.from <= now && trip.at - now <= IMMINENT_MIN;
   return !shouldBeUp && !hasEnded(trip, day.driver, MISSED_ENDINGS);
 }

@@ -1,5 +1,6 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { ON_TIME_MIN } from '#rules/day.js';
+import { answerDeadline } from '#rules/shifts.js';
 import { WITH_DRIVER } from '#rules/tripStates.js';
 import { lockUser } from '../accounts/users.js';
 import { clearAlerts } from '../alerts/alerts.js';
@@ -14,6 +15,7 @@ import { touchDiaries } from './diaries.js';
 import { refreshExpectedAt } from './expected.js';
 import { fitOf } from './fit.js';
 import { isSameJob } from './locks.js';
+import { toInstant, toMinute } from './minutes.js';
 import { findPlace, returnToPlan } from './placing.js';
 import { RESCUE } from './problem.js';
 import { addReservation, closeReservation } from './reservations.js';
@@ -51,12 +53,24 @@ async function recheck(tx, trip, { by, ending }) {
   return true;
 }
 
+/** A driver's time to answer and to go online runs afresh from the news of a new pickup time. */
+function restartDeadlines(tx, { id, pickupAt }) {
+  const now = tx.clock.now();
+  const latest = answerDeadline(toMinute(now), toMinute(pickupAt), () => false);
+  const answerBy = sql`case when status = 'proposed' then least(answer_by, ${toInstant(latest).toISOString()}) end`;
+  return tx.db
+    .update(reservations)
+    .set({ givenAt: now, driverWoken: false, answerBy })
+    .where(and(eq(reservations.tripId, id), reservationIsLive));
+}
+
 async function replanTrip(tx, { id }, { by, before }, ending) {
   // An earlier reaction may have stood its driver down.
   const trip = await findTrip(tx, id);
   if (trip.endedAt) return false;
   if (+trip.pickupAt !== +before.pickupAt) {
     await tx.db.update(trips).set({ expectedAt: null }).where(eq(trips.id, id));
+    await restartDeadlines(tx, trip);
     await reviewAround(tx, before);
   }
   await touchDiaries(tx, [trip.driverId]);

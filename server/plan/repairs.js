@@ -1,7 +1,10 @@
+import { range } from 'd3-array';
 import { bestInsertion } from '#planner/insertion.js';
 import { ON_TIME_MIN, withTrip } from '#rules/day.js';
+import { MAX_LATE_MIN } from '#rules/lateness.js';
 import { bar, isSilent } from './dayTrip.js';
-import { afterMoves, movesToReplace } from './insertion.js';
+import { afterMoves, movesToPlace, movesToReplace } from './insertion.js';
+import { RESCUE } from './problem.js';
 import {
   isAbandoned,
   isLate,
@@ -9,6 +12,7 @@ import {
   isWaiting,
   minutesStalled,
   ownLegs,
+  ownUnplaced,
 } from './troubles.js';
 
 // The moves that a plan needs and that take no search. Each function answers a list of them.
@@ -16,6 +20,8 @@ import {
 /** A driver on the way is turned round only for a car that would be there this much sooner. */
 const WORTH_TURNING_MIN = 15;
 const LATEST_HANDOVER_MIN = 120;
+/** How long past the pickup a silent car is waited for, by the last step that its driver tapped. */
+const PATIENCE_MIN = { accepted: 10, driver_en_route: 30 };
 
 function cannotStay({ day: { driver, hours, legs }, leg, trip }) {
   const { exemption } = trip.reservation;
@@ -48,27 +54,26 @@ export function removeMisfits(plan) {
     .map(({ trip }) => ({ trip, day: null, ending: 'unfit' }));
 }
 
-/** The times at which another car would be worth having for a trip that is under way, best first. */
-function timesWorthTurningFor(held, now) {
+/** For a trip that is under way and late: the times at which another car would be worth having. */
+function doubtAboutCar(held, now) {
   const { day, leg, trip } = held;
+  if (!trip.record.scheduledFor || !isLate(held)) return { times: [] };
+  const upTo = (last) =>
+    range(Math.max(trip.at, now), Math.min(last, trip.at + LATEST_HANDOVER_MIN) + 1, ON_TIME_MIN);
+  if (isSilent(day.driver.car, now)) {
+    const isGivenUpOn = now - trip.at >= PATIENCE_MIN[trip.record.status];
+    return { ending: 'absent', times: isGivenUpOn ? upTo(Infinity) : [] };
+  }
   const stalled = minutesStalled(held, now);
-  if (!trip.record.scheduledFor || !isLate(held) || isSilent(day.driver.car, now)) return [];
-  const first = Math.max(trip.at, now);
-  const last = Math.min(leg.arriveAt + stalled - WORTH_TURNING_MIN, trip.at + LATEST_HANDOVER_MIN);
-  const times = [];
-  for (let at = first; at <= last; at += ON_TIME_MIN) times.push(at);
-  return times;
+  const times = upTo(leg.arriveAt + stalled - WORTH_TURNING_MIN);
+  return { ending: stalled ? 'absent' : 'moved', times };
 }
 
 /** Why a trip should have another driver, and the pickup times to try with them. */
 function doubtAbout(held, now) {
   const { day, trip } = held;
   const because = (ending, times = [trip.at]) => ({ ending, times });
-  if (!isWaiting(held))
-    return because(
-      minutesStalled(held, now) ? 'removed' : 'moved',
-      timesWorthTurningFor(held, now),
-    );
+  if (!isWaiting(held)) return doubtAboutCar(held, now);
   if (isAbandoned(held, now)) return because('absent');
   if (isUnanswered(held, now)) return because('lapsed');
   const isOverworked =
@@ -78,15 +83,13 @@ function doubtAbout(held, now) {
   return because('moved', isOverworked ? [trip.at] : []);
 }
 
-/** Moves on the trips whose driver does not answer, is not up or is stuck, where another can come. */
-export function replaceDrivers(plan) {
+/** For each of `wishes` (`{ trip, times, ending? }`) in turn, the moves that `find` gives at its first time that works. */
+function grant(plan, wishes, find) {
   let { days } = plan;
   const moves = new Map();
-  for (const held of ownLegs(plan)) {
-    const { trip } = held;
-    const { ending, times } = doubtAbout(held, plan.now);
+  for (const { trip, times, ending } of wishes) {
     for (const at of moves.has(trip.id) ? [] : times) {
-      const found = movesToReplace(plan, { ...trip, at }, days);
+      const found = find(plan, { ...trip, at }, days);
       if (!found) continue;
       // Pinned, so that no later repair moves them a second time.
       const chain = found.map((move, i) => ({
@@ -100,4 +103,18 @@ export function replaceDrivers(plan) {
     }
   }
   return [...moves.values()];
+}
+
+/** Moves on the trips whose driver does not answer, is not up or is stuck, where another can come. */
+export function replaceDrivers(plan) {
+  const doubts = ownLegs(plan).map((held) => ({ ...held, ...doubtAbout(held, plan.now) }));
+  return grant(plan, doubts, movesToReplace);
+}
+
+/** Shortly before its time, a trip that never had a place takes a car that is a little late. */
+export function placeLate(plan) {
+  const wishes = ownUnplaced(plan)
+    .filter(({ at }) => at - plan.now <= RESCUE.withinMin)
+    .map((trip) => ({ trip, times: range(trip.at, trip.at + MAX_LATE_MIN + 1, ON_TIME_MIN) }));
+  return grant(plan, wishes, movesToPlace);
 }

@@ -11,7 +11,7 @@ import { isSilent, SILENT_MIN } from './dayTrip.js';
 import { spanOf, toInstant } from './minutes.js';
 import { measurePace } from './pace.js';
 import { RESCUE } from './problem.js';
-import { removeMisfits, replaceDrivers } from './repairs.js';
+import { placeLate, removeMisfits, replaceDrivers } from './repairs.js';
 import { improve, rescue, RETRY_MIN, stateOf } from './search.js';
 import { readPlan } from './snapshot.js';
 import { LONGEST_DEAD_ZONE_MIN, NOTICE_MIN } from './timetable.js';
@@ -28,7 +28,7 @@ import { tellTroubles, WARNING_LEAD_MIN } from './watch.js';
 const WATCHED_AFTER_MIN = 3 * 60;
 
 /** The minutes at which a trip that a driver holds needs another look. */
-function looksAt(held, { now }) {
+function looksAt(held, { now }, offerLeadMin) {
   const { day, leg, trip } = held;
   const { car } = day.driver;
   const again = now + (isSilent(car, now) ? SILENT_MIN : 1);
@@ -43,7 +43,10 @@ function looksAt(held, { now }) {
   const isInDoubt = isNext && (day.current || day.isAbsent || leg.leaveAt <= now);
   return [
     trip.reservation.answerBy,
-    trip.hold !== 'confirmed' && trip.at - WARNING_LEAD_MIN,
+    ...(trip.hold === 'confirmed' ? [] : [WARNING_LEAD_MIN, offerLeadMin]).flatMap((leadMin) => [
+      trip.at - leadMin,
+      trip.at - leadMin <= now && trip.reservation.givenAt + NOTICE_MIN,
+    ]),
     leg.late > 0 && trip.at - WATCHED_MIN,
     isInDoubt && trip.at - now <= WATCHED_MIN && again,
     ...(isNext ? [leg.onlineBy - NOTICE_MIN, leg.onlineBy, day.absentAt, leg.leaveAt] : []),
@@ -58,7 +61,7 @@ function nextLook(plan, offerLeadMin) {
   const hasShifts = plan.days.some(({ hours }) => hours);
   const looks = [
     ...plan.days.map((day) => Math.max(nextAskAt(day), now + 1)),
-    ...ownLegs(plan).flatMap((held) => looksAt(held, plan)),
+    ...ownLegs(plan).flatMap((held) => looksAt(held, plan, offerLeadMin)),
     ...ownUnplaced(plan).flatMap(({ at }) => [
       at - ASK_LEAD_MIN,
       at - WARNING_LEAD_MIN,
@@ -87,6 +90,7 @@ async function review(service, date) {
   if (searched.get(date) !== stateOf(plan)) {
     await make(await improve(service, plan));
     await make(await rescue(service, plan));
+    await make(placeLate(plan));
     if (isSettled) searched.set(date, stateOf(plan));
   }
   await rereadIf(await askDrivers(service, plan));

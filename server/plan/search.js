@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { ON_TIME_MIN } from '#rules/day.js';
+import { independentSets } from './commit.js';
 import { WATCHED_MIN } from './conditions.js';
 import { mayTake } from './eligibility.js';
 import { doubtAt, problemOf, rescueLateness, wasPromised } from './problem.js';
@@ -42,12 +43,12 @@ async function search(service, plan, unplaced, isRescue) {
     const isAbsent = held.day && isAbandoned(held, plan.now);
     // An absent driver may yet turn up for a trip that nobody else can take.
     if (day === held.day || (!day && isAbsent)) continue;
-    // One promise is not broken to keep another.
-    if (!day && held.trip.hold === 'confirmed') return [];
     const ending = isAbsent ? 'absent' : 'moved';
     moves.push({ trip: held.trip, day, ending: day ? ending : 'unfit' });
   }
-  return moves;
+  // One promise is not broken to keep another.
+  const keepsPromises = (set) => set.every(({ trip, day }) => day || trip.hold !== 'confirmed');
+  return independentSets(moves).filter(keepsPromises).flat();
 }
 
 const placeable = (plan) =>

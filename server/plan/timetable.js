@@ -14,9 +14,15 @@ const GRACE_MIN = 5;
 /** A phone that died while online never says so. A longer silence is no tunnel or gorge. */
 export const LONGEST_DEAD_ZONE_MIN = 30;
 
+/** A trip that is still open this long after it should have ended is no sign that its driver is at work. */
+const FORGOTTEN_MIN = 3 * 60;
+
+const isForgotten = ({ trip, empty }, now) =>
+  now > Math.max(trip.at, toMinute(trip.record.statusAt) + empty) + trip.busy + FORGOTTEN_MIN;
+
 /** Whether a driver is at work. Silence on a trip, or since it was time to leave, is not absence. */
 export function isUp({ driver: { car }, current, done }, mustLeaveAt, now) {
-  if (current) return true;
+  if (current && !isForgotten(current, now)) return true;
   if (!car?.online) return false;
   const lastTapAt = done.length > 0 ? toMinute(done.at(-1).record.endedAt) : -Infinity;
   return Math.max(car.heardAt, lastTapAt) >= Math.min(now, mustLeaveAt) - LONGEST_DEAD_ZONE_MIN;
@@ -50,7 +56,8 @@ export function timeLegs(day, walked, earliest, conditions) {
   });
   const [first] = legs;
   const dueAt = first && Math.max(first.onlineBy, first.trip.reservation.givenAt) + GRACE_MIN;
-  const hasLostATrip = hours && driver.lastAbsentAt >= hours.from;
+  const hasLostATrip =
+    driver.lastAbsentAt >= hours?.from && !(driver.car?.heardAt >= driver.lastAbsentAt);
   const absentAt = Math.min(dueAt ?? Infinity, hasLostATrip ? driver.lastAbsentAt : Infinity);
   return { legs, absentAt, isAbsent: !day.isUp && absentAt <= now };
 }

@@ -3,6 +3,7 @@ import { isSilent } from './dayTrip.js';
 import { toMinute } from './minutes.js';
 import { minutesStanding } from './pace.js';
 import { isOwnTrip } from './snapshot.js';
+import { NOTICE_MIN } from './timetable.js';
 
 // What can be wrong with a trip of the plan. Each takes the `{ day, leg }` of ownLegs.
 
@@ -67,7 +68,10 @@ export function wantingCars(plan) {
     .filter(isWaiting)
     .map((held) => {
       const { trip, leg } = held;
-      if (isAbandoned(held, now) || isUnanswered(held, now)) return { trip, toBeat: Infinity };
+      const isUnseen =
+        trip.hold === 'proposed' && !held.day.isUp && now - trip.reservation.givenAt >= NOTICE_MIN;
+      if (isUnseen || isAbandoned(held, now) || isUnanswered(held, now))
+        return { trip, toBeat: Infinity };
       return isLate(held) && { trip, toBeat: leg.arriveAt - ON_TIME_MIN };
     });
   const unplaced = ownUnplaced(plan).map((trip) => ({ trip, toBeat: Infinity }));

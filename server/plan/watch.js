@@ -97,6 +97,7 @@ async function warnRiders(service, plan) {
   const { now } = plan;
   const hasWaited = (held) =>
     troubles.isUnanswered(held, now) ||
+    held.trip.record.ended.at(-1)?.status === 'lapsed' ||
     (toMinute(held.trip.record.createdAt) < held.trip.at - WARNING_LEAD_MIN - NOTICE_MIN &&
       now - held.trip.reservation.givenAt >= NOTICE_MIN);
   const lacking = troubles

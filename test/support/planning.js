@@ -42,7 +42,9 @@ export function planning(world) {
     return alerts.filter(({ tripId }) => tripId === id).map(({ kind }) => kind);
   }
 
-  return { onShift, bookOn, waitUntil, alertsOn };
+  const nextOf = async (driver) => (await driver.get('/me/days')).next;
+
+  return { onShift, bookOn, waitUntil, alertsOn, nextOf };
 }
 
 export const tripIdsOf = async (driver) => (await driver.held()).map(({ tripId }) => tripId);
