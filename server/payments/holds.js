@@ -21,7 +21,7 @@ import { ledger, payments } from './tables.js';
 const RESERVATION = 2 * MINUTE;
 /** The same for one that waits for the rider, or for the bank's verdict. */
 const LONG_RESERVATION = 15 * MINUTE;
-/** A hold must outlast the pickup by the longest trip. */
+/** A hold should outlast the pickup by the longest trip, with time to spare. */
 const HOLD_MARGIN = DAY;
 
 /** A booking's payment row comes before its hold, and so before the trip itself. */
@@ -133,6 +133,7 @@ export async function withHold(service, request, work) {
 export const readCover = (service, tripId, pickupAt) =>
   inTransaction(service, async (tx) => {
     const books = await lockBooks(tx, tripId);
-    const covered = tripHold(books)?.lapsesAt > after(pickupAt, HOLD_MARGIN);
-    return { covered, cardId: books.payment.cardId, holdProblem: books.payment.holdProblem };
+    const { cardId, holdProblem } = books.payment;
+    const lapsesAt = tripHold(books)?.lapsesAt;
+    return { covered: lapsesAt > after(pickupAt, HOLD_MARGIN), lapsesAt, cardId, holdProblem };
   });

@@ -1,5 +1,5 @@
 import { HOLD_RENEWAL_LEAD, NEW_CARD_DEADLINE_LEAD } from '#rules/limits.js';
-import { after, MINUTE } from '#rules/time.js';
+import { after, HOUR, MINUTE } from '#rules/time.js';
 import { clearAlerts, raiseAlert } from '../alerts/alerts.js';
 import { Refusal } from '../base/refusal.js';
 import { inTransaction } from '../db/transaction.js';
@@ -13,6 +13,7 @@ import { readCover, withHold } from './holds.js';
 import { updatePayment } from './ledger.js';
 
 const RETRY_AFTER = 30 * MINUTE;
+const LONGEST_TRIP = 12 * HOUR;
 
 /** What a renewal that is refused with each code means for the trip. */
 const PROBLEMS = {
@@ -51,17 +52,17 @@ async function noteProblem(tx, tripId, { name, event, alert }) {
   await updateTrip(tx, trip, event, { needsCard: alert === 'needs_card', data });
 }
 
-/** Answers the `trip` and its `cardId` if the hold must be renewed now, else when to look `againAt`. */
+/** Answers the `trip` and its cover if the hold must be renewed now, else when to look `againAt`. */
 async function reviewHold(tx, tripId) {
   const trip = await lockTrip(tx, tripId);
   const now = tx.clock.now();
-  const { covered, cardId, holdProblem } = await readCover(tx, tripId, trip.pickupAt);
+  const { covered, lapsesAt, cardId, holdProblem } = await readCover(tx, tripId, trip.pickupAt);
   const isSettled = trip.endedAt || covered;
   if (isSettled || (renewalTime(trip) > now && !trip.needsCard)) {
     if (holdProblem) await clearProblem(tx, trip);
     return isSettled ? {} : { againAt: renewalTime(trip) };
   }
-  if (!trip.needsCard) return { trip, cardId };
+  if (!trip.needsCard) return { trip, cardId, lapsesAt };
   if (cardDeadline(trip) > now) return { againAt: cardDeadline(trip) };
   if (trip.status === 'scheduled')
     await moveTrip(tx, trip, 'cancelled', { cancelledBy: 'system', cancelReason: 'no_card' });
@@ -86,12 +87,16 @@ async function renew(service, { id: tripId, riderId, quotedFare: amount }, cardI
  * will not, the rider is asked, and with no good card by the deadline the trip is cancelled for free.
  */
 export async function keepHold(service, tripId) {
-  const { trip, cardId, againAt } = await inTransaction(service, (tx) => reviewHold(tx, tripId));
+  const { trip, cardId, lapsesAt, againAt } = await inTransaction(service, (tx) =>
+    reviewHold(tx, tripId),
+  );
   if (!trip) return againAt;
   try {
     await renew(service, trip, cardId);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
+    // A late flight has only eaten into the margin, which is no reason to put its trip at stake.
+    if (lapsesAt > after(trip.pickupAt, LONGEST_TRIP)) return;
     const problem = PROBLEMS[error.code];
     if (problem) await inTransaction(service, (tx) => noteProblem(tx, tripId, problem));
     return after(service.clock.now(), RETRY_AFTER);

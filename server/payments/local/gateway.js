@@ -34,7 +34,11 @@ async function firstAnswer(tx, operation, request, fault) {
 }
 
 async function keep({ db }, key, changes) {
-  await db.update(localAnswers).set(changes).where(eq(localAnswers.key, key));
+  // A request names a card's token, so it is kept only until it is carried out.
+  await db
+    .update(localAnswers)
+    .set({ ...changes, ...(!changes.answer.pending && { request: null }) })
+    .where(eq(localAnswers.key, key));
   return changes.answer;
 }
 

@@ -12,7 +12,7 @@ import {
   reread,
   useWorld,
 } from '../../support/sharedWorld.js';
-import { CHAMONIX, MEGEVE } from '../../support/spots.js';
+import { CHAMONIX, GENEVA_AIRPORT, MEGEVE } from '../../support/spots.js';
 
 const world = useWorld();
 const [HOUR, DAY] = [3600, 86_400];
@@ -154,6 +154,20 @@ test('a renewal whose verdict comes later is taken up', async () => {
   await world.advance(8 * DAY + 2 * HOUR);
   const { holdProblem, payment } = await reread(rider, trip);
   assert.deepEqual([holdProblem, payment.held], [null, trip.quotedFare]);
+});
+
+test('a late flight renews a hold that would lapse, and a refusal matters only if it really would', async () => {
+  const rider = await world.rider();
+  const at = (hours) => ({ scheduledFor: world.in(hours * HOUR) });
+  const trip = await world.book(rider, { pickup: GENEVA_AIRPORT, ...at(6 * 24 - 1) });
+  await world.advance(6 * DAY - 6 * HOUR);
+  failCalls(world, 'authorise', 'decline');
+  const delayTo = async (hours) => {
+    await rider.post(`/trips/${trip.id}/delay`, at(hours));
+    await world.advance(1);
+    return (await reread(rider, trip)).needsCard;
+  };
+  assert.deepEqual([await delayTo(8), await delayTo(25)], [false, true]);
 });
 
 test('a card is marked as declined until the bank accepts it again', async () => {
