@@ -1,4 +1,4 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq, sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { users } from '../accounts/tables.js';
@@ -11,6 +11,9 @@ import { isInPeriod, tripVat } from './period.js';
 
 /** Few enough to be written between two other calls without their noticing. */
 const BATCH = 100;
+/** After each batch it rests this many times as long as the event loop was busy, up to a limit. */
+const REST_FACTOR = 4;
+const MAX_REST_MS = 100;
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -51,10 +54,14 @@ const asLines = (rows) => `${Papa.unparse(rows, { delimiter: ';' })}\r\n`;
 /** The trips that ended in the period, in pieces. It holds no connection while the reader is slow. */
 export async function* tripsCsv(service, period, language) {
   yield BYTE_ORDER_MARK + asLines([COLUMNS.map(({ heading }) => heading[language])]);
-  let batch = await batchAfter(service, period);
-  while (batch.length > 0) {
-    await yieldToRequests();
-    yield asLines(batch.map((trip) => COLUMNS.map(({ cell }) => cell(trip, language))));
-    batch = await batchAfter(service, period, batch.at(-1));
+  for (let last; ;) {
+    const before = performance.eventLoopUtilization();
+    const batch = await batchAfter(service, period, last);
+    if (batch.length === 0) return;
+    const lines = asLines(batch.map((trip) => COLUMNS.map(({ cell }) => cell(trip, language))));
+    const { active } = performance.eventLoopUtilization(before);
+    yield lines;
+    await sleep(Math.min(active * REST_FACTOR, MAX_REST_MS));
+    last = batch.at(-1);
   }
 }
