@@ -1,14 +1,26 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { QUICK_WASM } from '../test/support/quickWasm.js';
 import { ROOT, runOrExit } from './install.js';
 
+const REPORTERS = ['spec', './scripts/skippedReporter.js'];
+
 /** Runs every `*.test.js` under the folders. Node 20 has no globs, and would also run the fixtures. */
-export function runNodeTests(folders, flags = []) {
+export function runNodeTests(folders, concurrency = availableParallelism()) {
   const files = folders.flatMap((folder) =>
     readdirSync(path.join(ROOT, folder), { recursive: true })
       .filter((name) => name.endsWith('.test.js'))
       .map((name) => path.join(folder, name)),
   );
-  runOrExit(process.execPath, [QUICK_WASM, '--test', '--test-reporter=spec', ...flags, ...files]);
+  runOrExit(process.execPath, [
+    QUICK_WASM,
+    '--test',
+    `--test-concurrency=${concurrency}`,
+    ...REPORTERS.flatMap((name) => [
+      `--test-reporter=${name}`,
+      '--test-reporter-destination=stdout',
+    ]),
+    ...files,
+  ]);
 }

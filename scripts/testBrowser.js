@@ -1,4 +1,5 @@
 // Drives the exported web app in Chromium, on the street-level region where there is one.
+import { availableParallelism } from 'node:os';
 import { buildWebIfNeeded } from './buildWeb.js';
 import { installIfNeeded, ROOT } from './install.js';
 import { runNodeTests } from './nodeTests.js';
@@ -14,4 +15,5 @@ console.log(
   `The browser tests run on the ${kind === 'streets' ? 'street-level' : 'starter'} region.`,
 );
 
-runNodeTests(['e2e'], ['--test-concurrency=1']);
+// A browser that draws its map in software, with its server, keeps about two cores busy.
+runNodeTests(['e2e'], Math.ceil(availableParallelism() / 2));

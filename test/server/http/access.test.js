@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { io } from 'socket.io-client';
+import { raiseAlert } from '#server/alerts/alerts.js';
 import { recordRoutes, ROUTE_TABLE, sampleCall } from '../../support/routeTable.js';
 import { stageScene } from '../../support/scene.js';
 import { useWorld } from '../../support/sharedWorld.js';
@@ -12,8 +13,14 @@ const { routes, options } = recordRoutes();
 const world = useWorld(options);
 
 const ROLE_MATES = { otherRider: 'rider', otherDriver: 'driver' };
-/** Drivers may call these, for the trips that they once took as riders. */
-const FOR_PAST_RIDERS = ['GET /trips/:id/invoice', 'GET /invoices/:id'];
+/** Drivers may call these too, for their own threads and the trips that they once took as riders. */
+const FOR_DRIVERS_TOO = [
+  'GET /trips/:id/invoice',
+  'GET /invoices/:id',
+  'POST /trips/:id/rating',
+  'GET /threads/:id',
+  'POST /threads/:id/messages',
+];
 const SHUT_OUT = ['signed_out', 'forbidden', 'not_found'];
 
 test('every route is in the table', () => {
@@ -26,12 +33,14 @@ for (const name of Object.keys(ROUTE_TABLE)) {
     const { allowed, send } = await sampleCall(name, scene);
     for (const who of Object.keys(scene.people).filter((person) => !allowed.includes(person))) {
       // Somebody else's record answers as one that does not exist.
-      const hasRole = allowed.includes(ROLE_MATES[who]) || FOR_PAST_RIDERS.includes(name);
+      const hasRole = allowed.includes(ROLE_MATES[who]) || FOR_DRIVERS_TOO.includes(name);
       const expected = who === 'guest' ? 401 : hasRole ? 404 : 403;
       assert.equal((await send(scene.people[who])).status, expected, who);
     }
     for (const who of allowed) {
-      const { status, body } = await send(scene.people[who]);
+      // The call of the one before may have used its record up.
+      const call = who === allowed[0] ? { send } : await sampleCall(name, scene);
+      const { status, body } = await call.send(scene.people[who]);
       assert.ok(status < 500 && !SHUT_OUT.includes(body?.code), `${who}: ${status} ${body?.code}`);
     }
   });
@@ -47,7 +56,7 @@ const EVENT_TABLE = {
     },
   ],
   message: [
-    ['rider', 'driver'],
+    ['rider', 'driver', 'operator'],
     ({ rider }, ids) => rider.post(`/trips/${ids.trips}/messages`, { body: 'Hello' }),
   ],
   trip: [
@@ -77,6 +86,15 @@ const EVENT_TABLE = {
     ['otherDriver', 'operator'],
     ({ operator }, ids) => operator.post(`/drivers/${ids.drivers}/approval`, { approved: true }),
   ],
+  alerts: [
+    ['operator'],
+    (people, ids) => raiseAlert(world.service, 'low_rating', { tripId: ids.trips }),
+  ],
+  plan: [
+    ['driver', 'operator'],
+    ({ driver }) =>
+      driver.post('/shifts', { from: world.in(86_400), to: world.in(90_000), base: COMBLOUX }),
+  ],
   offers: [
     ['otherDriver'],
     async ({ otherDriver, otherRider }) => {
@@ -92,7 +110,7 @@ test('every socket event is in the table', () => {
     .filter((file) => file.endsWith('.js'))
     .map((file) => readFileSync(new URL(file, folder), 'utf8'))
     .join('\n');
-  const emitted = [...source.matchAll(/(?:live\.to\w*|\.emit)\([^']*'(\w+)'/g)].map(
+  const emitted = [...source.matchAll(/(?:live\.to\w*|(?<!this)\.emit)\([^']*'(\w+)'/g)].map(
     ([, event]) => event,
   );
   assert.deepEqual([...new Set(emitted)].sort(), Object.keys(EVENT_TABLE).sort());
