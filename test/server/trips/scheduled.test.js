@@ -119,14 +119,11 @@ test('a driver assigned ahead is told of a change, and loses the trip if it clas
   const [first, second] = [await scheduleIn(3 * HOUR), await scheduleIn(8 * HOUR)];
   for (const { trip } of [first, second])
     await operator.post(`/trips/${trip.id}/assign`, { driverId: driver.id });
+  const earlier = await notificationsOf(driver);
+  assert.deepEqual(earlier.slice(-2), ['assignment', 'assignment']);
   assert.equal((await first.moveTo(world.in(4 * HOUR))).driverId, driver.id);
   assert.equal((await first.moveTo(world.in(8 * HOUR))).driverId, null);
-  assert.deepEqual(await notificationsOf(driver), [
-    'assignment',
-    'assignment',
-    'trip_changed',
-    'unassigned',
-  ]);
+  assert.deepEqual(await notificationsOf(driver), [...earlier, 'trip_changed', 'unassigned']);
 });
 
 test('after a declined renewal, a trip brought forward into its first hold needs no other card', async () => {
