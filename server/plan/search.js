@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { sum } from 'd3-array';
 import { ON_TIME_MIN } from '#rules/day.js';
 import { independentSets } from './commit.js';
 import { WATCHED_MIN } from './conditions.js';
@@ -8,6 +9,8 @@ import { isAbandoned, isWaiting, ownLegs, ownUnplaced } from './troubles.js';
 
 /** While a trip of the coming hours is in danger, the search tries again this often. */
 export const RETRY_MIN = 10;
+/** Trips that pass from one silent driver to the next are tidied up only this often. */
+const POLISH_MIN = 6 * 60;
 
 const inDanger = (plan) =>
   ownLegs(plan).filter((held) => {
@@ -17,19 +20,19 @@ const inDanger = (plan) =>
 
 /** Changes when a search could find something that the last one did not. */
 export function stateOf(plan) {
+  const { days, now } = plan;
   const troubled = [...ownUnplaced(plan), ...inDanger(plan).map(({ trip }) => trip)];
-  const isPressing = troubled.some(({ at }) => at - plan.now <= WATCHED_MIN);
-  const isMovable = ({ hold }) => hold !== 'confirmed';
-  const line = ({ id, at }) => [id, at];
+  const movable = days.flatMap(({ trips }) => trips).filter(({ hold }) => hold !== 'confirmed');
+  const isPressing = troubled.some(({ at }) => at - now <= WATCHED_MIN);
+  // No search helps a day on which nobody has come to work.
+  const isDeserted = days.some(({ isAbsent }) => isAbsent) && !days.some(({ isUp }) => isUp);
   const state = [
-    troubled.map(line),
-    isPressing && [Math.floor(plan.now / RETRY_MIN), plan.pace],
-    plan.days.map(({ hours, trips, isUp, driver }) => [
-      hours?.id,
-      driver.approved,
-      isPressing && isUp,
-      (troubled.length > 0 && !isPressing ? trips : trips.filter(isMovable)).map(line),
-    ]),
+    days.map(({ hours, driver, isUp }) => [hours?.id, driver.approved, isPressing && isUp]),
+    isPressing && !isDeserted
+      ? [Math.floor(now / RETRY_MIN), plan.pace]
+      : Math.floor(now / POLISH_MIN),
+    !isDeserted && [troubled, movable].map((trips) => trips.map(({ id, at }) => id + at).sort()),
+    !isPressing && troubled.length > 0 && sum(days, ({ trips }) => trips.length),
   ];
   return hash('sha1', JSON.stringify(state));
 }
