@@ -1,6 +1,6 @@
 import { dropOf, goalsAhead, pickupOf, stayLeftMin } from '#rules/stops.js';
+import { secondsAtPace } from '../tracking/pace.js';
 import { toInstant, toMinute } from './minutes.js';
-import { carPace } from './pace.js';
 
 /** A phone posts every few seconds. After this long without, it has no signal or no power. */
 export const SILENT_MIN = 5;
@@ -68,8 +68,11 @@ function arrivalAtPickup({ record, from, at }, car, drive, now) {
 /** The leg of a trip that a driver has under way, from where the car is and at its own pace. */
 export function legUnderWay(trip, car, { now, pace, seconds, limits }) {
   const { record, at, boarding, busy } = trip;
-  const ownPace = carPace(record.sighting, pace);
-  const drive = (from, to) => (seconds(from, to, now) * ownPace) / 60;
+  function drive(from, to) {
+    const routed = seconds(from, to, now);
+    // No pickup may depend on a driver's going faster than the router.
+    return Math.max(routed, secondsAtPace(car?.pace, { seconds: routed }, pace)) / 60;
+  }
   if (record.status === 'in_progress') {
     const endsAt = Math.max(now, Math.ceil(endOfRide(trip, car, drive, now)));
     return { trip, empty: 0, slack: 0, late: 0, freeAt: endsAt + limits.alightingMin };

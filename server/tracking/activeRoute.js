@@ -48,7 +48,7 @@ const noteArrival = (route) =>
 const waypointBefore = (trip, goal) => waypointsOf(trip).at(goal.index ?? -2);
 
 function plan(context, before, previous, fix) {
-  const { closed, trip, goal, fleetPace } = context;
+  const { closed, trip, goal } = context;
   const isMoving = previous && metresBetween(previous, fix) > STANDING_M;
   const heading = isMoving && knowsHeading(fix) ? fix.heading : null;
   const from = { lat: fix.lat, lng: fix.lng, heading };
@@ -76,7 +76,7 @@ function plan(context, before, previous, fix) {
     distanceM: route.distanceM,
     lengthM: path.lengthM,
     stretches: route.stretches.filter((id) => !closed.includes(id)),
-    eta: firstEta(route.durationS, leg.pace, fleetPace),
+    eta: firstEta(route, leg.pace),
     track,
     offLine: metresBetween(fix, pointAt(path, track.alongM)) > STRAY_M,
   });

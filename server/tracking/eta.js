@@ -20,8 +20,8 @@ const HALTED_M_S = 1;
 const WORTH_A_RISE_S = 4 * 60;
 
 /** @returns {Eta} */
-export function firstEta(routedS, pace, fleetPace) {
-  const seconds = Math.round(secondsAtPace(pace, routedS, fleetPace));
+export function firstEta({ durationS, distanceM }, pace) {
+  const seconds = Math.round(secondsAtPace(pace, { seconds: durationS, km: distanceM / 1000 }));
   return { fromM: 0, fromS: seconds, toM: 0, toS: seconds };
 }
 
@@ -33,17 +33,23 @@ export function withMove(eta, from, to) {
 }
 
 /** An active route with new marks, and a new pace, once its car has passed the mark ahead. */
-export function withNextMarks({ roads, closed, goal, fleetPace }, route, path) {
+export function withNextMarks({ roads, closed, goal }, route, path) {
   const { eta, track } = route;
   if (track.alongM <= eta.toM) return route;
   const toM = Math.min(track.alongM + MARKS_APART_M, path.lengthM);
   const marks = [track.alongM, toM].map((alongM) => carAt(path, alongM));
   const [here, ahead] = roads.timesTo(marks, goal, { closed });
-  const pace = withStretch(route.pace, { spentS: eta.spentS, routedS: eta.routedS - here });
-  const atPace = (seconds) => Math.round(secondsAtPace(pace, seconds, fleetPace));
-  const mayRise = here <= eta.routedS && atPace(here) - eta.toS >= WORTH_A_RISE_S;
-  const fromS = mayRise ? atPace(here) : Math.min(eta.toS, atPace(here));
-  const toS = toM === path.lengthM ? 0 : Math.min(fromS, atPace(ahead));
+  const pace = withStretch(route.pace, {
+    spentS: eta.spentS,
+    routedS: eta.routedS - here,
+    km: (track.alongM - eta.fromM) / 1000,
+  });
+  const atPace = (seconds, alongM) =>
+    Math.round(secondsAtPace(pace, { seconds, km: (path.lengthM - alongM) / 1000 }));
+  const hereS = atPace(here, track.alongM);
+  const mayRise = here <= eta.routedS && hereS - eta.toS >= WORTH_A_RISE_S;
+  const fromS = mayRise ? hereS : Math.min(eta.toS, hereS);
+  const toS = toM === path.lengthM ? 0 : Math.min(fromS, atPace(ahead, toM));
   return {
     ...route,
     pace,

@@ -51,10 +51,10 @@ export function createTracker(service) {
     for (const [routeId, line] of polylines) if (routeId) paths.set(routeId, packPath(line));
   }
 
-  function routeTo(goal, { trip, fleetPace, carState }, moved, closed) {
+  function routeTo(goal, { trip, carState }, moved, closed) {
     const { activeRoute, latest } = carState ?? {};
     const path = activeRoute?.routeId && paths.get(activeRoute.routeId);
-    const context = { roads: service.region.roads, closed, trip, goal, fleetPace };
+    const context = { roads: service.region.roads, closed, trip, goal };
     const routed = updateRoute(context, { activeRoute, path, fix: latest }, moved);
     if (routed.polyline) paths.set(routed.activeRoute.routeId, routed.path);
     return routed;

@@ -48,7 +48,14 @@ test('for a car 25 % slow the error at half way is under half the router’s, an
 
 test('neither a long unseen halt nor a car moved by hand tells a pace', () => {
   for (const spentS of [2700, 0, NaN])
-    assert.equal(secondsAtPace(withStretch(undefined, { spentS, routedS: 300 }), 1000), 1000);
+    assert.equal(withStretch(undefined, { spentS, routedS: 300, km: 4 }), undefined);
+});
+
+test('a car held to 60 km/h loses time on a motorway, and none in hairpins', () => {
+  const stretches = [30, 45, 32, 55, 30, 40].map((routedS) => ({ spentS: 60, routedS, km: 1 }));
+  const pace = stretches.reduce(withStretch, undefined);
+  assert.ok(secondsAtPace(pace, { seconds: 300, km: 10 }) > 450);
+  assert.equal(secondsAtPace(pace, { seconds: 900, km: 10 }), 900);
 });
 
 test('after "Arrived" or "Start trip" from far away, the ETA runs from where the car is', async () => {
