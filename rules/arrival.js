@@ -1,3 +1,5 @@
+import { ON_TIME_MIN } from './day.js';
+import { minutesLate } from './lateness.js';
 import { STALE_AFTER } from './limits.js';
 import { goalsAhead } from './stops.js';
 import { after, MINUTE, msBetween } from './time.js';
@@ -27,6 +29,9 @@ export function goalOfPosition(trip, position) {
 export const isSilent = (position, now) =>
   Boolean(position?.updatedAt) && msBetween(position.updatedAt, now) > STALE_AFTER;
 
+/** By the plan, which may know of snow that this car has yet to meet. */
+export const isKnownLate = (trip, now) => minutesLate(trip, now) > ON_TIME_MIN;
+
 /** When the car should reach its goal, by its last position. Null if that does not tell. */
 export const arrivalOf = (position) =>
   Number.isFinite(position?.etaMin) && position.updatedAt
@@ -50,5 +55,5 @@ export function outlookOf(trip, position, now) {
   if (trip.awayAtStart && !position.stopIndex && position.progress < WELL_UNDER_WAY)
     return 'startedAway';
   const isEarly = trip.scheduledFor && msBetween(arrivesAt, trip.scheduledFor) >= 0;
-  return position.leg === 'pickup' && isEarly ? 'early' : 'coming';
+  return position.leg === 'pickup' && isEarly && !isKnownLate(trip, now) ? 'early' : 'coming';
 }

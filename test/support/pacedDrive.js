@@ -35,7 +35,7 @@ function fixesOf(path, { metresAt, wholeS }, slowness, random) {
   const fixes = [];
   for (let [routedS, wander, haltS] = [0, 0, 0]; routedS < wholeS; haltS -= FIX_S) {
     const fix = blurred(carAt(path, metresAt(routedS)), random, NOISE_M);
-    fixes.push({ ...fix, ms: fixes.length * FIX_INTERVAL, routerMin: (wholeS - routedS) / 60 });
+    fixes.push({ ...fix, ms: fixes.length * FIX_INTERVAL });
     wander = wander * kept + random.gaussian() * TRAFFIC.spread * Math.sqrt(1 - kept ** 2);
     if (random.chance(FIX_S / TRAFFIC.haltEveryS)) haltS = TRAFFIC.haltS;
     if (haltS <= 0) routedS += (FIX_S * (1 + wander)) / slowness;
@@ -74,11 +74,16 @@ export function pacedDriver(roads, from, to) {
   const timetable = timetableOf(roads, path, to);
   return (seed, slowness) => {
     const fixes = fixesOf(path, timetable, slowness, seededRandom(seed));
-    const heard = followFixes(roads, path, [fixes[0], ...fixes]);
+    const judged = (options) =>
+      judge(
+        followFixes(roads, path, [fixes[0], ...fixes], options).map(
+          ({ position }) => position.etaMin,
+        ),
+      );
     return {
       routerMin: timetable.wholeS / 60,
-      ours: judge(heard.map(({ position }) => position.etaMin)),
-      router: judge(fixes.map(({ routerMin }) => Math.round(routerMin))),
+      ours: judged(),
+      router: judged({ withoutPace: true }),
     };
   };
 }

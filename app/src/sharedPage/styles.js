@@ -238,10 +238,12 @@ export const styles = (fontUrl) => css`
     padding: ${spacing.xs}px ${spacing.lg}px;
     border: ${sizes.outline}px solid;
     border-radius: 6px;
-    background: ${colors.ground};
-    box-shadow:
-      inset 7px 0 ${colors.brand},
-      inset -7px 0 ${colors.brand};
+    background: linear-gradient(
+      90deg,
+      ${colors.brand} 7px,
+      ${colors.ground} 0 calc(100% - 7px),
+      ${colors.brand} 0
+    );
     font-weight: 700;
     letter-spacing: 0.6px;
   }

@@ -27,7 +27,8 @@ function expectation(scene) {
   const { t, clock, trip, position, arrivesAt } = scene;
   const time = clock(arrivesAt);
   if (position.endsAt) return t('live.expectedAtStop', { time, end: endOfTrip(scene) });
-  if (position.leg === 'pickup' && trip.scheduledFor) return againstBooking(scene, arrivesAt);
+  if (position.leg === 'pickup' && trip.scheduledFor)
+    return againstBooking(scene, latestOf(arrivesAt, trip.expectedAt));
   return t('live.expectedAt', { time });
 }
 

@@ -2,7 +2,7 @@ import '@rnmapbox/maps/setup-jest';
 import { encode } from '@mapbox/polyline';
 import { Camera, MapView as NativeMap, MarkerView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { Profiler } from 'react';
+import { Profiler, useLayoutEffect } from 'react';
 import { NativeModules } from 'react-native';
 import { metresBetween } from '#rules/geo.js';
 import { measurePath, pointAt } from '#rules/path.js';
@@ -177,12 +177,18 @@ test('from the first move of the pin, the point from before can no longer be con
 
 test('a frame that reaches the glide after its map has gone draws nothing', async () => {
   const draw = jest.fn();
-  const { unmount } = renderHook(() => useGlide(carAt(120, 0), PATH, draw));
+  // Views go with layout effects, and frames still come until the other effects are cleaned up.
+  function runFrames() {
+    draw.mockClear();
+    jest.advanceTimersByTime(100);
+  }
+  const { unmount } = renderHook(() => {
+    useGlide(carAt(120, 0), PATH, draw);
+    useLayoutEffect(() => runFrames, []);
+  });
   await tick(100);
-  // Without awaiting, the last frames stay on their way from the UI thread.
-  act(() => jest.advanceTimersByTime(100));
+  expect(draw).toHaveBeenCalled();
   unmount();
-  draw.mockClear();
   await tick(1000);
   expect(draw).not.toHaveBeenCalled();
 });

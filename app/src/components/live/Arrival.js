@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ON_TIME_MIN } from '#rules/day.js';
-import { minutesLate } from '#rules/lateness.js';
+import { isKnownLate } from '#rules/arrival.js';
 import { useNow } from '../../hooks/common/useNow';
 import { useSteadyArrival } from '../../hooks/live/useSteadyArrival';
 import { formatClock, phoneIsOnAlpineTime } from '../../utils/format';
@@ -17,7 +16,7 @@ export function Arrival({ trip, goal, position }) {
   const scene = { trip, position, arrivesAt, now, ...reader };
   const { outlook, title, detail, zone, isMoving } = headlineOf(scene);
   // The notice of a late car, just below, gives the booked and the expected time.
-  const isToldBelow = ['coming', 'early'].includes(outlook) && minutesLate(trip, now) > ON_TIME_MIN;
+  const isToldBelow = outlook === 'coming' && isKnownLate(trip, now);
   const line = [!isToldBelow && detail, zone].filter(Boolean).join(' · ');
   return (
     <Stack gap="sm">
