@@ -70,6 +70,7 @@ export const REACTIONS = {
     withdrawTripOffer,
     watchCar,
     tellRider('driver_assigned'),
+    watchRoads,
     clears('distant_tap'),
   ],
   driver_en_route: [watchCar],
