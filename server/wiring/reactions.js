@@ -194,5 +194,10 @@ export const REACTIONS = {
   contradicted: [alertsOfDriver('trace_contradicts')],
   tap_too_late: [],
   tap_after_end: [alertsOfDriver('unrecorded_ride')],
-  recorded_as_driven: [withdrawTripOffer, clears('unrecorded_ride'), tellDriverOfRecording],
+  recorded_as_driven: [
+    withdrawTripOffer,
+    clears('unrecorded_ride', 'search_failed', 'missed_in_outage'),
+    retires('no_driver', 'trip_cancelled'),
+    tellDriverOfRecording,
+  ],
 };

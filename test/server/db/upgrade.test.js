@@ -114,6 +114,15 @@ test('its flags have become alerts', async () => {
     );
 });
 
+test('a tap after a cancellation can be recorded as a ride', async () => {
+  const operator = as(release.operator);
+  const { alerts } = await operator.get('/alerts');
+  const url = `/trips/${alerts.find(({ kind }) => kind === 'unrecorded_ride').tripId}`;
+  const [ride] = (await operator.get(`${url}/unrecorded-rides`)).rides;
+  const { driverId, quotedFare } = await operator.get(url);
+  assert.deepEqual([ride.driverId, ride.fare], [driverId, quotedFare]);
+});
+
 test('a booking that is repeated across the upgrade books nothing more', async () => {
   const { booking, view } = release.trips.scheduled;
   const again = await riderOf('scheduled').post('/trips', booking, {

@@ -2,11 +2,11 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { riderCancellationFee } from '#rules/cancellation.js';
-import { SECOND } from '#rules/time.js';
+import { MINUTE } from '#rules/time.js';
 import { colors, radius, sizes, spacing, tones } from '../../constants';
 import { useWaiting } from '../../hooks/trip/useWaiting';
 import { useUser } from '../../store/session';
-import { formatClock, formatCountdown, formatMoney } from '../../utils/format';
+import { formatClock, formatMinutes, formatMoney } from '../../utils/format';
 import { Row, Stack, Text } from '../common';
 
 /** The same clock for the rider, the driver and the operator. */
@@ -31,9 +31,14 @@ export function WaitingClock({ trip }) {
         </Text>
       </Stack>
       {now >= from && !over && (
-        <Text role="timer" variant="screenTitle" color={text} style={styles.countdown}>
-          {formatCountdown((until - now) / SECOND)}
-        </Text>
+        <Stack role="timer" gap="none" style={styles.countdown}>
+          <Text variant="heading" color={text}>
+            {formatMinutes(Math.ceil((until - now) / MINUTE))}
+          </Text>
+          <Text variant="caption" color={text}>
+            {t('wait.left')}
+          </Text>
+        </Stack>
       )}
     </Row>
   );
@@ -41,5 +46,5 @@ export function WaitingClock({ trip }) {
 
 const styles = StyleSheet.create({
   clock: { padding: spacing.md, borderRadius: radius.lg },
-  countdown: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  countdown: { flexShrink: 0, alignItems: 'center' },
 });
