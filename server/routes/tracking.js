@@ -9,6 +9,7 @@ import { wakeWorkFor } from '../dispatch/wake.js';
 import { MESSAGE_LIMIT } from '../http/rateLimits.js';
 import { ANYONE, listOf, route } from '../http/route.js';
 import { Refusal } from '../base/refusal.js';
+import { reviewNextTripOf } from '../plan/agenda.js';
 import { findTrip } from '../trips/access.js';
 import { navigationFor } from '../tracking/navigation.js';
 import * as replies from '../tracking/replies.js';
@@ -51,6 +52,7 @@ export default async function trackingRoutes(app, { service }) {
     async ({ user, body }) => {
       const outcome = await tracker.post(user.id, body);
       if (!outcome) throw new Refusal('awaiting_approval');
+      if (outcome.hasSwitched) await reviewNextTripOf(service, user.id);
       if (!body.online) {
         await inTransaction(service, (tx) => withdrawOffersOf(tx, user.id));
         return { offers: [] };

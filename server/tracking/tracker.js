@@ -105,6 +105,7 @@ export function createTracker(service) {
       news: position && (moved.length > 0 || polyline) && { driverId: id, trip, position },
       outcome: {
         hasOffer: driver.hasOffer,
+        hasSwitched: online !== driver.online,
         mayBeWanted:
           driver.anySearch && online && !trip && latest && becameAvailable(driver, latest, now),
       },
@@ -166,7 +167,7 @@ export function createTracker(service) {
   );
 
   return {
-    /** Answers `{ hasOffer, mayBeWanted }`, or null for a driver who is not approved. */
+    /** Answers `{ hasOffer, hasSwitched, mayBeWanted }`, or null for a driver who is not approved. */
     post: (driverId, post) => submit({ driverId, post }),
     /** Plans the route of a leg that has begun since the driver's last post. */
     replan: (driverId) => submit({ driverId }),

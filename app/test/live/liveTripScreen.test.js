@@ -8,6 +8,7 @@ import { queryClient } from '../../src/lib/queryClient';
 import { LiveTripScreen } from '../../src/screens/live/LiveTripScreen';
 import { fetchTrip } from '../../src/services/trips';
 import { fetchDriverPosition } from '../../src/services/tracking';
+import { useSession } from '../../src/store/session';
 import { shownMap } from '../support/mapStub';
 
 jest.mock('../../src/services/trips');
@@ -60,6 +61,7 @@ async function show(status, position) {
 beforeEach(async () => {
   jest.useFakeTimers();
   queryClient.clear();
+  useSession.setState({ user: { id: 'rider', role: 'rider' } });
   await i18n.changeLanguage('en');
 });
 
