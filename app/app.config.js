@@ -44,7 +44,7 @@ module.exports = {
       backgroundColor: BRAND_BLUE,
     },
     // expo-task-manager's jobs outlive a restart, and Android refuses them without the first.
-    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'].map(
+    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM'].map(
       (name) => `android.permission.${name}`,
     ),
     blockedPermissions: [

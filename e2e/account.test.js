@@ -44,6 +44,8 @@ test('a new driver applies, and sees the approval without reloading', async () =
   await fill(page, 'Full name', 'New Driver');
   await fill(page, 'Phone number', '06.12.34.56.78');
   await fill(page, 'Licence number', '07421001234');
+  for (const paper of ['Driving licence', 'Professional card', 'Insurance'])
+    await fill(page, `${paper}: valid until`, '31/12/2040');
   await tap(page, 'Van', 'tab');
   await fill(page, 'Make', 'Mercedes');
   await fill(page, 'Model', 'V 250');

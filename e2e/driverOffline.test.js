@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE, msBetween } from '#rules/time.js';
-import { eventually } from '../test/support/eventually.js';
+import { MEGEVE } from '../test/support/spots.js';
 import { MORNING } from './support/booking.js';
 import { see, tap, textOn } from './support/browser.js';
-import { loseSignal, openEnRoute, openOnline } from './support/driving.js';
+import { driveTo, loseSignal, openEnRoute, openOnline } from './support/driving.js';
 import { useWorld } from './support/world.js';
 
 const world = useWorld();
@@ -22,6 +22,7 @@ test('taps made offline survive a restart, and arrive once, in order, with their
   const { page, id, readTrip, reaches } = await openEnRoute(world);
   await savedOnPhone(page, ['Alice Martin', 'registerNumber']);
   const regainSignal = await loseSignal(page);
+  await driveTo(page, MEGEVE);
   await tap(page, 'Arrived');
   await tap(page, 'Start trip');
   await see(page, '2 steps saved on this phone');
@@ -29,7 +30,7 @@ test('taps made offline survive a restart, and arrive once, in order, with their
   await page.goto(world.webUrl);
   await see(page, 'Rider on board');
   await tap(page, 'Complete');
-  await tap(page, 'Complete here');
+  await tap(page, 'At the drop-off: the position is wrong');
   await see(page, '3 steps saved on this phone');
   assert.equal((await readTrip()).status, 'driver_en_route');
 
@@ -57,7 +58,16 @@ test('the proof of booking opens with no signal, after a restart', async () => {
 
   const { company } = await rider.get('/service');
   const proof = await page.getByRole('dialog', { name: 'Proof of booking' }).innerText();
-  const facts = [...Object.values(company), 'Alice Martin', '+33 6 12 34 56 78', 'Megève'];
+  const { name, contact, registerNumber, siren } = company;
+  const facts = [
+    name,
+    contact,
+    registerNumber,
+    siren,
+    'Alice Martin',
+    '+33 6 12 34 56 78',
+    'Megève',
+  ];
   for (const fact of facts) assert.ok(proof.includes(fact), fact);
   assert.match(proof, /Booked on\s+10 Feb 2027, 10:00\s+Pickup time\s+10 Feb 2027, 10:0\d/);
 });
@@ -65,17 +75,20 @@ test('the proof of booking opens with no signal, after a restart', async () => {
 test('a trip cancelled meanwhile: the driver is told, the operator sees it, and the queue moves on', async () => {
   const { rider, page, id } = await openEnRoute(world);
   const regainSignal = await loseSignal(page);
+  await driveTo(page, MEGEVE);
   await tap(page, 'Arrived');
   await tap(page, 'Start trip');
   await see(page, '2 steps saved on this phone');
   await rider.post(`/trips/${id}/cancel`, {});
 
   await regainSignal();
-  await see(page, 'It was cancelled before your steps reached us');
+  await see(page, 'our team has been told');
   await tap(page, 'Understood');
-  await see(page, 'The rider cancelled');
-  // The driver is told at the first step, and the flag is raised by the second.
-  await eventually(async () => (await readOnBoard(id)).flags.includes('tap_after_cancel'));
+  assert.equal((await readOnBoard(id)).hasUnrecordedRide, true);
+  await see(page, 'Finish the ride as usual');
+  await tap(page, 'Complete');
+  await tap(page, 'The rider got out here');
+  await see(page, 'Our team has your ride');
 
   await tap(page, 'Back to home');
   const next = await world.book(rider);

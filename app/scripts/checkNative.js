@@ -116,6 +116,7 @@ test('Android asks for what a driver needs, and drops what its template adds', a
     'INTERNET',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
   ]);
   assert.deepEqual(named(true), [

@@ -1,12 +1,31 @@
 import { eventually } from '../../test/support/eventually.js';
 import { COMBLOUX } from '../../test/support/spots.js';
 import { MORNING } from './booking.js';
-import { see, tap } from './browser.js';
+import { assertAccessible, assertFits, see, shot, tap } from './browser.js';
 
 export const offerCard = (page) => page.getByRole('dialog', { name: 'New trip offer' });
 
 export const moveTo = (page, { lat, lng }) =>
   page.context().setGeolocation({ latitude: lat, longitude: lng });
+
+/** Moves the phone, and waits until the page has been told. */
+export async function driveTo(page, point) {
+  await moveTo(page, point);
+  await page.evaluate(
+    ({ lat }) =>
+      new Promise((resolve) =>
+        navigator.geolocation.watchPosition(({ coords }) => coords.latitude === lat && resolve()),
+      ),
+    point,
+  );
+}
+
+export async function check(page, name, text) {
+  await see(page, text);
+  await shot(page, `driver-${name}`);
+  await assertAccessible(page);
+  await assertFits(page);
+}
 
 /** Taps the switch, and waits until the server knows where the car is. */
 export async function switchOn(page) {

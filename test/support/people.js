@@ -124,9 +124,9 @@ export function createPeople(send, access = {}) {
   /** The body of `POST /trips` for a fresh quote. */
   async function bookingFor(
     client,
-    { pickup = MEGEVE, drop = CHAMONIX, scheduledFor, ...options } = {},
+    { pickup = MEGEVE, drop = CHAMONIX, stops, scheduledFor, ...options } = {},
   ) {
-    const quote = await client.post('/quotes', { pickup, drop, scheduledFor });
+    const quote = await client.post('/quotes', { pickup, drop, stops, scheduledFor });
     return {
       quoteId: quote.id,
       vehicleClass: 'sedan',

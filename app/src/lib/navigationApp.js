@@ -2,6 +2,7 @@ import { decode } from '@mapbox/polyline';
 import { Platform } from 'react-native';
 import { metresBetween } from '#rules/geo.js';
 import { fetchNavigation } from '../services/driving';
+import { nearestIndex } from '../utils/legLine';
 import { openLink } from './openLink';
 
 /** As many as Google Maps takes in a phone's browser. */
@@ -26,8 +27,7 @@ function navigationUrl({ destination, waypoints }) {
 /** Points spread over what is left of our own line, which follows open roads. */
 function waypointsAhead(route, car) {
   const line = route ? decode(route).map(([lat, lng]) => ({ lat, lng })) : [];
-  const gaps = line.map((point) => (car ? metresBetween(car, point) : 0));
-  const ahead = line.slice(gaps.indexOf(gaps.reduce((a, b) => Math.min(a, b), Infinity)));
+  const ahead = car ? line.slice(nearestIndex(line, car)) : line;
   if (ahead.length === 0 || metresBetween(ahead[0], ahead.at(-1)) < WAYPOINTS_FROM_M) return [];
   const share = ahead.length / (SPARE_WAYPOINTS + 1);
   const picks = Array.from({ length: SPARE_WAYPOINTS }, (_, i) => Math.floor((i + 1) * share));
@@ -39,7 +39,8 @@ function waypointsAhead(route, car) {
  * cannot be asked, or has not heard that this leg began, the line on the phone gives them.
  */
 export async function openNavigationApp({ trip, goal, route, car }) {
-  const fromServer = trip.unsent ? null : await fetchNavigation(trip.id).catch(() => null);
+  const fromServer =
+    trip.unsent || trip.stray ? null : await fetchNavigation(trip.id).catch(() => null);
   const way = fromServer ?? { destination: goal, waypoints: waypointsAhead(route, car) };
   await openLink(navigationUrl(way));
 }

@@ -1,7 +1,9 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Route from 'lucide-react-native/icons/route';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { useProposedCount } from '../hooks/driver/useAgenda';
 import { ReceiptScreen } from '../screens/account/ReceiptScreen';
 import { RiddenTripsScreen } from '../screens/account/RiddenTripsScreen';
 import { accountMenu, accountScreens } from './accountScreens';
@@ -23,6 +25,7 @@ const SCREENS = [
 
 const MENU = [
   { name: 'DriverHome', icon: CarFront },
+  { name: 'Days', icon: CalendarCheck, title: 'days.title', useCount: useProposedCount },
   { name: 'Shifts', icon: CalendarClock, title: 'shifts.title' },
   { name: 'Earnings', icon: Wallet },
   ...supportMenu,

@@ -6,16 +6,20 @@ import { useSession } from '../store/session';
 import { rootNavigation } from './ScreenStack';
 import { tripRoute } from './tripRoute';
 
-/** These are about a trip that the driver cannot open: the home screen tells the rest. */
-const WITHOUT_TRIP = ['offer', 'unassigned', 'reservation_proposed'];
+/** These are about a trip that the driver cannot open, or need not. */
+const WITHOUT_TRIP = ['offer', 'unassigned', 'reservation_proposed', 'go_online'];
 
 /** The types that open a screen of their own, and not their trip's. */
 const SCREEN_OF_TYPE = {
   alert: 'Alerts',
   urgent_alert: 'Alerts',
   chat_message: 'Chat',
-  papers_expiring: 'DriverApplication',
-  papers_expired: 'DriverApplication',
+  reservation_proposed: 'Days',
+  go_online: 'DriverHome',
+  application_rejected: 'DriverHome',
+  suspended: 'DriverHome',
+  papers_expiring: 'DriverHome',
+  papers_expired: 'DriverHome',
 };
 
 /** Whether this screen tells what the notification says. */
@@ -31,12 +35,19 @@ function show(name, params) {
     rootNavigation.isReady() && rootNavigation.getRootState().routeNames.includes(name);
   if (!offered) return;
   closeDrawer();
-  rootNavigation.navigate(name, params);
+  // A home screen is gone back to, and never stacked on itself.
+  rootNavigation.navigate(name, params, {
+    pop: name === rootNavigation.getRootState().routes[0].name,
+  });
 }
 
 /** Opens the thread or the trip that a notification is about, as the trip stands by now. */
 export async function openNotification({ type, tripId, threadId }) {
-  if (SCREEN_OF_TYPE[type]) return show(SCREEN_OF_TYPE[type], tripId ? { tripId } : undefined);
+  if (SCREEN_OF_TYPE[type])
+    return show(
+      SCREEN_OF_TYPE[type],
+      tripId && !WITHOUT_TRIP.includes(type) ? { tripId } : undefined,
+    );
   if (threadId) return show('Thread', { threadId });
   if (!tripId || WITHOUT_TRIP.includes(type)) return;
   const queryKey = tripKey(tripId);

@@ -17,3 +17,4 @@ export const fetchNotifications = async () => (await api.get('/notifications')).
 export const postSeen = (ids) => api.post('/notifications/seen', { ids });
 export const applyToDrive = (application) =>
   write.post(i18n.t('action.applyToDrive'), '/me/driver-application', application);
+export const givePapers = (papers) => write.patch(i18n.t('ownPapers.action'), '/me/papers', papers);

@@ -14,8 +14,15 @@ export async function postFixes(fixes, online) {
 }
 
 export const postOffline = () => api.post('/presence', { online: false });
-export const postStatus = ({ tripId, status, at }) =>
-  api.post(`/trips/${tripId}/status`, { status, at });
+
+/**
+ * Resolves to the trip. A repeat changes nothing, so it needs no request key.
+ * @param {import('../utils/taps').Tap} tap
+ */
+export const postTap = ({ tripId, status, stop, at, answer }) =>
+  stop
+    ? api.post(`/trips/${tripId}/stops`, { ...stop, at })
+    : api.post(`/trips/${tripId}/status`, { status, at, answer });
 
 export const fetchOffers = async () => (await api.get('/offers')).offers;
 export const acceptOffer = (id) => write.post(i18n.t('action.acceptOffer'), `/offers/${id}/accept`);

@@ -16,7 +16,7 @@ export const isFarFromRegion = (point) =>
 export const wayText = ({ pickupAddress, dropAddress }) =>
   [pickupAddress, dropAddress].map((address) => shortName({ address })).join(' → ');
 
-export const sameDay = (a, b) => inAlps(a).hasSame(inAlps(b), 'day');
+const sameDay = (a, b) => inAlps(a).hasSame(inAlps(b), 'day');
 
 export const startOfWeek = (instant) => inAlps(instant).startOf('week').toISODate();
 
@@ -38,3 +38,6 @@ export const totalsByDay = ({ trips }) =>
 /** The day `offset` days into a week that starts on the date `startsOn`. */
 export const dayOfWeek = (startsOn, offset) =>
   inAlps(`${startsOn}T12:00Z`).plus({ days: offset }).setLocale(i18n.language);
+
+/** Whether the driver has yet to meet somebody in an airport's hall. */
+export const isToBeMet = ({ airport, startedAt }) => airport?.end === 'pickup' && !startedAt;

@@ -7,5 +7,3 @@ export const vehicleName = ({ make, model }) => `${make} ${model}`;
 /** A quick reply travels as a key, and is put into words in its reader's language. */
 export const chatText = ({ body, quickReply }) =>
   quickReply ? i18n.t(`chat.quick.${quickReply}`) : body;
-
-export const legOf = (status) => (status === 'in_progress' ? 'drop' : 'pickup');

@@ -1,5 +1,5 @@
 import { presencePost } from '#rules/schemas/tracking.js';
-import { createPhone, OFFER } from './phone';
+import { createPhone, OFFER, TRIP } from './phone';
 
 const START = Date.parse('2027-02-10T09:00:00Z');
 const secondsOf = (at) => (Date.parse(at) - START) / 1000;
@@ -118,8 +118,8 @@ test('taps and fixes made without signal survive a kill, and keep their order an
   server.reachable = false;
   await app.locate(45.9);
   await app.locate(45.901);
-  await Promise.all([duty.tap('trip-1', 'in_progress'), app.locate(45.902)]);
-  await duty.tap('trip-1', 'completed');
+  await Promise.all([duty.tap(TRIP, { status: 'in_progress' }), app.locate(45.902)]);
+  await duty.tap(TRIP, { status: 'completed' });
   await duty.flush();
   expect(app.state().taps.map(({ status }) => status)).toEqual(['in_progress', 'completed']);
 
@@ -136,7 +136,7 @@ test('a phone an hour slow dates its taps by the server’s clock, even restarte
   await app.locate(45.9);
   server.reachable = false;
   const duty = await (await phone.launch()).open();
-  await duty.tap('trip-1', 'arrived');
+  await duty.tap(TRIP, { status: 'arrived' });
   await duty.flush();
 
   server.reachable = true;
@@ -154,8 +154,8 @@ test('an answer that took 8 s does not date the next fix before the last', async
 test('after a cancellation every tap is still reported, the driver is told once, and the queue moves on', async () => {
   const { duty } = await online();
   server.reachable = false;
-  await duty.tap('trip-1', 'in_progress');
-  await duty.tap('trip-1', 'completed');
+  await duty.tap(TRIP, { status: 'in_progress' });
+  await duty.tap(TRIP, { status: 'completed' });
   await duty.flush();
 
   const woken = await phone.launch('background');
@@ -175,12 +175,12 @@ test('after a cancellation every tap is still reported, the driver is told once,
 test('a cancellation that the driver has read is not told again for the next queued tap', async () => {
   const { app, duty } = await online();
   server.answer = ({ status }) => status && { status: 409, data: { code: 'trip_cancelled' } };
-  await duty.tap('trip-1', 'arrived');
+  await duty.tap(TRIP, { status: 'arrived' });
   await duty.flush();
   expect(app.state().refusals).toHaveLength(1);
   await duty.dismissRefusal(app.state().refusals[0]);
 
-  await duty.tap('trip-1', 'in_progress');
+  await duty.tap(TRIP, { status: 'in_progress' });
   await duty.flush();
   expect(app.state()).toMatchObject({ taps: [], refusals: [] });
 });
@@ -192,7 +192,7 @@ test.each([
 ])('%s does not make the queue give up a tap', async (_, answer) => {
   const { app, duty } = await online();
   server.answer = () => answer;
-  await duty.tap('trip-1', 'arrived');
+  await duty.tap(TRIP, { status: 'arrived' });
   await duty.flush();
   expect(app.state()).toMatchObject({ taps: [{ status: 'arrived' }], refusals: [] });
 
@@ -247,7 +247,7 @@ test('a tap outlives a session that the server has ended, and goes out at the ne
   const { app, duty } = await online();
   const user = phone.disk.get('user');
   server.answer = () => ({ status: 401, data: { code: 'unauthorized' } });
-  await duty.tap('trip-1', 'completed');
+  await duty.tap(TRIP, { status: 'completed' });
   await duty.flush();
   await app.session.endSession();
 

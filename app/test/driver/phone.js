@@ -10,6 +10,8 @@ export const OFFER = {
   dropAddress: 'Aéroport de Genève',
 };
 
+export const TRIP = { id: 'trip-1', status: 'arrived', driverId: DRIVER.id, stops: [] };
+
 const ALLOWED = { granted: true, ios: { scope: 'always', accuracy: 'full' } };
 
 function storageOn(disk) {
@@ -33,7 +35,7 @@ const adapterFor = (server) => async (config) => {
   };
   server.requests.push(request);
   const usual = { offers: server.offers, id: config.url.split('/')[2], status: request.status };
-  const { status = 200, data = usual } = server.answer(request) ?? {};
+  const { status = 200, data = usual } = (await server.answer(request)) ?? {};
   const response = { status, data, headers: { 'x-server-time': Date.now() + server.aheadMs } };
   if (status >= 400) throw { isAxiosError: true, response, config };
   return response;
@@ -54,6 +56,7 @@ export function createPhone() {
     jest.doMock('@react-native-async-storage/async-storage', () => storageOn(disk));
     jest.doMock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
     jest.doMock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+    let openJobs = 0;
     require('react-native').AppState.currentState = appState;
     await require('expo-secure-store').setItemAsync('sessionToken', 'secret');
     require('../../src/lib/api').api.defaults.adapter = adapterFor(server);
@@ -75,6 +78,7 @@ export function createPhone() {
     return {
       location,
       taskName,
+      openJobs: () => openJobs,
       session,
       notifications: require('expo-notifications'),
       state: require('../../src/store/duty').useDuty.getState,
@@ -85,11 +89,16 @@ export function createPhone() {
         return require('../../src/lib/duty/session').dutyOf(DRIVER.id);
       },
 
-      /** Five seconds on, the system hands the task a position. */
-      locate(latitude) {
+      /**
+       * Five seconds on, the system hands the task a position. Android's job stays open until the
+       * task resolves: LocationTaskConsumer.didExecuteJob, and TaskManager's listener.
+       */
+      async locate(latitude) {
         jest.setSystemTime(Date.now() + 5000);
         const coords = { latitude, longitude: 6.6, heading: -1, speed: 14, accuracy: 8 };
-        return task({ data: { locations: [{ coords, timestamp: Date.now() }] }, error: null });
+        openJobs += 1;
+        await task({ data: { locations: [{ coords, timestamp: Date.now() }] }, error: null });
+        openJobs -= 1;
       },
     };
   }

@@ -15,6 +15,7 @@ import {
 import { useDataExport } from '../../hooks/account/useDataExport';
 import { useUser } from '../../store/session';
 import { ConfirmDialog, ErrorNotice, ListRow, Stack } from '../common';
+import { SignOutWarnings } from '../driver/SignOutWarnings';
 import { BillingRow } from '../payment/BillingRow';
 import { DeletionDebtNotice } from '../payment/DebtNotices';
 
@@ -69,7 +70,7 @@ export function AccountActions({ onApply }) {
           onPress={onApply}
         />
       )}
-      {role === 'driver' && driverStatus !== 'approved' && (
+      {['pending', 'rejected'].includes(driverStatus) && (
         <ConfirmedRow texts="profile.withdraw" icon={Undo2} mutation={withdraw} />
       )}
       <ListRow
@@ -81,7 +82,9 @@ export function AccountActions({ onApply }) {
         onPress={dataExport.mutate}
       />
       <ErrorNotice error={dataExport.error} />
-      <ConfirmedRow texts="profile.signOut" icon={LogOut} mutation={signOut} />
+      <ConfirmedRow texts="profile.signOut" icon={LogOut} mutation={signOut}>
+        {role === 'driver' && <SignOutWarnings />}
+      </ConfirmedRow>
       <ConfirmedRow danger texts="profile.delete" icon={Trash} mutation={eraseAccount}>
         <DeletionDebtNotice />
       </ConfirmedRow>

@@ -7,6 +7,7 @@ import { useBottomInset } from '../../hooks/common/useBottomInset';
 import { useGuardedPress } from '../../hooks/common/useGuardedPress';
 import { useReduceMotion } from '../../hooks/common/useReduceMotion';
 import { useWide } from '../../hooks/common/useWide';
+import { useInterrupted } from '../../store/interruption';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { column, Row, Stack } from './Layout';
@@ -32,7 +33,8 @@ export function Dialog({ visible, covered, title, onClose, footer, children }) {
   const wide = useWide();
   const paddingBottom = useBottomInset() + spacing.sm;
   const still = useReduceMotion();
-  if (!visible) return null;
+  const interrupted = useInterrupted();
+  if (!visible || interrupted) return null;
   return (
     <Modal
       transparent

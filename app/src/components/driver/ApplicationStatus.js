@@ -1,51 +1,83 @@
 import { useNavigation } from '@react-navigation/native';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useService, useWithdrawApplication } from '../../hooks/account/useAccount';
-import { BottomBar, Button, EmptyState, ErrorNotice, Screen, Stack } from '../common';
+import { BottomBar, Button, ConfirmDialog, EmptyState, Screen, Stack } from '../common';
+import { UnreadNews } from '../ui/UnreadNews';
+import { UnsentNotice } from './DutyNotices';
 import { DutySwitch } from './DutySwitch';
 import { VehicleCard } from './VehicleCard';
 
-/** The home of a driver whose application is pending or was rejected. */
+const STANDINGS = {
+  pending: { icon: Hourglass, tone: 'warning', remedy: 'DriverApplication', mayWithdraw: true },
+  rejected: { icon: CircleX, tone: 'danger', remedy: 'DriverApplication', mayWithdraw: true },
+  suspended: { icon: CirclePause, tone: 'danger', remedy: 'NewThread' },
+};
+
+function Withdrawal() {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const withdraw = useWithdrawApplication();
+  return (
+    <>
+      <Button
+        small
+        variant="ghost"
+        label={t('driverHome.withdraw')}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        visible={asking}
+        danger
+        title={t('profile.withdraw.title')}
+        body={t('profile.withdraw.body')}
+        confirmLabel={t('profile.withdraw.confirm')}
+        loading={withdraw.isPending}
+        error={withdraw.error}
+        onConfirm={withdraw.mutate}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+/** The home of a driver who may not work: not yet, not at all, or not for now. */
 export function ApplicationStatus({ user: { driverStatus, vehicle } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const withdraw = useWithdrawApplication();
   const contact = useService().data?.company.contact;
-  const pending = driverStatus === 'pending';
+  const status = STANDINGS[driverStatus] ? driverStatus : 'suspended';
+  const { icon, tone, remedy, mayWithdraw } = STANDINGS[status];
   return (
     <Screen
       leading="menu"
-      title={t('driverHome.application')}
+      title={t(mayWithdraw ? 'driverHome.application' : 'driverHome.account')}
       footer={
         <BottomBar>
-          <DutySwitch driverStatus={driverStatus} />
+          <DutySwitch driverStatus={status} />
         </BottomBar>
       }
     >
+      <UnsentNotice />
+      <UnreadNews />
       <EmptyState
-        icon={pending ? Hourglass : CircleX}
-        tone={pending ? 'warning' : 'danger'}
-        title={t(`driverHome.${driverStatus}.title`)}
-        body={t(`driverHome.${driverStatus}.body`, { contact, context: contact && 'contact' })}
+        icon={icon}
+        tone={tone}
+        title={t(`driverHome.${status}.title`)}
+        body={t(`driverHome.${status}.body`, { contact, context: contact && 'contact' })}
       />
       {vehicle && <VehicleCard vehicle={vehicle} />}
-      <ErrorNotice error={withdraw.error} />
       <Stack gap="xs">
         <Button
           small
-          variant={pending ? 'outline' : 'filled'}
-          label={t(`driverHome.${driverStatus}.change`)}
-          onPress={() => navigation.navigate('DriverApplication')}
+          variant={status === 'pending' ? 'outline' : 'filled'}
+          label={t(`driverHome.${status}.change`)}
+          onPress={() => navigation.navigate(remedy)}
         />
-        <Button
-          small
-          variant="ghost"
-          label={t('driverHome.withdraw')}
-          loading={withdraw.isPending}
-          onPress={withdraw.mutate}
-        />
+        {mayWithdraw && <Withdrawal />}
       </Stack>
     </Screen>
   );

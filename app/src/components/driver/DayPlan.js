@@ -1,51 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
-import { hasEnded } from '#rules/tripStates.js';
-import { sameDay } from '../../utils/driving';
 import { formatClock } from '../../utils/format';
+import { dateOf } from '../../utils/shifts';
 import { ListRow, QueryState, SkeletonCards, Stack, Text } from '../common';
 import { TripCard } from '../trip/TripCard';
 import { Section } from '../ui/Section';
-import { ShowMore } from '../ui/ShowMore';
+import { DayCards } from './DayCard';
 import { EarnedRow } from './EarnedRow';
-import { LeaveBadge } from './LeaveBadge';
 
-function Trips({ title, trips, children }) {
+export function DriverTripCard({ trip }) {
   const navigation = useNavigation();
+  return (
+    <TripCard
+      trip={trip}
+      selected={trip.status !== 'scheduled'}
+      onPress={() => navigation.navigate('DriverTrip', { tripId: trip.id })}
+    />
+  );
+}
+
+function Period({ title, days, trips, children }) {
   return (
     <Stack>
       <Text role="heading" aria-level={2} variant="heading">
         {title}
       </Text>
+      <DayCards days={days} />
       {trips.map((trip) => (
-        <TripCard
-          key={trip.id}
-          trip={trip}
-          selected={trip.status !== 'scheduled'}
-          onPress={() => navigation.navigate('DriverTrip', { tripId: trip.id })}
-        >
-          <LeaveBadge trip={trip} />
-        </TripCard>
+        <DriverTripCard key={trip.id} trip={trip} />
       ))}
       {children}
     </Stack>
   );
 }
 
-/** Today's trips, to come and `done`, then those assigned for later days. */
-export function DayPlan({ query, done, now }) {
+/** Today's trips, to come and `done`, then the later `days`. */
+export function DayPlan({ query, days, done, now }) {
   const { t } = useTranslation();
-  const isLater = (trip) =>
-    trip.status === 'scheduled' && new Date(trip.pickupAt) > now && !sameDay(trip.pickupAt, now);
+  const navigation = useNavigation();
 
-  function draw(trips) {
-    const today = trips.filter((trip) => !isLater(trip) && !hasEnded(trip.status));
-    const later = trips.filter(isLater);
+  function draw(assigned) {
+    // The two are read apart, and the signal may have gone between them.
+    const isInNoDay = ({ id, status }) =>
+      status === 'scheduled' && !days.some(({ legs }) => legs.some(({ tripId }) => tripId === id));
+    const period = (holds) => ({
+      days: days.filter(({ date }) => holds(date)),
+      trips: assigned.filter((trip) => isInNoDay(trip) && holds(dateOf(trip.pickupAt))),
+    });
+    const today = period((date) => date <= dateOf(now));
     return (
       <>
-        <Trips title={t('driverHome.today')} trips={today}>
-          {today.length + done.length === 0 && (
+        <Period title={t('driverHome.today')} {...today}>
+          {today.days.length + today.trips.length + done.length === 0 && (
             <ListRow
               icon={CalendarCheck}
               tone="neutral"
@@ -60,9 +68,16 @@ export function DayPlan({ query, done, now }) {
               ))}
             </Section>
           )}
-        </Trips>
-        {later.length > 0 && <Trips title={t('driverHome.later')} trips={later} />}
-        <ShowMore query={query} />
+        </Period>
+        <Period title={t('driverHome.later')} {...period((date) => date > dateOf(now))}>
+          <ListRow
+            chevron
+            icon={CalendarClock}
+            title={t('driverHome.shifts.title')}
+            subtitle={t('driverHome.shifts.body')}
+            onPress={() => navigation.navigate('Shifts')}
+          />
+        </Period>
       </>
     );
   }

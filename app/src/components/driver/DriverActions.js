@@ -1,27 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
 import FileCheck from 'lucide-react-native/icons/file-check';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Phone from 'lucide-react-native/icons/phone';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canMove } from '#rules/tripStates.js';
+import { travellerOf } from '#rules/party.js';
 import { openLink } from '../../lib/openLink';
 import { Row } from '../common';
 import { ChatButton } from '../live/ChatButton';
 import { Action } from '../live/TripActions';
-import { GiveUpDialog } from './GiveUpDialog';
+import { GiveUp } from './GiveUp';
 import { ProofDialog } from './ProofDialog';
 
 export function DriverActions({ trip }) {
   const { t } = useTranslation();
-  const [dialog, setDialog] = useState(null);
-  const phone = trip.rider?.phone;
-  const mayCancel = canMove(trip.status, 'cancelled');
-  const close = () => setDialog(null);
+  const navigation = useNavigation();
+  const [proving, setProving] = useState(false);
+  const phone = travellerOf(trip)?.phone;
   // A tablet has no dialler, and the number is on show.
   const call = () => openLink(`tel:${phone}`).catch(() => {});
   return (
     <Row top gap="none">
-      {trip.status !== 'scheduled' && (
+      {trip.status !== 'scheduled' && !trip.stray && (
         <ChatButton trip={trip} as={Action} caption={t('chat.title')} tone="brand" />
       )}
       {phone ? <Action icon={Phone} caption={t('driverTrip.call')} onPress={call} /> : null}
@@ -29,19 +29,15 @@ export function DriverActions({ trip }) {
         icon={FileCheck}
         caption={t('proof.short')}
         label={t('proof.title')}
-        onPress={() => setDialog('proof')}
+        onPress={() => setProving(true)}
       />
-      {mayCancel && (
-        <Action
-          icon={X}
-          tone="danger"
-          caption={t('controls.cancel')}
-          label={t('live.cancel')}
-          onPress={() => setDialog('cancel')}
-        />
-      )}
-      {dialog === 'proof' && <ProofDialog trip={trip} onClose={close} />}
-      {dialog === 'cancel' && mayCancel && <GiveUpDialog trip={trip} onClose={close} />}
+      <Action
+        icon={LifeBuoy}
+        caption={t('controls.support')}
+        onPress={() => navigation.navigate('NewThread', { tripId: trip.id })}
+      />
+      <GiveUp trip={trip} />
+      {proving && <ProofDialog trip={trip} onClose={() => setProving(false)} />}
     </Row>
   );
 }

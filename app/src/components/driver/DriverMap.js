@@ -12,7 +12,7 @@ import { MapTopBar } from '../ui/MapTopBar';
 import { StatusPill } from '../ui/StatusPill';
 import { useManualPosition } from './DutyNotices';
 
-const MOST_AT_REST = 0.48;
+const MOST_AT_REST = 0.6;
 const USUAL_SUMMARY = 200;
 
 /**

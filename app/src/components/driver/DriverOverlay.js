@@ -1,9 +1,9 @@
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 import { useService } from '../../hooks/account/useAccount';
+import { useDepartureAlarms } from '../../hooks/driver/useAlarms';
 import { useAssignedTrips } from '../../hooks/driver/useDriving';
 import { useDutyKeeper } from '../../hooks/driver/useDutyControls';
 import { useOffer } from '../../hooks/driver/useOffers';
-import { guardWholeScreen } from '../../lib/secondTap';
 import { rootNavigation } from '../../navigation/ScreenStack';
 import { closeDrawer } from '../../store/drawer';
 import { LocationDialog } from './LocationDialog';
@@ -21,15 +21,11 @@ function showTrip(tripId) {
 /** What reaches a driver on any screen: an offer, a trip to resume, a question or a refusal. */
 export function DriverOverlay() {
   useDutyKeeper();
+  useDepartureAlarms();
   // Read ahead, so that the proof of booking has the company's details where there is no signal.
   useService();
   const offer = useOffer();
   const underWayId = useAssignedTrips().underWay?.id;
-
-  const offerId = offer?.id;
-  useLayoutEffect(() => {
-    if (offerId) guardWholeScreen();
-  }, [offerId]);
 
   useEffect(() => {
     if (!underWayId) return undefined;

@@ -4,6 +4,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { STALE_AFTER } from '#rules/limits.js';
+import { SECOND } from '#rules/time.js';
 import { useService } from '../../hooks/account/useAccount';
 import { goOnline, placeCar, resumeDuty } from '../../hooks/driver/useDutyControls';
 import { useNow } from '../../hooks/common/useNow';
@@ -14,21 +15,27 @@ import { Notice } from '../common';
 /** The driver is told before the rider is, and before offers stop coming. */
 const WARN_AFTER_MS = STALE_AFTER / 2;
 
-const silentSince = (heardAt) => heardAt !== null && Date.now() - heardAt > WARN_AFTER_MS;
+/** With signal, a tap is answered sooner than this, and before a notice could be read. */
+const SLOW_ANSWER_MS = 2 * SECOND;
+
+const isOlder = (time, ms) => time !== null && Date.now() - time > ms;
 
 export function SilenceNotice() {
   const { t } = useTranslation();
   const connected = useOnline();
   const heardAt = useDuty((duty) => duty.heardAt);
+  const waiting = useDuty((duty) => duty.waitingSince !== null);
   useNow();
-  if (!silentSince(heardAt)) return null;
+  if (!isOlder(heardAt, WARN_AFTER_MS)) return null;
+  // Location is at fault only when all that the phone had to send has been answered.
+  const noFix = connected && !waiting;
   return (
     <Notice
       tone="warning"
       title={t('duty.silent.title')}
-      action={connected && { label: t('duty.silent.restart'), onPress: resumeDuty }}
+      action={noFix && { label: t('duty.silent.restart'), onPress: resumeDuty }}
     >
-      {t(connected ? 'duty.silent.noFix' : 'duty.silent.noSignal')}
+      {t(noFix ? 'duty.silent.noFix' : 'duty.silent.noSignal')}
     </Notice>
   );
 }
@@ -37,10 +44,11 @@ export function UnsentNotice() {
   const { t } = useTranslation();
   const connected = useOnline();
   const count = useDuty((duty) => duty.taps.length);
-  // With signal, a tap is answered before this could be read.
-  if (count === 0 || connected) return null;
+  const waitingSince = useDuty((duty) => duty.waitingSince);
+  useNow();
+  if (count === 0 || (connected && !isOlder(waitingSince, SLOW_ANSWER_MS))) return null;
   return (
-    <Notice icon={CloudUpload} title={t('duty.unsent.title', { count })}>
+    <Notice tone="warning" icon={CloudUpload} title={t('duty.unsent.title', { count })}>
       {t('duty.unsent.body')}
     </Notice>
   );

@@ -1,15 +1,19 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { bookedMinutes } from '#rules/stops.js';
 import { msBetween } from '#rules/time.js';
 import { colors, radius, shadows, sizes, spacing } from '../../constants';
 import { useAcceptOffer, useDeclineOffer } from '../../hooks/driver/useOffers';
 import { useHeight } from '../../hooks/common/useHeight';
 import { useNow } from '../../hooks/common/useNow';
+import { guardWholeScreen } from '../../lib/secondTap';
 import { showBanner } from '../../store/banner';
 import { useDuty } from '../../store/duty';
+import { interrupt } from '../../store/interruption';
 import { endsOf } from '../../utils/draft';
 import { formatDateTime, formatKm, formatMinutes, formatMoney } from '../../utils/format';
 import {
@@ -29,7 +33,7 @@ import { RouteEnds } from '../trip/RouteEnds';
 import { MapTopBar } from '../ui/MapTopBar';
 import { StatusPill } from '../ui/StatusPill';
 import { CountdownRing } from './CountdownRing';
-import { Party } from './Party';
+import { Party, Requests } from './Party';
 
 const TICK_MS = 200;
 
@@ -56,7 +60,7 @@ function Terms({ offer }) {
         <Stat label={t('offer.away')} value={formatMinutes(Math.max(1, offer.etaMin))} />
         <Stat
           label={t('offer.trip')}
-          value={`${formatKm(offer.distanceKm)} · ${formatMinutes(offer.durationMin)}`}
+          value={`${formatKm(offer.distanceKm)} · ${formatMinutes(bookedMinutes(offer))}`}
         />
       </Row>
       {offer.scheduledFor && (
@@ -66,11 +70,22 @@ function Terms({ offer }) {
           label={t('offer.bookedFor', { time: formatDateTime(offer.scheduledFor) })}
         />
       )}
+      <Requests of={offer} />
       <Divider />
-      <RouteEnds from={offer.pickupAddress} to={offer.dropAddress} />
+      <RouteEnds from={offer.pickupAddress} stops={offer.stops} to={offer.dropAddress} />
       <Party of={offer} />
     </>
   );
+}
+
+/** Clears the way for the card, for as long as it is on show. */
+function useWholeScreen(shown) {
+  useLayoutEffect(() => {
+    if (!shown) return undefined;
+    guardWholeScreen();
+    Keyboard.dismiss();
+    return interrupt();
+  }, [shown]);
 }
 
 /** Covers whatever screen the driver is on, until it is answered, lapses or its trip goes. */
@@ -82,11 +97,19 @@ export function OfferCard({ offer, onAccepted }) {
   const onGone = ({ message }) => showBanner({ title: message, tone: 'warning' });
   const accept = useAcceptOffer(offer, { onAccepted, onGone });
   const decline = useDeclineOffer(offer);
-  if (useTimeLeft(offer) <= 0 && !accept.isPending) return null;
+  const shown = useTimeLeft(offer) > 0 || accept.isPending;
+  useWholeScreen(shown);
+  if (!shown) return null;
 
   return (
     <View role="dialog" aria-modal aria-label={t('offer.title')} style={styles.cover}>
-      <MapView {...endsOf(offer)} car={car} interactive={false} insets={{ top, bottom: covered }} />
+      <MapView
+        {...endsOf(offer)}
+        stops={offer.stops}
+        car={car}
+        interactive={false}
+        insets={{ top, bottom: covered }}
+      />
       <MapTopBar style={styles.bar}>
         <StatusPill icon={BellRing} label={t('offer.title')} />
       </MapTopBar>

@@ -19,6 +19,9 @@ export function ProofDialog({ trip, onClose }) {
       siren: company?.siren,
     },
     rider: { name: trip.rider?.name, phone: spacedPhone(trip.rider?.phone) },
+    ...(trip.passenger && {
+      passenger: { name: trip.passenger.name, phone: spacedPhone(trip.passenger.phone) },
+    }),
     booking: {
       bookedAt: inFull(trip.createdAt),
       pickupAt: inFull(trip.pickupAt),

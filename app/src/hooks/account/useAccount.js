@@ -33,6 +33,7 @@ function rememberUser(user) {
 const useUserChange = (mutationFn) => useWrite(mutationFn, { onSuccess: rememberUser });
 
 export const useUpdateProfile = () => useUserChange(account.changeProfile);
+export const useGivePapers = () => useUserChange(account.givePapers);
 export const useWithdrawApplication = () => useUserChange(account.withdrawApplication);
 
 export function useApplyToDrive() {

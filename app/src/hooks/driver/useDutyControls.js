@@ -28,8 +28,12 @@ export async function placeCar(point) {
 }
 
 export const goOffline = async () => (await duty()).goOffline();
-export const tapStatus = async (tripId, status) => (await duty()).tap(tripId, status);
 export const dismissRefusal = async (refusal) => (await duty()).dismissRefusal(refusal);
+
+export async function takeStep(trip, step) {
+  await (await duty()).tap(trip, step);
+  if (step.status === 'driver_en_route' && !useDuty.getState().online) await goOnline();
+}
 
 export async function resumeDuty() {
   if (!(await (await duty()).resume())) setLocationStep('refused');

@@ -8,6 +8,7 @@ import { acceptOffer, declineOffer, fetchOffers } from '../../services/driving';
 import { usePollInterval } from '../../services/socket';
 import { useUser } from '../../store/session';
 import { useWrite } from '../common/useWrite';
+import { daysKey } from './useDays';
 
 export const offersKey = ['offers'];
 staleOn(['offers'], offersKey);
@@ -37,6 +38,7 @@ export const useAcceptOffer = ({ id }, { onAccepted, onGone }) =>
   useWrite(() => acceptOffer(id), {
     onSuccess(trip) {
       rememberAssigned(trip);
+      refetch(daysKey);
       onAccepted(trip);
       return dropOffer(id);
     },

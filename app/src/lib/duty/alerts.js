@@ -36,12 +36,13 @@ export function announceOffers(offers) {
   announced = open;
 }
 
-const EXPLAINED = ['trip_cancelled', 'reassigned', 'driver_busy'];
+const EXPLAINED = ['trip_cancelled', 'trip_ended', 'reassigned', 'driver_busy'];
 
 /** The title and body that tell a driver why a tap was refused. */
-export function describeRefusal({ code, message }) {
+export function describeRefusal({ code, message, kept }) {
   const words = `duty.refused.${EXPLAINED.includes(code) ? code : 'other'}`;
-  return { title: i18n.t(`${words}.title`), body: i18n.t(`${words}.body`, { message }) };
+  const body = kept ? i18n.t('duty.refused.kept') : i18n.t(`${words}.body`, { message });
+  return { title: i18n.t(`${words}.title`), body };
 }
 
 /** In front, the app shows a dialog instead. */

@@ -14,9 +14,13 @@ const { getState, setState } = useDuty;
 
 const isTap = ({ kind }) => kind === 'tap';
 
-function showTaps(entries) {
+function showQueue(entries) {
   const taps = entries.filter(isTap);
-  if (taps.length !== getState().taps.length) setState({ taps });
+  const { taps: shown, waitingSince } = getState();
+  setState({
+    taps: taps.length === shown.length ? shown : taps,
+    waitingSince: entries.length > 0 ? (waitingSince ?? Date.now()) : null,
+  });
 }
 
 /** A driver's working state on this phone: online or not, the position, and what waits to be sent. */
@@ -42,23 +46,27 @@ export async function openDuty(accountId) {
     accountId,
     storage: AsyncStorage,
     deliver: createSender({ save, onBarred: stop }),
-    onChange: showTaps,
+    onChange: showQueue,
   });
   setState({ accountId, car: getState().placed });
 
+  /** Resolves once they are saved, without waiting for the server. */
   async function send(readings) {
     for (const { time, speed, ...fix } of readings) {
       await outbox.add({ kind: 'fix', fix: { ...fix, at: stampFix(time) } });
     }
-    await outbox.flush();
+    outbox.flush();
   }
 
-  /** Takes the device's new readings. Resolves once they have been sent, or could not be. */
+  /** Takes the device's new readings. Android counts the time until it resolves against a quota. */
   async function report(readings) {
     const { online, placed } = getState();
     if (!online || placed) return stopLocating();
     setState({ car: readings.at(-1) });
     await send(sampler.take(readings));
+    // An app that the system started with no screen is shut 2 s later, which would cut the upload.
+    const hasScreens = heartbeat !== null;
+    if (!hasScreens) await outbox.flush();
   }
 
   function beat() {
@@ -129,8 +137,10 @@ export async function openDuty(accountId) {
     },
 
     /** Resolves once the tap is saved, without waiting for the server. */
-    async tap(tripId, status) {
-      await outbox.add({ kind: 'tap', tripId, status, at: stampTap(Date.now()) });
+    async tap(trip, step) {
+      const at = stampTap(Date.now());
+      if (step.status === 'in_progress') save({ ride: { ...trip, unsent: false } });
+      await outbox.add({ kind: 'tap', tripId: trip.id, ...step, at });
       outbox.flush();
     },
 

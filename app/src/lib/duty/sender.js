@@ -1,15 +1,20 @@
+import { metresBetween } from '#rules/geo.js';
 import { meKey } from '../../hooks/account/useAccount';
+import { refreshTimesToLeave } from '../../hooks/driver/useDays';
 import { offersKey } from '../../hooks/driver/useOffers';
-import { tripKey, tripListsKey } from '../../hooks/trip/useTrips';
-import { postFixes, postOffline, postStatus } from '../../services/driving';
+import { postFixes, postOffline, postTap } from '../../services/driving';
 import { useDuty } from '../../store/duty';
 import { queryClient, refetch } from '../queryClient';
-import { announceOffers, announceRefusal, armSilenceAlarm } from './alerts';
+import { announceOffers, armSilenceAlarm } from './alerts';
 import { rememberAssigned } from './assigned';
 import { clockGap, isOtherGap } from './clock';
+import { createRefusalLog } from './refusals';
 
 /** An ended session, a timeout or a rate limit: none is a verdict on what was sent. */
 const TRY_AGAIN_STATUSES = [401, 408, 429];
+
+/** A car that has moved this far has another time to leave. */
+const MOVED_M = 2000;
 
 const idsOf = (offers) => offers?.map(({ id }) => id).join();
 
@@ -18,8 +23,14 @@ const idsOf = (offers) => offers?.map(({ id }) => id).join();
  * so that the queue moves on, and rejects when the entries must be sent again.
  */
 export function createSender({ save, onBarred }) {
-  // The trip that the driver was last told is gone, even if they have since closed that notice.
-  let lostTripId = null;
+  const noteRefusedTap = createRefusalLog(save);
+  let timedFrom = null;
+
+  function retime(fix) {
+    if (timedFrom && metresBetween(timedFrom, fix) < MOVED_M) return;
+    timedFrom = fix;
+    refreshTimesToLeave();
+  }
 
   async function sendFixes(entries) {
     const fixes = entries.map(({ fix }) => fix);
@@ -27,6 +38,7 @@ export function createSender({ save, onBarred }) {
     if (!useDuty.getState().online) return;
     useDuty.setState({ heardAt: Date.now() });
     armSilenceAlarm();
+    retime(fixes.at(-1));
     announceOffers(offers);
     // The reply may be older than what the socket has said, so it only prompts a fresh read.
     if (idsOf(offers) !== idsOf(queryClient.getQueryData(offersKey))) refetch(offersKey);
@@ -35,24 +47,13 @@ export function createSender({ save, onBarred }) {
   const senders = {
     fix: sendFixes,
     async tap([tap]) {
-      const trip = await postStatus(tap);
-      lostTripId = null;
-      return rememberAssigned(trip);
+      rememberAssigned(await postTap(tap));
+      const isAboard = tap.status === 'in_progress' || tap.status === 'completed';
+      if (isAboard && useDuty.getState().ride?.id === tap.tripId) await save({ ride: null });
     },
     // Going online again since then has overruled it.
     offline: () => useDuty.getState().online || postOffline(),
   };
-
-  async function noteRefusedTap({ tripId }, { code, status, message }) {
-    [tripKey(tripId), tripListsKey].forEach(refetch);
-    const { refusals } = useDuty.getState();
-    // The trip's later taps are still sent, for the operator to see, but one telling is enough.
-    if (tripId === lostTripId || refusals.some((refusal) => refusal.tripId === tripId)) return;
-    if (status === 404 || code === 'trip_cancelled') lostTripId = tripId;
-    const refusal = { tripId, code: status === 404 ? 'reassigned' : code, message };
-    await save({ refusals: [...refusals, refusal] });
-    announceRefusal(refusal);
-  }
 
   return async (entries) => {
     const [first] = entries;

@@ -3,6 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { MAX_PASSENGERS } from '#rules/limits.js';
 import { contactDetails, driverApplication } from '#rules/schemas/account.js';
 import { ContactFields } from '../../components/account/ContactFields';
+import {
+  PaperFields,
+  someTypedPapers,
+  typedPapers,
+  typePapers,
+} from '../../components/account/PaperFields';
 import { VehicleFields } from '../../components/account/VehicleFields';
 import {
   BottomBar,
@@ -18,7 +24,9 @@ import { useApplyToDrive } from '../../hooks/account/useAccount';
 import { useZodForm } from '../../hooks/common/useZodForm';
 import { useUser } from '../../store/session';
 
-const schema = driverApplication.extend(contactDetails.shape);
+const schemaWith = (papers) => driverApplication.extend({ ...contactDetails.shape, papers });
+/** A driver who was approved before dates were recorded need not have them all at hand. */
+const SCHEMAS = { first: schemaWith(typedPapers), later: schemaWith(someTypedPapers) };
 const NO_VEHICLE = {
   make: '',
   model: '',
@@ -30,13 +38,19 @@ const NO_VEHICLE = {
 
 export function DriverApplicationScreen({ navigation }) {
   const { t } = useTranslation();
-  const { name, phone, licenceNumber, vehicle, driverStatus } = useUser();
-  const form = useZodForm(schema, {
+  const { name, phone, licenceNumber, vehicle, papers, driverStatus } = useUser();
+  const wasApproved = ['approved', 'suspended'].includes(driverStatus);
+  const form = useZodForm(wasApproved ? SCHEMAS.later : SCHEMAS.first, {
     name,
     phone,
     licenceNumber: licenceNumber ?? '',
     vehicle: vehicle ?? NO_VEHICLE,
+    papers: typePapers(papers),
   });
+  const { dirtyFields } = form.formState;
+  const needsApproval =
+    driverStatus === 'approved' &&
+    [dirtyFields.licenceNumber, ...Object.values(dirtyFields.vehicle ?? {})].some(Boolean);
   const apply = useApplyToDrive();
   const submit = form.handleSubmit((values) => apply.mutate(values, { onError: form.showRefusal }));
 
@@ -49,16 +63,21 @@ export function DriverApplicationScreen({ navigation }) {
     <Screen
       title={t('application.title')}
       footer={
-        <BottomBar above={<ErrorNotice error={apply.error} />}>
+        <BottomBar
+          above={
+            <>
+              {needsApproval && <Notice tone="warning">{t('application.approvedAgain')}</Notice>}
+              <ErrorNotice error={apply.error} />
+            </>
+          }
+        >
           <Button label={t('application.send')} loading={apply.isPending} onPress={submit} />
         </BottomBar>
       }
     >
-      {driverStatus === 'approved' ? (
-        <Notice tone="warning">{t('application.approvedAgain')}</Notice>
-      ) : (
-        <Notice>{t('application.intro')}</Notice>
-      )}
+      <Notice>
+        {t(driverStatus === 'approved' ? 'application.keepsApproval' : 'application.intro')}
+      </Notice>
       <ContactFields control={form.control} />
       <Field
         control={form.control}
@@ -68,6 +87,7 @@ export function DriverApplicationScreen({ navigation }) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <PaperFields control={form.control} />
       <Text role="heading" aria-level={2} variant="heading">
         {t('application.vehicle')}
       </Text>

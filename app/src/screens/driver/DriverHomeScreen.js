@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { MINUTE } from '#rules/time.js';
 import { MenuButton, Notice } from '../../components/common';
 import { ApplicationStatus } from '../../components/driver/ApplicationStatus';
-import { DayPlan } from '../../components/driver/DayPlan';
+import { ToConfirm } from '../../components/driver/ConfirmDay';
+import { DayPlan, DriverTripCard } from '../../components/driver/DayPlan';
+import { AlarmNotice } from '../../components/driver/DepartureTimes';
 import { DriverMap } from '../../components/driver/DriverMap';
 import {
   BrowserNotice,
@@ -14,8 +16,11 @@ import {
 } from '../../components/driver/DutyNotices';
 import { DutySwitch } from '../../components/driver/DutySwitch';
 import { EarningsStrip } from '../../components/driver/EarningsStrip';
+import { NextDeparture } from '../../components/driver/NextDeparture';
+import { PapersNotice } from '../../components/driver/PapersNotice';
 import { VehicleCard } from '../../components/driver/VehicleCard';
 import { UnreadNews } from '../../components/ui/UnreadNews';
+import { useAgenda } from '../../hooks/driver/useAgenda';
 import { useAssignedTrips, useEarnings } from '../../hooks/driver/useDriving';
 import { useNow } from '../../hooks/common/useNow';
 import { useDuty } from '../../store/duty';
@@ -31,6 +36,7 @@ function Working({ user }) {
   const car = useDuty((duty) => duty.car);
   const now = useNow(MINUTE);
   const trips = useAssignedTrips();
+  const { days, next } = useAgenda();
   const weeks = useEarnings().data;
   const earned = weeks && earningsAt(weeks, now);
   const far = Boolean(car) && isFarFromRegion(car);
@@ -41,19 +47,26 @@ function Working({ user }) {
       peek={PLAN_PEEK}
       leading={<MenuButton />}
       status={{ icon: online ? Radio : Moon, label: t(`duty.pill.${online ? waiting : 'off'}`) }}
-      action={<DutySwitch driverStatus={user.driverStatus} onTrip={Boolean(trips.underWay)} />}
+      action={
+        <DutySwitch driverStatus={user.driverStatus} onTrip={Boolean(trips.underWay)} next={next} />
+      }
       summary={
         <>
-          <SilenceNotice />
+          {trips.underWay && <DriverTripCard trip={trips.underWay} />}
+          {next && <NextDeparture leg={next} />}
           <UnsentNotice />
-          <UnreadNews />
+          <SilenceNotice />
+          <ToConfirm days={days} />
+          <UnreadNews except={['reservation_proposed']} />
+          {next && <AlarmNotice />}
+          <PapersNotice papers={user.papers} now={now} />
           {far && online && <Notice tone="warning">{t('duty.far')}</Notice>}
           <EarningsStrip earned={earned} />
           <ManualPositionNotice />
         </>
       }
     >
-      <DayPlan query={trips} done={earned?.tripsToday ?? []} now={now} />
+      <DayPlan query={trips} days={days} done={earned?.tripsToday ?? []} now={now} />
       <VehicleCard vehicle={user.vehicle} />
       <BrowserNotice />
     </DriverMap>
