@@ -105,6 +105,11 @@ test('its charges and refunds get their papers, which are not mailed', async () 
   assert.ok(!world.service.mailer.sent.some(({ text }) => text.includes(invoices[0].number)));
 });
 
+test('its cars are where they last were, with a route, before they post again', async () => {
+  const car = await riderOf('driver_en_route').get(`${urlOf('driver_en_route')}/driver`);
+  assert.ok(car.lat === COMBLOUX.lat && car.etaMin > 0 && car.routePolyline);
+});
+
 test('its flags have become alerts', async () => {
   const { alerts } = await as(release.operator).get('/alerts');
   for (const name of ['cancelled', 'owing'])
