@@ -3,10 +3,10 @@ import { PlaceRow, PlaceRowSkeleton } from './PlaceRow';
 import { OutsideAreaNotice } from './SearchResults';
 
 /** The place under a `usePin`, or why there is none. */
-export const UnderPin = ({ pin: { place, outside, pending, address } }) => (
+export const UnderPin = ({ pin: { named: place, outside, address } }) => (
   <>
     {place && <PlaceRow place={place} />}
-    {pending && <PlaceRowSkeleton />}
+    {address.isLoading && <PlaceRowSkeleton />}
     {outside && <OutsideAreaNotice />}
     {place?.note && <Notice>{place.note}</Notice>}
     <ErrorNotice error={address.error} onRetry={address.refetch} />

@@ -7,19 +7,20 @@ export function usePin(start, unmoved = start) {
   const [moved, setMoved] = useState(null);
   const [dragging, setDragging] = useState(false);
   const address = useAddressAt(moved);
-  const rested = moved ? address.data && pinnedPlace(start, address.data) : unmoved;
-  const place = dragging ? null : rested;
+  const place = moved ? address.data && pinnedPlace(start, address.data) : unmoved;
   const outside = place?.served === false;
+  const named = place && !outside ? { ...place, confirmPin: false, rough: false } : null;
   function restAt(point) {
     setMoved(point);
     setDragging(false);
   }
   return {
     address,
-    pending: dragging || address.isLoading,
+    /** It stays through a drag, which would be cut short if the map changed size. */
+    named,
     outside,
     /** Null while there is nothing to confirm. */
-    place: place && !outside ? { ...place, confirmPin: false, rough: false } : null,
+    place: dragging ? null : named,
     map: {
       // The map may come back from another screen.
       ...(moved && { focus: [moved] }),
