@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { alertTitle } from '#rules/alerts.js';
@@ -6,7 +7,7 @@ import { i18n } from '../../i18n';
 import { dotted, personName, routeText } from '../../utils/desk';
 import { formatDateTime } from '../../utils/format';
 import { spacedPhone } from '../../utils/phone';
-import { Badge, Button, Card, IconDisc, Row, Stack, Text, Touchable } from '../common';
+import { Badge, Button, Card, IconButton, IconDisc, Row, Stack, Text, Touchable } from '../common';
 import { factsOf, lookOf } from './kinds';
 
 const TONES = { urgent: 'danger', soon: 'warning', later: 'neutral' };
@@ -27,7 +28,7 @@ function Outcome({ alert: { closedAt, closedByName, note } }) {
 }
 
 /** In a list it says whom it is about, and `onOpen` shows its trip. `inLine` puts the buttons beside it. */
-export function AlertCard({ alert, remedies = [], listed, inLine, selected, onOpen }) {
+export function AlertCard({ alert, remedies, listed, inLine, selected, onOpen, onClose }) {
   const { t } = useTranslation();
   const { kind, urgency, trip, closedAt } = alert;
   const tone = closedAt ? 'neutral' : TONES[urgency];
@@ -40,6 +41,7 @@ export function AlertCard({ alert, remedies = [], listed, inLine, selected, onOp
     (alert.threadId
       ? contactText(alert.rider)
       : dotted(contactText(alert.rider, 'rider'), contactText(alert.driver, 'driver')));
+  const closing = { label: t('alerts.close'), onPress: onClose };
   const Summary = onOpen ? Touchable : View;
 
   return (
@@ -72,16 +74,22 @@ export function AlertCard({ alert, remedies = [], listed, inLine, selected, onOp
           ) : null}
         </Stack>
       </Summary>
-      {remedies.length > 0 && (
-        <Row wrap gap="sm">
+      {onClose && (
+        <Row gap="sm">
           {remedies.map((remedy, index) => (
             <Button
               key={remedy.label}
               small
               variant={index === 0 ? 'filled' : 'outline'}
+              style={styles.remedy}
               {...remedy}
             />
           ))}
+          {inLine || remedies.length === 0 ? (
+            <Button small variant="ghost" {...closing} />
+          ) : (
+            <IconButton variant="quiet" icon={Check} {...closing} />
+          )}
         </Row>
       )}
     </Card>
@@ -94,5 +102,6 @@ const styles = StyleSheet.create({
   urgent: { borderColor: colors.danger },
   summary: { minHeight: sizes.touch, flexDirection: 'row', gap: spacing.md },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: 440 },
+  remedy: { flexGrow: 1, flexShrink: 1 },
   title: { rowGap: 0 },
 });

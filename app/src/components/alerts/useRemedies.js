@@ -39,7 +39,7 @@ function CloseDialog({ alert, onClose }) {
 }
 
 /**
- * `remediesOf(alert)` gives its buttons, the best first, and last the one that closes it. The
+ * `actionsOf(alert)` gives its card's `remedies`, the best first, and its `onClose`. The
  * `dialog` that they open stands outside the list, so that it outlives an alert that closes itself.
  */
 export function useRemedies() {
@@ -66,18 +66,14 @@ export function useRemedies() {
     return others[name];
   }
 
-  const remediesOf = (alert) => [
-    ...lookOf(alert.kind)
+  const actionsOf = (alert) => ({
+    remedies: lookOf(alert.kind)
       .remedies.map((name) => ({
         label: t(`operate.${name === 'assign' && alert.driver ? 'reassign' : name}`),
         onPress: actionOf(name, alert),
       }))
       .filter(({ onPress }) => onPress),
-    {
-      label: t('alerts.close'),
-      variant: 'ghost',
-      onPress: () => setDialog(<CloseDialog alert={alert} onClose={onClose} />),
-    },
-  ];
-  return { remediesOf, dialog };
+    onClose: () => setDialog(<CloseDialog alert={alert} onClose={onClose} />),
+  });
+  return { actionsOf, dialog };
 }

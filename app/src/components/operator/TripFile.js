@@ -91,7 +91,7 @@ function Booking({ trip }) {
 export function TripFile({ tripId, onClose }) {
   const { t } = useTranslation();
   const query = useTripFile(tripId);
-  const { remediesOf, dialog } = useRemedies();
+  const { actionsOf, dialog } = useRemedies();
   const trip = query.data;
   return (
     <Screen
@@ -108,9 +108,7 @@ export function TripFile({ tripId, onClose }) {
           <>
             {trip.alerts.map(
               (alert) =>
-                !alert.closedAt && (
-                  <AlertCard key={alert.id} alert={alert} remedies={remediesOf(alert)} />
-                ),
+                !alert.closedAt && <AlertCard key={alert.id} alert={alert} {...actionsOf(alert)} />,
             )}
             <ClosureNotice trip={trip} />
             <WaitingClock trip={trip} />

@@ -28,7 +28,7 @@ function OpenAlerts({ cardOf }) {
   const { t } = useTranslation();
   const query = useAlerts();
   const unlisted = useAlertCount() - (query.data?.alerts.length ?? 0);
-  const { remediesOf, dialog } = useRemedies();
+  const { actionsOf, dialog } = useRemedies();
   return (
     <>
       <PagedList
@@ -39,7 +39,7 @@ function OpenAlerts({ cardOf }) {
             <Notice tone="neutral">{t('alerts.unlisted', { number: unlisted })}</Notice>
           )
         }
-        renderItem={(alert) => <AlertCard {...cardOf(alert)} remedies={remediesOf(alert)} />}
+        renderItem={(alert) => <AlertCard {...cardOf(alert)} {...actionsOf(alert)} />}
         empty={
           <EmptyState
             icon={CircleCheck}
