@@ -25,10 +25,11 @@ export function linkOf({ status, lateMin, tight }) {
   return tight || lateMin > 0 ? 'tight' : null;
 }
 
-/** The whole hours that hold all of a day's work. */
-export function spanOf(day) {
+/** The whole hours that hold all of a day's work, and `now` if that is today. */
+export function spanOf(day, now) {
   const [start, end] = [ms(day.from), ms(day.to)];
   const instants = [
+    ...(now >= start && now < end ? [now] : []),
     start + USUAL_HOURS.from * HOUR,
     start + USUAL_HOURS.to * HOUR,
     ...day.drivers.flatMap(({ shifts }) => shifts.flatMap(({ from, to }) => [ms(from), ms(to)])),

@@ -115,6 +115,7 @@ export function TripTable({ list, oneDay, tripId, onOpen }) {
   );
   return (
     <View
+      testID="trip-table"
       style={styles.table}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >

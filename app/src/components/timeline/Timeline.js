@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
-import { HOUR } from '#rules/time.js';
+import { HOUR, MINUTE } from '#rules/time.js';
 import { colors } from '../../constants';
 import { deskSizes, timelineColors } from '../../constants/desk';
 import { NATIVE_DRIVER } from '../../hooks/common/useLoop';
+import { useNow } from '../../hooks/common/useNow';
 import { useWide } from '../../hooks/common/useWide';
 import { serverNow } from '../../lib/serverClock';
 import { inRowOrder, spanOf, timesOf } from '../../utils/timeline';
@@ -17,7 +18,8 @@ const BATCH = 6;
 
 /** Turns instants into pixels. `box(from, to)` is the style that places something between two. */
 function useScale(day, room, leastHour, zoom) {
-  const { from, to } = useMemo(() => spanOf(day), [day]);
+  const now = useNow(MINUTE);
+  const { from, to } = useMemo(() => spanOf(day, now), [day, now]);
   return useMemo(() => {
     const width = Math.max(room, ((to - from) / HOUR) * leastHour) * zoom;
     const x = (instant) =>

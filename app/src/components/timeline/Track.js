@@ -11,6 +11,9 @@ import { Text, Touchable } from '../common';
 /** From these widths on, a block has room for where it goes, and then for both its ends. */
 const ROOM_FOR = { drop: 72, route: 190 };
 
+/** A tight link may have no empty drive to colour. On the web, a sheet's style would lose to the block's own. */
+const TIGHT_EDGE = { borderLeftWidth: 5, borderLeftColor: linkColors.tight };
+
 function captionOf(trip, width) {
   const place = width >= ROOM_FOR.route ? routeText(trip) : shortPlace(trip.dropAddress);
   return width >= ROOM_FOR.drop
@@ -69,7 +72,7 @@ function Leg({ leg, scale, metrics, isPicked, onPick }) {
         )}
         aria-pressed={isPicked}
         onPress={() => onPick(leg.tripId)}
-        style={[link === 'tight' && styles.tight, isPicked && styles.picked]}
+        style={[link === 'tight' && TIGHT_EDGE, isPicked && styles.picked]}
       />
     </>
   );
@@ -152,7 +155,6 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     overflow: 'hidden',
   },
-  tight: { borderLeftWidth: 5, borderLeftColor: linkColors.tight },
   picked: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 1, outlineColor: colors.ink },
   opening: { borderStyle: 'dashed' },
 });
