@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, not, sql } from 'drizzle-orm';
 import { ON_TIME_MIN } from '#rules/day.js';
 import { answerDeadline } from '#rules/shifts.js';
 import { WITH_DRIVER } from '#rules/tripStates.js';
@@ -7,6 +7,7 @@ import { clearAlerts } from '../alerts/alerts.js';
 import { deleteRowsWith } from '../db/rows.js';
 import { notify } from '../notifications/notify.js';
 import { markTripNewsSeen } from '../notifications/seen.js';
+import { notifications } from '../notifications/tables.js';
 import { findTrip } from '../trips/access.js';
 import { tripEvents, trips } from '../trips/tables.js';
 import { reviewAround, reviewDays } from './agenda.js';
@@ -133,7 +134,7 @@ export async function noteNewDriver(tx, trip) {
 export async function noteFormerDriver(tx, trip, { before }) {
   await touchDiaries(tx, [before.driverId]);
   await clearAlerts(tx, PLAN_ALERTS, { tripId: trip.id, driverId: before.driverId });
-  await markTripNewsSeen(tx, trip.id, ['go_online', 'driver_confirmed', 'driver_changed']);
+  await markTripNewsSeen(tx, trip.id, ['go_online', 'driver_confirmed']);
   if (WITH_DRIVER.includes(before.status)) await deleteRowsWith(tx, sightings.tripId, trip.id);
 }
 
@@ -158,5 +159,13 @@ export async function introduceDriver(tx, trip) {
     .orderBy(desc(tripEvents.id))
     .limit(2);
   if (former?.data.driverId === trip.driverId) return;
+  // It names nobody, so one that is still unread stands for every change since.
+  const isUnread = and(
+    eq(notifications.userId, trip.riderId),
+    eq(notifications.tripId, trip.id),
+    eq(notifications.type, 'driver_changed'),
+    not(notifications.seen),
+  );
+  if (former && (await tx.db.$count(notifications, isUnread)) > 0) return;
   await notify(tx, trip.riderId, former ? 'driver_changed' : 'driver_confirmed', { trip });
 }
