@@ -22,7 +22,8 @@ const PARTS = ['roads', 'places', 'tiles'];
 /**
  * Opens the region in `sourceDir`, or the starter without one. Stale parts are built first, side
  * by side, and only then is `onProgress({ step, fraction })` called: `step` is the part that has
- * furthest to go, and `fraction` the share of the whole build that is done.
+ * furthest to go, and `fraction` the share of the whole build that is done. An `aside` is what the
+ * owner must be told, such as rows that were left out.
  *
  * `parts` limits the work to some of `roads`, `places` (which brings `area`) and `tiles`.
  */
@@ -37,10 +38,10 @@ export async function openRegion({ sourceDir, cacheDir, onProgress, parts = PART
   };
 
   const done = new Map();
-  const report = (name, fraction) => {
+  const report = (name, fraction, aside) => {
     done.set(name, fraction);
     const [[step]] = [...done].sort((a, b) => a[1] - b[1]);
-    onProgress?.({ step, fraction: [...done.values()].reduce((a, b) => a + b) / done.size });
+    onProgress?.({ step, aside, fraction: [...done.values()].reduce((a, b) => a + b) / done.size });
   };
 
   // Waiting for every part, even after a failure, leaves no build running behind the caller.
@@ -51,7 +52,7 @@ export async function openRegion({ sourceDir, cacheDir, onProgress, parts = PART
         moduleUrl: new URL(`./${name}/part.js`, import.meta.url).href,
         sources,
         folder,
-        onProgress: (fraction) => report(name, fraction),
+        onProgress: (fraction, aside) => report(name, fraction, aside),
       });
       Object.assign(region, name === 'places' ? loaded : { [name]: loaded });
     }),

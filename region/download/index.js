@@ -45,8 +45,8 @@ export async function downloadRegion({
     await openRegion({
       sourceDir: incoming,
       cacheDir: incomingCache,
-      onProgress: ({ step, fraction }) =>
-        onProgress?.({ step, fraction: DOWNLOAD_SHARE + (1 - DOWNLOAD_SHARE) * fraction }),
+      onProgress: ({ fraction, ...rest }) =>
+        onProgress?.({ ...rest, fraction: DOWNLOAD_SHARE + (1 - DOWNLOAD_SHARE) * fraction }),
     }).catch(async (error) => {
       await remove(incoming);
       throw error;

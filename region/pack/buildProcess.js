@@ -8,9 +8,9 @@ process.once('disconnect', () => process.exit());
 
 process.once('message', async ({ moduleUrl, sources, file, key }) => {
   let lastPercent = 0;
-  const onProgress = (fraction) => {
+  const onProgress = (fraction, aside) => {
     const percent = Math.floor(fraction * 100);
-    if (percent > lastPercent) process.send({ fraction });
+    if (percent > lastPercent || aside) process.send({ fraction, aside });
     lastPercent = Math.max(percent, lastPercent);
   };
   try {

@@ -59,8 +59,8 @@ async function cacheKey(part, sources) {
 async function buildApart(name, job, onProgress) {
   const child = fork(new URL('./buildProcess.js', import.meta.url), { execArgv: [] });
   let error;
-  child.on('message', ({ fraction, failure, mendable }) => {
-    if (!failure) onProgress(Math.min(fraction, 0.99));
+  child.on('message', ({ fraction, aside, failure, mendable }) => {
+    if (!failure) onProgress(Math.min(fraction, 0.99), aside);
     else if (mendable) error = new RegionError(failure.message);
     else error = Object.assign(new Error(), failure);
   });

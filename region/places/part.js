@@ -40,7 +40,9 @@ export async function build(sources, { onProgress }) {
   const gathered =
     sources.kind === 'starter'
       ? gatherStarter(register.inside)
-      : await gatherStreets(sources, register.inside, (fraction) => onProgress(0.7 * fraction));
+      : await gatherStreets(sources, register.inside, (done, aside) =>
+          onProgress(0.7 * done, aside),
+        );
 
   const entries = catalogueOf(gathered);
   onProgress(0.8);

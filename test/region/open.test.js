@@ -44,6 +44,19 @@ const rewritten = (change) => async (file) =>
 const halved = rewritten((text) => text.slice(0, text.length / 2));
 const replacing = (from, to) => rewritten((text) => text.replace(from, to));
 
+test('the owner is told of the address rows that a build leaves out', async () => {
+  const { sourceDir, cacheDir } = await setUp('odd-row');
+  const addOddRow = rewritten((text) => {
+    const [header, row] = text.split('\n');
+    return [header, row, row.replace('Rue Haute', ''), ...Array(30).fill(row)].join('\n');
+  });
+  await addOddRow(path.join(sourceDir, 'adresses-73.csv.gz'));
+  const asides = [];
+  const onProgress = ({ aside }) => aside && asides.push(aside);
+  await openRegion({ sourceDir, cacheDir, onProgress, parts: ['places'] });
+  assert.match(asides.join('\n'), /^in adresses-73\.csv\.gz, 1 of its 32 .* line 3\..*$/);
+});
+
 async function cutAfterNodes(file) {
   const [{ position, length }] = await listBlobs(file);
   await truncate(file, position + length);

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { readingSource } from '../../pack/regionError.js';
 import { NUMBER_SUFFIXES } from '../words.js';
 import { forEachRow } from './csvRows.js';
@@ -29,14 +30,15 @@ function columnsOf(header) {
 /**
  * The streets of a file of the Base Adresse Nationale, as `{ name, insee, formerCommune, postcode,
  * lat, lng, houses }`. `houses` is flat, to stay small: number, suffix, latitude, longitude, ...
+ * `onSkipped(message)` is told of the rows that cannot be read, while they are few.
  */
-export async function readAddresses(file) {
+export async function readAddresses(file, { onSkipped } = {}) {
   const streets = new Map();
-  const badRows = [];
+  const badLines = [];
   let columns;
   let rows = 0;
 
-  await forEachRow(file, (row) => {
+  await forEachRow(file, (row, lineNumber) => {
     if (!columns) return void (columns = columnsOf(row));
     rows++;
     const [numero, rep, name, postcode, insee, lon, latitude, former] = columns.map(
@@ -45,7 +47,7 @@ export async function readAddresses(file) {
     const [number, lat, lng] = [Number(numero || NaN), asDegrees(latitude), asDegrees(lon)];
     const isInFrance = lat > 41 && lat < 52 && lng > -6 && lng < 10;
     if (!name || !/^\d{4,5}$/.test(insee) || !Number.isInteger(number) || !isInFrance) {
-      return void badRows.push(rows);
+      return void badLines.push(lineNumber);
     }
 
     const spacedName = tidyName(name);
@@ -69,15 +71,14 @@ export async function readAddresses(file) {
     }
   });
 
+  const damage =
+    `${badLines.length} of its ${rows} addresses lack a number, street, commune code or ` +
+    `position, the first on line ${badLines[0]}`;
   await readingSource(file, () => {
     if (rows === 0) throw new Error('it holds no address');
-    if (badRows.length > rows * MOST_BAD_ROWS) {
-      throw new Error(
-        `${badRows.length} of its ${rows} addresses lack a number, street, commune code or ` +
-          `position, starting with address ${badRows[0]}`,
-      );
-    }
+    if (badLines.length > rows * MOST_BAD_ROWS) throw new Error(damage);
   });
+  if (badLines.length > 0) onSkipped?.(`in ${path.basename(file)}, ${damage}. They are left out.`);
   return [...streets.values()];
 }
 

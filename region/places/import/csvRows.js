@@ -6,6 +6,8 @@ import Papa from 'papaparse';
 import { streamSource } from '../../pack/sourceStream.js';
 
 const LONGEST_LINE = 1_000_000;
+/** A CR that ends a chunk waits for the next, which may start with its LF. */
+const LINE_END = /\r?\n|\r(?!$)/;
 
 function fieldsOf(line, delimiter) {
   const plain = line.split(delimiter);
@@ -17,29 +19,31 @@ function fieldsOf(line, delimiter) {
   ).map(withoutStrayQuote);
 }
 
-/** Calls `onRow(fields)` for each line that holds anything, the header included. */
+/** Calls `onRow(fields, lineNumber)` for each line that holds anything, the header included. */
 export function forEachRow(file, onRow) {
   let delimiter;
   let width = 0;
+  let lineNumber = 0;
   function read(line) {
+    lineNumber++;
     if (/^[\s;,"]*$|^sep=.$/.test(line)) return;
     delimiter ??= Papa.parse(line, { delimitersToGuess: [';', ',', '\t', '|'] }).meta.delimiter;
     const fields = fieldsOf(line, delimiter);
     width = fields.length;
-    onRow(fields);
+    onRow(fields, lineNumber);
   }
 
   return streamSource(file, async (chunks) => {
     const decoder = new TextDecoder('utf-8', { fatal: true });
     let unfinished = '';
     for await (const chunk of chunks) {
-      const lines = (unfinished + decoder.decode(chunk, { stream: true })).split(/[\r\n]/);
+      const lines = (unfinished + decoder.decode(chunk, { stream: true })).split(LINE_END);
       unfinished = lines.pop();
       if (unfinished.length > LONGEST_LINE) throw new Error('it is not made of lines');
       lines.forEach(read);
     }
     const widthBefore = width;
-    read(unfinished + decoder.decode());
+    read((unfinished + decoder.decode()).replace(/\r$/, ''));
     if (width < widthBefore) throw new Error('it is cut short, in the middle of its last line');
   });
 }

@@ -52,7 +52,8 @@ export async function gatherStreets(sources, register, onProgress) {
 
   const byCode = new Map(communes.map((commune) => [commune.code, commune]));
   for (const [i, file] of sources.addressFiles.entries()) {
-    const listed = await readAddresses(file);
+    const done = 0.7 + (0.3 * (i + 1)) / sources.addressFiles.length;
+    const listed = await readAddresses(file, { onSkipped: (aside) => onProgress(done, aside) });
     const codes = [...byCode.keys()].filter((code) => code.startsWith(DEPARTMENT_CODES[i]));
     await checkCoverage(file, listed, codes);
     for (const street of listed) {
@@ -64,7 +65,7 @@ export async function gatherStreets(sources, register, onProgress) {
         commune.formerNames.push(formerCommune);
       }
     }
-    onProgress(0.7 + (0.3 * (i + 1)) / sources.addressFiles.length);
+    onProgress(done);
   }
   for (const street of streets.entries()) entries.push(street);
   const outlines = packShapes(shapes, KEPT_OUTLINE_DEGREES);

@@ -6,7 +6,7 @@ import { checkCoverage, readAddresses } from '#region/places/import/addresses.js
 import { ADDRESS_HEADER, scratchFolder } from '../../support/tinyRegion.js';
 
 const file = path.join(await scratchFolder(), 'adresses-04.csv');
-const read = (text) => writeFile(file, text).then(() => readAddresses(file));
+const read = (text, options) => writeFile(file, text).then(() => readAddresses(file, options));
 
 const CLEAN = `${ADDRESS_HEADER}
 a;3;;Rue de l'Église;04260;04006;Allos;;6.62;44.24
@@ -50,6 +50,19 @@ test('an address file that cannot be trusted is refused with the cause', async (
   await assert.rejects(read(ADDRESS_HEADER), /holds no address/);
   await assert.rejects(read(Buffer.from(CLEAN, 'latin1')), /not valid for encoding utf-8/);
 });
+
+for (const lineEnd of ['\n', '\r\n', '\r']) {
+  test(`rows that are left out are counted and placed, with ${JSON.stringify(lineEnd)}`, async () => {
+    const good = Array(1500).fill(CLEAN.split('\n')[1]);
+    const bad = good[0].replace('44.24', '');
+    const told = [];
+    const onSkipped = (message) => told.push(message);
+    await read([ADDRESS_HEADER, ...good, ''].join(lineEnd), { onSkipped });
+    await read([ADDRESS_HEADER, '', ...good, bad, bad, ''].join(lineEnd), { onSkipped });
+    assert.equal(told.length, 1);
+    assert.match(told[0], /adresses-04\.csv, 2 of its 1502 addresses .* line 1503\./);
+  });
+}
 
 test('a file cut between two lines, or of another department, is refused, and a sample is not', async () => {
   const codes = Array.from({ length: 280 }, (_, i) => String(74001 + i));
