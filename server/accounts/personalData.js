@@ -4,10 +4,15 @@ import { userRoom } from '../realtime/live.js';
 import { codeLetters, sessions, users, vehicles } from './tables.js';
 import { readUser } from './users.js';
 
-export const collect = async (service, { id }) => ({
-  user: await readUser(service, id),
-  sessions: (await rowsWith(service, sessions.userId, id)).map(({ tokenHash, ...rest }) => rest),
-});
+export async function collect(service, { id }) {
+  const user = await readUser(service, id);
+  const letters = await rowsWith(service, codeLetters.email, user.email);
+  return {
+    user,
+    sessions: (await rowsWith(service, sessions.userId, id)).map(({ tokenHash, ...rest }) => rest),
+    signInCodes: letters.map(({ sentAt, source, misses }) => ({ sentAt, source, misses })),
+  };
+}
 
 export async function erase(tx, { id, email }) {
   await deleteRowsWith(tx, sessions.userId, id);
@@ -22,6 +27,7 @@ export async function erase(tx, { id, email }) {
       phone: '',
       driverStatus: null,
       licenceNumber: null,
+      papers: {},
       paymentCustomerId: null,
       deletedAt: tx.clock.now(),
     })

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { updateProfile } from '#server/accounts/users.js';
 import { rateTrip } from '#server/trips/rating.js';
 import { GOOD_CARD } from '../../support/people.js';
 import { dumpDatabase, refused, reread, useWorld } from '../../support/sharedWorld.js';
@@ -100,13 +101,27 @@ test('a deleted rider’s traces go even though the driver stays', async () => {
 
 test('no table keeps a deleted driver’s data but the plate, and the rider keeps the receipt', async () => {
   const { rider, driver, trip } = await busyPast();
+  await updateProfile(world.service, driver.id, { papers: { insurance: '2033-04-05' } });
   await driver.delete('/me');
-  assert.deepEqual(await rowsWith(/hidden(?!-1)|VTC-0001/i), []);
+  assert.deepEqual(await rowsWith(/hidden(?!-1)|VTC-0001|2033-04-05/i), []);
   const receipt = await reread(rider, trip);
   assert.deepEqual(
     [receipt.driver.name, receipt.driver.vehicle.plate, receipt.pickupAddress],
     ['', 'HIDDEN-1', CHALET.address],
   );
+});
+
+test('the export has all that a rider gave us, and no secret', async () => {
+  const { rider } = await busyPast();
+  const data = await rider.get('/me/export');
+  const text = JSON.stringify(data);
+  const given = ['Rider', 'chalet', 'door code', 'praise', 'subject', 'question'].map(
+    (word) => `Secret ${word}`,
+  );
+  for (const part of [...given, 'secret-phone', 'My secret', 'secret reason', 'ZZ9876', '2077'])
+    assert.ok(text.includes(part), part);
+  assert.equal(data.signInCodes.length, 1);
+  assert.doesNotMatch(text, /card_[\da-f]{8}|Hash"|hidden\.driver|For Secret Rider/);
 });
 
 test('signing in again starts an empty account', async () => {
