@@ -24,3 +24,12 @@ export function refundableOn(trip) {
   const { charged, refunded, refunding } = moneyOf(trip);
   return charged - refunded - refunding;
 }
+
+/** The latest refund that the bank refused, if it has not been ordered again and still can be. */
+export const refundToRetry = (trip) =>
+  trip.refunds.findLast(
+    ({ status, amount }, i) =>
+      status === 'failed' &&
+      amount <= refundableOn(trip) &&
+      !trip.refunds.slice(i + 1).some((later) => later.amount === amount),
+  );

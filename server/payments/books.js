@@ -18,12 +18,17 @@ export const openHolds = (books) =>
 /** The open hold that stands behind the trip, if any. */
 export const tripHold = (books) => openHolds(books).find(({ id }) => id === books.payment.holdId);
 
-/** Holds that still weigh on the card: not lapsed, and not ended as far as the bank has said. */
+/** Holds that still weigh on the card: not lapsed, and the bank has agreed to nothing that ends them. */
 export const liveHolds = (books, now) =>
   entriesOf(books, 'hold', 'succeeded').filter(
     (hold) =>
-      hold.lapsesAt > now &&
-      !childrenOf(books, hold).some((child) => child.status !== 'pending' && endsHold(child)),
+      hold.lapsesAt > now && !childrenOf(books, hold).some(({ status }) => status === 'succeeded'),
+  );
+
+/** Live holds that the bank has refused to give back. */
+export const unreleasedHolds = (books, now) =>
+  liveHolds(books, now).filter((hold) =>
+    entriesOf(books, 'release', 'failed').some(({ parentId }) => parentId === hold.id),
   );
 
 /** Whether an entry is a step in taking what is due: a capture, or the hold made for one. */

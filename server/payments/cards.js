@@ -4,7 +4,6 @@ import { MAX_CARDS } from '#rules/limits.js';
 import { cardExpired } from '#rules/schemas/card.js';
 import { lockUser } from '../accounts/users.js';
 import { found, Refusal } from '../base/refusal.js';
-import { insertOnce } from '../db/insertOnce.js';
 import { deleteRowsWith, rowsWith } from '../db/rows.js';
 import { inTransaction } from '../db/transaction.js';
 import { PAGE_EXPIRED, returnUrl, visitRefusal } from './gateway.js';
@@ -28,10 +27,19 @@ async function checkRoom(service, userId) {
     throw new Refusal('limit_reached', { max: MAX_CARDS });
 }
 
+const isSameCard = (a, b) =>
+  ['token', 'last4', 'expMonth', 'expYear'].every((field) => a[field] === b[field]);
+
+/** A repeat, under the same id or from the same answer of the gateway, gets the card that is there. */
 async function storeCard(tx, userId, { id, brand, token, last4, expMonth, expYear }) {
   await lockUser(tx, userId);
+  const card = { id, userId, brand, token, last4, expMonth, expYear };
+  const repeated = (await listCards(tx, userId)).find(
+    (saved) => saved.id === id || isSameCard(saved, card),
+  );
+  if (repeated) return repeated;
   await checkRoom(tx, userId);
-  return insertOnce(tx.db, cards, { id, userId, brand, token, last4, expMonth, expYear });
+  return found(await tx.db.insert(cards).values(card).returning());
 }
 
 /** The number and the security code go to the gateway, and nowhere else. */
@@ -63,8 +71,10 @@ async function openCardPage(service, userId) {
 }
 
 /** Refuses with the gateway's own card page until that is filled in, and then answers the card. */
-export async function saveCardFromPage(service, userId) {
+export async function saveCardFromPage(service, userId, id) {
   if (!service.gateway.openCardPage) throw new Refusal('wrong_card_entry.page');
+  const [repeated] = await rowsWith(service, cards.id, id);
+  if (repeated) return repeated;
   const [page] = await rowsWith(service, cardPages.userId, userId);
   const answer = page && (await askAboutCardPage(service, page));
   if (!answer || answer.pending || answer.reason === PAGE_EXPIRED) {
@@ -73,7 +83,7 @@ export async function saveCardFromPage(service, userId) {
   }
   const card = await inTransaction(service, async (tx) => {
     await deleteRowsWith(tx, cardPages.id, page.id);
-    return answer.ok && storeCard(tx, userId, { ...answer, id: page.id });
+    return answer.ok && storeCard(tx, userId, { ...answer, id });
   });
   if (!card) throw new Refusal('card_declined', { reason: answer.reason });
   return card;

@@ -8,7 +8,7 @@ import { idsOf, rowsWith } from '../db/rows.js';
 import { announceTrip } from '../trips/announce.js';
 import { recordEvent } from '../trips/events.js';
 import { trips } from '../trips/tables.js';
-import { entriesOf, isCharge, sumOf, totalsOf } from './books.js';
+import { entriesOf, isCharge, sumOf, totalsOf, unreleasedHolds } from './books.js';
 import { saveTotals } from './ledger.js';
 import { ledger } from './tables.js';
 
@@ -21,17 +21,13 @@ function troublesOf(books, now) {
     (entry) => entry.status === 'pending' && stuckTime(entry) <= now,
   );
   const stuckOf = (kind) => stuck.filter((entry) => entry.kind === kind && !isCharge(books, entry));
-  const lastRefundId = books.entries.findLast(({ refundId }) => refundId)?.refundId;
   const { owed, charging } = totalsOf(books, now);
   // A hold with no answer may weigh on the card. While it is a renewal, it has an alert of its own.
   const strayHolds = books.payment.holdProblem ? [] : stuckOf('hold');
   return {
     capture_stuck: sumOf(stuck.filter((entry) => isCharge(books, entry))),
-    release_stuck: sumOf([...stuckOf('release'), ...strayHolds]),
+    release_stuck: sumOf([...stuckOf('release'), ...strayHolds, ...unreleasedHolds(books, now)]),
     refund_stuck: sumOf(stuckOf('refund')),
-    refund_failed: sumOf(
-      entriesOf(books, 'refund', 'failed').filter(({ refundId }) => refundId === lastRefundId),
-    ),
     owed: charging > 0 ? 0 : owed,
   };
 }

@@ -1,3 +1,4 @@
+import { raiseAlert } from '../alerts/alerts.js';
 import { moneyText } from '../base/wording.js';
 import { rowsWith } from '../db/rows.js';
 import { notify } from '../notifications/notify.js';
@@ -12,6 +13,10 @@ export const tellRiderAmount =
       trip,
       details: (language) => ({ amount: moneyText(data.amount, language) }),
     });
+
+/** It stands until the next refund is ordered. */
+export const alertOnFailedRefund = (tx, trip, { data: { amount } }) =>
+  raiseAlert(tx, 'refund_failed', { tripId: trip.id, data: { amount } });
 
 /** A refund that fails on the spot is the operator's news alone. */
 export async function tellRiderRefundFailed(tx, trip, event) {

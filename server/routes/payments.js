@@ -52,7 +52,7 @@ export default async function paymentRoutes(app, { service }) {
       reply: cardReply,
       rateLimit: CARD_LIMIT,
     }),
-    ({ user }) => saveCardFromPage(service, user.id),
+    ({ user, recordId }) => saveCardFromPage(service, user.id, recordId),
   );
 
   app.get(

@@ -33,7 +33,12 @@ import {
 import { catchUpOnInvoices } from '../invoices/backlog.js';
 import { issueAndMail } from '../invoices/issue.js';
 import { promiseReceipt } from '../invoices/receipts.js';
-import { retireDebtNews, tellRiderAmount, tellRiderRefundFailed } from '../payments/reactions.js';
+import {
+  alertOnFailedRefund,
+  retireDebtNews,
+  tellRiderAmount,
+  tellRiderRefundFailed,
+} from '../payments/reactions.js';
 import { watchHold } from '../payments/renewal.js';
 import { settleUp } from '../payments/settle.js';
 import {
@@ -145,14 +150,14 @@ export const REACTIONS = {
   charged: [retireDebtNews, catchUpOnInvoices, issueAndMail('invoice')],
   charge_failed: [tellRiderAmount('payment_owed')],
   written_off: [retireDebtNews],
-  refund_ordered: [],
+  refund_ordered: [clears('refund_failed')],
   refunded: [
     tellRiderAmount('refunded'),
     catchUpOnInvoices,
     issueAndMail('credit_note'),
     clears('trace_contradicts'),
   ],
-  refund_failed: [tellRiderRefundFailed],
+  refund_failed: [alertOnFailedRefund, tellRiderRefundFailed],
 
   // What went wrong
   delayed: [

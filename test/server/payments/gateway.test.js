@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { requests } from '#server/idempotency/tables.js';
 import { loadGateway } from '#server/wiring/plugIns.js';
 import { plugIn } from '../../support/instance.js';
 import { assertSettled, gatewayTotals } from '../../support/invariants.js';
@@ -147,6 +148,18 @@ test('a hold whose verdict comes too late books nothing, and is given back', asy
   await assertSettled(world.service);
 });
 
+test('a hold that the bank will not release shows as held, and is raised, until it lapses', async () => {
+  const [rider, operator] = [await world.rider(), await world.operator()];
+  const trip = await world.book(rider);
+  const state = async () => [(await reread(rider, trip)).payment.held, await moneyAlerts(operator)];
+  failCalls(world, 'release', 'decline');
+  await rider.post(`/trips/${trip.id}/cancel`);
+  await world.advance(HOUR);
+  assert.deepEqual(await state(), [trip.quotedFare, { release_stuck: trip.quotedFare }]);
+  await world.advance(7 * DAY);
+  assert.deepEqual(await state(), [0, {}]);
+});
+
 test('a renewal whose verdict comes later is taken up', async () => {
   const rider = await world.rider();
   const trip = await world.book(rider, { scheduledFor: world.in(10 * DAY) });
@@ -192,7 +205,11 @@ test('a gateway can take the card on its own page, and then gets no number from 
   assert.deepEqual(await challenge(rider.try('POST', '/cards/from-page')), visit);
   await submit(visit, { fields: GOOD_CARD });
   assert.deepEqual(await rider.get(`/bank-visits/${visit.visitId}`), { done: true });
-  const card = await rider.post('/cards/from-page');
+  const save = () => rider.post('/cards/from-page', undefined, { 'idempotency-key': 'one' });
+  const card = await save();
+  // As if the instance had died before its answer.
+  await world.service.db.update(requests).set({ sealedAnswer: null });
+  assert.deepEqual(await save(), card);
   assert.deepEqual([card.brand, card.last4, card.expYear], ['visa', '4242', 2040]);
   assert.equal((await world.book({ ...rider, cardId: card.id })).status, 'searching');
   assert.doesNotMatch((await dumpDatabase(world)).join(), /4242 ?4242/);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { netPriceOf, refundableOn } from '#rules/payments.js';
+import { netPriceOf, refundableOn, refundToRetry } from '#rules/payments.js';
 import { assertSettled, gatewayTotals } from '../../support/invariants.js';
 import { failCalls, moneyAlerts, startedTrip } from '../../support/paidTrips.js';
 import { notificationsOf, refused, reread, useWorld } from '../../support/sharedWorld.js';
@@ -133,6 +133,20 @@ test('a refund with no verdict is not shown as made, nor offered again, and its 
 
   assert.equal((await refund(1000)).status, 'succeeded');
   assert.deepEqual(await moneyAlerts(operator), {});
+});
+
+test('a refund that fails after a later one was made is raised, and proposed again', async () => {
+  const { operator, trip, complete, refund } = await startedTrip(world);
+  const toRetry = async () => refundToRetry(await reread(operator, trip))?.amount;
+  await complete();
+  failCalls(world, 'refund', 'late_decline');
+  await refund(1000);
+  mendGateway();
+  await refund(500);
+  await world.advance(3 * HOUR);
+  assert.deepEqual([await moneyAlerts(operator), await toRetry()], [{ refund_failed: 1000 }, 1000]);
+  await refund(1000);
+  assert.deepEqual([await moneyAlerts(operator), await toRetry()], [{}, undefined]);
 });
 
 test('a refund that throws raises an alert until it is made', async () => {

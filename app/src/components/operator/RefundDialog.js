@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { moneyOf, refundableOn } from '#rules/payments.js';
+import { moneyOf, refundableOn, refundToRetry } from '#rules/payments.js';
 import { refund as refundSchema } from '#rules/schemas/trip.js';
 import { useZodForm } from '../../hooks/common/useZodForm';
 import { useRefund } from '../../hooks/payment/useRefund';
@@ -14,10 +14,9 @@ const schema = refundSchema.extend({
   amount: z.string().transform(parseAmount).pipe(refundSchema.shape.amount),
 });
 
-/** A refund that has just failed is proposed again as it was; otherwise, all that is left. */
+/** A refund that has failed is proposed again as it was; otherwise, all that is left. */
 function proposal(trip, reason, language) {
-  const last = trip.refunds.at(-1);
-  const proposed = last?.status === 'failed' ? last : { amount: refundableOn(trip), reason };
+  const proposed = refundToRetry(trip) ?? { amount: refundableOn(trip), reason };
   const digits = { minimumFractionDigits: 2, useGrouping: false };
   return {
     amount: (proposed.amount / 100).toLocaleString(language, digits),
