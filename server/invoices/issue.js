@@ -7,7 +7,6 @@ import { tripFacts } from '#rules/tripFacts.js';
 import { users } from '../accounts/tables.js';
 import { rowsWith } from '../db/rows.js';
 import { schedule } from '../jobs/queue.js';
-import { updatePayment } from '../payments/ledger.js';
 import { readBilling } from './billing.js';
 import { listInvoices, numberOf } from './records.js';
 import { invoiceCounters, invoices } from './tables.js';
@@ -53,7 +52,14 @@ async function takeSerial({ db }, kind) {
   return serial;
 }
 
-const netVatOf = (papers) => sum(papers, ({ kind, vat }) => (kind === 'invoice' ? vat : -vat));
+const netOf = (papers) =>
+  sum(papers, ({ kind, amount }) => (kind === 'invoice' ? amount : -amount));
+
+/** Rounded on the trip's running total, so that a fare refunded in parts leaves no cent of VAT. */
+function vatOf(paper, earlier, vatPercent) {
+  const netVatOf = (papers) => vatIncludedIn(netOf(papers), vatPercent);
+  return Math.abs(netVatOf([...earlier, paper]) - netVatOf(earlier));
+}
 
 /** Issues an invoice or a credit note for money that has moved. The trip's books are locked. */
 export async function issue(tx, trip, { kind, amount, paidAt }) {
@@ -63,7 +69,7 @@ export async function issue(tx, trip, { kind, amount, paidAt }) {
   const buyer = deletedAt ? null : { name, email, ...(await readBilling(tx, rider.id)) };
   const earlier = await listInvoices(tx, [trip.id]);
   const vatPercent = trip.vatPercent ?? VAT_PERCENT;
-  const vat = vatIncludedIn(amount, vatPercent);
+  const vat = vatOf({ kind, amount }, earlier, vatPercent);
   const content = {
     language,
     seller: trip.company ?? tx.settings.company,
@@ -72,7 +78,6 @@ export async function issue(tx, trip, { kind, amount, paidAt }) {
     paidAt,
     earlierInvoices: earlier.filter((paper) => paper.kind === 'invoice').map(numberOf),
   };
-  await updatePayment(tx, trip.id, { vat: netVatOf([...earlier, { kind, vat }]) });
   const serial = await takeSerial(tx, kind);
   const [issued] = await tx.db
     .insert(invoices)

@@ -1,3 +1,4 @@
+import { vatIncludedIn } from '#rules/fares.js';
 import { inAlps } from '#rules/time.js';
 import { moneyText } from '../base/wording.js';
 import { numberOf } from './records.js';
@@ -41,7 +42,8 @@ export function receiptLetter({ trip, sale, payment, company, invoice }, languag
   const money = (cents) => moneyText(cents, language);
   const at = inAlps(sale.at).setLocale(language);
   const day = at.toFormat('d LLLL yyyy');
-  const { charged, refunded, charging, owed, vat } = payment;
+  const { charged, refunded, charging, owed } = payment;
+  const vat = vatIncludedIn(charged - refunded, trip.vatPercent);
   const ride = sale.nature === 'ride' && [
     `${words[sale.vehicleClass]}, ${sale.distanceKm.toLocaleString(language)} km, ${sale.durationMin} min`,
     say.driver(joined(', ', trip.driverName, sale.plate)),

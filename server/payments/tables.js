@@ -68,8 +68,6 @@ export const payments = pgTable(
     refunded: total(),
     owed: total(),
     writtenOff: total(),
-    // The VAT of its invoices, less that of its credit notes: null until it has any.
-    vat: integer(),
     // What has been asked of the bank, and not confirmed yet.
     charging: total(),
     releasing: total(),

@@ -63,7 +63,7 @@ export async function read(service, user, trips) {
       needsCard: trip.needsCard,
       holdProblem: trip.endedAt ? null : payment.holdProblem,
       refunds: user.role === 'operator' ? refunds : asRiderSees(refunds),
-      vat: payment.vat ?? vatIncludedIn(payment.charged - payment.refunded, trip.vatPercent),
+      vat: vatIncludedIn(payment.charged - payment.refunded, trip.vatPercent),
     };
     return user.role === 'driver' ? asDriverSees(view) : view;
   };

@@ -9,11 +9,12 @@ const STATUSES = {
   fr: { completed: 'Terminée', cancelled: 'Annulée', no_driver: 'Sans chauffeur' },
 };
 
-const { format: time } = new Intl.DateTimeFormat('fr-FR', {
+const FRENCH_TIME = new Intl.DateTimeFormat('fr-FR', {
   dateStyle: 'short',
   timeStyle: 'short',
   timeZone: inAlps(0).zoneName,
 });
+const time = (instant) => FRENCH_TIME.format(new Date(instant));
 const decimal = (value, digits) => value?.toFixed(digits).replace('.', ',');
 const euros = (cents) => decimal(cents / 100, 2);
 

@@ -14,6 +14,6 @@ export const isInPeriod = (column, { from, to }, since = alpineDay(from).toJSDat
 
 const vatPercent = sql`coalesce(${trips.vatPercent}, ${VAT_PERCENT})::numeric`;
 
-/** As on the trip's papers or, while they are still to be issued, as its net takings hold. */
-export const tripVat = sql`coalesce(${payments.vat},
-  round((${payments.charged} - ${payments.refunded}) * ${vatPercent} / (100 + ${vatPercent}))::int)`;
+/** What the trip's net takings hold, which is also what its papers add up to. */
+export const tripVat = sql`round((${payments.charged} - ${payments.refunded})
+  * ${vatPercent} / (100 + ${vatPercent}))::int`;

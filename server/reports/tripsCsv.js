@@ -9,11 +9,12 @@ import { trips } from '../trips/tables.js';
 import { COLUMNS } from './csvColumns.js';
 import { isInPeriod, tripVat } from './period.js';
 
-/** Few enough to be written between two other calls without their noticing. */
-const BATCH = 100;
-/** After each batch it rests this many times as long as the event loop was busy, up to a limit. */
-const REST_FACTOR = 4;
-const MAX_REST_MS = 100;
+/** Few enough rows to be written between two other calls without their noticing. */
+const PIECE = 100;
+/** About as long as a piece takes. Without it, each step of another call would wait for a piece. */
+const REST_MS = 2;
+/** A database server reads beside us, whereas the embedded one holds up the event loop. */
+const batchSize = ({ pool }) => (pool ? 10 * PIECE : PIECE);
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -35,18 +36,24 @@ const FIELDS = {
     order by ${invoices.serial}) from ${invoices} where ${invoices.tripId} = ${trips.id})`,
 };
 
-function batchAfter({ db }, period, last) {
+/** One JSON value a row, since Drizzle's mapping of each column costs more than writing the line. */
+const ROW = sql`json_build_object(${sql.join(
+  Object.entries(FIELDS).map(([name, field]) => sql`${sql.raw(`'${name}'`)}, ${field}`),
+  sql`, `,
+)})`;
+
+async function batchAfter(service, period, last) {
   const isAfterLast =
-    last &&
-    sql`(${trips.endedAt}, ${trips.id}) > (${last.endedAt.toISOString()}::timestamptz, ${last.id}::uuid)`;
-  return db
-    .select(FIELDS)
+    last && sql`(${trips.endedAt}, ${trips.id}) > (${last.endedAt}::timestamptz, ${last.id}::uuid)`;
+  const rows = await service.db
+    .select({ trip: ROW })
     .from(trips)
     .innerJoin(payments, eq(payments.tripId, trips.id))
     .innerJoin(users, eq(users.id, trips.riderId))
-    .where(and(isInPeriod(trips.endedAt, period, last?.endedAt), isAfterLast))
+    .where(and(isInPeriod(trips.endedAt, period, last && new Date(last.endedAt)), isAfterLast))
     .orderBy(trips.endedAt, trips.id)
-    .limit(BATCH);
+    .limit(batchSize(service));
+  return rows.map(({ trip }) => trip);
 }
 
 const asLines = (rows) => `${Papa.unparse(rows, { delimiter: ';' })}\r\n`;
@@ -54,14 +61,13 @@ const asLines = (rows) => `${Papa.unparse(rows, { delimiter: ';' })}\r\n`;
 /** The trips that ended in the period, in pieces. It holds no connection while the reader is slow. */
 export async function* tripsCsv(service, period, language) {
   yield BYTE_ORDER_MARK + asLines([COLUMNS.map(({ heading }) => heading[language])]);
-  for (let last; ;) {
-    const before = performance.eventLoopUtilization();
-    const batch = await batchAfter(service, period, last);
-    if (batch.length === 0) return;
-    const lines = asLines(batch.map((trip) => COLUMNS.map(({ cell }) => cell(trip, language))));
-    const { active } = performance.eventLoopUtilization(before);
-    yield lines;
-    await sleep(Math.min(active * REST_FACTOR, MAX_REST_MS));
-    last = batch.at(-1);
+  const cellsOf = (trip) => COLUMNS.map(({ cell }) => cell(trip, language));
+  let batch = await batchAfter(service, period);
+  while (batch.length > 0) {
+    for (let start = 0; start < batch.length; start += PIECE) {
+      yield asLines(batch.slice(start, start + PIECE).map(cellsOf));
+      await sleep(REST_MS);
+    }
+    batch = await batchAfter(service, period, batch.at(-1));
   }
 }

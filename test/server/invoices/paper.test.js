@@ -182,6 +182,31 @@ test('a period’s totals agree with the ledger, the papers and the CSV to the c
   );
 });
 
+test('a fare that is refunded in parts leaves no cent of VAT', async () => {
+  const { operator, refund, view } = await paidTrip();
+  for (const amount of [500, 500, 500, 20_500]) await refund(amount);
+  const totals = await operator.get('/reports/totals?from=2027-01-01&to=2027-01-31');
+  assert.deepEqual(
+    [(await view()).vat, totals.vat, totals.invoices.vat, totals.creditNotes.vat],
+    [0, 0, 2000, 2000],
+  );
+});
+
+test('a long CSV has each trip once, although they all ended at the same instant', async () => {
+  const { operator, trip } = await paidTrip();
+  await world.service.db.execute(sql`
+    with copies as (
+      insert into trips select copy.* from trips t,
+        (select gen_random_uuid() as id from generate_series(1, 1050)) ids,
+        jsonb_populate_record(t, jsonb_build_object('id', ids.id)) copy
+      where t.id = ${trip.id} returning id, rider_id)
+    insert into payments (trip_id, rider_id) select * from copies`);
+  const references = (await csvOf(operator, '2027-01-01', '2027-01-31')).map(
+    (row) => row.Reference,
+  );
+  assert.deepEqual([references.length, new Set(references).size], [1051, 1051]);
+});
+
 test('a pickup is on time up to five minutes late', async () => {
   const [first, second] = [await paidTrip(), await paidTrip()];
   for (const [{ trip }, late] of [
