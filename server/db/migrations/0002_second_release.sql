@@ -170,7 +170,6 @@ ALTER TABLE "local_gateway_answers" ADD COLUMN "refusal" text;--> statement-brea
 ALTER TABLE "local_gateway_answers" ADD COLUMN "forgotten_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "hold_problem" text;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "written_off" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
-ALTER TABLE "payments" ADD COLUMN "vat" integer;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "charging" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "releasing" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "refunding" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
