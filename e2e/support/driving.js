@@ -10,14 +10,11 @@ export const moveTo = (page, { lat, lng }) =>
 
 /** Moves the phone, and waits until the page has been told. */
 export async function driveTo(page, point) {
-  await moveTo(page, point);
-  await page.evaluate(
-    ({ lat }) =>
-      new Promise((resolve) =>
-        navigator.geolocation.watchPosition(({ coords }) => coords.latitude === lat && resolve()),
-      ),
-    point,
+  await page.evaluate(() =>
+    navigator.geolocation.watchPosition(({ coords }) => (window.latitude = coords.latitude)),
   );
+  await moveTo(page, point);
+  await page.waitForFunction((lat) => window.latitude === lat, point.lat);
 }
 
 export async function check(page, name, text) {

@@ -16,8 +16,10 @@ const SCREEN_OF_TYPE = {
   chat_message: 'Chat',
   reservation_proposed: 'Days',
   go_online: 'DriverHome',
+  application_approved: 'DriverHome',
   application_rejected: 'DriverHome',
   suspended: 'DriverHome',
+  reinstated: 'DriverHome',
   papers_expiring: 'DriverHome',
   papers_expired: 'DriverHome',
 };

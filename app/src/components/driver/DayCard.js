@@ -9,8 +9,8 @@ import { colors, radius, sizes, spacing } from '../../constants';
 import { clockBeforePickup } from '../../utils/agenda';
 import { shortName } from '../../utils/draft';
 import { wayText } from '../../utils/driving';
-import { formatClock, formatMinutes, formatMoney } from '../../utils/format';
-import { dateText, hoursOf, hoursText } from '../../utils/shifts';
+import { formatClock, formatDateTime, formatMinutes, formatMoney } from '../../utils/format';
+import { dateOf, dateText, hoursOf, hoursText } from '../../utils/shifts';
 import { partyText } from '../../utils/tripDetails';
 import { Badge, Button, Card, Row, Stack, Text, Touchable } from '../common';
 import { ConfirmDay, DeclineDialog } from './ConfirmDay';
@@ -32,14 +32,14 @@ function EmptyDrive({ minutes, words }) {
   );
 }
 
-function LegFacts({ leg: { trip, status, freeAt, lateMin, tight }, opens }) {
+function LegFacts({ leg: { trip, status, freeAt, lateMin, tight }, date, opens }) {
   const { t } = useTranslation();
   const late = lateMin > ON_TIME_MIN;
   return (
     <>
       <Row spread wrap gap="sm">
         <Text variant="heading">
-          {formatClock(trip.pickupAt)}
+          {(dateOf(trip.pickupAt) === date ? formatClock : formatDateTime)(trip.pickupAt)}
           <Text color="textMuted"> – {formatClock(freeAt)}</Text>
         </Text>
         <Badge tone={TONES[status]} label={t(`days.status.${status}`)} />
@@ -64,20 +64,20 @@ function LegFacts({ leg: { trip, status, freeAt, lateMin, tight }, opens }) {
 }
 
 /** A trip can be opened only once it is the driver's. */
-function Leg({ leg, onDecline }) {
+function Leg({ leg, date, onDecline }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (leg.status !== 'proposed') {
     const open = () => navigation.navigate('DriverTrip', { tripId: leg.tripId });
     return (
       <Touchable onPress={open} style={styles.leg}>
-        <LegFacts opens leg={leg} />
+        <LegFacts opens leg={leg} date={date} />
       </Touchable>
     );
   }
   return (
     <View style={styles.leg}>
-      <LegFacts leg={leg} />
+      <LegFacts leg={leg} date={date} />
       <Button
         small
         variant="dangerQuiet"
@@ -115,13 +115,14 @@ function DayCard({ day }) {
           </Text>
         )}
       </Stack>
+      <ConfirmDay day={day} />
       <View>
         {legs.map((leg) => (
           <Fragment key={leg.tripId}>
             {(leg.leaveAt || leg.emptyMin > 0 || leg !== legs[0]) && (
               <EmptyDrive minutes={leg.emptyMin} words={leaving(leg)} />
             )}
-            <Leg leg={leg} onDecline={() => setDeclining(leg)} />
+            <Leg leg={leg} date={date} onDecline={() => setDeclining(leg)} />
           </Fragment>
         ))}
         {shift && (
@@ -133,7 +134,6 @@ function DayCard({ day }) {
           />
         )}
       </View>
-      <ConfirmDay day={day} />
       {declining && <DeclineDialog leg={declining} onClose={() => setDeclining(null)} />}
     </Card>
   );
