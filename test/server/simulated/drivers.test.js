@@ -84,3 +84,24 @@ test('a person is asked before a simulated driver who is nearer', async () => {
   const { tripId, etaMin } = await person.offer();
   assert.ok(tripId === trip.id && etaMin > NEAR_MIN);
 });
+
+test('a scheduled outing is confirmed, waits for its time, and is driven through its stop', async () => {
+  const playUntil = await simulateByHand();
+  const rider = await world.rider();
+  const scheduledFor = world.in(40 * 60);
+  const outing = { pickup: MEGEVE, drop: MEGEVE, stops: [{ ...COMBLOUX, stayMin: 30 }] };
+  const quote = await rider.post('/quotes', { ...outing, scheduledFor });
+  const trip = await world.book(rider, { quoteId: quote.id });
+  await playUntil(async () => (await reread(rider, trip)).standing === 'confirmed');
+
+  await world.advance(26 * 60);
+  await playUntil(reaching(rider, trip, 'driver_en_route'));
+  await world.advance(12 * 60);
+  await playUntil(reaching(rider, trip, 'arrived'));
+  let ticks = 0;
+  await playUntil(() => (ticks += 1) === 10);
+  assert.equal((await reread(rider, trip)).status, 'arrived');
+  await world.setClock(scheduledFor);
+  const { startedAt, stops } = await playUntil(reaching(rider, trip, 'completed'));
+  assert.deepEqual([startedAt, Boolean(stops[0].leftAt)], [trip.scheduledFor, true]);
+});
