@@ -110,12 +110,10 @@ export async function assertFits(page) {
       );
     const scrollsSideways = (node) =>
       node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
-    // The board's table exists only on a desktop, and is held to WCAG's size for a pointer.
-    const leastSize = (node) => (node.closest('[data-testid=trip-table]') ? 24 : 44);
     const small = shown(
       'button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]',
     )
-      .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < leastSize(node))
+      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
       .map((node) => `too small: ${node.ariaLabel ?? node.textContent}`);
     const cut = shown('[dir=auto]')
       .filter(

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
-import en from '#rules/refusals/en.js';
-import fr from '#rules/refusals/fr.js';
+import { refusalText } from '#rules/refusals/index.js';
 import { phone } from '#rules/schemas/account.js';
 import { newCard } from '#rules/schemas/card.js';
 import { instant } from '#rules/schemas/fields.js';
@@ -19,7 +19,7 @@ test('case, spaces and hyphens do not matter in a flight number', () => {
 test('a wrong flight number is refused, and a three-letter one is shown the right form', () => {
   for (const typed of ['ABCDE', 'LX', 'LX12345'])
     assert.equal(problem(flightNumber, typed), 'invalid_flight_number');
-  assert.match(en[problem(flightNumber, 'xyz 1234')], /LX1234 for SWR1234/);
+  assert.match(refusalText(problem(flightNumber, 'xyz 1234'), 'en'), /LX1234 for SWR1234/);
 });
 
 test('phone numbers are read as typed, French by default', () => {
@@ -54,8 +54,12 @@ test('a note takes 300 characters of any script, but nothing that cannot be stor
   );
 });
 
-test('every refusal is worded in both languages', () => {
-  assert.deepEqual(Object.keys(fr), Object.keys(en));
+test('every refusal is worded once, in both languages', async () => {
+  const files = readdirSync(new URL('../../rules/refusals', import.meta.url));
+  const subjects = await Promise.all(files.map((file) => import(`#rules/refusals/${file}`)));
+  const refusals = subjects.flatMap((subject) => Object.entries(subject.default ?? {}));
+  assert.equal(new Map(refusals).size, refusals.length);
+  for (const [key, { en, fr }] of refusals) assert.ok(en && fr, key);
 });
 
 test('an instant may leave out its seconds or its offset’s colon, but not its offset', () => {

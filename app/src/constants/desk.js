@@ -2,7 +2,7 @@ import { colors } from './colors';
 
 export const deskSizes = {
   panel: 420,
-  tableRow: 36,
+  tableRow: 44,
   axis: 28,
   /** A mouse takes smaller targets than a thumb. `hour` is the least width of an hour. */
   timeline: {

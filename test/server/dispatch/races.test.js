@@ -154,6 +154,8 @@ describe('two server processes on one PostgreSQL', { skip: skipWithoutPostgres }
       answers.map(outcome),
       cancelledBy === 'rider' ? ['ok', 'trip_cancelled'] : ['trip_cancelled', 'ok'],
     );
+    // A driver who gave this trip up would not be offered the same rider's next.
+    rider = await one.rider();
   });
 
   inRounds(

@@ -38,8 +38,9 @@ for (const name of Object.keys(ROUTE_TABLE)) {
       assert.equal((await send(scene.people[who])).status, expected, who);
     }
     for (const who of allowed) {
-      // The call of the one before may have used its record up.
-      const call = who === allowed[0] ? { send } : await sampleCall(name, scene);
+      // Each caller needs a record of their own to delete.
+      const call =
+        name.startsWith('DELETE') && who !== allowed[0] ? await sampleCall(name, scene) : { send };
       const { status, body } = await call.send(scene.people[who]);
       assert.ok(status < 500 && !SHUT_OUT.includes(body?.code), `${who}: ${status} ${body?.code}`);
     }

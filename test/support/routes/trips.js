@@ -1,6 +1,9 @@
 import { PARTIES, RIDER, RIDERS, SIGNED_IN } from '../scene.js';
 import { CHAMONIX, MEGEVE } from '../spots.js';
 
+const scheduledTrip = async ({ people, booking }) =>
+  (await people.rider.post('/trips', booking)).id;
+
 export default {
   'POST /quotes': [RIDERS, { pickup: MEGEVE, drop: CHAMONIX }],
   'GET /quotes/:id/cars': [
@@ -11,8 +14,8 @@ export default {
   'POST /trips': [RIDER, ({ booking }) => booking],
   'GET /trips': [SIGNED_IN],
   'GET /trips/:id': [PARTIES],
-  'PATCH /trips/:id': [[...RIDER, 'operator'], { note: 'Gate B' }],
-  'POST /trips/:id/card': [RIDER, ({ ids }) => ({ cardId: ids.cards })],
+  'PATCH /trips/:id': [[...RIDER, 'operator'], { note: 'Gate B' }, scheduledTrip],
+  'POST /trips/:id/card': [RIDER, ({ ids }) => ({ cardId: ids.cards }), scheduledTrip],
   'POST /trips/:id/rating': [RIDER, { stars: 5 }],
   'POST /trips/:id/cancel': [PARTIES, {}],
 };
