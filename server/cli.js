@@ -5,6 +5,7 @@ import { SetupError } from './base/setupError.js';
 const USAGE = `Usage: mountain-ride <command>
 
   start [--no-simulated-drivers]   local mode, with an embedded database (the default)
+  start --demo                     the same on a simulated busy day, apart from your data
   serve                            production
   stand-in                         in memory, with switches for testing clients
   operator <e-mail>                make that account an operator

@@ -15,9 +15,15 @@ const networkAddresses = (port) =>
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
     .map(({ address }) => `http://${address}:${port}`);
 
+const OPTIONS = { demo: { type: 'boolean' }, 'no-simulated-drivers': { type: 'boolean' } };
+
 export async function run(args) {
-  const { values } = parseArgs({ args, options: { 'no-simulated-drivers': { type: 'boolean' } } });
-  const settings = { ...readSettings('local'), simulatedDrivers: !values['no-simulated-drivers'] };
+  const { values } = parseArgs({ args, options: OPTIONS });
+  const demo = values.demo ? await (await import('./demo.js')).prepareDemo() : undefined;
+  const settings = {
+    ...(demo?.settings ?? readSettings('local')),
+    simulatedDrivers: !values['no-simulated-drivers'],
+  };
   const { service, url } = await listen(settings);
   if (!settings.databaseUrl) await answerOperatorRequests(service);
 
@@ -25,8 +31,10 @@ export async function run(args) {
   if (settings.host === '0.0.0.0')
     console.log(`From a phone: ${networkAddresses(new URL(url).port).join(' or ')}`);
   if (!settings.smtpUrl) console.log('Sign in with any e-mail address: its code is printed here.');
+  if (demo) console.log(demo.welcome);
 
   if (!settings.simulatedDrivers) return;
   const { startSimulatedDrivers } = await import('../simulated/index.js');
-  service.onClose((await startSimulatedDrivers({ service, baseUrl: url })).stop);
+  const { stop } = await startSimulatedDrivers({ service, baseUrl: url, fleet: demo?.fleet });
+  service.onClose(stop);
 }
