@@ -16,6 +16,7 @@ import { improve, rescue, RETRY_MIN, stateOf } from './search.js';
 import { readPlan } from './snapshot.js';
 import { LONGEST_DEAD_ZONE_MIN, NOTICE_MIN } from './timetable.js';
 import {
+  ALL_LOST_AFTER_MIN,
   earlyOfferLeadMin,
   isBeforePickup,
   ownLegs,
@@ -40,9 +41,12 @@ function looksAt(held, { now }, offerLeadMin) {
     return now < watchedUntil || !isSilent(car, now) ? [again] : [];
   }
   const isNext = leg === day.legs[0];
-  const isInDoubt = isNext && (day.current || day.isAbsent || leg.leaveAt <= now);
+  // A driver who is offline has the day reviewed by coming online.
+  const isAway = day.isAbsent && !car?.online;
+  const isInDoubt = isNext && !isAway && (day.current || day.isAbsent || leg.leaveAt <= now);
   return [
     trip.reservation.answerBy,
+    isAway && day.absentAt + ALL_LOST_AFTER_MIN,
     ...(trip.hold === 'confirmed' ? [] : [WARNING_LEAD_MIN, offerLeadMin]).flatMap((leadMin) => [
       trip.at - leadMin,
       trip.at - leadMin <= now && trip.reservation.givenAt + NOTICE_MIN,

@@ -34,7 +34,7 @@ async function keepExpectedTimes(service, plan) {
     ...troubles
       .ownLegs(plan)
       .filter(troubles.isBeforePickup)
-      .map(({ trip, leg }) => [trip, expectedMinute(leg, plan.now)]),
+      .map(({ trip, leg, day }) => [trip, day.isAbsent ? null : expectedMinute(leg, plan.now)]),
     ...troubles.ownUnplaced(plan).map((trip) => [trip, null]),
   ];
   for (const [trip, expected] of expectations) {
@@ -52,6 +52,7 @@ function alertsOf(held, { now }) {
     driver_not_up: day.isAbsent && leg === day.legs[0] && { leaveAt: toInstant(leg.leaveAt) },
     driver_not_moving: stalled > 0 && { since: toInstant(Math.round(now - stalled)) },
     late_pickup: troubles.isLate(held) &&
+      !day.isAbsent &&
       leg.late < Infinity && { expectedAt: toInstant(leg.arriveAt), lateMin: leg.late },
   };
   return PLAN_ALERTS.filter((kind) => causes[kind]).map((kind) => ({
