@@ -11,8 +11,7 @@ import { isInPeriod, tripVat } from './period.js';
 
 /** Few enough rows to be written between two other calls without their noticing. */
 const PIECE = 100;
-/** About as long as a piece takes. Without it, each step of another call would wait for a piece. */
-const REST_MS = 2;
+const REST = { leastMs: 2, mostMs: 100, perBusyMs: 6 };
 /** A database server reads beside us, whereas the embedded one holds up the event loop. */
 const batchSize = ({ pool }) => (pool ? 10 * PIECE : PIECE);
 /** Without it, Excel reads UTF-8 as Windows-1252. */
@@ -58,6 +57,14 @@ async function batchAfter(service, period, last) {
 
 const asLines = (rows) => `${Papa.unparse(rows, { delimiter: ';' })}\r\n`;
 
+/** A short rest shows whether other calls want the event loop. The more they do, the longer it lasts. */
+async function giveWay() {
+  const before = performance.eventLoopUtilization();
+  await sleep(REST.leastMs);
+  const { active } = performance.eventLoopUtilization(before);
+  await sleep(Math.min(active * REST.perBusyMs, REST.mostMs));
+}
+
 /** The trips that ended in the period, in pieces. It holds no connection while the reader is slow. */
 export async function* tripsCsv(service, period, language) {
   yield BYTE_ORDER_MARK + asLines([COLUMNS.map(({ heading }) => heading[language])]);
@@ -66,7 +73,7 @@ export async function* tripsCsv(service, period, language) {
   while (batch.length > 0) {
     for (let start = 0; start < batch.length; start += PIECE) {
       yield asLines(batch.slice(start, start + PIECE).map(cellsOf));
-      await sleep(REST_MS);
+      await giveWay();
     }
     batch = await batchAfter(service, period, batch.at(-1));
   }
