@@ -6,7 +6,6 @@ import * as invoices from '../invoices/tripView.js';
 import * as payments from '../payments/tripView.js';
 import * as plan from '../plan/tripView.js';
 import * as support from '../support/tripView.js';
-import { asCustomer } from '../trips/access.js';
 import * as record from '../trips/tripView.js';
 
 /**
@@ -22,15 +21,20 @@ async function viewAs(service, user, trips) {
   return trips.map((trip) => Object.assign({}, ...views.map((view) => view(trip))));
 }
 
+/** Riders become drivers, and drivers riders, so the account's present role does not tell. */
+function roleIn(trip, user) {
+  if (user.role === 'operator') return user.role;
+  return trip.riderId === user.id ? 'rider' : 'driver';
+}
+
 /**
  * Trips as this user may see them, in the role that they had in each. The reply's schema then drops
  * every field that it does not name.
  */
 export async function viewTrips(service, user, trips) {
   const viewed = new Map();
-  for (const [rode, some] of group(trips, ({ riderId }) => riderId === user.id)) {
-    for (const view of await viewAs(service, rode ? asCustomer(user) : user, some))
-      viewed.set(view.id, view);
+  for (const [role, some] of group(trips, (trip) => roleIn(trip, user))) {
+    for (const view of await viewAs(service, { ...user, role }, some)) viewed.set(view.id, view);
   }
   return trips.map(({ id }) => viewed.get(id));
 }
