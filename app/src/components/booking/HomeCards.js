@@ -3,10 +3,12 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
+import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, shadows, sizes, spacing } from '../../constants';
 import { endsOf, isRoundTrip, shortName } from '../../utils/draft';
+import { trueStatus } from '../../utils/headline';
 import { alpineTimeText } from '../../utils/tripDetails';
 import { IconButton, ListRow, Row, Stack, Text, Touchable } from '../common';
 import { EndDot } from './EndDot';
@@ -44,10 +46,11 @@ export function WhereTo({ onPress, onSchedule }) {
 }
 
 function describeNext(trip, t) {
+  if (trip.cutOff) return { icon: TrafficCone, tone: 'warning', title: t('booked.trouble.cutOff') };
   if (trip.needsCard) return { icon: CreditCard, tone: 'warning', title: t('booked.needsCard') };
   if (trip.status === 'scheduled')
     return { icon: CalendarClock, title: alpineTimeText(trip.pickupAt) };
-  return { icon: CarFront, tone: 'success', title: t(`status.${trip.status}`) };
+  return { icon: CarFront, tone: 'success', title: t(`status.${trueStatus(trip)}`) };
 }
 
 export function NextTrip({ trip, onPress }) {

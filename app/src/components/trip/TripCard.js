@@ -4,6 +4,7 @@ import { netPriceOf } from '#rules/payments.js';
 import { tripFacts } from '#rules/tripFacts.js';
 import { spacing } from '../../constants';
 import { formatKm, formatMoney } from '../../utils/format';
+import { trueStatus } from '../../utils/headline';
 import { alpineTimeText } from '../../utils/tripDetails';
 import { Card, Row, Text, Touchable } from '../common';
 import { RouteEnds } from './RouteEnds';
@@ -24,7 +25,7 @@ export function TripCard({ trip, onPress, selected, caption, children }) {
       <Touchable onPress={onPress} style={styles.summary}>
         <Row spread wrap gap="sm">
           <Text variant="strong">{alpineTimeText(at)}</Text>
-          <StatusBadge status={trip.status} />
+          <StatusBadge status={trueStatus(trip)} />
         </Row>
         {caption && (
           <Text variant="smallStrong" color="textMuted">

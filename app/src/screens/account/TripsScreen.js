@@ -34,6 +34,9 @@ export function TripsScreen({ navigation }) {
         query={lists[tab]}
         renderItem={(trip) => (
           <TripCard trip={trip} onPress={() => open(trip)}>
+            {trip.closure && !trip.endedAt && (
+              <Notice tone="warning">{t('closure.title', { road: trip.closure.name })}</Notice>
+            )}
             {trip.needsCard && <Notice tone="warning">{t('trips.needsCard')}</Notice>}
             {canMove(trip.status, 'cancelled') && (
               <Button
