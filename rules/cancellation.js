@@ -1,4 +1,4 @@
-import { MAX_LATE_MIN, minutesLate } from './lateness.js';
+import { isOverdue, latestOf, MAX_LATE_MIN, minutesLate } from './lateness.js';
 import { after, HOUR, MINUTE, msBetween } from './time.js';
 
 const EN_ROUTE_GRACE = 3 * MINUTE;
@@ -8,11 +8,17 @@ const MAX_DETOUR_PERCENT = 115;
 
 export const lateFeeOn = (quotedFare) => Math.round(quotedFare / 2);
 
-export const isInLateWindow = (scheduledFor, now) =>
-  Boolean(scheduledFor) && msBetween(now, scheduledFor) < LATE_WINDOW;
-
 /** The last moment at which a scheduled trip cancels for free, whatever its driver is doing. */
-export const freeUntil = ({ scheduledFor }) => after(scheduledFor, -LATE_WINDOW);
+export const freeUntil = ({ scheduledFor, keptFreeUntil }) =>
+  latestOf(after(scheduledFor, -LATE_WINDOW), keptFreeUntil);
+
+export const isInLateWindow = (trip, now) => msBetween(freeUntil(trip), now) > 0;
+
+/** A flight or a closure that brings a pickup within 2 hours adds no fee, unless the car is left waiting. */
+export const freeUntilKeptAfter = (trip, scheduledFor, now) =>
+  trip.scheduledFor && isInLateWindow({ scheduledFor }, now) && !isInLateWindow(trip, now)
+    ? new Date(Math.min(freeUntil(trip), scheduledFor))
+    : null;
 
 /** Whether a closure cuts the trip's way, or lengthens it by over 15 % in distance or in time. */
 export function isSpoiltByClosure(trip) {
@@ -25,13 +31,14 @@ export function isSpoiltByClosure(trip) {
 /** How we are failing the rider at `now`, as a code of reasons.js, or null. */
 export function ourFailure(trip, now) {
   if (isSpoiltByClosure(trip)) return 'road_closed';
-  return minutesLate(trip, now) > MAX_LATE_MIN ? 'late_car' : null;
+  return minutesLate(trip, now) > MAX_LATE_MIN || isOverdue(trip, now) ? 'late_car' : null;
 }
 
 /** A scheduled trip knows only the 50 % fee, which is always the larger of the two. */
-function usualFee({ scheduledFor, quotedFare, enRouteAt, keptFee }, now) {
+function usualFee(trip, now) {
+  const { scheduledFor, quotedFare, enRouteAt, keptFee } = trip;
   if (scheduledFor) {
-    const due = isInLateWindow(scheduledFor, now) ? lateFeeOn(quotedFare) : 0;
+    const due = isInLateWindow(trip, now) ? lateFeeOn(quotedFare) : 0;
     return { amount: Math.max(due, keptFee ?? 0), reason: 'late' };
   }
   const isDue = enRouteAt && msBetween(enRouteAt, now) >= EN_ROUTE_GRACE;

@@ -1,4 +1,4 @@
-import { after, MINUTE } from './time.js';
+import { after, DAY, MINUTE, msBetween, roundedUp } from './time.js';
 
 /** The ICAO and IATA codes of the airlines that fly to Geneva, Lyon, Grenoble or Chambéry. */
 // prettier-ignore
@@ -20,7 +20,6 @@ export const withTwoCharacterAirline = (flightNumber) =>
   flightNumber.replace(/^[A-Z]{3}(?=\d{1,4}$)/, (airline) => AIRLINES[airline] ?? airline);
 
 const EXIT_MIN = { walk: 30, bags: 15, skis: 15 };
-const PICKUP_STEP = 5 * MINUTE;
 
 /** From the landing to the arrivals hall: passports, then the belt, then the outsize counter. */
 export const exitMinutes = ({ luggage, skis }) =>
@@ -28,7 +27,12 @@ export const exitMinutes = ({ luggage, skis }) =>
 
 /** The pickup to propose for a flight, on a round five minutes. */
 export const pickupAfterLanding = (landsAt, party) =>
-  new Date(Math.ceil(after(landsAt, exitMinutes(party) * MINUTE) / PICKUP_STEP) * PICKUP_STEP);
+  roundedUp(after(landsAt, exitMinutes(party) * MINUTE));
+
+export function followsLanding(pickupAt, landsAt) {
+  const wait = msBetween(landsAt, pickupAt);
+  return wait >= 0 && wait <= DAY;
+}
 
 /** When a trip's flight lands: as the rider said, or else judging by the pickup. */
 export const landingOf = (trip) =>

@@ -30,3 +30,9 @@ export function minutesLate(trip, now) {
   const expectedAt = carExpectedAt(trip, now);
   return expectedAt ? Math.ceil(msBetween(dueAt(trip), expectedAt) / MINUTE) : 0;
 }
+
+/** Having no car yet is not failing, until whichever comes can only be too late. */
+export const isOverdue = ({ status, scheduledFor }, now) =>
+  ['scheduled', 'searching'].includes(status) &&
+  Boolean(scheduledFor) &&
+  msBetween(scheduledFor, now) > MAX_LATE_MIN * MINUTE;

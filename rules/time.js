@@ -14,6 +14,11 @@ export const after = (instant, ms) => new Date(new Date(instant).getTime() + ms)
 /** Milliseconds from one instant to another: negative when `to` comes first. */
 export const msBetween = (from, to) => new Date(to) - new Date(from);
 
+/** The times that we propose are round. */
+export const PICKUP_STEP = 5 * MINUTE;
+export const roundedDown = (instant) => new Date(Math.floor(instant / PICKUP_STEP) * PICKUP_STEP);
+export const roundedUp = (instant) => new Date(Math.ceil(instant / PICKUP_STEP) * PICKUP_STEP);
+
 export const inAlps = (instant) => DateTime.fromJSDate(new Date(instant), { zone: ALPINE_ZONE });
 
 export function isNight(instant) {

@@ -4,6 +4,12 @@ export default {
     fr: ({ road, until }) =>
       `Aucune route ouverte ne relie ces lieux. ${road} : fermeture jusqu’au ${until}.`,
   },
+  'no_route.arrival': {
+    en: ({ road, until, when }) =>
+      `${road} is closed until ${until}. The earliest arrival after that is ${when}.`,
+    fr: ({ road, until, when }) =>
+      `${road} : fermeture jusqu’au ${until}. Première arrivée possible ensuite : ${when}.`,
+  },
   'no_route.never_open': {
     en: ({ road }) => `No open road joins these places: ${road} is closed to our cars all year.`,
     fr: ({ road }) =>

@@ -40,6 +40,7 @@ export function amendmentOf({ region, clock }, trip, request, quote) {
   if (!keepsTime(trip, next.scheduledFor)) {
     next.pickupAt = next.scheduledFor;
     next.delayedFrom = null;
+    next.keptFreeUntil = null;
     next.reminded = needsNoReminder(next, now);
   }
   if (!request.free) next.keptFee = feeKeptAfter(trip, next, now);

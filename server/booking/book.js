@@ -3,6 +3,7 @@ import { MAX_UPCOMING_TRIPS } from '#rules/limits.js';
 import { UNDER_WAY } from '#rules/tripStates.js';
 import { lockUser } from '../accounts/users.js';
 import { Refusal } from '../base/refusal.js';
+import { idsOf } from '../db/rows.js';
 import { findCard } from '../payments/cards.js';
 import { openPayment, withHold } from '../payments/holds.js';
 import { collectDebts } from '../payments/debts.js';
@@ -21,15 +22,24 @@ const travellerKey = ({ passenger }) =>
 /** Nobody is in two cars at once. */
 async function checkTravellerIsFree({ db }, trip) {
   const open = await db
-    .select({ id: trips.id, status: trips.status, passenger: trips.passenger })
+    .select({
+      id: trips.id,
+      status: trips.status,
+      passenger: trips.passenger,
+      pairedTripId: trips.pairedTripId,
+    })
     .from(trips)
     .where(and(eq(trips.riderId, trip.riderId), tripIsOpen));
   if (open.length >= MAX_UPCOMING_TRIPS)
     throw new Refusal('limit_reached', { max: MAX_UPCOMING_TRIPS });
   if (trip.scheduledFor) return;
+  // Half of a party is at the kerb until its second car is booked, and again if that one falls through.
+  const lacksOtherCar = ({ id, pairedTripId }) =>
+    id === trip.pairedTripId || (pairedTripId && !idsOf(open).includes(pairedTripId));
   const underWay = open.find(
     (other) =>
-      ![trip.id, trip.pairedTripId].includes(other.id) &&
+      other.id !== trip.id &&
+      !lacksOtherCar(other) &&
       UNDER_WAY.includes(other.status) &&
       travellerKey(other) === travellerKey(trip),
   );

@@ -54,7 +54,7 @@ const remember = (service, riderId, row) =>
   });
 
 async function bringUpToDate(service, { trip, rider, email, reader, told }) {
-  const digest = hashSecret(JSON.stringify(factsOf(service.region, trip, reader, 'en')));
+  const digest = hashSecret(JSON.stringify(factsOf(service, trip, reader, 'en')));
   const news = newsFor(trip, reader, digest, told);
   if (!news) return;
   const { letters = 0, linkHashes = [] } = told ?? {};

@@ -2,12 +2,12 @@ import { sum } from 'd3-array';
 import { scheduleRefusal } from '#rules/booking.js';
 import { measureForPricing } from '#rules/fares.js';
 import { metresBetween } from '#rules/geo.js';
+import { latestOf } from '#rules/lateness.js';
 import { MIN_SCHEDULE_LEAD } from '#rules/limits.js';
 import { bookedMinutes, MAX_OUTING_MIN, totalStayMin } from '#rules/stops.js';
-import { after, inAlps, MINUTE } from '#rules/time.js';
+import { after, inAlps, MINUTE, PICKUP_STEP, roundedUp } from '#rules/time.js';
 import { Refusal } from '../base/refusal.js';
 import { timeText } from '../base/wording.js';
-import { PICKUP_STEP } from '../roads/ways.js';
 import { closureRefusal } from '../roads/wording.js';
 import { isServed, journeyEnds } from '../trips/journey.js';
 
@@ -18,8 +18,6 @@ const SATURDAY = 6;
 const SNOW_MONTHS = [11, 12, 1, 2, 3, 4];
 
 export const pointsOf = ({ pickup, stops, drop }) => [pickup, ...stops, drop];
-
-const roundedUp = (instant) => new Date(Math.ceil(instant / PICKUP_STEP) * PICKUP_STEP);
 
 /** Says which point a refusal is about, so that the app can open that one. */
 function pointAt({ stops }, index) {
@@ -56,16 +54,16 @@ export function readItinerary(region, asked) {
   return itinerary;
 }
 
-function drivable(way, itinerary) {
-  if (!way.refusal) return way;
-  if (way.refusal !== 'far_from_road') throw closureRefusal(way.closure);
-  const point = pointAt(itinerary, way.index);
-  throw new Refusal(`no_route.far_${point.end}`, { number: way.index }, point);
+function wayRefusal({ refusal, closure, index }, itinerary) {
+  if (refusal !== 'far_from_road') return closureRefusal(closure);
+  const point = pointAt(itinerary, index);
+  return new Refusal(`no_route.far_${point.end}`, { number: index }, point);
 }
 
 /** The columns of a journey that follows `way`, measured as it is priced. */
 export function journeyAlong(way, itinerary) {
-  const { distanceM, legs, polyline, stretches } = drivable(way, itinerary);
+  if (way.refusal) throw wayRefusal(way, itinerary);
+  const { distanceM, legs, polyline, stretches } = way;
   const { stops } = itinerary;
   const journey = {
     ...journeyEnds(itinerary),
@@ -102,16 +100,25 @@ function marginsFor({ region, settings }, itinerary, way, arriveBy) {
 
 const minutesIn = (margins) => sum(margins, ({ minutes }) => minutes);
 
-/** Refuses with the first arrival that can be met, leaving a few minutes in which to book it. */
-function arrivalRefusal(service, ways, itinerary) {
-  const leaveAt = roundedUp(after(service.clock.now(), MIN_SCHEDULE_LEAD + PICKUP_STEP));
-  const way = ways.through(pointsOf(itinerary), leaveAt);
+function arrivalWithMargins(service, itinerary, { leaveAt, way }) {
   const exact = after(leaveAt, bookedMinutes(journeyAlong(way, itinerary)) * MINUTE);
   const withMargins = (day) =>
     roundedUp(after(exact, minutesIn(marginsFor(service, itinerary, way, day)) * MINUTE));
   // The margins may carry it over midnight, into a day with larger ones.
   const first = withMargins(exact);
-  const earliestArrival = new Date(Math.max(first, withMargins(first)));
+  return latestOf(first, withMargins(first));
+}
+
+/** Refuses a start with the next arrival that can be met, leaving a few minutes in which to book it. */
+function arrivalRefusal(service, ways, itinerary, refused) {
+  const points = pointsOf(itinerary);
+  const bookable = roundedUp(after(service.clock.now(), MIN_SCHEDULE_LEAD + PICKUP_STEP));
+  const from = latestOf(refused.leaveAt, bookable);
+  const { closure } = ways.through(points, from);
+  const start = ways.soonestStart(points, from);
+  if (!start) return wayRefusal({ ...refused.way, closure }, itinerary);
+  const earliestArrival = arrivalWithMargins(service, itinerary, start);
+  if (closure) return closureRefusal(closure, earliestArrival);
   const details = (language) => ({ when: timeText(earliestArrival, language) });
   return new Refusal('too_soon.arrival', details, { earliestArrival });
 }
@@ -122,7 +129,7 @@ export function proposePickup(service, ways, itinerary, arriveBy) {
   const { leaveAt, way } = ways.latestStart(pointsOf(itinerary), arriveBy, (tried) =>
     minutesIn(marginsOf(tried)),
   );
-  if (scheduleRefusal(leaveAt, service.clock.now()) === 'too_soon')
-    throw arrivalRefusal(service, ways, itinerary);
-  return { scheduledFor: leaveAt, way, margins: marginsOf(drivable(way, itinerary)) };
+  if (way.refusal || scheduleRefusal(leaveAt, service.clock.now()) === 'too_soon')
+    throw arrivalRefusal(service, ways, itinerary, { leaveAt, way });
+  return { scheduledFor: leaveAt, way, margins: marginsOf(way) };
 }

@@ -1,10 +1,14 @@
 import ical from 'ical-generator';
 import parseAddresses from 'nodemailer/lib/addressparser';
+import { isKnownLate } from '#rules/arrival.js';
 import { freeUntil, isInLateWindow } from '#rules/cancellation.js';
+import { carExpectedAt } from '#rules/lateness.js';
 import { LANGUAGES } from '#rules/limits.js';
 import { bookedMinutes } from '#rules/stops.js';
 import { after, MINUTE } from '#rules/time.js';
+import { waitingOf } from '#rules/waiting.js';
 import { moneyText, timeText } from '../base/wording.js';
+import { closureWords } from '../roads/wording.js';
 import { airportOf } from '../trips/journey.js';
 import { LETTER_TEXTS } from './letterTexts.js';
 
@@ -16,14 +20,31 @@ function partyText({ passengers, luggage, skis, childSeats }, texts) {
   return counted.concat(skis ? texts.skis : []).join(', ');
 }
 
+/** What has gone wrong. The rider hears of it in the app, and a passenger has only these letters. */
+function troubleFacts(trip, atAirport, now, language) {
+  const texts = LETTER_TEXTS[language];
+  const waiting = waitingOf(trip, atAirport);
+  const isLate = !waiting && !trip.cutOff && isKnownLate(trip, now);
+  return [
+    [
+      trip.cutOff ? 'cutOff' : 'detour',
+      trip.closure && texts.closed(closureWords(trip.closure, language)),
+    ],
+    ['expected', isLate && timeText(carExpectedAt(trip, now), language)],
+    ['waitsUntil', waiting && timeText(waiting.until, language)],
+  ];
+}
+
 /** What a letter says of the trip, as `[label, value]` rows. A passenger is shown no money. */
-export function factsOf(region, trip, reader, language) {
+export function factsOf({ region, clock }, trip, reader, language) {
   const texts = LETTER_TEXTS[language];
   const airport = airportOf(region, trip, language);
+  const atAirport = airport?.end === 'pickup';
   return [
     ['when', trip.scheduledFor ? texts.inAlps(timeText(trip.pickupAt, language)) : texts.now],
+    ...(reader === 'passenger' ? troubleFacts(trip, atAirport, clock.now(), language) : []),
     ['pickup', trip.pickupAddress],
-    ['meetingPoint', airport?.end === 'pickup' && airport.meetingPoint],
+    ['meetingPoint', atAirport && airport.meetingPoint],
     ...trip.stops.map(({ address, stayMin }) => ['stop', `${address} (${stayMin} min)`]),
     ['drop', trip.dropAddress],
     ['flight', trip.flightNumber],
@@ -36,15 +57,15 @@ export function factsOf(region, trip, reader, language) {
 
 function feeFacts(trip, now, language) {
   if (trip.endedAt) return [['fee', moneyText(trip.cancelFee, language)]];
-  const isFree = trip.keptFee === 0 && !isInLateWindow(trip.scheduledFor, now);
+  const isFree = trip.keptFee === 0 && !isInLateWindow(trip, now);
   return isFree ? [['freeUntil', timeText(freeUntil(trip), language)]] : [];
 }
 
-function bodyIn(language, { region, clock }, { trip, rider, reader, news, url }) {
+function bodyIn(language, service, { trip, rider, reader, news, url }) {
   const texts = LETTER_TEXTS[language];
   const facts = [
-    ...(reader ? factsOf(region, trip, reader, language) : []),
-    ...(reader === 'rider' ? feeFacts(trip, clock.now(), language) : []),
+    ...(reader ? factsOf(service, trip, reader, language) : []),
+    ...(reader === 'rider' ? feeFacts(trip, service.clock.now(), language) : []),
   ];
   return [
     texts[reader ?? 'passenger'][news](rider.name || texts.somebody),

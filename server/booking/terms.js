@@ -1,6 +1,7 @@
 import { TARIFFS } from '#rules/fares.js';
+import { followsLanding } from '#rules/flights.js';
 import { REMINDER_LEAD } from '#rules/limits.js';
-import { DAY, msBetween } from '#rules/time.js';
+import { msBetween } from '#rules/time.js';
 import { Refusal } from '../base/refusal.js';
 import { airportOf } from '../trips/journey.js';
 import { inferPurpose } from './quotes.js';
@@ -14,8 +15,7 @@ function flightColumns(region, journey, { flightNumber, landsAt }) {
   if (!flightNumber) throw new Refusal('invalid_flight_number.missing');
   if (!landsAt || !journey.scheduledFor || airport.end !== 'pickup')
     return { flightNumber, landsAt: null };
-  const wait = msBetween(landsAt, journey.scheduledFor);
-  if (wait < 0 || wait > DAY) throw new Refusal('invalid_landing');
+  if (!followsLanding(journey.scheduledFor, landsAt)) throw new Refusal('invalid_landing');
   return { flightNumber, landsAt };
 }
 

@@ -29,6 +29,7 @@ async function review(tx, tripId) {
     await moveTrip(tx, trip, 'no_driver');
     return {};
   }
+  if (trip.cutOff) return { againAt: sooner(after(now, LOOK_AGAIN), trip.searchEndsAt) };
 
   const made = await tx.db
     .select({

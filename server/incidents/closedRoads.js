@@ -2,6 +2,7 @@ import { min } from 'd3-array';
 import { eq } from 'drizzle-orm';
 import { scheduleRefusal } from '#rules/booking.js';
 import { riderCancellationFee } from '#rules/cancellation.js';
+import { followsLanding } from '#rules/flights.js';
 import { latestOf } from '#rules/lateness.js';
 import { waypointsOf } from '#rules/stops.js';
 import { after, MINUTE } from '#rules/time.js';
@@ -76,15 +77,18 @@ export const moveForClosure = (service, user, id, { scheduledFor }) =>
     const moved = await updateTrip(tx, trip, 'changed', {
       by: user,
       data: { fields: ['scheduledFor'], free: true },
-      ...newPickupTime(scheduledFor, now),
+      ...newPickupTime(trip, scheduledFor, now),
       keptFee: riderCancellationFee({ ...trip, enRouteAt: null }, now).amount,
+      landsAt: followsLanding(scheduledFor, trip.landsAt) ? trip.landsAt : null,
       delayedFrom: null,
       promisedAt: null,
       closure: { ...trip.closure, broughtForward: scheduledFor < trip.pickupAt },
     });
     // The driver of a trip for now never agreed to another time.
     const driverId = trip.scheduledFor ? moved.driverId : null;
-    return rejudge(tx, await standDown(tx, moved, { by: user, driverId }), user);
+    await standDown(tx, moved, { by: user, driverId });
+    // The plan may have taken its driver off by now.
+    return rejudge(tx, await lockTrip(tx, id), user);
   });
 
 export async function watchRoads(tx, trip) {

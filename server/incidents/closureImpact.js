@@ -1,9 +1,9 @@
 import { scheduleRefusal } from '#rules/booking.js';
 import { measureForPricing, repriceFare } from '#rules/fares.js';
 import { latestOf } from '#rules/lateness.js';
-import { dropOf, waypointsOf } from '#rules/stops.js';
-import { MINUTE } from '#rules/time.js';
-import { closureOn, MOST_BROUGHT_FORWARD, roundedDown } from '../roads/ways.js';
+import { dropOf, pickupOf, waypointsOf } from '#rules/stops.js';
+import { MINUTE, roundedDown } from '#rules/time.js';
+import { closureOn, MOST_BROUGHT_FORWARD } from '../roads/ways.js';
 
 /**
  * @typedef {object} Impact What a closure means for a booked trip.
@@ -59,9 +59,12 @@ export function impactOn({ region, clock }, ways, trip) {
   const { stretchId, from, until } = closure;
   const impact = { stretchId, from, until, detour: detourOf(trip, way) };
   if (trip.startedAt) return { ...impact, laterPickup: null, earlierPickup: null };
+  const laterPickup = pickupAfter(closure, closureAt, now);
+  // Nobody can leave before their flight has landed.
+  if (region.area.airportAt(pickupOf(trip))) return { ...impact, laterPickup, earlierPickup: null };
   return {
     ...impact,
-    laterPickup: pickupAfter(closure, closureAt, now),
+    laterPickup,
     earlierPickup:
       pickupBefore(closure, closureAt, trip, now) ?? pickupForFlight(region, trip, impact.detour),
   };

@@ -5,16 +5,24 @@ import { notify } from '../notifications/notify.js';
 import { markTripNewsSeen } from '../notifications/seen.js';
 import { eventsOfType, recordEvent } from '../trips/events.js';
 
-/** A rider who knows of the lateness hears of it again when it has grown by this much. */
+/** A rider who knows of the lateness hears of it again when it has changed by this much. */
 const WORTH_REPEATING_MIN = 15;
 
 const clockText = (instant) => inAlps(instant).toFormat('HH:mm');
 
-function newsOf(lateMin, toldMin) {
-  if (lateMin === 0) return toldMin > 0 ? 'car_on_time' : null;
-  if (lateMin <= MAX_LATE_MIN) return lateMin > ON_TIME_MIN && toldMin === 0 ? 'car_late' : null;
-  const isNews = toldMin <= MAX_LATE_MIN || lateMin - toldMin >= WORTH_REPEATING_MIN;
-  return isNews ? 'car_late.free' : null;
+const NEWS = ['car_on_time', 'car_late', 'car_late.free'];
+const gravityOf = (lateMin) => [ON_TIME_MIN, MAX_LATE_MIN].filter((most) => lateMin > most).length;
+
+/** A car that makes up time is news too: the wait at the pickup starts when it comes. */
+const isNews = (lateMin, toldMin) =>
+  gravityOf(lateMin) > gravityOf(toldMin) ||
+  Math.abs(lateMin - toldMin) >= WORTH_REPEATING_MIN ||
+  (lateMin === 0 && gravityOf(toldMin) > 0);
+
+/** What the rider was told of another pickup time no longer counts. */
+async function minutesTold(service, trip) {
+  const told = (await eventsOfType(service, trip.id, 'lateness_told')).at(-1);
+  return told?.data.dueAt === dueAt(trip).toISOString() ? told.data.lateMin : 0;
 }
 
 export async function tellOfLateness(tx, trip) {
@@ -22,11 +30,9 @@ export async function tellOfLateness(tx, trip) {
   const expectedAt = carExpectedAt(trip, now);
   if (!expectedAt || trip.cutOff) return;
   const lateMin = minutesLate(trip, now);
-  const told = (await eventsOfType(tx, trip.id, 'lateness_told')).at(-1);
-  const news = newsOf(lateMin, told?.data.lateMin ?? 0);
-  if (!news) return;
+  if (!isNews(lateMin, await minutesTold(tx, trip))) return;
   await markTripNewsSeen(tx, trip.id, ['car_late', 'car_on_time']);
   const details = { due: clockText(dueAt(trip)), expected: clockText(expectedAt) };
-  await notify(tx, trip.riderId, news, { trip, details });
-  await recordEvent(tx, trip, 'lateness_told', { data: { lateMin } });
+  await notify(tx, trip.riderId, NEWS[gravityOf(lateMin)], { trip, details });
+  await recordEvent(tx, trip, 'lateness_told', { data: { lateMin, dueAt: dueAt(trip) } });
 }

@@ -11,6 +11,7 @@ import { timeText } from '../base/wording.js';
 import { idsOf } from '../db/rows.js';
 import { inTransaction } from '../db/transaction.js';
 import { notify } from '../notifications/notify.js';
+import { lockTrips } from '../plan/locks.js';
 import { findTrip, lockTrip } from '../trips/access.js';
 import { updateTrip } from '../trips/move.js';
 import { tripIsOpen } from '../trips/open.js';
@@ -85,7 +86,7 @@ async function delay(tx, trip, scheduledFor, by) {
   const delayed = await updateTrip(tx, trip, 'delayed', {
     by,
     data: { from: trip.scheduledFor, to: scheduledFor, carriesOn },
-    ...newPickupTime(scheduledFor, now),
+    ...newPickupTime(trip, scheduledFor, now),
     delayedFrom: bookedFor(trip),
     landsAt: trip.landsAt && after(trip.landsAt, scheduledFor - trip.scheduledFor),
     keptFee: Math.max(trip.keptFee, riderCancellationFee(trip, now).amount),
@@ -93,11 +94,21 @@ async function delay(tx, trip, scheduledFor, by) {
   return carriesOn ? delayed : standDown(tx, delayed, { by });
 }
 
-/** Moves an airport pickup for a late flight, at the same price. A later report may correct it. */
+/**
+ * Moves an airport pickup for a late flight, at the same price, and the party's other car with it. A
+ * later report may correct it.
+ */
 export const delayTrip = (service, user, id, { scheduledFor }) =>
-  inTransaction(service, async (tx) =>
-    delay(tx, await lockUnstartedTrip(tx, id, user), scheduledFor, user),
-  );
+  inTransaction(service, async (tx) => {
+    const { pairedTripId } = await findTrip(tx, id, user);
+    if (pairedTripId) await lockTrips(tx, [id, pairedTripId]);
+    const trip = await lockUnstartedTrip(tx, id, user);
+    await delay(tx, trip, scheduledFor, user);
+    const otherCar = (await tripsOnFlight(tx, trip)).find((other) => other.id === pairedTripId);
+    if (otherCar)
+      await delay(tx, otherCar, after(bookedFor(otherCar), scheduledFor - bookedFor(trip)), user);
+    return { id };
+  });
 
 /** Puts every pickup of a trip's flight `minutes` after the time for which it was booked. */
 export const delayFlight = (service, operator, id, { minutes }) =>
@@ -127,7 +138,9 @@ export async function watchFlight(tx, trip) {
   if (!trip.delayedFrom && !latest?.delayedFrom) return;
   const delayMin = latest ? delayMinutes(latest) : 0;
   const lagging = onFlight.filter(
-    (other) => delayMin - delayMinutes(other) > (other.delayedFrom ? SAME_DELAY_MIN : 0),
+    (other) =>
+      other.id !== latest.pairedTripId &&
+      delayMin - delayMinutes(other) > (other.delayedFrom ? SAME_DELAY_MIN : 0),
   );
   const settled = [trip, ...onFlight].filter(({ id }) => lagging.length === 0 || id !== latest.id);
   await clearAlerts(tx, 'flight_delayed', { tripId: idsOf(settled) });

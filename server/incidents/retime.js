@@ -1,5 +1,5 @@
-import { REMINDER_LEAD } from '#rules/limits.js';
-import { msBetween } from '#rules/time.js';
+import { freeUntilKeptAfter } from '#rules/cancellation.js';
+import { needsNoReminder } from '../booking/terms.js';
 import { lockTrip } from '../trips/access.js';
 import { moveTrip, refusalFor } from '../trips/move.js';
 
@@ -11,11 +11,12 @@ export async function lockUnstartedTrip(tx, id, user) {
   return trip;
 }
 
-export const newPickupTime = (scheduledFor, now) => ({
+export const newPickupTime = (trip, scheduledFor, now) => ({
   scheduledFor,
   pickupAt: scheduledFor,
   expectedAt: null,
-  reminded: msBetween(now, scheduledFor) < REMINDER_LEAD,
+  keptFreeUntil: freeUntilKeptAfter(trip, scheduledFor, now),
+  reminded: needsNoReminder({ scheduledFor }, now),
 });
 
 /** Takes a released trip back to the plan. Its driver keeps the reservation for as long as it fits. */

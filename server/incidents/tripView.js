@@ -24,6 +24,8 @@ export const fields = {
     })
     .nullable(),
   delayedFrom: z.date().nullable(),
+  keptFreeUntil: z.date().nullable(),
+  arrivalToldAt: z.date().nullable(),
   awayAtArrival: z.boolean(),
   reachedAt: z.date().nullable(),
   awayAtStart: z.boolean().describe('"Start trip" was tapped far from the pickup'),

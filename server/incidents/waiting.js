@@ -27,7 +27,7 @@ async function lookForCar(tx, trip) {
   const arrival = fixes.find((fix) => metresTo(fix) <= NEAR_TAP_M);
   if (arrival) {
     const at = new Date(arrival.at);
-    const changes = { at, reachedAt: at, awayAtArrival: false };
+    const changes = { at, reachedAt: at, arrivalToldAt: tx.clock.now(), awayAtArrival: false };
     return { trip: await updateTrip(tx, trip, 'reached_pickup', changes) };
   }
   // Ever less often for a car that has gone silent.
@@ -44,7 +44,6 @@ export const waitingStep = (service, tripId) =>
     if (againAt) return againAt;
     const { warnAt, until } = waitingAt(tx, trip);
     if (tx.clock.now() < warnAt) return warnAt;
-    // A queued "Arrived" may be hours old, with "Start trip" right behind it.
     if (tx.clock.now() >= until) return;
     const warnings = await eventsOfType(tx, tripId, 'waiting_ending');
     if (!warnings.some(({ at }) => at >= warnAt))

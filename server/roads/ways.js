@@ -1,7 +1,8 @@
 import polyline from '@mapbox/polyline';
-import { max, pairs, sort, sum } from 'd3-array';
+import { max, min, pairs, sort, sum } from 'd3-array';
 import { STRETCHES } from '#region/stretches/index.js';
-import { HOUR, MINUTE, SECOND } from '#rules/time.js';
+import { MAX_SCHEDULE_LEAD } from '#rules/limits.js';
+import { after, HOUR, MINUTE, roundedDown, roundedUp, SECOND } from '#rules/time.js';
 import { closedSpans, dateOrNull, spanDuring } from './calendar.js';
 import { ordersEndingAfter } from './closures.js';
 
@@ -11,6 +12,7 @@ import { ordersEndingAfter } from './closures.js';
  * @property {Date | null} from
  * @property {Date | null} until Both are null for a road that is never open to us.
  * @property {Date | null} leaveBy When to set off so as to be through before it shuts.
+ * @property {Date | null} leaveFrom When to set off so as to find it open again.
  *
  * @typedef {object} Way Or else a `refusal`, with the `closure` or the `index` of the point to blame.
  * @property {number} distanceM
@@ -26,16 +28,15 @@ const SEASONAL = STRETCHES.filter(({ season }) => season).map(({ id }) => id);
 const LONGEST_LEG = 12 * HOUR;
 /** Nobody sets off earlier than this to beat a closure. */
 export const MOST_BROUGHT_FORWARD = 12 * HOUR;
-export const PICKUP_STEP = 5 * MINUTE;
 
-export const roundedDown = (instant) => new Date(Math.floor(instant / PICKUP_STEP) * PICKUP_STEP);
-
-/** The closures that a route begun at `startAt` runs into, each with how much too late it is for them. */
+/** The closures that a route begun at `startAt` runs into, each with how much too late, or too early, it is. */
 const hitsOn = ({ passages }, spansOf, startAt) =>
   passages.flatMap(({ stretch, enterS, leaveS }) => {
-    const leavesAt = startAt + leaveS * SECOND;
-    const span = spanDuring(spansOf(stretch), startAt + enterS * SECOND, leavesAt);
-    return span ? { ...span, stretchId: stretch, lateBy: leavesAt - span.from + SECOND } : [];
+    const [entersAt, leavesAt] = [enterS, leaveS].map((seconds) => startAt + seconds * SECOND);
+    const span = spanDuring(spansOf(stretch), entersAt, leavesAt);
+    if (!span) return [];
+    const [lateBy, earlyBy] = [leavesAt - span.from + SECOND, Math.ceil(span.until - entersAt)];
+    return { ...span, stretchId: stretch, lateBy, earlyBy };
   });
 
 /** From open roads, it shuts the first closure on the route and tries again, until there is none. */
@@ -46,7 +47,7 @@ function routeLeg({ roads, spansOf }, from, to, startAt) {
     for (const stretchId of stretchIds) {
       const span = spanDuring(spansOf(stretchId), startAt);
       if (span?.until > startAt + LONGEST_LEG && !shut.has(stretchId))
-        shut.set(stretchId, { ...span, stretchId });
+        shut.set(stretchId, { ...span, stretchId, earlyBy: Math.ceil(span.until - startAt) });
     }
   }
   shutForWholeLeg(NEVER_OPEN);
@@ -68,11 +69,12 @@ const joinLines = (lines) =>
   lines.length === 1 ? lines[0] : polyline.encode(lines.flatMap((line) => polyline.decode(line)));
 
 function routeThrough(map, points, leaveAt) {
-  const asClosure = ({ stretchId, from, until, lateBy }) => ({
+  const asClosure = ({ stretchId, from, until, lateBy, earlyBy }) => ({
     stretchId,
     from: dateOrNull(from),
     until: dateOrNull(until),
     leaveBy: dateOrNull(leaveAt - lateBy),
+    leaveFrom: dateOrNull(+leaveAt + earlyBy),
   });
   const legs = [];
   let startAt = +leaveAt;
@@ -96,6 +98,8 @@ function routeThrough(map, points, leaveAt) {
   };
 }
 
+const closuresMetBy = (way) => way.avoided ?? [way.closure].filter(Boolean);
+
 /** Steps back from the arrival, each time to the next start that could do: the way round, or before a closure. */
 function latestStart(map, points, arriveBy, spareMinOf) {
   const stayMin = sum(points, (point) => point.stayMin);
@@ -110,13 +114,27 @@ function latestStart(map, points, arriveBy, spareMinOf) {
   for (;;) {
     const way = routeThrough(map, points, leaveAt);
     if (!way.refusal && startFor(way) >= leaveAt) return { leaveAt, way };
-    const beforeClosures = (way.avoided ?? [way.closure])
-      .filter((closure) => closure?.leaveBy >= earliest)
+    const beforeClosures = closuresMetBy(way)
+      .filter(({ leaveBy }) => leaveBy >= earliest)
       .map(({ leaveBy }) => roundedDown(leaveBy));
     const next = max(way.refusal ? beforeClosures : [startFor(way), ...beforeClosures]);
     if (!next) return { leaveAt, way };
     leaveAt = next;
   }
+}
+
+/** Steps on from one reopening to the next, for as long as waiting for it might beat the way round. */
+function soonestStart(map, points, leaveAt) {
+  let best = null;
+  while (leaveAt < (best?.arrival ?? after(map.now, MAX_SCHEDULE_LEAD))) {
+    const way = routeThrough(map, points, leaveAt);
+    const arrival = !way.refusal && after(leaveAt, way.durationS * SECOND);
+    if (arrival && (!best || arrival < best.arrival)) best = { leaveAt, way, arrival };
+    const next = min(closuresMetBy(way), ({ leaveFrom }) => leaveFrom);
+    if (!next) break;
+    leaveAt = roundedUp(next);
+  }
+  return best;
 }
 
 /**
@@ -131,6 +149,8 @@ export function waysUnder(roads, orders, now) {
     through: (points, leaveAt) => routeThrough(map, points, leaveAt),
     /** `{ leaveAt, way }`, on a round five minutes, with `spareMinOf(way)` minutes in hand. */
     latestStart: (points, arriveBy, spareMinOf) => latestStart(map, points, arriveBy, spareMinOf),
+    /** The `{ leaveAt, way }` that arrives first, leaving at `from` or later. Null if none can be booked. */
+    soonestStart: (points, from) => soonestStart(map, points, from),
   };
 }
 

@@ -4,7 +4,7 @@ import { stretchName } from './closures.js';
 
 const DETOUR_TEXTS = {
   en: ({ road, until }) => `${road} is closed until ${until}, so the route goes round.`,
-  fr: ({ road, until }) => `${road} : route fermée jusqu’au ${until}, l’itinéraire fait le tour.`,
+  fr: ({ road, until }) => `${road} : route fermée jusqu’au ${until}, l’itinéraire est dévié.`,
 };
 
 export const closureWords = ({ stretchId, until }, language) => ({
@@ -16,11 +16,15 @@ export const detourText = (closure, language) =>
   DETOUR_TEXTS[language](closureWords(closure, language));
 
 /** Says that no road is open and, given the `closure`, which would help and when it reopens. */
-export function closureRefusal(closure) {
+export function closureRefusal(closure, earliestArrival) {
   if (!closure) return new Refusal('no_route');
+  const closed = closure.until ? 'no_route.closed_until' : 'no_route.never_open';
   return new Refusal(
-    closure.until ? 'no_route.closed_until' : 'no_route.never_open',
-    (language) => closureWords(closure, language),
-    { stretchId: closure.stretchId, reopensAt: closure.until },
+    earliestArrival ? 'no_route.arrival' : closed,
+    (language) => ({
+      ...closureWords(closure, language),
+      when: earliestArrival && timeText(earliestArrival, language),
+    }),
+    { stretchId: closure.stretchId, reopensAt: closure.until, earliestArrival },
   );
 }

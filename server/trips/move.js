@@ -16,7 +16,7 @@ function stampsFor(status, at, now) {
     accepted: { acceptedAt: at, enRouteAt: null, arrivedAt: null },
     // A fee hangs on this one, so it is the server's own time.
     driver_en_route: { enRouteAt: now },
-    arrived: { arrivedAt: at },
+    arrived: { arrivedAt: at, arrivalToldAt: now },
     in_progress: { startedAt: at },
     completed: { completedAt: at },
   };

@@ -109,6 +109,8 @@ export const trips = pgTable(
     movedLate: boolean().notNull().default(false), // DROP
     // The late-cancellation fee that the trip had when it was moved or made cheaper.
     keptFee: integer().notNull().default(0),
+    // The free cancellation that it had when a flight or a closure brought it forward.
+    keptFreeUntil: instant(),
     // A closure leaves no way to drive it.
     cutOff: boolean().notNull().default(false),
     // The closure on its route, as the rider was told of it (incidents/closureImpact.js).
@@ -132,6 +134,8 @@ export const trips = pgTable(
     acceptedAt: instant(),
     enRouteAt: instant(),
     arrivedAt: instant(),
+    // When the rider was told of the arrival, which for a queued tap is later.
+    arrivalToldAt: instant(),
     startedAt: instant(),
     completedAt: instant(),
     endedAt: instant(),

@@ -175,12 +175,13 @@ export const REACTIONS = {
     watchHold,
   ],
   expected_time_changed: [tellOfLateness, watchRoads],
-  lateness_told: [],
+  lateness_told: [confirmByMail],
   road_closed: [
     retires('road_closed', 'road_reopened'),
     tellOfClosure,
     withdrawOutdatedOffer,
     replan,
+    confirmByMail,
   ],
   road_reopened: [
     clears('closed_road'),
@@ -188,8 +189,9 @@ export const REACTIONS = {
     tellRider('road_reopened'),
     tellDriver('road_reopened'),
     replan,
+    confirmByMail,
   ],
-  waiting_ending: [warnWaitedRider],
+  waiting_ending: [warnWaitedRider, confirmByMail],
 
   // The driver's other taps
   stop_arrived: [],

@@ -38,6 +38,10 @@ test('a car over 15 minutes late makes it free, and having no driver yet does no
   assert.equal(fee({ ...booked, expectedAt: after(now, 22 * MINUTE) }).amount, 0);
   assert.equal(fee({ ...booked, scheduledFor: after(now, -16 * MINUTE) }).amount, 0);
   assert.equal(fee({ ...booked, status: 'searching', expectedAt: after(now, HOUR) }).amount, 9750);
+  for (const status of ['scheduled', 'searching']) {
+    assert.equal(fee({ status, scheduledFor: after(now, -15 * MINUTE) }).amount, 9750);
+    assert.equal(fee({ status, scheduledFor: after(now, -16 * MINUTE) }).amount, 0);
+  }
 
   const forNow = { status: 'driver_en_route', enRouteAt: after(now, -HOUR), promisedAt: now };
   assert.equal(fee({ ...forNow, expectedAt: after(now, 15 * MINUTE) }).amount, 1000);

@@ -195,6 +195,7 @@ ALTER TABLE "trips" ADD COLUMN "vehicle" jsonb;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "vat_percent" double precision;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "company" jsonb;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "kept_fee" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "kept_free_until" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "cut_off" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "closure" jsonb;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "delayed_from" timestamp (3) with time zone;--> statement-breakpoint
@@ -204,6 +205,7 @@ ALTER TABLE "trips" ADD COLUMN "away_at_start" boolean DEFAULT false NOT NULL;--
 ALTER TABLE "trips" ADD COLUMN "no_show" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "expected_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "promised_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "arrival_told_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "confirmations" ADD CONSTRAINT "confirmations_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -3,7 +3,7 @@ export default {
     urgent: true,
     en: ['Your pickup follows your late flight', 'New pickup: {when}. The price stays the same.'],
     fr: [
-      'Votre départ suit votre vol en retard',
+      'Vol en retard : votre départ est décalé',
       'Nouveau départ : {when}. Le prix ne change pas.',
     ],
   },
@@ -96,8 +96,8 @@ export default {
       '{road} is closed until {until}. The trip of {when} goes round: {minutes} min more, for about {fare}.',
     ],
     fr: [
-      'Une route est fermée sur votre course',
-      '{road} : fermeture jusqu’au {until}. La course du {when} fait le tour : {minutes} min de plus, pour environ {fare}.',
+      'Une route est fermée sur votre itinéraire',
+      '{road} : fermeture jusqu’au {until}. La course du {when} est déviée : {minutes} min de plus, pour environ {fare}.',
     ],
   },
   road_reopened: {

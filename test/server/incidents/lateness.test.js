@@ -11,7 +11,7 @@ import {
 } from '../../support/incidents.js';
 import { assertConsistent } from '../../support/invariants.js';
 import { refused, reread, useWorld } from '../../support/sharedWorld.js';
-import { CLUSES, GENEVA_AIRPORT, MEGEVE } from '../../support/spots.js';
+import { CLUSES, GENEVA_AIRPORT, MEGEVE, VAL_DISERE } from '../../support/spots.js';
 
 const world = useWorld();
 
@@ -81,6 +81,31 @@ test('a delay neither adds a cancellation fee nor removes one', async () => {
     await delay(rider, trip, '20:00');
     assert.equal((await rider.post(`/trips/${trip.id}/cancel`)).cancelFee, trip.quotedFare * share);
   }
+});
+
+test('a delay that is corrected back adds no fee before the new pickup, and takes none away', async () => {
+  const rider = await world.rider();
+  const book = () => world.book(rider, arrival('13:00'));
+  const [corrected, undone] = [await book(), await book()];
+  for (const trip of [corrected, undone]) await delay(rider, trip, '20:00');
+  await delay(rider, undone, '13:00');
+  await world.setClock(at('12:00'));
+  assert.equal((await delay(rider, corrected, '13:30')).keptFreeUntil, iso('13:30'));
+  await world.setClock(at('12:30'));
+  const feeOf = async ({ id }) => (await rider.post(`/trips/${id}/cancel`)).cancelFee;
+  assert.deepEqual([await feeOf(corrected), await feeOf(undone)], [0, undone.quotedFare / 2]);
+});
+
+test('a late flight moves both cars of a party, and needs no operator', async () => {
+  const [rider, operator] = [await world.rider(), await world.operator()];
+  const first = await world.book(rider, arrival('14:00'));
+  const second = await world.book(rider, { ...arrival('14:00'), secondCarOf: first.id });
+  assert.equal((await delay(rider, second, '15:30')).id, second.id);
+  for (const trip of [first, second])
+    assert.equal((await reread(rider, trip)).scheduledFor, iso('15:30'));
+  assert.deepEqual(await alertsOf(operator, 'flight_delayed'), []);
+  const { notifications } = await operator.get('/notifications');
+  assert.doesNotMatch(JSON.stringify(notifications), /flight/i);
 });
 
 test('one rider’s report points the operator to the others, who are all moved at once', async () => {
@@ -156,6 +181,19 @@ test('waiting starts only when the car is really there, and a no-show needs it t
   assert.equal((await noShow()).cancelFee, 1000);
 });
 
+test('an “Arrived” that was queued for the whole wait still has the rider warned first', async () => {
+  const [rider, driver] = [await world.rider(), await world.driver({ at: MEGEVE })];
+  const url = `/trips/${(await world.book(rider)).id}`;
+  await driver.driveTo(await driver.accept(), 'driver_en_route');
+  await world.setClock(at('10:30'));
+  await driver.post(`${url}/status`, { status: 'arrived', at: at('10:01') });
+  assert.deepEqual(await newsOf(rider, 'waiting_ending'), []);
+  await refused(driver.post(`${url}/no-show`), 'still_waiting');
+  await stayOnlineUntil(world, driver, at('10:35'));
+  assert.match(String(await newsOf(rider, 'waiting_ending')), /10:35/);
+  assert.equal((await driver.post(`${url}/no-show`)).cancelFee, 1000);
+});
+
 test('a late flight restarts the wait of a driver who is already there', async () => {
   const { rider, driver, trip } = await assignedTrip(world, arrival('10:40'));
   await driver.driveTo(trip, 'arrived');
@@ -175,6 +213,22 @@ test('the rider hears at once of a car that will be late, and any cancellation i
     );
     assert.deepEqual([cancelledBy, cancelFee, cancelReasonCode], ['system', 0, 'late_car']);
   }
+});
+
+test('the rider hears of a car that makes up time, and of one that is late for a new pickup time', async () => {
+  const { rider, driver, trip, tap } = await assignedTrip(world, {
+    ...arrival('10:30'),
+    from: VAL_DISERE,
+  });
+  await tap('driver_en_route');
+  await delay(rider, trip, '10:40');
+  await stayOnlineUntil(world, driver, at('10:02'));
+  assert.match((await newsOf(rider, 'car_late'))[0], /at 1[23]:\d\d instead of 10:40/);
+
+  await world.advance(5);
+  await placeCar(driver, MEGEVE);
+  await stayOnlineUntil(world, driver, at('10:08'));
+  assert.match((await newsOf(rider, 'car_late'))[0], /at 11:\d\d instead of 10:40/);
 });
 
 test('a trip for now is free to cancel once its car is 15 minutes behind its promise', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { after, MINUTE } from '#rules/time.js';
 import { alertsOf, assignedTrip, at, iso, newsOf } from '../../support/incidents.js';
 import { refused, reread, useWorld } from '../../support/sharedWorld.js';
 import {
@@ -92,6 +93,26 @@ test('a closure is judged when the car would reach it', async () => {
   assert.ok(byNight > at('19:15') && byNight < at('20:00'), byNight.toISOString());
 });
 
+test('an arrival that a closure prevents gives the earliest that can be met', async () => {
+  const [operator, rider] = [await world.operator(), await world.rider()];
+  await operator.post('/road-orders', closing('val-d-isere-road', '10:00', '18:00'));
+  for (const [pickup, drop, latest] of [
+    [VAL_DISERE, GENEVA_AIRPORT, '23:00'],
+    // This car can be on its way while the road is still shut.
+    [GENEVA_AIRPORT, VAL_DISERE, '20:00'],
+  ]) {
+    const arriving = async (arriveBy) =>
+      (await rider.try('POST', '/quotes', { pickup, drop, arriveBy })).body;
+    const { code, message, reopensAt, earliestArrival } = await arriving(at('17:00'));
+    assert.deepEqual([code, reopensAt], ['no_route', iso('18:00')]);
+    assert.match(message, /closed until Wed 13 Jan, 18:00. The earliest arrival/);
+    assert.ok(earliestArrival < iso(latest), earliestArrival);
+    assert.equal((await arriving(at('11:00'))).earliestArrival, earliestArrival);
+    assert.ok((await arriving(earliestArrival)).id);
+    assert.equal((await arriving(after(earliestArrival, -10 * MINUTE))).code, 'no_route');
+  }
+});
+
 test('a trip that is cut off tells everybody, turns its driver back, and cancels for free', async () => {
   const { rider, driver, operator, trip, url, tap } = await assignedTrip(
     world,
@@ -131,6 +152,17 @@ test('no car is offered a trip that stays cut off, and it ends for free', async 
   );
 });
 
+test('the search for a trip for now waits while it is cut off', async () => {
+  const operator = await world.operator();
+  await world.book(await world.rider(), { pickup: ALBERTVILLE, drop: VAL_THORENS });
+  await operator.post('/road-orders', closing('val-thorens-road', '10:00', '16:00'));
+  const driver = await world.driver({ at: ALBERTVILLE });
+  assert.equal(await driver.offer(), undefined);
+  await operator.post('/road-openings', { stretchId: 'val-thorens-road' });
+  await world.advance(5);
+  assert.ok(await driver.offer());
+});
+
 test('the rider moves to before or after the closure, at the same price and with no fee kept', async () => {
   const [operator, rider] = [await world.operator(), await world.rider()];
   const trips = [
@@ -151,6 +183,33 @@ test('the rider moves to before or after the closure, at the same price and with
   );
   assert.deepEqual(await alertsOf(operator, 'closed_road'), []);
   assert.equal((await rider.post(`/trips/${later.id}/cancel`)).cancelFee, 0);
+});
+
+test('no pickup is proposed before the flight lands, and a trip moved by days can still be changed', async () => {
+  const [operator, rider] = [await world.operator(), await world.rider()];
+  const trip = await world.book(rider, {
+    ...toValThorens('15:00'),
+    pickup: GENEVA_AIRPORT,
+    landsAt: at('14:15'),
+  });
+  await order(operator, /Val Thorens/, 'closed', 7 * 3600, 2 * DAY);
+  const { earlierPickup, laterPickup } = (await reread(rider, trip)).closure;
+  assert.equal(earlierPickup, null);
+  await rider.post(`/trips/${trip.id}/move`, { scheduledFor: laterPickup });
+  assert.equal((await rider.patch(`/trips/${trip.id}`, { luggage: 3 })).landsAt, null);
+});
+
+test('a driver who cannot follow a free move is told once', async () => {
+  const { rider, driver, operator, url } = await assignedTrip(world, {
+    pickup: ALBERTVILLE,
+    drop: MEGEVE,
+    scheduledFor: at('13:00'),
+  });
+  const evening = await world.book(rider, { scheduledFor: at('17:00') });
+  await operator.post(`/trips/${evening.id}/assign`, { driverId: driver.id });
+  await operator.post('/road-orders', closing('arly-road', '10:00', '16:00'));
+  assert.equal((await rider.post(`${url}/move`, { scheduledFor: at('17:00') })).driverId, null);
+  assert.equal((await newsOf(driver, 'unassigned')).length, 1);
 });
 
 test('a way round is told once, with its time and likely fare, and the preview shows it first', async () => {

@@ -91,3 +91,16 @@ test('a stay counts: the road down from a stop must still be open when it ends',
   assert.equal(dayOut(60).legs.length, 2);
   assert.equal(dayOut(240).closure.stretchId, 'flaine-road');
 });
+
+test('the soonest start is open, and waits only where that arrives sooner', () => {
+  const property = fc.property(orders, ends, minutes(0, 280), (given, points, step) => {
+    const ways = waysUnder(roads, given, NOW);
+    const from = inMinutes(5 * step);
+    const { leaveAt, way } = ways.soonestStart(points, from);
+    assertOpen(way, points, leaveAt, given);
+    const atOnce = ways.through(points, from);
+    const waitS = (leaveAt - from) / 1000;
+    assert.ok(atOnce.refusal ? waitS > 0 : waitS + way.durationS <= atOnce.durationS + 1);
+  });
+  fc.assert(property, RUNS);
+});

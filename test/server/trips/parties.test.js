@@ -150,6 +150,15 @@ test('a large party gets a second car, also for now, but not a third', async () 
   await refused(world.book(await world.rider(), { secondCarOf: first.id }), 'not_found');
 });
 
+test('a party that loses one of its two cars can book it again, once', async () => {
+  const rider = await world.rider();
+  const second = await world.book(rider, { secondCarOf: (await world.book(rider)).id });
+  await refused(world.book(rider), 'trip_active');
+  await rider.post(`/trips/${second.id}/cancel`);
+  await world.book(rider);
+  await refused(world.book(rider), 'trip_active');
+});
+
 test('one change sets every field, and the hold follows the fare and the card', async () => {
   const { rider, requote, change } = await bookAhead();
   const quote = await requote({ pickup: GENEVA_AIRPORT, stops: [stay(ANNECY, 30)] });

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { assignedTrip, at, placeCar, stayOnlineUntil } from '../../support/incidents.js';
 import { SEDAN, VAN } from '../../support/people.js';
 import { recordRoutes } from '../../support/routeTable.js';
 import { dumpDatabase, refused, reread, useWorld } from '../../support/sharedWorld.js';
-import { CHAMONIX, GENEVA_AIRPORT, MEGEVE } from '../../support/spots.js';
+import { CHAMONIX, FLAINE, GENEVA_AIRPORT, MEGEVE } from '../../support/spots.js';
 
 const { routes, options } = recordRoutes();
 const publicUrl = 'https://rides.example.com';
@@ -98,6 +99,35 @@ test('a passenger gets the meeting point and a link that needs no account, but n
   assert.equal((await world.guest.get(`/shared/${tokenIn(letter)}`)).status, 'searching');
 });
 
+test('a passenger is written to when a road closes, the car is late, or the wait is ending', async () => {
+  const { rider, driver, operator, tap } = await assignedTrip(world, {
+    from: GENEVA_AIRPORT,
+    drop: FLAINE,
+    scheduledFor: at('10:40'),
+    passenger: GUEST,
+  });
+  const lastLetter = async () => (await lettersTo(GUEST.email)).at(-1).text;
+  const stretchId = 'flaine-road';
+  await operator.post('/road-orders', {
+    stretchId,
+    state: 'closed',
+    from: at('10:00'),
+    until: at('18:00'),
+  });
+  assert.match(await lastLetter(), /no way round: Route de Flaine, until Wed 13 Jan, 18:00/);
+  await operator.post('/road-openings', { stretchId });
+  assert.doesNotMatch(await lastLetter(), /Road closed/);
+  await tap('driver_en_route');
+  assert.match(await lastLetter(), /late, and now expected: Wed 13 Jan, 11:/);
+
+  await world.advance(5);
+  await placeCar(driver, MEGEVE);
+  await tap('arrived');
+  await stayOnlineUntil(world, driver, at('10:51'));
+  assert.match(await lastLetter(), /waits until: Wed 13 Jan, 10:55/);
+  assert.equal((await lettersTo(rider.email)).length, 1);
+});
+
 test('a mistyped address loses its link, and learns nothing more', async () => {
   const rider = await world.rider();
   const passenger = { ...GUEST, email: 'stranger@example.no' };
@@ -130,7 +160,7 @@ test('the driver greets the passenger, and never sees their e-mail address', asy
   assert.deepEqual((await driver.accept()).passenger, { name: GUEST.name, phone: GUEST.phone });
 });
 
-test('no call shows a driver the flight, address, route or comment of an ended trip', async () => {
+test('no call shows a driver, or a former one, the flight, address, route or comment of an ended trip', async () => {
   const secrets = { flightNumber: 'ZZ9876', note: 'Secret code', passenger: GUEST };
   const { rider, driver, trip } = await pastTrip({
     pickup: CHALET,
@@ -141,17 +171,23 @@ test('no call shows a driver the flight, address, route or comment of an ended t
   const reads = [...routes.keys()].filter(
     (name) => name.startsWith('GET ') && !name.includes('openapi'),
   );
-  let showingTrip = 0;
-  for (const name of reads) {
-    const { body } = await driver.try('GET', `${name.slice(4).replace(':id', trip.id)}?when=past`);
-    const text = JSON.stringify(body) ?? '';
-    assert.doesNotMatch(text, /Secret|ZZ9876|41234567|45\.8587/, name);
-    assert.ok(!text.includes(rated.routePolyline.slice(0, 6)), name);
-    if (text.includes(trip.id)) showingTrip += 1;
+  async function callsShowingTrip(query) {
+    let showingTrip = 0;
+    for (const name of reads) {
+      const { body } = await driver.try('GET', `${name.slice(4).replace(':id', trip.id)}?${query}`);
+      const text = JSON.stringify(body) ?? '';
+      assert.doesNotMatch(text, /Secret|ZZ9876|Test Rider|41234567|45\.8587/, name);
+      assert.ok(!text.includes(rated.routePolyline.slice(0, 6)), name);
+      if (text.includes(trip.id)) showingTrip += 1;
+    }
+    return showingTrip;
   }
-  assert.ok(showingTrip >= 4);
+  assert.ok((await callsShowingTrip('when=past')) >= 4);
   const { pickupAddress, rating } = await reread(driver, trip);
   assert.deepEqual([pickupAddress, rating.stars], ['Megève', 4]);
+
+  await driver.delete('/me/driver-application');
+  assert.ok((await callsShowingTrip('when=past&as=driver')) >= 2);
 });
 
 test('a trip keeps the driver, car and company of its day', async (t) => {

@@ -19,7 +19,8 @@ function termsOf(trip, now) {
   const { amount } = riderCancellationFee(trip, now);
   if (amount > 0)
     return { kind: amount === trip.keptFee ? 'moved' : 'late', fee: amount, due: true };
-  return { kind: 'ahead', fee: lateFeeOn(trip.quotedFare), until: formatDateTime(freeUntil(trip)) };
+  const kind = trip.keptFreeUntil ? 'kept' : 'ahead';
+  return { kind, fee: lateFeeOn(trip.quotedFare), until: formatDateTime(freeUntil(trip)) };
 }
 
 /** What cancelling this very trip would cost, and from when. `due` once it is no longer free. */

@@ -23,7 +23,8 @@ export function useDraftQuote(draft) {
 
   const sameEnds = samePoint(latest.pickup, pickup) && samePoint(latest.drop, drop);
   const error = quote || query.isFetching ? null : query.error;
-  const aboutTime = TIME_REFUSALS.includes(error?.code);
+  const earliestArrival = error?.body?.earliestArrival;
+  const aboutTime = Boolean(earliestArrival) || TIME_REFUSALS.includes(error?.code);
   return {
     query,
     quote,
@@ -31,6 +32,6 @@ export function useDraftQuote(draft) {
     loading: !quote && query.isFetching,
     error: aboutTime ? null : error,
     timeError: problem ? wordProblem(problem) : aboutTime ? error.message : null,
-    earliestArrival: aboutTime ? error.body.earliestArrival : undefined,
+    earliestArrival,
   };
 }
