@@ -186,6 +186,7 @@ test('no call shows a driver, or a former one, the flight, address, route or com
   const { pickupAddress, rating } = await reread(driver, trip);
   assert.deepEqual([pickupAddress, rating.stars], ['Megève', 4]);
 
+  await driver.post('/me/driver-application', { licenceNumber: 'VTC-2', vehicle: VAN });
   await driver.delete('/me/driver-application');
   assert.ok((await callsShowingTrip('when=past&as=driver')) >= 2);
 });
