@@ -33,7 +33,8 @@ for (const name of Object.keys(ROUTE_TABLE)) {
     const { allowed, send } = await sampleCall(name, scene);
     for (const who of Object.keys(scene.people).filter((person) => !allowed.includes(person))) {
       // Somebody else's record answers as one that does not exist.
-      const hasRole = allowed.includes(ROLE_MATES[who]) || FOR_DRIVERS_TOO.includes(name);
+      const hasRole =
+        allowed.includes(ROLE_MATES[who]) || (who !== 'operator' && FOR_DRIVERS_TOO.includes(name));
       const expected = who === 'guest' ? 401 : hasRole ? 404 : 403;
       assert.equal((await send(scene.people[who])).status, expected, who);
     }
@@ -66,7 +67,7 @@ const EVENT_TABLE = {
   ],
   notification: [
     ['rider'],
-    ({ driver }, ids) => driver.post(`/trips/${ids.trips}/status`, { status: 'arrived' }),
+    ({ operator }, ids) => operator.post(`/threads/${ids.threads}/messages`, { body: 'Hello' }),
   ],
   notifications: [
     ['rider'],
