@@ -11,14 +11,19 @@ export default async function requestRoutes(app, { service }) {
       summary: 'What became of the call with this Idempotency-Key',
       params: z.object({ key: idempotencyKey }),
       reply: z.object({
-        state: z.enum(['done', 'running', 'unknown']),
+        state: z.enum(['done', 'running', 'interrupted', 'unknown']),
         answer: z.unknown().optional(),
       }),
     }),
     async ({ user, params }) => {
-      const { running, answer } = await findRequest(service, { userId: user.id, ...params });
-      if (answer === undefined) return { state: running ? 'running' : 'unknown' };
-      return { state: 'done', answer: JSON.parse(answer || 'null') };
+      const { running, runningUntil, answer } = await findRequest(service, {
+        userId: user.id,
+        ...params,
+      });
+      if (answer !== undefined) return { state: 'done', answer: JSON.parse(answer || 'null') };
+      if (running) return { state: 'running' };
+      // A run that never ended died with its instance, before or after its work was committed.
+      return { state: runningUntil ? 'interrupted' : 'unknown' };
     },
   );
 }

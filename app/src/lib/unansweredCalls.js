@@ -18,6 +18,7 @@ import { rereadAll } from './staleness';
  * @property {number} sentAt
  * @property {string} [body]
  * @property {boolean} [inFlight]
+ * @property {boolean} [inDoubt] The user has been told that not even the server knows.
  * @property {(outcome: { state: string, answer?: unknown }) => void} [onOutcome]
  */
 
@@ -48,23 +49,36 @@ const waiting = () => [...calls.values()].filter(({ inFlight }) => !inFlight);
 
 export const unansweredCall = (intent) => waiting().findLast((call) => call.intent === intent);
 
-/** Resolves to a `state` of `done` (with the `answer`), `running` or `unknown`. */
+/** Resolves to a `state` of `done` (with the `answer`), `running`, `interrupted` or `unknown`. */
 export const fetchOutcome = ({ key }) => api.get(`/requests/${key}`);
 
-/** Closes a call that is found to have succeeded, and shows its effect on every screen. */
-export function reportSuccess(call) {
-  forgetCall(call);
-  showBanner({ title: call.label, body: i18n.t('write.wentThrough'), tone: 'success' });
+function report(call, text, tone) {
+  showBanner({ title: call.label, body: text, tone });
   // After a restart, nothing remembers which queries the call has outdated.
   queryClient.invalidateQueries({ stale: true });
   rereadAll();
 }
 
+/** Closes a call that is found to have succeeded, and shows its effect on every screen. */
+export function reportSuccess(call) {
+  forgetCall(call);
+  report(call, i18n.t('write.wentThrough'), 'success');
+}
+
+/** The server died during the call. While its body is known, the same tap can still reuse its key. */
+export function reportDoubt(call) {
+  if (!call.body) forgetCall(call);
+  call.inDoubt = true;
+  report(call, i18n.t('write.inDoubt'), 'warning');
+}
+
 async function lookUp(call) {
+  if (call.inDoubt) return;
   const outcome = await fetchOutcome(call);
   // Meanwhile the user may have tried again, and that try has taken over.
   if (calls.get(call.key) !== call) return;
   if (outcome.state === 'done') reportSuccess(call);
+  if (outcome.state === 'interrupted') reportDoubt(call);
   call.onOutcome?.(outcome);
   if (outcome.state !== 'unknown' || Date.now() - call.sentAt < LONGEST_TRANSIT_MS) return;
   forgetCall(call);

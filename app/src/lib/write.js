@@ -5,13 +5,13 @@ import {
   fetchOutcome,
   forgetCall,
   rememberCall,
+  reportDoubt,
   reportSuccess,
   unansweredCall,
 } from './unansweredCalls';
 
 /** A proxy's refusal or a rate limit says nothing of an earlier try under the same key. */
-const isVerdict = ({ refused, body, status, code }) =>
-  refused && Boolean(body?.code) && status !== 429 && code !== 'request_in_progress';
+const isVerdict = ({ refused, body, status }) => refused && Boolean(body?.code) && status !== 429;
 
 async function send(request, details) {
   const call = { ...details, sentAt: Date.now(), inFlight: true };
@@ -43,6 +43,10 @@ async function sendEdited(request, details, earlier) {
   }
   if (outcome.state === 'running') {
     throw new ApiError({ code: 'request_in_progress', message: i18n.t('write.stillRunning') });
+  }
+  if (outcome.state === 'interrupted' && !earlier.inDoubt) {
+    reportDoubt(earlier);
+    throw new ApiError({ code: 'earlier_in_doubt', message: i18n.t('write.inDoubt') });
   }
   const wentThrough = outcome.state === 'done';
   if (wentThrough) reportSuccess(earlier);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { useWrite } from '../../src/hooks/common/useWrite';
+import { api } from '../../src/lib/api';
 import { watchUnansweredCalls } from '../../src/lib/unansweredCalls';
 import { bookTrip, changeTrip } from '../../src/services/booking';
 import { sendChatMessage } from '../../src/services/chat';
@@ -124,6 +125,14 @@ test('a call that never arrived says so, and is not sent without the user', asyn
   act(server.comeBack);
   await waitFor(() => expect(result.current.error.message).toMatch(/did not go through/));
   expect(server.done).toEqual([]);
+});
+
+test('a call during which the server died is not said to have failed', async () => {
+  await sendOver('down', refund, { amount: 1000 });
+  const lookUp = jest.spyOn(api, 'get').mockResolvedValue({ state: 'interrupted' });
+  await expect(refund({ amount: 3000 })).rejects.toMatchObject({ code: 'earlier_in_doubt' });
+  expect(useBanner.getState().body).toMatch(/cannot tell/);
+  lookUp.mockRestore();
 });
 
 test('a refusal is final, and leaves nothing to look up', async () => {

@@ -17,7 +17,10 @@ const records = async () =>
   (await dumpDatabase(world)).filter((row) => !row.startsWith('requests ')).sort();
 
 /** As if the instance had died between the work and its answer. */
-const forgetAnswers = () => world.service.db.execute(sql`update requests set sealed_answer = null`);
+const forgetAnswers = () =>
+  world.service.db.execute(
+    sql`update requests set sealed_answer = null, running_until = now() - interval '1 second'`,
+  );
 
 async function stageCall(name) {
   const scene = await stageScene(world);
@@ -101,4 +104,6 @@ test('the caller can ask what became of a call, and nobody else can read its ans
   assert.deepEqual(await lookUp(rider), { state: 'done', answer });
   assert.deepEqual(await lookUp(stranger), { state: 'unknown' });
   assert.ok(!(await dumpDatabase(world)).join().includes(answer.token));
+  await forgetAnswers();
+  assert.deepEqual(await lookUp(rider), { state: 'interrupted' });
 });
