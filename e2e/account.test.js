@@ -56,7 +56,7 @@ test('a new driver applies, and sees the approval without reloading', async () =
 
   const operator = await world.operator();
   const desk = await world.open(operator, { path: '/app/approvals' });
-  await see(desk, 'Mercedes V 250 · GH-456-JK · 7 seats · Winter equipped');
+  await see(desk, 'GH-456-JK · Mercedes V 250 · 7 seats · Winter equipped');
   await tap(desk, 'Approve');
   await see(desk, 'No applications waiting');
   await textOn(page, 'Awaiting approval').waitFor({ state: 'hidden' });

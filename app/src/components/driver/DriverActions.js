@@ -22,7 +22,7 @@ export function DriverActions({ trip }) {
   return (
     <Row top gap="none">
       {trip.status !== 'scheduled' && !trip.stray && (
-        <ChatButton trip={trip} as={Action} caption={t('chat.title')} tone="brand" />
+        <ChatButton trip={trip} as={Action} caption={t('driverTrip.chat')} tone="brand" />
       )}
       {phone ? <Action icon={Phone} caption={t('driverTrip.call')} onPress={call} /> : null}
       <Action
@@ -33,7 +33,7 @@ export function DriverActions({ trip }) {
       />
       <Action
         icon={LifeBuoy}
-        caption={t('controls.support')}
+        caption={t('driverTrip.support')}
         onPress={() => navigation.navigate('NewThread', { tripId: trip.id })}
       />
       <GiveUp trip={trip} />
