@@ -5,7 +5,7 @@ import { inTransaction } from '../db/transaction.js';
 import { lockTrip } from '../trips/access.js';
 import { moveTrip } from '../trips/move.js';
 import { trips } from '../trips/tables.js';
-import { mayBeOffered } from './fleet.js';
+import { isListening, mayBeOffered, selectCars, suitsTrip } from './fleet.js';
 import { lapseOffer, makeOffer } from './offering.js';
 import { releaseIfDue } from './release.js';
 import { findFreeDriver } from './soonest.js';
@@ -13,6 +13,8 @@ import { isOfSearch, offerIsOpen, offers } from './tables.js';
 
 /** With nobody to ask, the search looks again this often, for cars that have come into reach. */
 const LOOK_AGAIN = 5 * SECOND;
+/** With no such car online at all it can sleep longer, since one that comes online wakes it. */
+const LOOK_AGAIN_IDLE = 60 * SECOND;
 /** How often in a row it may lose its driver to another trip before it pauses. */
 const RACES_LOST = 5;
 
@@ -61,9 +63,16 @@ async function offerTo(tx, tripId, car) {
   return (await makeOffer(tx, trip, car, { expiresAt })) ? { againAt: expiresAt } : { trip };
 }
 
+async function isAnyCarOnline(service, trip) {
+  const now = service.clock.now();
+  return (await selectCars(service, suitsTrip(trip, now), isListening(now)).limit(1)).length > 0;
+}
+
 /** The `dispatch` job: a scheduled trip's release, or one step of a search. */
 export async function dispatchStep(service, tripId) {
   let { trip, againAt } = await inTransaction(service, (tx) => review(tx, tripId));
+  if (trip && !(await isAnyCarOnline(service, trip)))
+    return sooner(after(service.clock.now(), LOOK_AGAIN_IDLE), trip.searchEndsAt);
   for (let lost = 0; trip && lost < RACES_LOST; lost += 1) {
     const car = await findFreeDriver(service, trip, mayBeOffered(service.db, tripId));
     if (!car) break;

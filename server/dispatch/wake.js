@@ -14,7 +14,7 @@ const SEARCHES_WOKEN = 3;
 
 /**
  * A driver has come online or become free: the nearest searches that are waiting look again now.
- * Every waiting search also looks again by itself, so this only saves a few seconds.
+ * Every waiting search also looks again by itself, so this only saves time.
  */
 export async function wakeSearchesNear(service, driverId) {
   const { db } = service;
