@@ -3,7 +3,8 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
-import { en, fr } from './parts';
+import en from './en.json';
+import fr from './fr.json';
 import './pluralRules';
 
 const STORAGE_KEY = 'language';

@@ -1,9 +1,17 @@
 import { ALPINE_ZONE } from '#rules/time.js';
 // Imported by name, so that the bundle takes only these of the app's texts.
-import { status as statusEn } from '../i18n/parts/shell.en.json';
-import { status as statusFr } from '../i18n/parts/shell.fr.json';
-import { live as liveEn, map as mapEn, sharedPage as pageEn } from '../i18n/parts/tracking.en.json';
-import { live as liveFr, map as mapFr, sharedPage as pageFr } from '../i18n/parts/tracking.fr.json';
+import {
+  live as liveEn,
+  map as mapEn,
+  sharedPage as pageEn,
+  status as statusEn,
+} from '../i18n/en.json';
+import {
+  live as liveFr,
+  map as mapFr,
+  sharedPage as pageFr,
+  status as statusFr,
+} from '../i18n/fr.json';
 
 const TEXTS = {
   en: { status: statusEn, live: liveEn, map: mapEn, sharedPage: pageEn },
