@@ -32,7 +32,6 @@ export const users = pgTable(
     // See rules/papers.js.
     papers: jsonb().notNull().default({}),
     language: text().notNull(),
-    pushToken: text().unique(), // DROP
     paymentCustomerId: text(),
     simulated: boolean().notNull().default(false),
     // Running totals, so that showing a driver's rating does not read all their trips.
@@ -106,13 +105,3 @@ export const codeLetters = pgTable(
   },
   (t) => [index('code_letters_email').on(t.email)],
 );
-
-// DROP
-export const signInCodes = pgTable('sign_in_codes', {
-  email: text().primaryKey(),
-  codeHash: text(),
-  expiresAt: instant().notNull(),
-  tries: integer().notNull(),
-  windowEndsAt: instant().notNull(),
-  sentInWindow: integer().notNull(),
-});

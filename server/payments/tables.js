@@ -53,7 +53,6 @@ export const payments = pgTable(
   {
     tripId: primaryId(),
     riderId: userId().notNull(),
-    requestKey: text(), // DROP
     cardId: uuid().references(() => cards.id, { onDelete: 'set null' }),
     // The ledger's hold that stands behind the trip. Any other hold is given back.
     holdId: uuid(),
@@ -95,7 +94,6 @@ export const refunds = pgTable(
     operatorId: userId().notNull(),
     // The bank did not answer at once, so the rider has seen it as on its way.
     awaited: boolean().notNull().default(false),
-    requestKey: text(), // DROP
     createdAt: instant().notNull(),
   },
   (t) => [index('refunds_trip').on(t.tripId)],

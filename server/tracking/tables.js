@@ -32,7 +32,6 @@ export const presence = pgTable(
     heardAt: instant().notNull(),
     latCell: cellOf('lat'),
     lngCell: cellOf('lng'),
-    memory: json(), // DROP
     // See carState.js.
     carState: json(),
     routePolyline: text(),

@@ -106,7 +106,6 @@ export const trips = pgTable(
     cancelFee: integer().notNull().default(0),
     cancelFeeReason: text(),
     cancelReason: text(),
-    movedLate: boolean().notNull().default(false), // DROP
     // The late-cancellation fee that the trip had when it was moved or made cheaper.
     keptFee: integer().notNull().default(0),
     // The free cancellation that it had when a flight or a closure brought it forward.
@@ -140,7 +139,6 @@ export const trips = pgTable(
     completedAt: instant(),
     endedAt: instant(),
     tapAfterCancelAt: instant(),
-    needsReview: boolean().notNull().default(false), // DROP
   },
   (t) => [
     uniqueIndex('trips_one_per_driver').on(t.driverId).where(isOneOf(t.status, WITH_DRIVER)),
