@@ -2,9 +2,10 @@
 import { fileURLToPath } from 'node:url';
 import { greatest } from 'd3-array';
 import { openSession } from '#server/accounts/sessions.js';
+import { DEMO_OPERATOR } from '#server/simulated/demo/cast.js';
 import { stageDemo } from '#server/simulated/demo/index.js';
 import { GENEVA_TILE, seeFares } from '../e2e/support/booking.js';
-import { fill, launchBrowser, openPhone, see, tap } from '../e2e/support/browser.js';
+import { launchBrowser, openPhone, see, tap } from '../e2e/support/browser.js';
 import { createClient } from '../test/support/people.js';
 import { MEGEVE } from '../test/support/spots.js';
 import { createWorld } from '../test/support/world.js';
@@ -58,13 +59,13 @@ async function askForFares(page) {
   await page.getByRole('button', { name: /^Pickup .*Megève/i }).waitFor();
   await tap(page, GENEVA_TILE);
   await seeFares(page);
-  await fill(page, 'Flight number', 'LX1234');
-  await page.locator(':focus').blur();
 }
 
-async function pictureRiders(desk, legs) {
+async function pictureRiders(desk, drivers) {
+  const lines = drivers.flatMap(({ legs }) => legs.map(({ trip }) => trip));
   async function ofTrip(screen, isWanted, text) {
-    const trip = await desk.get(`/trips/${legs.findLast(({ trip }) => isWanted(trip)).tripId}`);
+    const latest = greatest(lines.filter(isWanted), ({ pickupAt }) => pickupAt);
+    const trip = await desk.get(`/trips/${latest.id}`);
     return capture(await signIn(trip.riderId), `/app/${screen}/${trip.id}`, showing(text));
   }
   const transferThatIs = (wanted) => (trip) =>
@@ -89,13 +90,10 @@ async function pictureStaff(desk, drivers) {
 
 try {
   await stageDemo({ service: world.service, baseUrl }, NOW);
-  const desk = await signIn((await world.operator()).id);
+  const desk = await signIn((await world.signIn(DEMO_OPERATOR)).id);
   const { drivers } = await desk.get(`/timeline?date=${DATE}`);
   await pictureStaff(desk, drivers);
-  await pictureRiders(
-    desk,
-    drivers.flatMap(({ legs }) => legs),
-  );
+  await pictureRiders(desk, drivers);
 } finally {
   await browser.close();
   await world.close();
