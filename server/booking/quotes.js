@@ -27,6 +27,10 @@ function checkSchedule({ clock }, scheduledFor, changed) {
   if (code) throw new Refusal(code);
 }
 
+/** A late flight may have carried the trip that is being `changed` into the night at its day price. */
+const paysNightRate = (pickupAt, changed) =>
+  keepsTime(changed, pickupAt) ? changed.night : isNight(pickupAt);
+
 export function inferPurpose(region, journey) {
   if (airportOf(region, journey, 'en')) return 'airport';
   if (journey.stayMin >= DAY_OUT_STAY_MIN) return 'sightseeing';
@@ -62,8 +66,7 @@ export async function createQuote(service, user, asked) {
   const journey = {
     ...journeyAlong(way, itinerary),
     scheduledFor,
-    // A late flight may have carried the trip into the night at its day price.
-    night: keepsTime(changed, scheduledFor) ? changed.night : isNight(pickupAt),
+    night: paysNightRate(pickupAt, changed),
   };
   const [quote] = await db
     .insert(quotes)
@@ -112,6 +115,9 @@ export async function redeemQuote(service, riderId, id, changed) {
   const quote = await findQuote(service, riderId, id);
   if (quote.expiresAt < now) throw new Refusal('quote_expired');
   checkSchedule(service, quote.scheduledFor, changed);
+  // A rate that one trip has kept is good for no other.
+  if (quote.scheduledFor && quote.night !== paysNightRate(quote.scheduledFor, changed))
+    throw new Refusal('quote_expired');
   if (quote.stretches.length === 0) return quote;
   const way = (await readWays(service)).through(waypointsOf(quote), quote.scheduledFor ?? now);
   const closure = closureOn(way, quote.stretches);

@@ -18,6 +18,8 @@ function roleOfSender({ fromSupport, senderId }, trip) {
 
 /** After a reassignment, the new driver does not read what the rider told the former one. */
 async function chatAsSeenBy(service, user, trip) {
+  // It may hold an address or a door code, which a driver does not keep.
+  if (trip.endedAt && user.role !== 'operator' && user.id !== trip.riderId) return [];
   const parties = [messages.senderId, messages.recipientId, messages.copyToId];
   const tookPart = or(...parties.map((party) => eq(party, user.id)));
   const written = await readMessages(
@@ -25,14 +27,10 @@ async function chatAsSeenBy(service, user, trip) {
     eq(messages.tripId, trip.id),
     user.role === 'driver' ? tookPart : undefined,
   );
-  const isNamed = {
-    operator: user.role === 'operator',
-    rider: user.role !== 'driver' || !trip.endedAt,
-    driver: true,
-  };
   return written.map((message) => {
     const senderRole = roleOfSender(message, trip);
-    return { ...message, senderRole, senderName: isNamed[senderRole] ? message.senderName : '' };
+    const isNamed = senderRole !== 'operator' || user.role === 'operator';
+    return { ...message, senderRole, senderName: isNamed ? message.senderName : '' };
   });
 }
 

@@ -1,13 +1,26 @@
-import { eq, or } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import { clearAlerts } from '../alerts/alerts.js';
 import { idsOf, rowsWith } from '../db/rows.js';
+import { tripsRiddenBy } from '../trips/access.js';
 import { messages, threads } from './tables.js';
 
 const concerns = (userId) => or(eq(messages.senderId, userId), eq(messages.recipientId, userId));
 
+/** As in the chat itself, a driver does not keep what a rider wrote. */
+const isTheirsToKeep = (service, id) =>
+  or(
+    eq(messages.senderId, id),
+    messages.fromSupport,
+    inArray(messages.tripId, tripsRiddenBy(service, id)),
+  );
+
 export const collect = async (service, { id }) => ({
   threads: await rowsWith(service, threads.riderId, id),
-  messages: await service.db.select().from(messages).where(concerns(id)).orderBy(messages.number),
+  messages: await service.db
+    .select()
+    .from(messages)
+    .where(and(concerns(id), isTheirsToKeep(service, id)))
+    .orderBy(messages.number),
 });
 
 /** What others wrote to the person goes too, since it may name them. */

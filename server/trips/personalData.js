@@ -1,8 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, exists, inArray } from 'drizzle-orm';
 import { deleteRowsWith, rowsWith } from '../db/rows.js';
 import { tripsRiddenBy } from './access.js';
 import { blurredColumns } from './privacy.js';
-import { quotes, ratings, trips } from './tables.js';
+import { quotes, ratings, tripEvents, trips } from './tables.js';
 
 // The trips themselves are exported as their views show them, so that a driver gets no rider's details.
 export const collect = async (service, { id }) => ({
@@ -23,9 +23,19 @@ export async function erase(tx, { id }) {
     .update(ratings)
     .set({ comment: '' })
     .where(inArray(ratings.tripId, tripsRiddenBy(tx, id)));
+  const cancelledByThem = db
+    .select()
+    .from(tripEvents)
+    .where(
+      and(
+        eq(tripEvents.tripId, trips.id),
+        eq(tripEvents.type, 'cancelled'),
+        eq(tripEvents.by, 'driver'),
+      ),
+    );
   await db
     .update(trips)
     .set({ cancelReason: null })
-    .where(and(eq(trips.driverId, id), eq(trips.cancelledBy, 'driver')));
+    .where(and(eq(trips.driverId, id), exists(cancelledByThem)));
   await db.update(trips).set({ driverName: '' }).where(eq(trips.driverId, id));
 }

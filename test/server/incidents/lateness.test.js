@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { dropOf, pickupOf } from '#server/trips/journey.js';
 import {
   alertsOf,
   assignedTrip,
@@ -29,6 +30,11 @@ test('a flight delayed past 22:00 keeps its price and its driver, who is told', 
   await delay(operator, trip, '23:30');
   for (const person of [rider, driver])
     assert.match(String(await newsOf(person, 'flight_delayed')), /^[^:]*: Wed 13 Jan, 23:30[^:]*$/);
+
+  const ends = { pickup: pickupOf(trip), drop: dropOf(trip), scheduledFor: delayed.scheduledFor };
+  const kept = await rider.post('/quotes', { ...ends, tripId: trip.id });
+  const another = { ...(await world.bookingFor(rider, ends)), quoteId: kept.id };
+  await refused(rider.post('/trips', another), 'quote_expired');
 });
 
 test('a driver on the way carries on after a short delay, and is stood down after a long one', async () => {

@@ -61,7 +61,12 @@ test('chat runs from acceptance to the end, counts what is unread, and stays wit
 
   await (await world.operator()).post(`/trips/${trip.id}/assign`, { driverId: next.id });
   assert.deepEqual((await next.get(url)).messages, []);
+  await rider.post(url, { body: 'Door code 12' });
   await next.driveTo(trip);
+  assert.deepEqual(
+    [(await next.get(url)).messages, (await next.get('/me/export')).messages],
+    [[], []],
+  );
   await refused(rider.post(url, { body: 'Bye' }), 'chat_closed');
 });
 
@@ -186,7 +191,12 @@ test('the chat says who wrote what, after a reassignment and when support writes
   assert.deepEqual(await authors(rider), ['driver Luc', 'operator ', 'rider Anaïs']);
   assert.deepEqual(await authors(operator), ['driver Luc', 'operator Odile', 'rider Anaïs']);
   assert.ok((await notificationsOf(operator)).includes('chat_message'));
+  await rider.post(url, { body: 'Door code 12' });
   await next.driveTo(trip);
+  assert.deepEqual(
+    [(await next.get(url)).messages, (await next.get('/me/export')).messages],
+    [[], []],
+  );
   assert.deepEqual(await authors(next), ['operator ', 'rider ']);
 });
 

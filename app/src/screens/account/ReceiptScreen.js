@@ -66,14 +66,17 @@ function Outcome({ trip }) {
   );
 }
 
-/** Past this, the rider of a trip that its driver cancelled is no longer waiting to leave. */
+/** Past this, the rider of a trip that we cancelled is no longer waiting to leave. */
 const STRANDED_MS = 3 * HOUR;
 
 function Onward({ trip, rating }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bookAgain = useBookAgain();
-  if (trip.cancelledBy === 'driver' && msBetween(trip.pickupAt, serverNow()) < STRANDED_MS)
+  if (
+    ['driver', 'operator'].includes(trip.cancelledBy) &&
+    msBetween(trip.pickupAt, serverNow()) < STRANDED_MS
+  )
     return <RebookBar key={trip.id} trip={trip} />;
   const hasStarsToSend = !trip.rating && rating.stars.value > 0;
   return (
