@@ -8,6 +8,13 @@ module.exports = [
     rules: {
       'import/no-unresolved': ['error', { ignore: ['^#rules/'] }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+          message: 'On a phone, a space outside <Text> is an error.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

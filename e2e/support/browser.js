@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { chromium } from 'playwright-core';
 
 const SHOTS = fileURLToPath(new URL('../shots/', import.meta.url));
+/** The whole browser also draws its own window for each phone, which costs seconds. */
+const BROWSERS = ['/usr/bin/chromium-headless-shell', '/usr/bin/chromium'];
 const PATIENCE_MS = 30_000;
 
 export const launchBrowser = () =>
   chromium.launch({
-    executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
+    executablePath: process.env.CHROMIUM ?? BROWSERS.find(existsSync),
     // The map needs WebGL, which a machine with no graphics card draws in software.
     args: ['--enable-unsafe-swiftshader'],
   });

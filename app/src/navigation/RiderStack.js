@@ -40,7 +40,6 @@ function RiderOverlay() {
 
 export const RiderStack = () => (
   <KeptMap>
-    {' '}
     <SignedInStack screens={SCREENS} menu={MENU} Overlay={RiderOverlay} />
   </KeptMap>
 );

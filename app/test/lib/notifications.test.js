@@ -20,7 +20,10 @@ import { phone } from '../support/notificationCentre';
 jest.mock('../../src/navigation/ScreenStack', () => ({
   rootNavigation: {
     isReady: () => true,
-    getRootState: () => ({ routeNames: ['Thread', 'Receipt', 'LiveTrip'] }),
+    getRootState: () => ({
+      routes: [{ name: 'Home' }],
+      routeNames: ['Thread', 'Receipt', 'LiveTrip'],
+    }),
     navigate: jest.fn(),
   },
 }));
@@ -128,7 +131,11 @@ describe.each(['ios', 'android'])('on %s', (OS) => {
     await phone.push('Arrived', ARRIVED);
     act(() => phone.tap('push-Arrived'));
     await settle();
-    expect(rootNavigation.navigate).toHaveBeenCalledWith('Receipt', { tripId: 't1' });
+    expect(rootNavigation.navigate).toHaveBeenCalledWith(
+      'Receipt',
+      { tripId: 't1' },
+      { pop: false },
+    );
   });
 
   test('a pushed offer is withdrawn once it has gone', async () => {
@@ -150,7 +157,11 @@ test('the tap that launched the app opens its thread', async () => {
   await phone.push('Reply', { body: REPLY });
   phone.tap('push-Reply');
   await openApp();
-  expect(rootNavigation.navigate).toHaveBeenCalledWith('Thread', { threadId: 'h1' });
+  expect(rootNavigation.navigate).toHaveBeenCalledWith(
+    'Thread',
+    { threadId: 'h1' },
+    { pop: false },
+  );
 });
 
 describe('scheduled notifications', () => {

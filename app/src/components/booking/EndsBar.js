@@ -18,7 +18,6 @@ function End({ end, place, stops = [], onEdit }) {
     >
       <EndDot end={end} />
       <Stack gap="none" grow>
-        {' '}
         <Text variant="smallStrong" color={place ? 'text' : 'textFaint'} numberOfLines={2}>
           {place ? shortName(place) : label}
         </Text>

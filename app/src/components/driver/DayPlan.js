@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
+import { hasEnded, WITH_DRIVER } from '#rules/tripStates.js';
 import { formatClock } from '../../utils/format';
 import { dateOf } from '../../utils/shifts';
 import { ListRow, QueryState, SkeletonCards, Stack, Text } from '../common';
@@ -44,7 +45,9 @@ export function DayPlan({ query, days, done, now }) {
   function draw(assigned) {
     // The two are read apart, and the signal may have gone between them.
     const isInNoDay = ({ id, status }) =>
-      status === 'scheduled' && !days.some(({ legs }) => legs.some(({ tripId }) => tripId === id));
+      !WITH_DRIVER.includes(status) &&
+      !hasEnded(status) &&
+      !days.some(({ legs }) => legs.some(({ tripId }) => tripId === id));
     const period = (holds) => ({
       days: days.filter(({ date }) => holds(date)),
       trips: assigned.filter((trip) => isInNoDay(trip) && holds(dateOf(trip.pickupAt))),

@@ -21,8 +21,10 @@ export function LateCarNotice({ trip, onCancel }) {
       title={t('lateCar.title', { duration: formatMinutes(lateMin) })}
       action={isFree && { label: t('cancellation.confirmFree'), onPress: onCancel }}
     >
-      {t(trip.scheduledFor ? 'lateCar.booked' : 'lateCar.promised', times)}{' '}
-      {t(isFree ? 'lateCar.free' : 'lateCar.sorry')}
+      {[
+        t(trip.scheduledFor ? 'lateCar.booked' : 'lateCar.promised', times),
+        t(isFree ? 'lateCar.free' : 'lateCar.sorry'),
+      ].join(' ')}
     </Notice>
   );
 }
