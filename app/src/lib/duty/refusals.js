@@ -12,10 +12,13 @@ const LOSSES = {
   not_found: 'reassigned',
 };
 
+const BEFORE_START = ['driver_en_route', 'arrived'];
+
 /** A ride that the operators know of goes on to its end, so that they get all of it. */
 function rideAfter(tap, kept) {
   const { ride } = useDuty.getState();
-  if (ride?.id !== tap.tripId) return ride;
+  // The taps from before the start are refused first, and say nothing of the ride.
+  if (ride?.id !== tap.tripId || BEFORE_START.includes(tap.status)) return ride;
   return kept && tap.status !== 'completed' ? { ...withTap(ride, tap), stray: true } : null;
 }
 
