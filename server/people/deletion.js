@@ -11,5 +11,6 @@ export const deleteAccount = (service, userId) =>
     const user = await lockUser(tx, userId);
     await refuseIfTripOpen(tx, userId);
     for (const { erase } of SUBJECTS) await erase(tx, user);
-    return withVehicle(found(await selectUsers(tx).where(eq(users.id, userId))));
+    const erased = withVehicle(found(await selectUsers(tx).where(eq(users.id, userId))));
+    return { ...erased, pushToken: null };
   });
