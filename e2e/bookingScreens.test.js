@@ -59,8 +59,8 @@ for (const language of ['en', 'fr']) {
     await tap(page, t.controls.continue);
     await see(page, t.card.number);
     await check('confirm');
-    await fill(page, t.profile.name, 'Marie-Charlotte de la Villardière');
-    await fill(page, t.profile.phone, '+44 7400 123456');
+    await fill(page, t.profile.nameLabel, 'Marie-Charlotte de la Villardière');
+    await fill(page, t.profile.phoneLabel, '+44 7400 123456');
     await fill(page, t.card.number, '4242424242424242');
     await fill(page, t.card.expiry, '1240');
     // About what is left of the screen above a keyboard.

@@ -6,13 +6,13 @@ import { ROOT, runOrExit } from './install.js';
 
 const REPORTERS = ['spec', './scripts/skippedReporter.js'];
 
-/** Runs every `*.test.js` under the folders. Node 20 has no globs, and would also run the fixtures. */
-export function runNodeTests(folders, concurrency = availableParallelism()) {
-  const files = folders.flatMap((folder) =>
-    readdirSync(path.join(ROOT, folder), { recursive: true })
-      .filter((name) => name.endsWith('.test.js'))
-      .map((name) => path.join(folder, name)),
-  );
+/** Every `*.test.js` under the folder. Node 20 has no globs, and would also run the fixtures. */
+export const testsIn = (folder) =>
+  readdirSync(path.join(ROOT, folder), { recursive: true })
+    .filter((name) => name.endsWith('.test.js'))
+    .map((name) => path.join(folder, name));
+
+export function runNodeTests(files, concurrency = availableParallelism()) {
   runOrExit(process.execPath, [
     QUICK_WASM,
     '--test',

@@ -2,7 +2,7 @@
 import { availableParallelism } from 'node:os';
 import { buildWebIfNeeded } from './buildWeb.js';
 import { installIfNeeded, ROOT } from './install.js';
-import { runNodeTests } from './nodeTests.js';
+import { runNodeTests, testsIn } from './nodeTests.js';
 
 installIfNeeded(ROOT);
 buildWebIfNeeded();
@@ -16,4 +16,4 @@ console.log(
 );
 
 // A browser that draws its map in software, with its server, keeps about two cores busy.
-runNodeTests(['e2e'], Math.ceil(availableParallelism() / 2));
+runNodeTests(testsIn('e2e'), Math.ceil(availableParallelism() / 2));
