@@ -6,7 +6,7 @@ import { Refusal } from '../base/refusal.js';
 import { inTransaction } from '../db/transaction.js';
 import { exemptionFor, fitOf } from '../plan/fit.js';
 import { lockUnchanged } from '../plan/locks.js';
-import { returnToPlan } from '../plan/placing.js';
+import { returnToPlan } from '../plan/intake.js';
 import { reserve } from '../plan/reservations.js';
 import { readPlanAround } from '../plan/snapshot.js';
 import { lockTrip } from '../trips/access.js';

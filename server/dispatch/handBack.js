@@ -1,7 +1,7 @@
 import { canMove } from '#rules/tripStates.js';
 import { Refusal } from '../base/refusal.js';
 import { inTransaction } from '../db/transaction.js';
-import { returnToPlan } from '../plan/placing.js';
+import { returnToPlan } from '../plan/intake.js';
 import { lockTrip } from '../trips/access.js';
 import { refusalFor } from '../trips/move.js';
 

@@ -4,7 +4,7 @@ import { inTransaction } from '../db/transaction.js';
 import { updateTrip } from '../trips/move.js';
 import { trips } from '../trips/tables.js';
 import { lockTrips } from './locks.js';
-import { returnToPlan } from './placing.js';
+import { returnToPlan } from './intake.js';
 import { reservationIsLive, reservations } from './tables.js';
 
 // A driver's side of their reservations.

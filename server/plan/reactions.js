@@ -17,7 +17,7 @@ import { refreshExpectedAt } from './expected.js';
 import { fitOf } from './fit.js';
 import { isSameJob } from './locks.js';
 import { toInstant, toMinute } from './minutes.js';
-import { findPlace, returnToPlan } from './placing.js';
+import { findPlace, returnToPlan } from './intake.js';
 import { RESCUE } from './problem.js';
 import { addReservation, closeReservation } from './reservations.js';
 import { readPlanAround } from './snapshot.js';
