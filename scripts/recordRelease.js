@@ -3,6 +3,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { saveRows } from '../test/support/rows.js';
 
 const [checkout, version] = process.argv.slice(2);
 const released = (file) => import(pathToFileURL(path.resolve(checkout, file)));
@@ -76,23 +77,15 @@ const trips = {};
 for (const [name, { rider, driver, booking, url }] of Object.entries(cases))
   trips[name] = { rider: rider.token, driver: driver?.token, booking, view: await rider.get(url) };
 
-const rows = async (query) => (await world.service.db.execute(query)).rows;
-const tables = {};
-for (const { tablename } of await rows(
-  `select tablename from pg_tables where schemaname = 'public'`,
-))
-  tables[tablename] = (await rows(`select to_json(t) as row from ${tablename} t`)).map(
-    ({ row }) => row,
-  );
-
+const migrations = await world.service.db.execute('select from drizzle.__drizzle_migrations');
 const record = {
   now: world.now(),
-  migrations: (await rows('select from drizzle.__drizzle_migrations')).length,
+  migrations: migrations.rows.length,
   operator: operator.token,
   shareToken: link.token,
   signingIn: { email, ...(await world.guest.get(`/stand-in/code?email=${email}`)) },
   trips,
-  tables,
+  tables: await saveRows(world.service.db),
 };
 writeFileSync(
   new URL(`../test/support/releases/${version}.json`, import.meta.url),

@@ -1,9 +1,9 @@
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { sql } from 'drizzle-orm';
 import { MIGRATIONS, openDatabase } from '#server/db/open.js';
 import { createTestDatabase } from './database.js';
+import { loadRows } from './rows.js';
 
 /** What scripts/recordRelease.js kept of a released format version. */
 export const readRelease = async (version) =>
@@ -14,28 +14,6 @@ async function copyMigrations(count, folder) {
   const file = path.join(folder, 'meta', '_journal.json');
   const journal = JSON.parse(await readFile(file));
   await writeFile(file, JSON.stringify({ ...journal, entries: journal.entries.slice(0, count) }));
-}
-
-const loadRows = (db, tables) =>
-  db.transaction(async (tx) => {
-    // The tables come in no order, so foreign keys are not checked.
-    await tx.execute(sql`set local session_replication_role = replica`);
-    for (const [name, rows] of Object.entries(tables)) {
-      const [table, columns] = [sql.identifier(name), sql.raw(await storedColumns(tx, name))];
-      await tx.execute(
-        sql`insert into ${table} (${columns}) select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(rows)}::text::json)`,
-      );
-    }
-    await tx.execute(
-      sql`select setval(sequencename::text, 1000) from pg_sequences where schemaname = 'public'`,
-    );
-  });
-
-async function storedColumns(db, table) {
-  const { rows } = await db.execute(sql`
-    select string_agg(quote_ident(column_name), ', ') as names from information_schema.columns
-    where table_schema = 'public' and table_name = ${table} and is_generated = 'NEVER'`);
-  return rows[0].names;
 }
 
 /** The database as that release left it, on disk. Answers the `settings` that open it, and `drop`. */

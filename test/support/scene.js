@@ -1,8 +1,9 @@
 import { GOOD_CARD } from './people.js';
+import { loadRows, saveRows } from './rows.js';
 import { COMBLOUX, MEGEVE } from './spots.js';
 
 /** A rider and a driver in mid-trip, with a record of every kind, and strangers of both roles. */
-export async function stageScene(world) {
+async function playScene(world) {
   const [rider, otherRider, operator] = [
     await world.rider(),
     await world.rider(),
@@ -31,6 +32,21 @@ export async function stageScene(world) {
       shared: (await rider.post(`/trips/${trip.id}/share`)).token,
     },
   };
+}
+
+let played;
+
+/** Playing the scene takes dozens of calls, so later tests of a file get a copy of its rows. */
+export async function stageScene(world) {
+  const { db, jobs } = world.service;
+  if (played) {
+    await loadRows(db, played.rows);
+  } else {
+    const scene = await playScene(world);
+    await jobs.drain();
+    played = { scene, rows: await saveRows(db) };
+  }
+  return played.scene;
 }
 
 export const RIDERS = ['rider', 'otherRider'];

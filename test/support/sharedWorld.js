@@ -2,14 +2,10 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { createPeople } from './people.js';
+import { listTables } from './rows.js';
 import { createWorld, START } from './world.js';
 
-export async function tableNames({ db }) {
-  const { rows } = await db.execute(
-    sql`select tablename from pg_tables where schemaname = 'public'`,
-  );
-  return rows.map(({ tablename }) => tablename);
-}
+const tableNames = async ({ db }) => (await listTables(db)).map(({ name }) => name);
 
 /** Far quicker than `truncate`, which makes new files. The replica role skips the foreign keys. */
 async function emptyTables(service) {
