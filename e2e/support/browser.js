@@ -12,8 +12,8 @@ const PATIENCE_MS = 30_000;
 export const launchBrowser = () =>
   chromium.launch({
     executablePath: process.env.CHROMIUM ?? BROWSERS.find(existsSync),
-    // The map needs WebGL, which a machine with no graphics card draws in software.
-    args: ['--enable-unsafe-swiftshader'],
+    // The map needs WebGL, which a machine with no graphics card draws in software. Phones hint no fonts.
+    args: ['--enable-unsafe-swiftshader', '--font-render-hinting=none'],
   });
 
 /** A phone with its own storage. Without a `position`, location is denied. */
