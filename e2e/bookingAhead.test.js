@@ -153,9 +153,8 @@ test('a trip whose hold was not renewed asks for another card', async () => {
   await rider.post('/cards', { ...GOOD_CARD, number: '5555 5555 5555 4444' });
   // The stand-in's bank never declines a renewal, so the trip's flag is raised on its way here.
   await page.route(`**/trips/${trip.id}`, async (route) => {
-    const response = await route.fetch();
-    const json = await response.json();
-    await route.fulfill({ response, json: { ...json, needsCard: json.card.last4 === '4242' } });
+    const json = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...json, needsCard: json.card.last4 === '4242' } });
   });
   await page.reload();
   await see(page, 'This trip needs another card');

@@ -1,4 +1,4 @@
-import { and, between, count, eq, lte, min, sql } from 'drizzle-orm';
+import { and, between, count, eq, inArray, lte, min, sql } from 'drizzle-orm';
 import { after, HOUR, MINUTE, SECOND } from '#rules/time.js';
 import { inTransaction } from '../db/transaction.js';
 import { schedule } from '../jobs/queue.js';
@@ -50,13 +50,15 @@ export async function reviewDays(tx, { from, to }, { atOnce = true } = {}) {
     );
 }
 
-/** A driver has gone online or offline, which matters if they hold a trip of the coming hours. */
-export async function reviewNextTripOf(service, driverId) {
+/** Drivers have gone online or offline, which matters for those who hold a trip of the coming hours. */
+export async function reviewNextTripsOf(service, driverIds) {
   const isComing = lte(trips.pickupAt, after(service.clock.now(), WATCHED_MIN * MINUTE));
-  const [{ at }] = await service.db
+  const next = await service.db
     .select({ at: min(trips.pickupAt) })
     .from(reservations)
     .innerJoin(trips, eq(trips.id, reservations.tripId))
-    .where(and(eq(reservations.driverId, driverId), reservationIsLive, isComing));
-  if (at) await inTransaction(service, (tx) => reviewSoon(tx, dateOf(at)));
+    .where(and(inArray(reservations.driverId, driverIds), reservationIsLive, isComing))
+    .groupBy(reservations.driverId);
+  for (const date of new Set(next.map(({ at }) => dateOf(at))))
+    await inTransaction(service, (tx) => reviewSoon(tx, date));
 }

@@ -9,7 +9,7 @@ import { wakeWorkFor } from '../dispatch/wake.js';
 import { MESSAGE_LIMIT } from '../http/rateLimits.js';
 import { ANYONE, listOf, route } from '../http/route.js';
 import { Refusal } from '../base/refusal.js';
-import { reviewNextTripOf } from '../plan/agenda.js';
+import { reviewNextTripsOf } from '../plan/agenda.js';
 import { findTrip } from '../trips/access.js';
 import { navigationFor } from '../tracking/navigation.js';
 import * as replies from '../tracking/replies.js';
@@ -35,6 +35,10 @@ export default async function trackingRoutes(app, { service }) {
     await wakeWorkFor(service, driverIds.slice(0, WAKERS_AT_ONCE));
     return [];
   });
+  const reviewPlanFor = batched(async (driverIds) => {
+    await reviewNextTripsOf(service, driverIds);
+    return [];
+  });
   const tripOf = ({ user, params }) => findTrip(service, params.id, user);
 
   app.post(
@@ -52,7 +56,7 @@ export default async function trackingRoutes(app, { service }) {
     async ({ user, body }) => {
       const outcome = await tracker.post(user.id, body);
       if (!outcome) throw new Refusal('awaiting_approval');
-      if (outcome.hasSwitched) await reviewNextTripOf(service, user.id);
+      if (outcome.hasSwitched) await reviewPlanFor(user.id);
       if (!body.online) {
         await inTransaction(service, (tx) => withdrawOffersOf(tx, user.id));
         return { offers: [] };

@@ -12,6 +12,7 @@ import { requireAccess } from '../http/authenticate.js';
 import { answerError } from '../http/errors.js';
 import { makeRepeatsSafe } from '../http/idempotency.js';
 import { readInput } from '../http/input.js';
+import { skipUnchanged } from '../http/unchanged.js';
 import { limitRates } from '../http/rateLimits.js';
 import { attachSocket } from '../http/socket.js';
 import { Refusal } from '../base/refusal.js';
@@ -62,7 +63,7 @@ export async function buildApp(service, { onRoute } = {}) {
     await app.register(cors, {
       origin: settings.corsOrigin,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: ['X-Server-Time'],
+      exposedHeaders: ['X-Server-Time', 'ETag'],
     });
   }
   await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
@@ -71,6 +72,7 @@ export async function buildApp(service, { onRoute } = {}) {
     if (request.user) reply.header('cache-control', 'no-store');
     done();
   });
+  app.addHook('onSend', skipUnchanged);
 
   const metrics = createMetrics(service);
   app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {

@@ -2,6 +2,7 @@ import { create } from 'axios';
 import { apiUrl, appVersion } from '../config/env';
 import { i18n } from '../i18n';
 import { setOnline, useOutdated } from './connection';
+import { bodyOf, offerKnownAnswer } from './knownAnswers';
 import { noteServerTime } from './serverClock';
 import { readToken } from './token';
 
@@ -61,7 +62,10 @@ export const holdReads = (released) => void (readsHeld = released);
 export const readsMayLeave = () => readsHeld;
 
 api.interceptors.request.use(async (config) => {
-  if (config.method === 'get') await readsMayLeave();
+  if (config.method === 'get') {
+    await readsMayLeave();
+    offerKnownAnswer(config);
+  }
   const token = await readToken();
   if (token) config.headers.Authorization ??= `Bearer ${token}`;
   config.headers['Accept-Language'] = i18n.language;
@@ -73,7 +77,7 @@ api.interceptors.request.use(async (config) => {
 api.interceptors.response.use(
   (response) => {
     noteAnswer(response);
-    return response.data;
+    return bodyOf(response);
   },
   async (error) => {
     if (error.code === 'ERR_CANCELED' || !error.isAxiosError) throw error;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
+import { forgetAnswers } from './knownAnswers';
 
 /** How long a saved copy may stand in for the server. Timers cannot exceed 24 days. */
 const KEEP_MS = 21 * 24 * 3600 * 1000;
@@ -71,5 +72,6 @@ export const persistOptionsFor = (userId) => ({
 export async function clearCache(userId) {
   keptKey = null;
   queryClient.clear();
+  forgetAnswers();
   await AsyncStorage.removeItem(storageKey(userId));
 }

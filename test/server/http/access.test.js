@@ -49,6 +49,21 @@ for (const name of Object.keys(ROUTE_TABLE)) {
   });
 }
 
+test('a read that has not changed is not sent again, and its tag opens nothing', async () => {
+  const { people, ids } = await stageScene(world);
+  const read = ({ token }, etag = '') =>
+    world.app.inject({
+      url: `/trips/${ids.trips}`,
+      headers: { authorization: `Bearer ${token}`, 'if-none-match': etag },
+    });
+  const { etag } = (await read(people.rider)).headers;
+  const again = await read(people.rider, etag);
+  assert.deepEqual([again.statusCode, again.body], [304, '']);
+  assert.equal((await read(people.otherRider, etag)).statusCode, 404);
+  await people.driver.post(`/trips/${ids.trips}/status`, { status: 'driver_en_route' });
+  assert.equal((await read(people.rider, etag)).json().status, 'driver_en_route');
+});
+
 /** Every socket event: what causes it in the scene, and who hears it. `link` holds the shared link. */
 const EVENT_TABLE = {
   position: [
