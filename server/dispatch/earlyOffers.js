@@ -56,7 +56,8 @@ export async function offerEarlyTrips(service, subject) {
     const car = await findFreeDriver(service, trip.record, mayBeOffered(db, trip.id), others);
     if (!car || plan.now + car.seconds / 60 >= toBeat) continue;
     spokenFor.push(car.driverId);
-    if (toBeat === Infinity && car.seconds * SECOND <= RELEASE_LEAD) continue;
+    const isSearchToCome = toBeat === Infinity && (trip.at - plan.now) * MINUTE >= RELEASE_LEAD;
+    if (isSearchToCome && car.seconds * SECOND <= RELEASE_LEAD) continue;
     await offerEarly(service, trip, car);
     onOffer.push(trip.id);
   }

@@ -42,6 +42,9 @@ function awaitsAnswer({ trip: { hold, reservation, record } }, now) {
   return !hasLapsed && now < answerBy;
 }
 
+/** Nobody has to be online before their shift, and a search begun now would be over by then. */
+const isYetToStart = ({ hours }, now) => now < hours?.from + JUST_NOW_MIN;
+
 async function endAsMissed(tx, trip) {
   await recordEvent(tx, trip, 'missed');
   const released = await moveTrip(tx, trip, 'searching', { driverId: null });
@@ -66,7 +69,7 @@ export async function releaseIfDue(tx, trip) {
     const isFree = leg === day.legs[0] && (await takeDriver(tx, trip.driverId));
     return isFree ? giveTrip(tx, trip, trip.driverId) : waits;
   }
-  if (leg && awaitsAnswer(leg, now)) return waits;
+  if (leg && (isYetToStart(day, now) || awaitsAnswer(leg, now))) return waits;
   return moveTrip(tx, await takeBack(tx, trip, trip.driverId ? 'absent' : 'lapsed'), 'searching', {
     driverId: null,
   });

@@ -60,6 +60,20 @@ test('with nobody at the desk, a trip that its only car reaches two minutes late
   assert.deepEqual(await tripIdsOf(driver), [up.id, down.id]);
 });
 
+for (const state of ['confirmed', 'proposed']) {
+  test(`a ${state} pickup just after its shift starts waits for that driver`, async () => {
+    const driver = await onShift(MEGEVE, 14);
+    const trip = await bookOn(14, '06:10');
+    if (state === 'confirmed') await driver.confirm();
+    await world.setClock(on(14, '06:01'));
+    await driver.ping(MEGEVE);
+    await driver.confirm();
+    await world.advance(60);
+    const { status, driverId } = await trip.now();
+    assert.deepEqual([status, driverId], ['accepted', driver.id]);
+  });
+}
+
 test('the time to leave follows the car', async () => {
   const driver = await world.driver({ at: COMBLOUX });
   await assign(await bookOn(13, '23:45'), driver);
