@@ -1,23 +1,18 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { beforeEach, test } from 'node:test';
 import { metresBetween } from '#rules/geo.js';
 import { createSimulation, startSimulatedDrivers } from '#server/simulated/index.js';
 import { eventually } from '../../support/eventually.js';
-import { reread } from '../../support/sharedWorld.js';
+import { reread, useWorld } from '../../support/sharedWorld.js';
 import { CHAMONIX, COMBLOUX, GENEVA_AIRPORT, MEGEVE, NICE } from '../../support/spots.js';
-import { createWorld } from '../../support/world.js';
 
 const ISOLA = { address: 'Isola', lat: 44.1858, lng: 7.0525 };
 const MOST_TICKS = 200;
 const NEAR_MIN = 3;
 
-let world;
+const world = useWorld({ settings: { simulatedDrivers: true } });
 let baseUrl;
-before(async () => {
-  world = await createWorld({ settings: { simulatedDrivers: true } });
-  baseUrl = await world.listen();
-});
-after(() => world.close());
+beforeEach(async () => (baseUrl ??= await world.listen()));
 
 /** Gives a function that plays the drivers tick by tick until `read` answers something. */
 async function simulateByHand() {
