@@ -22,6 +22,9 @@ test('the demo heeds no setting that leads to real data, mail, money or phones',
   assert.deepEqual(readDemoSettings(real), readDemoSettings({}));
 });
 
+/** The day is made round the present, which must not depend on when the test is run. */
+const NOW = new Date('2027-02-13T11:20:00+01:00');
+
 /** A cache with the regions that are already built, and what is left of an earlier demo. */
 async function usedCache() {
   const folder = await mkdtemp(path.join(tmpdir(), 'demo-'));
@@ -34,13 +37,18 @@ async function usedCache() {
 
 test('--demo starts afresh in the middle of a busy day, which goes on by itself', async (t) => {
   const cache = await usedCache();
-  const env = { CACHE_DIR: cache, DATA_DIR: path.join(cache, 'ours') };
+  const env = {
+    CACHE_DIR: cache,
+    DATA_DIR: path.join(cache, 'ours'),
+    CLOCK_STARTS_AT: NOW.toISOString(),
+    NODE_OPTIONS: `--import=${import.meta.resolve('../../support/shiftClock.js')}`,
+  };
   const server = await startInstance(env, ['--demo']);
   t.after(() => server.stop().then(() => rm(cache, { recursive: true })));
   const [, email] = await eventually(() => /sign in as (\S+)/.exec(server.lines.join('\n')));
   const desk = await server.signIn(email);
 
-  const dates = [-1, 0, 1].map((days) => dateOf(after(new Date(), days * DAY)));
+  const dates = [-1, 0, 1].map((days) => dateOf(after(NOW, days * DAY)));
   const days = await Promise.all(dates.map((date) => desk.get(`/timeline?date=${date}`)));
   const rows = days.flatMap(({ drivers }) => drivers);
   const legs = rows.flatMap((row) => row.legs);
